@@ -1,0 +1,48 @@
+import { Hono } from 'hono';
+import { bodyLimit } from 'hono/body-limit';
+import type { AppDependencies } from './dependencies.js';
+import { healthRoutes } from './health/routes.js';
+import { createContextMiddleware, type AppEnv } from './http/context.js';
+import { handleError } from './http/error-handler.js';
+import { ApiError } from './http/errors.js';
+import { createRouter } from './http/router.js';
+
+const MAX_BODY_BYTES = 256 * 1024;
+
+const routes = createRouter();
+routes.route('/', healthRoutes);
+routes.openAPIRegistry.registerComponent('securitySchemes', 'bearerAuth', {
+  type: 'http',
+  scheme: 'bearer',
+});
+
+export function createOpenApiDocument() {
+  return routes.getOpenAPI31Document({
+    openapi: '3.1.0',
+    info: { title: 'Padak API', version: '1.0.0' },
+  });
+}
+
+export function createApp(dependencies: AppDependencies): Hono<AppEnv> {
+  return new Hono<AppEnv>()
+    .use(createContextMiddleware(dependencies))
+    .use(
+      bodyLimit({
+        maxSize: MAX_BODY_BYTES,
+        onError: () => {
+          throw new ApiError(
+            'payload_too_large',
+            `Request body exceeds ${MAX_BODY_BYTES} bytes`,
+          );
+        },
+      }),
+    )
+    .route('/', routes)
+    .notFound(context =>
+      handleError(
+        new ApiError('not_found', 'No route matches the method and path'),
+        context,
+      ),
+    )
+    .onError(handleError);
+}

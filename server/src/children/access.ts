@@ -1,0 +1,44 @@
+import type { PoolClient } from 'pg';
+import { queryOptionalRow, type Queryable } from '../db/query.js';
+import { createNotFoundError } from '../http/errors.js';
+import { CHILD_COLUMNS, type ChildRow } from './queries.js';
+
+const SELECT_OWNED_CHILD = `SELECT ${CHILD_COLUMNS} FROM children WHERE id = $1 AND account_id = $2`;
+
+function requireChild(child: ChildRow | undefined, childId: string): ChildRow {
+  if (!child) {
+    throw createNotFoundError('Child', childId);
+  }
+  return child;
+}
+
+/** @throws ApiError `not_found` unless the child belongs to the account. */
+export async function getOwnedChild(
+  db: Queryable,
+  accountId: string,
+  childId: string,
+): Promise<ChildRow> {
+  return requireChild(
+    await queryOptionalRow(db, SELECT_OWNED_CHILD, [childId, accountId]),
+    childId,
+  );
+}
+
+/**
+ * Like `getOwnedChild`, and locks the child until the transaction ends. A write
+ * of a child's data takes this lock first, which serialises it with the child's
+ * other writes and with the child's deletion.
+ */
+export async function lockOwnedChild(
+  client: PoolClient,
+  accountId: string,
+  childId: string,
+): Promise<ChildRow> {
+  return requireChild(
+    await queryOptionalRow(client, `${SELECT_OWNED_CHILD} FOR NO KEY UPDATE`, [
+      childId,
+      accountId,
+    ]),
+    childId,
+  );
+}

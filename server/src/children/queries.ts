@@ -1,0 +1,98 @@
+import type { CalendarDate } from '../dates.js';
+import {
+  execute,
+  queryOptionalRow,
+  queryRow,
+  queryRows,
+  type Queryable,
+} from '../db/query.js';
+
+export interface ChildProfile {
+  name: string;
+  classLevel: 6 | 7 | 8;
+  targetOlympiadId: string;
+  examDate: CalendarDate;
+}
+
+export interface ChildRow extends ChildProfile {
+  id: string;
+  createdAt: Date;
+}
+
+export const CHILD_COLUMNS = `id, name, class_level AS "classLevel",
+  target_olympiad_id AS "targetOlympiadId", exam_date AS "examDate", created_at AS "createdAt"`;
+
+export function listChildren(
+  db: Queryable,
+  accountId: string,
+): Promise<ChildRow[]> {
+  return queryRows(
+    db,
+    `SELECT ${CHILD_COLUMNS} FROM children WHERE account_id = $1 ORDER BY sequence_number`,
+    [accountId],
+  );
+}
+
+/** Returns undefined if `child.id` is taken. */
+export function insertChild(
+  db: Queryable,
+  accountId: string,
+  child: ChildRow,
+): Promise<ChildRow | undefined> {
+  return queryOptionalRow(
+    db,
+    `INSERT INTO children (id, account_id, name, class_level, target_olympiad_id, exam_date, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7)
+     ON CONFLICT (id) DO NOTHING
+     RETURNING ${CHILD_COLUMNS}`,
+    [
+      child.id,
+      accountId,
+      child.name,
+      child.classLevel,
+      child.targetOlympiadId,
+      child.examDate,
+      child.createdAt,
+    ],
+  );
+}
+
+export function updateChildProfile(
+  db: Queryable,
+  childId: string,
+  profile: ChildProfile,
+): Promise<ChildRow> {
+  return queryRow(
+    db,
+    `UPDATE children SET name = $2, class_level = $3, target_olympiad_id = $4, exam_date = $5
+     WHERE id = $1
+     RETURNING ${CHILD_COLUMNS}`,
+    [
+      childId,
+      profile.name,
+      profile.classLevel,
+      profile.targetOlympiadId,
+      profile.examDate,
+    ],
+  );
+}
+
+/** The foreign keys cascade to every record of the child. */
+export async function deleteChildRow(
+  db: Queryable,
+  childId: string,
+): Promise<void> {
+  await execute(db, 'DELETE FROM children WHERE id = $1', [childId]);
+}
+
+export async function findOlympiadClasses(
+  db: Queryable,
+  olympiadId: string,
+): Promise<number[] | undefined> {
+  const row = await queryOptionalRow<{ classes: number[] }>(
+    db,
+    'SELECT classes FROM olympiads WHERE id = $1',
+    [olympiadId],
+  );
+  return row?.classes;
+}

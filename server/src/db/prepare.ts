@@ -1,0 +1,19 @@
+import type { Logger } from '../logger.js';
+import { migrateDatabase } from './migrations.js';
+import { checkConnection, createPool } from './pool.js';
+
+const POOL_SIZE = 2;
+
+/** Brings an existing database up to date: its schema, then its content. Idempotent. */
+export async function prepareDatabase(
+  databaseUrl: string,
+  logger: Logger,
+): Promise<void> {
+  const pool = createPool(databaseUrl, POOL_SIZE, logger);
+  try {
+    await checkConnection(pool);
+    await migrateDatabase(databaseUrl, logger);
+  } finally {
+    await pool.end();
+  }
+}

@@ -1,0 +1,97 @@
+import pg from 'pg';
+
+/** The pool, or the client of an open transaction. */
+export type Queryable = pg.Pool | pg.PoolClient;
+
+/** The database did not complete a statement, for a reason that a retry can clear. */
+export class DatabaseUnavailableError extends Error {}
+
+// SQLSTATE classes: connection, transaction rollback, resources, operator intervention.
+const TRANSIENT_SQLSTATE = /^(08|40|53|57)/;
+
+function rethrowDatabaseError(error: unknown): never {
+  if (
+    error instanceof pg.DatabaseError &&
+    !TRANSIENT_SQLSTATE.test(error.code ?? '')
+  ) {
+    throw error;
+  }
+  throw new DatabaseUnavailableError('Database is unavailable', {
+    cause: error,
+  });
+}
+
+const statementNames = new Map<string, string>();
+
+function getStatementName(text: string): string {
+  const name = statementNames.get(text) ?? `statement_${statementNames.size}`;
+  statementNames.set(text, name);
+  return name;
+}
+
+/**
+ * Runs `text` as a named prepared statement, which each connection parses once.
+ * `text` must be one constant statement; all variable input goes in `values`.
+ */
+export async function queryRows<Row extends pg.QueryResultRow>(
+  db: Queryable,
+  text: string,
+  values: unknown[] = [],
+): Promise<Row[]> {
+  const result = await db
+    .query<Row>({ name: getStatementName(text), text, values })
+    .catch(rethrowDatabaseError);
+  return result.rows;
+}
+
+/** Like `queryRows`, for a statement that returns at most one row. */
+export async function queryOptionalRow<Row extends pg.QueryResultRow>(
+  db: Queryable,
+  text: string,
+  values: unknown[] = [],
+): Promise<Row | undefined> {
+  const [row] = await queryRows<Row>(db, text, values);
+  return row;
+}
+
+/** Like `queryRows`, for a statement that always returns one row. */
+export async function queryRow<Row extends pg.QueryResultRow>(
+  db: Queryable,
+  text: string,
+  values: unknown[] = [],
+): Promise<Row> {
+  const row = await queryOptionalRow<Row>(db, text, values);
+  if (!row) {
+    throw new Error(`Statement returned no row: ${text}`);
+  }
+  return row;
+}
+
+/** Like `queryRows`, for a statement whose result is not needed. */
+export async function execute(
+  db: Queryable,
+  text: string,
+  values: unknown[] = [],
+): Promise<void> {
+  await queryRows(db, text, values);
+}
+
+/** Commits if `callback` resolves, and rolls back if it rejects. */
+export async function withTransaction<Result>(
+  pool: pg.Pool,
+  callback: (client: pg.PoolClient) => Promise<Result>,
+): Promise<Result> {
+  const client = await pool.connect().catch(rethrowDatabaseError);
+  let isBroken = false;
+  try {
+    await client.query('BEGIN').catch(rethrowDatabaseError);
+    const result = await callback(client);
+    await client.query('COMMIT').catch(rethrowDatabaseError);
+    return result;
+  } catch (error) {
+    await client.query('ROLLBACK').catch(() => (isBroken = true));
+    throw error;
+  } finally {
+    client.release(isBroken);
+  }
+}

@@ -1,0 +1,21 @@
+import type { JWTVerifyGetKey } from 'jose';
+import type { Pool } from 'pg';
+import type { Mailer } from './auth/mailer.js';
+import type { Clock } from './clock.js';
+import type { Logger } from './logger.js';
+
+/** What jobs need from outside. Only an entry point chooses implementations. */
+export interface WorkerDependencies {
+  pool: Pool;
+  clock: Clock;
+  logger: Logger;
+}
+
+/** What routes need from outside. */
+export interface AppDependencies extends WorkerDependencies {
+  mailer: Mailer;
+  googleKeySet: JWTVerifyGetKey;
+  googleClientIds: string[];
+  signInCodeSecret: string;
+  trustedProxyCount: number;
+}

@@ -1,0 +1,31 @@
+import { systemClock } from './clock.js';
+import { readConfig, workerConfigSchema } from './config.js';
+import { checkConnection, createPool } from './db/pool.js';
+import { startWorker } from './jobs/runner.js';
+import { runEntry, waitForShutdownSignal } from './lifecycle.js';
+import { createLogger } from './logger.js';
+
+await runEntry(async () => {
+  const config = readConfig(workerConfigSchema, process.env);
+  const logger = createLogger(config.LOG_LEVEL);
+  const pool = createPool(
+    config.DATABASE_URL,
+    config.DATABASE_POOL_SIZE,
+    logger,
+  );
+  await checkConnection(pool);
+
+  const worker = await startWorker(
+    { pool, clock: systemClock, logger },
+    {
+      concurrency: config.WORKER_CONCURRENCY,
+      jobTimeoutSec: config.JOB_TIMEOUT_SEC,
+    },
+  );
+  logger.info('worker started');
+
+  const signal = await waitForShutdownSignal();
+  logger.info({ signal }, 'worker stopping');
+  await worker.stop();
+  await pool.end();
+});
