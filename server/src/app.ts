@@ -1,16 +1,32 @@
 import { Hono } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
+import { accountRoutes } from './account/routes.js';
+import { authRoutes } from './auth/routes.js';
+import { childRoutes } from './children/routes.js';
 import type { AppDependencies } from './dependencies.js';
 import { healthRoutes } from './health/routes.js';
 import { createContextMiddleware, type AppEnv } from './http/context.js';
 import { handleError } from './http/error-handler.js';
 import { ApiError } from './http/errors.js';
 import { createRouter } from './http/router.js';
+import { notificationRoutes } from './notifications/routes.js';
+import { progressRoutes } from './progress/routes.js';
+import { reportRoutes } from './reports/routes.js';
+import { revisionRoutes } from './revision/routes.js';
+import { sessionRoutes } from './sessions/routes.js';
 
 const MAX_BODY_BYTES = 256 * 1024;
 
 const routes = createRouter();
 routes.route('/', healthRoutes);
+routes.route('/', authRoutes);
+routes.route('/', accountRoutes);
+routes.route('/', childRoutes);
+routes.route('/', sessionRoutes);
+routes.route('/', progressRoutes);
+routes.route('/', revisionRoutes);
+routes.route('/', reportRoutes);
+routes.route('/', notificationRoutes);
 routes.openAPIRegistry.registerComponent('securitySchemes', 'bearerAuth', {
   type: 'http',
   scheme: 'bearer',

@@ -1,9 +1,37 @@
 import type { Pool } from 'pg';
-import { execute } from '../db/query.js';
+import { deleteCodesOfEmail } from '../auth/codes.js';
+import { revokeAccountTokens } from '../auth/tokens.js';
+import { withTransaction } from '../db/query.js';
+import type { AppDependencies } from '../dependencies.js';
+import { enqueueJob } from '../jobs/queue.js';
+import {
+  eraseNextDeletedAccount,
+  lockAccount,
+  markAccountDeleted,
+} from './queries.js';
 
-export async function eraseDeletedAccounts(pool: Pool): Promise<void> {
-  await execute(
-    pool,
-    'DELETE FROM accounts WHERE deletion_requested_at IS NOT NULL',
-  );
+/** Makes the account unreachable at once, and leaves the erasure of its records to a job. */
+export function requestAccountDeletion(
+  { pool, clock, signInCodeSecret }: AppDependencies,
+  accountId: string,
+): Promise<void> {
+  return withTransaction(pool, async client => {
+    const account = await lockAccount(client, accountId);
+    if (!account) {
+      return;
+    }
+    await revokeAccountTokens(client, accountId);
+    await deleteCodesOfEmail(client, signInCodeSecret, account.email);
+    await markAccountDeleted(client, accountId, clock.now());
+    await enqueueJob(client, 'erase_deleted_accounts');
+  });
+}
+
+export async function eraseDeletedAccounts(
+  pool: Pool,
+  abortSignal: AbortSignal,
+): Promise<void> {
+  while (await eraseNextDeletedAccount(pool)) {
+    abortSignal.throwIfAborted();
+  }
 }

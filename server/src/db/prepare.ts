@@ -1,3 +1,4 @@
+import { loadContent } from '../catalog/load-content.js';
 import type { Logger } from '../logger.js';
 import { migrateDatabase } from './migrations.js';
 import { checkConnection, createPool } from './pool.js';
@@ -13,6 +14,7 @@ export async function prepareDatabase(
   try {
     await checkConnection(pool);
     await migrateDatabase(databaseUrl, logger);
+    await loadContent(pool);
   } finally {
     await pool.end();
   }

@@ -49,12 +49,16 @@ interface ErrorDetails {
 
 /** A failure that is reported to the client. `code` determines the HTTP status. */
 export class ApiError extends Error {
+  readonly details: ErrorDetails;
+
+  /** `cause` is logged, and never sent to the client. */
   constructor(
     readonly code: ErrorCode,
     message: string,
-    readonly details: ErrorDetails = {},
+    { cause, ...details }: ErrorDetails & ErrorOptions = {},
   ) {
-    super(message);
+    super(message, { cause });
+    this.details = details;
   }
 
   get status(): ContentfulStatusCode {

@@ -1,7 +1,9 @@
 import type { CronItem, Task } from 'graphile-worker';
 import { eraseDeletedAccounts } from '../account/service.js';
+import { deleteExpiredCodes } from '../auth/codes.js';
 import { deleteExpiredTokens } from '../auth/tokens.js';
 import type { WorkerDependencies } from '../dependencies.js';
+import { buildWeeklyReports } from '../reports/job.js';
 import type { TaskName } from './queue.js';
 
 /**
@@ -10,16 +12,24 @@ import type { TaskName } from './queue.js';
  */
 export function createTasks(
   dependencies: WorkerDependencies,
-): Partial<Record<TaskName, Task>> {
+): Record<TaskName, Task> {
   const { pool, clock } = dependencies;
   return {
-    delete_expired_credentials: () => deleteExpiredTokens(pool, clock.now()),
-    erase_deleted_accounts: () => eraseDeletedAccounts(pool),
+    build_weekly_reports: (_payload, { abortSignal }) =>
+      buildWeeklyReports(dependencies, abortSignal),
+    delete_expired_credentials: async () => {
+      await deleteExpiredCodes(pool, clock.now());
+      await deleteExpiredTokens(pool, clock.now());
+    },
+    erase_deleted_accounts: (_payload, { abortSignal }) =>
+      eraseDeletedAccounts(pool, abortSignal),
   };
 }
 
 /** Times are UTC. Each tick adds one job, however many workers run. */
 export const schedule: (CronItem & { task: TaskName })[] = [
+  // Includes 08:00 on Monday in India. The other ticks catch up after downtime.
+  { task: 'build_weekly_reports', match: '*/15 * * * *' },
   { task: 'delete_expired_credentials', match: '10 * * * *' },
   { task: 'erase_deleted_accounts', match: '20 * * * *' },
 ];

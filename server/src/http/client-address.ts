@@ -1,0 +1,19 @@
+import { getConnInfo } from '@hono/node-server/conninfo';
+import type { Context } from 'hono';
+
+/**
+ * Returns the address that connected to the outermost trusted proxy. Entries of
+ * X-Forwarded-For to the left of it come from the client, and are ignored.
+ */
+export function getClientAddress(
+  context: Context,
+  trustedProxyCount: number,
+): string {
+  const socketAddress = getConnInfo(context).remote.address ?? '';
+  const forwardedAddresses =
+    context.req.header('X-Forwarded-For')?.split(',') ?? [];
+  const address = [...forwardedAddresses, socketAddress].at(
+    -1 - trustedProxyCount,
+  );
+  return address?.trim() ?? socketAddress;
+}

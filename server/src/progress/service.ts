@@ -1,0 +1,86 @@
+import { lockOwnedChild } from '../children/access.js';
+import { DAYS_PER_WEEK } from '../dates.js';
+import { withTransaction, type Queryable } from '../db/query.js';
+import type { AppDependencies } from '../dependencies.js';
+import { DeviceDateRange } from '../http/device-dates.js';
+import { createNotFoundError } from '../http/errors.js';
+import { enqueueReplenishment } from '../questions/serving.js';
+import { sumBy } from '../sum-by.js';
+import { getBadges } from './badges.js';
+import {
+  countCorrect,
+  countCorrectAnswersToReady,
+  getChapterStatus,
+} from './chapter-status.js';
+import {
+  getMilestones,
+  insertVisit,
+  listChapterProgress,
+  listDailyActivity,
+  setNotesRead,
+  type ChapterProgressRow,
+} from './queries.js';
+import type { ActivityVisit, ChapterProgress, Progress } from './schemas.js';
+import { findRuns, getStreak } from './streak.js';
+import { getLevel, getXp } from './xp.js';
+
+function toChapterProgress(row: ChapterProgressRow): ChapterProgress {
+  return {
+    chapterId: row.chapterId,
+    notesRead: row.notesRead,
+    attempted: row.attemptCount,
+    correct: row.correctCount,
+    recentAttempted: row.recentResults.length,
+    recentCorrect: countCorrect(row.recentResults),
+    status: getChapterStatus(row),
+    correctAnswersToReady: countCorrectAnswersToReady(row),
+    lastAttemptAt: row.lastAttemptAt?.toISOString() ?? null,
+  };
+}
+
+export async function getProgress(
+  db: Queryable,
+  childId: string,
+): Promise<Progress> {
+  const chapters = await listChapterProgress(db, childId);
+  const days = await listDailyActivity(db, childId);
+  const milestones = await getMilestones(db, childId);
+  const runs = findRuns(days);
+  const xp = sumBy(chapters, getXp);
+  return {
+    xp,
+    level: getLevel(xp),
+    streak: getStreak(runs),
+    recentDays: days.slice(-DAYS_PER_WEEK),
+    chapters: chapters.map(toChapterProgress),
+    badges: getBadges(milestones, chapters, runs),
+  };
+}
+
+/** Also starts generating questions if needed, so that they are ready when the child has read. */
+export function markNotesRead(
+  { pool }: AppDependencies,
+  accountId: string,
+  childId: string,
+  chapterId: string,
+): Promise<void> {
+  return withTransaction(pool, async client => {
+    await lockOwnedChild(client, accountId, childId);
+    if (!(await setNotesRead(client, childId, chapterId))) {
+      throw createNotFoundError('Chapter', chapterId);
+    }
+    await enqueueReplenishment(client, { childId, chapterId });
+  });
+}
+
+export function recordVisit(
+  { pool, clock }: AppDependencies,
+  accountId: string,
+  visit: ActivityVisit,
+): Promise<void> {
+  new DeviceDateRange(clock.now()).assertIncludes('localDate', visit.localDate);
+  return withTransaction(pool, async client => {
+    await lockOwnedChild(client, accountId, visit.childId);
+    await insertVisit(client, visit);
+  });
+}

@@ -1,0 +1,46 @@
+import { execute, queryRow, type Queryable } from '../db/query.js';
+import { QUESTION_JSON } from '../sessions/queries.js';
+import type { Revision } from './schemas.js';
+
+/** Two full revision sessions, which the device can start offline. */
+const MAX_ITEMS_PER_SUBJECT = 40;
+
+export function getRevision(db: Queryable, childId: string): Promise<Revision> {
+  return queryRow(
+    db,
+    `WITH items AS (
+       SELECT question_id, due_date, interval_days, subject,
+         row_number() OVER (PARTITION BY subject ORDER BY due_date, question_id) AS subject_rank
+       FROM revision_items AS item
+       JOIN questions ON questions.id = item.question_id AND questions.disabled_at IS NULL
+       JOIN chapters ON chapters.id = questions.chapter_id
+       WHERE child_id = $1 AND NOT EXISTS (
+         SELECT FROM revision_exclusions WHERE child_id = $1 AND question_id = item.question_id)
+     ), due_counts AS (
+       SELECT due_date AS "dueDate", subject, count(*) FROM items GROUP BY due_date, subject
+     )
+     SELECT
+       (SELECT coalesce(json_agg(json_build_object(
+            'dueDate', due_date,
+            'intervalDays', interval_days,
+            'question', (SELECT ${QUESTION_JSON} FROM questions WHERE id = question_id)
+          ) ORDER BY due_date, question_id), '[]')
+        FROM items WHERE subject_rank <= ${MAX_ITEMS_PER_SUBJECT}) AS items,
+       (SELECT coalesce(json_agg(due_counts ORDER BY "dueDate", subject), '[]')
+        FROM due_counts) AS "dueCounts"`,
+    [childId],
+  );
+}
+
+/** Keeps the question out of the child's revision for good. */
+export async function excludeFromRevision(
+  db: Queryable,
+  childId: string,
+  questionId: string,
+): Promise<void> {
+  await execute(
+    db,
+    'INSERT INTO revision_exclusions (child_id, question_id) VALUES ($1, $2) ON CONFLICT DO NOTHING',
+    [childId, questionId],
+  );
+}

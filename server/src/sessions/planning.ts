@@ -1,0 +1,59 @@
+import { difficultySchema, type Difficulty } from '../catalog/schemas.js';
+import { rules } from '../rules.js';
+import { sumBy } from '../sum-by.js';
+import type { Mix, PendingBatch } from './schemas.js';
+
+/** A position in a session. `questionId` is null until a question is assigned to it. */
+export interface Slot {
+  chapterId: string;
+  difficulty: Difficulty;
+  questionId: string | null;
+}
+
+/** Splits `count` by largest remainder, with ties to the easier level. Returns easiest first. */
+export function allocateDifficulties(count: number, mix: Mix): Difficulty[] {
+  const shares = difficultySchema.options.map(difficulty => ({
+    difficulty,
+    wholeCount: Math.floor((count * mix[difficulty]) / 100),
+    remainder: (count * mix[difficulty]) % 100,
+  }));
+  const roundedUp = shares
+    .toSorted((a, b) => b.remainder - a.remainder)
+    .slice(0, count - sumBy(shares, share => share.wholeCount));
+  return shares.flatMap(share =>
+    Array<Difficulty>(
+      share.wholeCount + Number(roundedUp.includes(share)),
+    ).fill(share.difficulty),
+  );
+}
+
+/** Assigns chapters round-robin, which spreads both the total and each difficulty evenly. */
+export function planSlots(
+  chapterIds: string[],
+  count: number,
+  mix: Mix,
+): Slot[] {
+  return allocateDifficulties(count, mix).map((difficulty, position) => {
+    const chapterId = chapterIds[position % chapterIds.length];
+    if (chapterId === undefined) {
+      throw new RangeError('chapterIds must not be empty');
+    }
+    return { chapterId, difficulty, questionId: null };
+  });
+}
+
+/** Returns the next batch of each chapter and difficulty that has unfilled slots, in slot order. */
+export function getPendingBatches(slots: Slot[]): PendingBatch[] {
+  const batches = new Map<string, PendingBatch>();
+  for (const { chapterId, difficulty } of slots.filter(
+    slot => slot.questionId === null,
+  )) {
+    const key = `${chapterId}:${difficulty}`;
+    const count = Math.min(
+      (batches.get(key)?.count ?? 0) + 1,
+      rules.session.batchSize,
+    );
+    batches.set(key, { chapterId, difficulty, count });
+  }
+  return [...batches.values()];
+}

@@ -1,0 +1,147 @@
+import { createRoute, z } from '@hono/zod-openapi';
+import { attemptBatchSchema, submissionSchema } from '../attempts/schemas.js';
+import { recordAttempts } from '../attempts/service.js';
+import { authenticated } from '../auth/middleware.js';
+import { getOwnedChild } from '../children/access.js';
+import {
+  createRouter,
+  describeJsonBody,
+  describeJsonResponse,
+  errorResponses,
+} from '../http/router.js';
+import { childQuerySchema, idParamsSchema } from '../http/schemas.js';
+import { listSessionSummaries } from './queries.js';
+import {
+  newSessionSchema,
+  sessionSchema,
+  sessionSummarySchema,
+} from './schemas.js';
+import { createSession, getSession, submitSession } from './service.js';
+
+export const sessionRoutes = createRouter();
+
+sessionRoutes.openapi(
+  createRoute({
+    ...authenticated,
+    operationId: 'createSession',
+    method: 'post',
+    path: '/sessions',
+    request: { body: describeJsonBody(newSessionSchema) },
+    responses: {
+      200: describeJsonResponse(
+        sessionSchema,
+        'The session; a repeated id returns the stored one',
+      ),
+      ...errorResponses,
+    },
+  }),
+  async context => {
+    const { dependencies, accountId } = context.var;
+    return context.json(
+      await createSession(dependencies, accountId, context.req.valid('json')),
+      200,
+    );
+  },
+);
+
+sessionRoutes.openapi(
+  createRoute({
+    ...authenticated,
+    operationId: 'listSessions',
+    method: 'get',
+    path: '/sessions',
+    request: { query: childQuerySchema },
+    responses: {
+      200: describeJsonResponse(
+        z.array(sessionSummarySchema),
+        'The latest submitted sessions that have an attempt',
+      ),
+      ...errorResponses,
+    },
+  }),
+  async context => {
+    const { pool } = context.var.dependencies;
+    const child = await getOwnedChild(
+      pool,
+      context.var.accountId,
+      context.req.valid('query').childId,
+    );
+    return context.json(await listSessionSummaries(pool, child.id), 200);
+  },
+);
+
+sessionRoutes.openapi(
+  createRoute({
+    ...authenticated,
+    operationId: 'getSession',
+    method: 'get',
+    path: '/sessions/{id}',
+    request: { params: idParamsSchema },
+    responses: {
+      200: describeJsonResponse(
+        sessionSchema,
+        'The session with its questions and attempts',
+      ),
+      ...errorResponses,
+    },
+  }),
+  async context => {
+    const { pool, clock } = context.var.dependencies;
+    const { id } = context.req.valid('param');
+    return context.json(
+      await getSession(pool, context.var.accountId, id, clock.now()),
+      200,
+    );
+  },
+);
+
+sessionRoutes.openapi(
+  createRoute({
+    ...authenticated,
+    operationId: 'recordAttempts',
+    method: 'post',
+    path: '/sessions/{id}/attempts',
+    request: {
+      params: idParamsSchema,
+      body: describeJsonBody(attemptBatchSchema),
+    },
+    responses: {
+      204: { description: 'The attempts are stored; repeats are ignored' },
+      ...errorResponses,
+    },
+  }),
+  async context => {
+    const { dependencies, accountId } = context.var;
+    const { id } = context.req.valid('param');
+    await recordAttempts(
+      dependencies,
+      accountId,
+      id,
+      context.req.valid('json').attempts,
+    );
+    return context.body(null, 204);
+  },
+);
+
+sessionRoutes.openapi(
+  createRoute({
+    ...authenticated,
+    operationId: 'submitSession',
+    method: 'post',
+    path: '/sessions/{id}/submit',
+    request: {
+      params: idParamsSchema,
+      body: describeJsonBody(submissionSchema),
+    },
+    responses: {
+      204: { description: 'The session is submitted; repeats are ignored' },
+      ...errorResponses,
+    },
+  }),
+  async context => {
+    const { dependencies, accountId } = context.var;
+    const { id } = context.req.valid('param');
+    await submitSession(dependencies, accountId, id, context.req.valid('json'));
+    return context.body(null, 204);
+  },
+);

@@ -1,0 +1,140 @@
+import { z } from '@hono/zod-openapi';
+import { attemptSchema } from '../attempts/schemas.js';
+import { difficultySchema, questionFormatSchema } from '../catalog/schemas.js';
+import { contentIdSchema, instantSchema, uuidSchema } from '../http/schemas.js';
+import { rules } from '../rules.js';
+
+const { testQuestionCounts, maxRevisionQuestionCount } = rules.session;
+
+export const questionSchema = z
+  .object({
+    id: uuidSchema,
+    chapterId: contentIdSchema,
+    difficulty: difficultySchema,
+    format: questionFormatSchema,
+    stem: z.string(),
+    options: z.array(z.string()),
+    correctIndex: z.int(),
+    solution: z.string(),
+    commonMistakes: z.array(z.string()),
+  })
+  .openapi('Question');
+
+const percentageSchema = z.int().min(0).max(100);
+
+const mixSchema = z
+  .object({
+    easy: percentageSchema,
+    medium: percentageSchema,
+    hard: percentageSchema,
+  })
+  .refine(
+    ({ easy, medium, hard }) => easy + medium + hard === 100,
+    'must sum to 100',
+  )
+  .openapi('Mix');
+
+function createIdListSchema(idSchema: z.ZodType<string>, maxLength: number) {
+  return z
+    .array(idSchema)
+    .min(1)
+    .max(maxLength)
+    .refine(
+      ids => new Set(ids).size === ids.length,
+      'must not contain duplicates',
+    );
+}
+
+const newSessionFields = {
+  id: uuidSchema,
+  childId: uuidSchema,
+  startedAt: instantSchema,
+};
+
+export const newSessionSchema = z
+  .discriminatedUnion('kind', [
+    z.object({
+      ...newSessionFields,
+      kind: z.literal('practice'),
+      chapterId: contentIdSchema,
+    }),
+    z
+      .object({
+        ...newSessionFields,
+        kind: z.literal('test'),
+        chapterIds: createIdListSchema(
+          contentIdSchema,
+          Math.max(...testQuestionCounts),
+        ),
+        count: z
+          .int()
+          .refine(
+            count => testQuestionCounts.includes(count),
+            `must be ${testQuestionCounts.join(' or ')}`,
+          ),
+        mix: mixSchema,
+        timed: z.boolean(),
+      })
+      .refine(({ chapterIds, count }) => chapterIds.length <= count, {
+        path: ['chapterIds'],
+        error: 'must not have more entries than count',
+      }),
+    z.object({
+      ...newSessionFields,
+      kind: z.literal('revision'),
+      questionIds: createIdListSchema(uuidSchema, maxRevisionQuestionCount),
+    }),
+  ])
+  .openapi('NewSession');
+
+const sessionKindSchema = z
+  .enum(['practice', 'test', 'revision'])
+  .openapi('SessionKind');
+
+const pendingBatchSchema = z
+  .object({
+    chapterId: contentIdSchema,
+    difficulty: difficultySchema,
+    count: z.int(),
+  })
+  .openapi('PendingBatch');
+
+export const sessionSchema = z
+  .object({
+    id: uuidSchema,
+    childId: uuidSchema,
+    kind: sessionKindSchema,
+    chapterIds: z.array(contentIdSchema),
+    count: z.int(),
+    timed: z.boolean(),
+    status: z.enum(['generating', 'active', 'submitted', 'abandoned']),
+    styleOlympiadId: contentIdSchema.nullable(),
+    startedAt: instantSchema,
+    submittedAt: instantSchema.nullable(),
+    durationSec: z.int(),
+    questions: z.array(questionSchema),
+    pendingBatches: z.array(pendingBatchSchema),
+    attempts: z.array(attemptSchema),
+  })
+  .openapi('Session');
+
+export const sessionSummarySchema = z
+  .object({
+    id: uuidSchema,
+    kind: sessionKindSchema,
+    chapterIds: z.array(contentIdSchema),
+    timed: z.boolean(),
+    submittedAt: instantSchema,
+    durationSec: z.int(),
+    questionCount: z.int(),
+    correctCount: z.int(),
+  })
+  .openapi('SessionSummary');
+
+export type Question = z.infer<typeof questionSchema>;
+export type Mix = z.infer<typeof mixSchema>;
+export type NewSession = z.infer<typeof newSessionSchema>;
+export type SessionKind = z.infer<typeof sessionKindSchema>;
+export type PendingBatch = z.infer<typeof pendingBatchSchema>;
+export type Session = z.infer<typeof sessionSchema>;
+export type SessionSummary = z.infer<typeof sessionSummarySchema>;

@@ -1,0 +1,200 @@
+import { listSessionAttempts } from '../attempts/queries.js';
+import type { Submission } from '../attempts/schemas.js';
+import { applyAttempts } from '../attempts/service.js';
+import { resolveStyles } from '../catalog/queries.js';
+import { lockOwnedChild } from '../children/access.js';
+import { addTime } from '../dates.js';
+import { withTransaction, type Queryable } from '../db/query.js';
+import type { AppDependencies } from '../dependencies.js';
+import { DeviceDateRange } from '../http/device-dates.js';
+import { createFieldError, createNotFoundError } from '../http/errors.js';
+import { assignQuestions } from '../questions/serving.js';
+import { rules } from '../rules.js';
+import { getPendingBatches, planSlots, type Slot } from './planning.js';
+import {
+  findOwnedSession,
+  findUnknownChapterId,
+  insertSession,
+  listServedSlots,
+  listSlots,
+  markSessionSubmitted,
+  type SessionRow,
+} from './queries.js';
+import type { NewSession, Session } from './schemas.js';
+
+async function validateChapterIds(
+  db: Queryable,
+  field: string,
+  chapterIds: string[],
+): Promise<void> {
+  const unknownId = await findUnknownChapterId(db, chapterIds);
+  if (unknownId) {
+    throw createFieldError(field, `chapter ${unknownId} does not exist`);
+  }
+}
+
+async function planSession(
+  db: Queryable,
+  request: NewSession,
+): Promise<Slot[]> {
+  switch (request.kind) {
+    case 'practice': {
+      const { practiceQuestionCount, defaultMix } = rules.session;
+      await validateChapterIds(db, 'chapterId', [request.chapterId]);
+      return planSlots([request.chapterId], practiceQuestionCount, defaultMix);
+    }
+    case 'test':
+      await validateChapterIds(db, 'chapterIds', request.chapterIds);
+      return planSlots(request.chapterIds, request.count, request.mix);
+    case 'revision': {
+      const slots = await listServedSlots(
+        db,
+        request.childId,
+        request.questionIds,
+      );
+      const unservedId = request.questionIds.find(
+        id => !slots.some(slot => slot.questionId === id),
+      );
+      if (unservedId) {
+        throw createFieldError(
+          'questionIds',
+          `question ${unservedId} has not been served to this child`,
+        );
+      }
+      return slots;
+    }
+  }
+}
+
+/** Returns null if the chapters are practised in different styles. */
+async function findCommonStyleId(
+  db: Queryable,
+  targetOlympiadId: string,
+  chapterIds: string[],
+): Promise<string | null> {
+  const [first, ...others] = await resolveStyles(
+    db,
+    targetOlympiadId,
+    chapterIds,
+  );
+  return first && others.every(style => style.olympiadId === first.olympiadId)
+    ? first.olympiadId
+    : null;
+}
+
+/** A session's age counts from the server's `createdAt`, since a device's clock can be wrong. */
+function getSessionStatus(
+  session: SessionRow,
+  deliveredCount: number,
+  now: Date,
+): Session['status'] {
+  const { abandonAfterHours, batchSize } = rules.session;
+  if (session.submittedAt) {
+    return 'submitted';
+  }
+  if (addTime(session.createdAt, abandonAfterHours, 'hour') < now) {
+    return 'abandoned';
+  }
+  return deliveredCount < Math.min(batchSize, session.count)
+    ? 'generating'
+    : 'active';
+}
+
+/** @throws ApiError `not_found` unless the session belongs to a child of the account. */
+export async function getSession(
+  db: Queryable,
+  accountId: string,
+  sessionId: string,
+  now: Date,
+): Promise<Session> {
+  const session = await findOwnedSession(db, accountId, sessionId);
+  if (!session) {
+    throw createNotFoundError('Session', sessionId);
+  }
+  const slots = await listSlots(db, sessionId);
+  const attempts = await listSessionAttempts(db, sessionId);
+  const questions = slots.flatMap(slot => slot.question ?? []);
+  return {
+    id: session.id,
+    childId: session.childId,
+    kind: session.kind,
+    chapterIds: session.chapterIds,
+    count: session.count,
+    timed: session.timed,
+    status: getSessionStatus(session, questions.length, now),
+    styleOlympiadId: session.styleOlympiadId,
+    startedAt: session.startedAt.toISOString(),
+    submittedAt: session.submittedAt?.toISOString() ?? null,
+    durationSec: session.durationSec,
+    questions,
+    pendingBatches: session.submittedAt ? [] : getPendingBatches(slots),
+    attempts: attempts.map(attempt => ({
+      ...attempt,
+      answeredAt: attempt.answeredAt.toISOString(),
+    })),
+  };
+}
+
+/** Plans the session and assigns what the pool has. A repeated id returns the stored session. */
+export async function createSession(
+  { pool, clock }: AppDependencies,
+  accountId: string,
+  request: NewSession,
+): Promise<Session> {
+  const now = clock.now();
+  const startedAt = new Date(request.startedAt);
+  new DeviceDateRange(now).assertIncludes('startedAt', startedAt);
+
+  await withTransaction(pool, async client => {
+    const child = await lockOwnedChild(client, accountId, request.childId);
+    const slots = await planSession(client, request);
+    const chapterIds = [...new Set(slots.map(slot => slot.chapterId))];
+    const usesPool = request.kind !== 'revision';
+    const isInserted = await insertSession(
+      client,
+      {
+        id: request.id,
+        childId: child.id,
+        kind: request.kind,
+        chapterIds,
+        timed: request.kind === 'test' && request.timed,
+        styleOlympiadId: usesPool
+          ? await findCommonStyleId(client, child.targetOlympiadId, chapterIds)
+          : null,
+        startedAt,
+        createdAt: now,
+      },
+      slots,
+    );
+    if (isInserted && usesPool) {
+      await assignQuestions(client, { sessionId: request.id, now });
+    }
+  });
+  return getSession(pool, accountId, request.id, now);
+}
+
+export function submitSession(
+  { pool, clock }: AppDependencies,
+  accountId: string,
+  sessionId: string,
+  submission: Submission,
+): Promise<void> {
+  const now = clock.now();
+  const submittedAt = new Date(submission.submittedAt);
+  new DeviceDateRange(now).assertIncludes('submittedAt', submittedAt);
+
+  return withTransaction(pool, async client => {
+    await applyAttempts(client, {
+      accountId,
+      sessionId,
+      attempts: submission.attempts,
+      now,
+    });
+    await markSessionSubmitted(
+      client,
+      sessionId,
+      submittedAt,
+      submission.durationSec,
+    );
+  });
+}
