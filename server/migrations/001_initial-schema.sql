@@ -42,11 +42,18 @@ CREATE TABLE questions (
   common_mistakes text[] NOT NULL CHECK (cardinality(common_mistakes) BETWEEN 1 AND 3),
   hash text NOT NULL,
   stem_hash text NOT NULL,
+  -- Equal for two wordings of one calculation; null for other kinds of question.
+  rewording_hash text,
+  -- Counts the corrections of a seed question.
+  revision_number integer NOT NULL DEFAULT 0,
   disabled_at timestamptz,
+  disabled_reason text CHECK (disabled_reason IN ('reported', 'withdrawn')),
   created_at timestamptz NOT NULL DEFAULT now(),
   UNIQUE (chapter_id, hash)
 );
-CREATE INDEX ON questions (chapter_id, difficulty, olympiad_id);
+CREATE INDEX ON questions (chapter_id, difficulty, olympiad_id, created_at);
+CREATE INDEX ON questions (chapter_id, stem_hash);
+CREATE INDEX ON questions (chapter_id, rewording_hash) WHERE rewording_hash IS NOT NULL;
 
 -- Accounts. Every table that holds user data cascades from accounts or children.
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { modelConfigSchema } from './llm/config.js';
 
 function integerSetting(min: number, max: number, defaultValue: number) {
   return z.coerce.number().int().min(min).max(max).default(defaultValue);
@@ -14,6 +15,7 @@ export const baseConfigSchema = z.object({
 });
 
 export const apiConfigSchema = baseConfigSchema.extend({
+  ...modelConfigSchema.shape,
   HOST: z.string().default('0.0.0.0'),
   PORT: integerSetting(0, 65_535, 3000),
   TRUSTED_PROXY_COUNT: integerSetting(0, 10, 0),
@@ -27,6 +29,7 @@ export const apiConfigSchema = baseConfigSchema.extend({
 });
 
 export const workerConfigSchema = baseConfigSchema.extend({
+  ...modelConfigSchema.shape,
   WORKER_CONCURRENCY: integerSetting(1, 100, 8),
   JOB_TIMEOUT_SEC: integerSetting(1, 3600, 240),
 });

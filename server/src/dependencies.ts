@@ -2,6 +2,7 @@ import type { JWTVerifyGetKey } from 'jose';
 import type { Pool } from 'pg';
 import type { Mailer } from './auth/mailer.js';
 import type { Clock } from './clock.js';
+import type { LanguageModel } from './llm/language-model.js';
 import type { Logger } from './logger.js';
 
 /** What jobs need from outside. Only an entry point chooses implementations. */
@@ -9,6 +10,7 @@ export interface WorkerDependencies {
   pool: Pool;
   clock: Clock;
   logger: Logger;
+  languageModel: LanguageModel;
 }
 
 /** What routes need from outside. */

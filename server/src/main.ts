@@ -6,6 +6,7 @@ import { apiConfigSchema, readConfig } from './config.js';
 import { checkConnection, createPool } from './db/pool.js';
 import { startHttpServer } from './http/server.js';
 import { runEntry, waitForShutdownSignal } from './lifecycle.js';
+import { createHttpModel } from './llm/http-model.js';
 import { createLogger } from './logger.js';
 
 const GOOGLE_KEY_SET_URL = new URL(
@@ -26,6 +27,7 @@ await runEntry(async () => {
     pool,
     clock: systemClock,
     logger,
+    languageModel: createHttpModel(config),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     googleKeySet: createRemoteJWKSet(GOOGLE_KEY_SET_URL),
     googleClientIds: config.GOOGLE_CLIENT_IDS,

@@ -3,6 +3,7 @@ import { readConfig, workerConfigSchema } from './config.js';
 import { checkConnection, createPool } from './db/pool.js';
 import { startWorker } from './jobs/runner.js';
 import { runEntry, waitForShutdownSignal } from './lifecycle.js';
+import { createHttpModel } from './llm/http-model.js';
 import { createLogger } from './logger.js';
 
 await runEntry(async () => {
@@ -16,7 +17,12 @@ await runEntry(async () => {
   await checkConnection(pool);
 
   const worker = await startWorker(
-    { pool, clock: systemClock, logger },
+    {
+      pool,
+      clock: systemClock,
+      logger,
+      languageModel: createHttpModel(config),
+    },
     {
       concurrency: config.WORKER_CONCURRENCY,
       jobTimeoutSec: config.JOB_TIMEOUT_SEC,

@@ -4,6 +4,7 @@ import { execute, type Queryable } from '../db/query.js';
 export type TaskName =
   | 'delete_expired_credentials'
   | 'erase_deleted_accounts'
+  | 'generate_questions'
   | 'build_weekly_reports';
 
 type JobOptions = Pick<

@@ -3,6 +3,7 @@ import { eraseDeletedAccounts } from '../account/service.js';
 import { deleteExpiredCodes } from '../auth/codes.js';
 import { deleteExpiredTokens } from '../auth/tokens.js';
 import type { WorkerDependencies } from '../dependencies.js';
+import { runGenerationJob } from '../questions/generation/job.js';
 import { buildWeeklyReports } from '../reports/job.js';
 import type { TaskName } from './queue.js';
 
@@ -23,6 +24,8 @@ export function createTasks(
     },
     erase_deleted_accounts: (_payload, { abortSignal }) =>
       eraseDeletedAccounts(pool, abortSignal),
+    generate_questions: (payload, { abortSignal }) =>
+      runGenerationJob(dependencies, payload, abortSignal),
   };
 }
 

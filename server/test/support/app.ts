@@ -3,6 +3,7 @@ import { beforeEach, onTestFinished } from 'vitest';
 import { FakeClock } from '../../dev/fake-clock.js';
 import { createFakeGoogle } from '../../dev/fake-google.js';
 import { FakeMailer } from '../../dev/fake-mailer.js';
+import { FakeModel } from '../../dev/fake-model/fake-model.js';
 import { createApp } from '../../src/app.js';
 import { createJobLogger } from '../../src/jobs/logger.js';
 import { startWorker } from '../../src/jobs/runner.js';
@@ -34,6 +35,7 @@ export async function createTestApp(overrides = {}) {
     pool,
     clock,
     logger: createLogger(process.env.LOG_LEVEL ?? 'silent'),
+    languageModel: new FakeModel(),
     mailer: new FakeMailer(),
     googleKeySet: google.keySet,
     googleClientIds: [google.clientId],

@@ -1,0 +1,111 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import {
+  ModelError,
+  type LanguageModel,
+  type ModelPurpose,
+  type ModelReply,
+  type ModelRequest,
+} from '../../src/llm/language-model.js';
+import { OPTION_LETTERS } from '../../src/questions/item.js';
+import { createArithmeticWriter } from './arithmetic-writer.js';
+import {
+  generationInputSchema,
+  tutorInputSchema,
+  verificationInputSchema,
+  type QuestionWriter,
+} from './inputs.js';
+import { writeTutorReply } from './tutor-replies.js';
+
+export const MODEL_FAULTS = ['none', 'slow', 'timeout', 'unavailable'] as const;
+
+export type ModelFault = (typeof MODEL_FAULTS)[number];
+
+const FAULT_DELAYS_MS: Record<ModelFault, number> = {
+  none: 0,
+  slow: 8000,
+  timeout: 20_000,
+  unavailable: 0,
+};
+
+interface FakeModelOptions {
+  /** By default, a fixed series of multiplication questions. */
+  writeQuestion?: QuestionWriter;
+  latencyMs?: number;
+}
+
+/** Stands in for a language model. It sees only what a real one would: the request. */
+export class FakeModel implements LanguageModel {
+  fault: ModelFault = 'none';
+  callCount = 0;
+  writeQuestion: QuestionWriter;
+  latencyMs: number;
+  private readonly answersByStem = new Map<string, string>();
+
+  constructor(options: FakeModelOptions = {}) {
+    this.writeQuestion = options.writeQuestion ?? createArithmeticWriter();
+    this.latencyMs = options.latencyMs ?? 0;
+  }
+
+  async complete(
+    request: ModelRequest,
+    signal?: AbortSignal,
+  ): Promise<ModelReply> {
+    this.callCount++;
+    const { fault } = this;
+    const isAborted = await sleep(
+      this.latencyMs + FAULT_DELAYS_MS[fault],
+      false,
+      {
+        signal,
+      },
+    ).catch(() => true);
+    if (fault === 'timeout' || isAborted) {
+      throw new ModelError('timeout', 'The fake model did not reply in time');
+    }
+    if (fault === 'unavailable') {
+      throw new ModelError('unavailable', 'The fake model returned HTTP 503');
+    }
+    const output = this.createOutput(request.purpose, request.input);
+    return { text: JSON.stringify(output), usage: null };
+  }
+
+  /** The reply without delays or faults, for a stub server to send over HTTP. */
+  createOutput(purpose: ModelPurpose, input: unknown): object {
+    switch (purpose) {
+      case 'generation':
+        return { items: this.writeItems(input) };
+      case 'verification':
+        return { reviews: this.solveItems(input) };
+      case 'tutor':
+        return writeTutorReply(tutorInputSchema.parse(input));
+      case 'hint_review':
+        return { revealsAnswer: false };
+    }
+  }
+
+  private writeItems(rawInput: unknown) {
+    const input = generationInputSchema.parse(rawInput);
+    return input.plan.map(({ format }) => {
+      const { item, answer } = this.writeQuestion(input, format);
+      this.answersByStem.set(item.stem, answer);
+      return item;
+    });
+  }
+
+  private solveItems(input: unknown) {
+    const { questions } = verificationInputSchema.parse(input);
+    return questions.map(({ number, stem, options }) => {
+      const answer = this.answersByStem.get(stem);
+      this.answersByStem.delete(stem);
+      return {
+        number,
+        working: '',
+        correctOptions: OPTION_LETTERS.filter(
+          letter => options[letter] === answer,
+        ),
+        isSelfContained: true,
+        isFitForClass: true,
+      };
+    });
+  }
+}

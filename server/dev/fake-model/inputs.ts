@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import {
+  difficultySchema,
+  questionFormatSchema,
+} from '../../src/catalog/schemas.js';
+import { OPTION_LETTERS, type Item } from '../../src/questions/item.js';
+
+// The parts of each prompt's input that the fake reads.
+
+const languageSchema = z.enum(['English', 'Hindi']);
+const letterSchema = z.enum(OPTION_LETTERS);
+const optionsSchema = z.record(letterSchema, z.string());
+
+export const generationInputSchema = z.object({
+  classLevel: z.number(),
+  language: languageSchema,
+  chapter: z.object({ title: z.string(), summary: z.string() }),
+  difficulty: z.object({ level: difficultySchema }),
+  plan: z.array(z.object({ format: questionFormatSchema })),
+});
+
+export const verificationInputSchema = z.object({
+  questions: z.array(
+    z.object({ number: z.number(), stem: z.string(), options: optionsSchema }),
+  ),
+});
+
+export const tutorInputSchema = z.object({
+  language: languageSchema,
+  question: z.object({ stem: z.string(), options: optionsSchema }),
+  answerKey: z.object({
+    correctOption: letterSchema,
+    solution: z.string(),
+    commonMistakes: z.array(z.string()),
+  }),
+  isAnswered: z.boolean(),
+  childChoice: letterSchema.nullable(),
+  history: z.array(z.unknown()),
+  childMessage: z.string().nullable(),
+});
+
+export type GenerationInput = z.infer<typeof generationInputSchema>;
+export type TutorInput = z.infer<typeof tutorInputSchema>;
+
+export interface WrittenQuestion {
+  item: Omit<Item, 'difficulty'>;
+  /** What the fake picks when it is asked to solve the item, whatever the key says. */
+  answer: string;
+}
+
+/** Writes one item, in `format` if it can. */
+export type QuestionWriter = (
+  input: GenerationInput,
+  format: Item['format'],
+) => WrittenQuestion;

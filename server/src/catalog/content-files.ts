@@ -1,0 +1,108 @@
+import { readdir, readFile } from 'node:fs/promises';
+import { basename, join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { z } from 'zod';
+import { StartupError } from '../config.js';
+import { itemSchema, type Item } from '../questions/item.js';
+import {
+  chapterSchema,
+  notesSchema,
+  olympiadSchema,
+  type Chapter,
+  type Notes,
+  type Olympiad,
+} from './schemas.js';
+
+const CONTENT_DIRECTORY = fileURLToPath(
+  new URL('../../../content', import.meta.url),
+);
+const SEEDS_DIRECTORY = fileURLToPath(
+  new URL('../../seeds/questions', import.meta.url),
+);
+
+export interface Content {
+  olympiads: Olympiad[];
+  chapters: Chapter[];
+  notesByChapterId: Map<string, Notes>;
+  /** Not yet validated, so that `content:check` can report on each item. */
+  seedsByChapterId: Map<string, unknown[]>;
+}
+
+/** @throws StartupError that names `path` if the file is missing or does not match `schema`. */
+async function readJsonFile<T>(path: string, schema: z.ZodType<T>): Promise<T> {
+  try {
+    return schema.parse(JSON.parse(await readFile(path, 'utf8')));
+  } catch (error) {
+    const reason =
+      error instanceof z.ZodError ? z.prettifyError(error) : String(error);
+    throw new StartupError(`Cannot read ${path}:\n${reason}`);
+  }
+}
+
+async function listJsonFiles(directory: string): Promise<string[]> {
+  const names = await readdir(directory);
+  return names
+    .filter(name => name.endsWith('.json'))
+    .map(name => join(directory, name));
+}
+
+export function readChapters(): Promise<Chapter[]> {
+  return readJsonFile(
+    join(CONTENT_DIRECTORY, 'chapters.json'),
+    z.array(chapterSchema),
+  );
+}
+
+/** A seed file is named for its chapter. */
+export async function readSeedFiles(
+  paths: string[],
+): Promise<Content['seedsByChapterId']> {
+  const seedsByChapterId = new Map<string, unknown[]>();
+  for (const path of paths) {
+    seedsByChapterId.set(
+      basename(path, '.json'),
+      await readJsonFile(path, z.array(z.unknown())),
+    );
+  }
+  return seedsByChapterId;
+}
+
+async function readNotes(): Promise<Content['notesByChapterId']> {
+  const paths = await listJsonFiles(join(CONTENT_DIRECTORY, 'notes'));
+  const books = await Promise.all(
+    paths.map(path => readJsonFile(path, z.record(z.string(), notesSchema))),
+  );
+  return new Map(books.flatMap(book => Object.entries(book)));
+}
+
+export async function readContent(): Promise<Content> {
+  return {
+    olympiads: await readJsonFile(
+      join(CONTENT_DIRECTORY, 'olympiads.json'),
+      z.array(olympiadSchema),
+    ),
+    chapters: await readChapters(),
+    notesByChapterId: await readNotes(),
+    seedsByChapterId: await readSeedFiles(await listJsonFiles(SEEDS_DIRECTORY)),
+  };
+}
+
+export interface ChapterContent extends Chapter, Notes {
+  seeds: Item[];
+}
+
+/** Joins each chapter that has notes to those notes and its seed questions. */
+export function listChapterContents(content: Content): ChapterContent[] {
+  return content.chapters.flatMap(chapter => {
+    const notes = content.notesByChapterId.get(chapter.id);
+    const seeds = z
+      .array(itemSchema)
+      .safeParse(content.seedsByChapterId.get(chapter.id) ?? []);
+    if (!seeds.success) {
+      throw new StartupError(
+        `Invalid seed questions of ${chapter.id}:\n${z.prettifyError(seeds.error)}`,
+      );
+    }
+    return notes ? [{ ...chapter, ...notes, seeds: seeds.data }] : [];
+  });
+}

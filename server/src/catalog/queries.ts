@@ -1,0 +1,44 @@
+import { queryOptionalRow, queryRows, type Queryable } from '../db/query.js';
+
+export function findChapterNotes(db: Queryable, chapterId: string) {
+  return queryOptionalRow<{ chapterId: string; markdownBlocks: string[] }>(
+    db,
+    `SELECT id AS "chapterId", notes_markdown_blocks AS "markdownBlocks"
+     FROM chapters WHERE id = $1`,
+    [chapterId],
+  );
+}
+
+export interface ChapterStyle {
+  chapterId: string;
+  olympiadId: string;
+  /** The formats that the style gives a weight. */
+  formats: string[];
+}
+
+/**
+ * Resolves the paper style in which a child practises each chapter: the target
+ * Olympiad's, else that of the same body's exam in the subject, else SOF's.
+ */
+export function resolveStyles(
+  db: Queryable,
+  targetOlympiadId: string,
+  chapterIds: string[],
+): Promise<ChapterStyle[]> {
+  return queryRows(
+    db,
+    `SELECT chapters.id AS "chapterId", style.id AS "olympiadId",
+       ARRAY(SELECT jsonb_object_keys(style.style_profile -> 'formatWeights')) AS formats
+     FROM chapters
+     JOIN olympiads target ON target.id = $1
+     CROSS JOIN LATERAL (
+       SELECT id, style_profile FROM olympiads
+       WHERE chapters.subject = ANY (covered_subjects) AND body_id IN (target.body_id, 'sof')
+       ORDER BY id = target.id DESC, body_id = target.body_id DESC,
+         subject = chapters.subject DESC, subject = 'math' DESC, id
+       LIMIT 1
+     ) style
+     WHERE chapters.id = ANY ($2)`,
+    [targetOlympiadId, chapterIds],
+  );
+}

@@ -1,0 +1,111 @@
+import { z } from '@hono/zod-openapi';
+import { contentIdSchema } from '../http/schemas.js';
+
+export const subjectSchema = z
+  .enum(['math', 'science', 'english', 'hindi', 'sst', 'gk', 'reasoning'])
+  .openapi('Subject');
+
+export const classLevelSchema = z
+  .union([z.literal(6), z.literal(7), z.literal(8)])
+  .openapi('ClassLevel');
+
+export const difficultySchema = z
+  .enum(['easy', 'medium', 'hard'])
+  .openapi('Difficulty');
+
+export const questionFormatSchema = z
+  .enum([
+    'direct',
+    'word_problem',
+    'statements',
+    'assertion_reason',
+    'matching',
+    'fill_in_blank',
+    'odd_one_out',
+    'passage',
+    'data_table',
+  ])
+  .openapi('QuestionFormat');
+
+const textSchema = z.string().min(1);
+const optionalFigureSchema = z.number().positive().nullable();
+
+const paperPatternSchema = z.strictObject({
+  classes: z.array(classLevelSchema).min(1),
+  questionCount: optionalFigureSchema,
+  durationMinutes: optionalFigureSchema,
+  totalMarks: optionalFigureSchema,
+  negativeMarking: z.boolean().nullable(),
+  sections: z.array(
+    z.strictObject({
+      name: textSchema,
+      questionCount: optionalFigureSchema,
+      marksPerQuestion: optionalFigureSchema,
+    }),
+  ),
+});
+
+const styleProfileSchema = z.strictObject({
+  description: textSchema,
+  guidance: textSchema,
+  formatWeights: z
+    .partialRecord(questionFormatSchema, z.int().positive())
+    .refine(
+      weights => Object.values(weights).reduce((a, b) => a + b, 0) === 100,
+      'must sum to 100',
+    ),
+});
+
+export const olympiadSchema = z.strictObject({
+  id: contentIdSchema,
+  body: z.strictObject({
+    id: contentIdSchema,
+    name: textSchema,
+    shortName: textSchema,
+  }),
+  code: textSchema,
+  name: textSchema,
+  shortName: textSchema,
+  formerCode: textSchema.nullable(),
+  formerName: textSchema.nullable(),
+  subject: subjectSchema,
+  coveredSubjects: z.array(subjectSchema).min(1),
+  classes: z.array(classLevelSchema).min(1),
+  paperPattern: z.array(paperPatternSchema).min(1).nullable(),
+  styleProfile: styleProfileSchema,
+});
+
+export const chapterSchema = z.strictObject({
+  id: contentIdSchema,
+  subject: subjectSchema,
+  classLevel: classLevelSchema,
+  bookTitle: textSchema.nullable(),
+  partNumber: z.int().positive().nullable(),
+  ncertNo: z.int().positive().nullable(),
+  title: textSchema,
+  skillFocus: textSchema.nullable(),
+  topics: z.array(textSchema),
+});
+
+export const notesSchema = z.strictObject({
+  summary: textSchema,
+  markdownBlocks: z.array(textSchema).min(1),
+});
+
+export type Subject = z.infer<typeof subjectSchema>;
+export type Difficulty = z.infer<typeof difficultySchema>;
+export type QuestionFormat = z.infer<typeof questionFormatSchema>;
+export type StyleProfile = z.infer<typeof styleProfileSchema>;
+export type Olympiad = z.infer<typeof olympiadSchema>;
+export type Chapter = z.infer<typeof chapterSchema>;
+export type Notes = z.infer<typeof notesSchema>;
+
+export const SUBJECT_NAMES: Record<Subject, string> = {
+  math: 'Mathematics',
+  science: 'Science',
+  english: 'English',
+  hindi: 'Hindi',
+  sst: 'Social Science',
+  gk: 'General Knowledge',
+  reasoning: 'Logical Reasoning',
+};

@@ -1,0 +1,104 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import {
+  buildRequestBody,
+  parseCompletion,
+  parseErrorResponse,
+} from './chat-completions.js';
+import type { ModelConfig } from './config.js';
+import {
+  ModelError,
+  type LanguageModel,
+  type ModelReply,
+  type ModelRequest,
+} from './language-model.js';
+
+const MAX_ATTEMPT_COUNT = 3;
+const BASE_BACKOFF_MS = 500;
+
+function isTransient(error: unknown): error is ModelError {
+  return (
+    error instanceof ModelError &&
+    (error.kind === 'rate_limited' || error.kind === 'unavailable')
+  );
+}
+
+function describeNetworkError(error: unknown): string {
+  return String(error instanceof Error ? (error.cause ?? error.name) : error);
+}
+
+/**
+ * A client for the OpenAI-compatible chat completions protocol. It retries
+ * transient failures, and `request.timeoutMs` bounds all attempts together.
+ */
+export function createHttpModel(
+  config: ModelConfig,
+  wait: (delayMs: number) => Promise<unknown> = sleep,
+): LanguageModel {
+  const url = `${config.LLM_BASE_URL.replace(/\/+$/, '')}/chat/completions`;
+
+  async function sendRequest(request: ModelRequest, signal: AbortSignal) {
+    const body = JSON.stringify(buildRequestBody(config, request));
+    try {
+      const response = await fetch(url, {
+        method: 'POST',
+        headers: {
+          authorization: `Bearer ${config.LLM_API_KEY}`,
+          'content-type': 'application/json',
+        },
+        body,
+        signal,
+      });
+      return { response, text: await response.text() };
+    } catch (error) {
+      throw signal.aborted
+        ? new ModelError('timeout', `No reply within ${request.timeoutMs} ms`)
+        : new ModelError(
+            'unavailable',
+            `The request to LLM_BASE_URL failed: ${describeNetworkError(error)}`,
+          );
+    }
+  }
+
+  async function sendWithRetries(
+    request: ModelRequest,
+    signal: AbortSignal,
+  ): Promise<ModelReply> {
+    const deadline = Date.now() + request.timeoutMs;
+    for (let attemptNumber = 1; ; attemptNumber++) {
+      try {
+        const { response, text } = await sendRequest(request, signal);
+        if (!response.ok) {
+          throw parseErrorResponse(response, text);
+        }
+        return parseCompletion(text);
+      } catch (error) {
+        if (!isTransient(error) || attemptNumber === MAX_ATTEMPT_COUNT) {
+          throw error;
+        }
+        const backoffMs = Math.random() * BASE_BACKOFF_MS * 2 ** attemptNumber;
+        const delayMs = error.retryAfterMs + backoffMs;
+        if (Date.now() + delayMs >= deadline) {
+          throw error;
+        }
+        await wait(delayMs);
+      }
+    }
+  }
+
+  return {
+    async complete(request, callerSignal) {
+      // On Node 20, an AbortSignal.timeout() that only AbortSignal.any() refers to
+      // can be garbage collected before it fires.
+      const timeout = new AbortController();
+      const timer = setTimeout(() => {
+        timeout.abort();
+      }, request.timeoutMs);
+      const signals = [timeout.signal, callerSignal ?? []].flat();
+      try {
+        return await sendWithRetries(request, AbortSignal.any(signals));
+      } finally {
+        clearTimeout(timer);
+      }
+    },
+  };
+}

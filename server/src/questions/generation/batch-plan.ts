@@ -1,0 +1,59 @@
+import {
+  questionFormatSchema,
+  type Chapter,
+  type Difficulty,
+  type Olympiad,
+  type QuestionFormat,
+  type StyleProfile,
+} from '../../catalog/schemas.js';
+import type { Random } from '../shuffle.js';
+
+/** What a batch is about. It has nothing of any user, so neither has a prompt. */
+export interface BatchContext {
+  chapter: Pick<
+    Chapter,
+    'id' | 'subject' | 'classLevel' | 'title' | 'skillFocus' | 'topics'
+  > & { summary: string };
+  style: Pick<Olympiad, 'id' | 'shortName' | 'styleProfile'>;
+  difficulty: Difficulty;
+}
+
+export interface ItemPlan {
+  topic: string;
+  format: QuestionFormat;
+}
+
+/**
+ * Draws formats by systematic sampling: evenly spaced points from one random
+ * start. Even a batch of 5 then follows the weights closely.
+ */
+export function drawFormats(
+  weights: StyleProfile['formatWeights'],
+  count: number,
+  random: Random,
+): QuestionFormat[] {
+  const weightedFormats = questionFormatSchema.options.flatMap(format =>
+    Array.from({ length: weights[format] ?? 0 }, () => format),
+  );
+  const start = random();
+  return Array.from({ length: count }, (_, index) => {
+    const point = ((start + index) / count) * weightedFormats.length;
+    return weightedFormats[Math.floor(point)] ?? 'direct';
+  });
+}
+
+/** `topicOffset` advances with the pool, so that successive batches rotate over the topics. */
+export function planBatch(
+  { chapter, style }: BatchContext,
+  { count, topicOffset }: { count: number; topicOffset: number },
+  random: Random,
+): ItemPlan[] {
+  return drawFormats(style.styleProfile.formatWeights, count, random).map(
+    (format, index) => ({
+      topic:
+        chapter.topics[(topicOffset + index) % chapter.topics.length] ??
+        chapter.title,
+      format,
+    }),
+  );
+}

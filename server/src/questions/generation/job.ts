@@ -1,0 +1,128 @@
+import type { Pool } from 'pg';
+import { z } from 'zod';
+import { withTransaction } from '../../db/query.js';
+import type { WorkerDependencies } from '../../dependencies.js';
+import { ModelError, withAbortSignal } from '../../llm/language-model.js';
+import { rules } from '../../rules.js';
+import type { Item } from '../item.js';
+import { generateItems, removeDuplicates } from './pipeline.js';
+import {
+  findPendingBatch,
+  finishBatch,
+  insertBatchItems,
+  listMatchingHashes,
+  listRecentStems,
+  lockChapterPool,
+  type PendingBatch,
+} from './queries.js';
+
+const MAX_TRY_COUNT = 3;
+
+const payloadSchema = z.object({ batchId: z.string() });
+
+/** Checks for duplicates again: another batch may have stored one during verification. */
+function storeItems(pool: Pool, batch: PendingBatch, items: Item[]) {
+  return withTransaction(pool, async client => {
+    await lockChapterPool(client, batch.chapter.id);
+    const newItems = await removeDuplicates(items, hashes =>
+      listMatchingHashes(client, batch.chapter.id, hashes),
+    );
+    await insertBatchItems(client, batch, newItems);
+    return newItems.length;
+  });
+}
+
+/** Returns the number of questions that it stored. */
+async function runTry(
+  { pool, languageModel, logger }: WorkerDependencies,
+  batch: PendingBatch,
+  count: number,
+  topicOffset: number,
+): Promise<number> {
+  const { items, dropReasons } = await generateItems(languageModel, batch, {
+    count,
+    topicOffset,
+    recentStems: await listRecentStems(pool, batch),
+    findPooledHashes: hashes =>
+      listMatchingHashes(pool, batch.chapter.id, hashes),
+    random: Math.random,
+  });
+  const storedCount = await storeItems(pool, batch, items);
+  logger.info({ count, storedCount, dropReasons }, 'questions generated');
+  return storedCount;
+}
+
+/**
+ * Asks for a whole batch, and again for what was dropped while the demand is unmet.
+ * Returns whether it was met. The demand may be met before the job starts.
+ */
+async function fillBatch(
+  dependencies: WorkerDependencies,
+  batch: PendingBatch,
+): Promise<boolean> {
+  const { batchSize } = rules.session;
+  const requiredCount = Math.min(
+    batchSize,
+    batch.targetCount - batch.generatedCount,
+  );
+  let storedCount = 0;
+  let maxCount = batchSize;
+  for (let tryIndex = 0; tryIndex < MAX_TRY_COUNT; tryIndex++) {
+    if (storedCount >= requiredCount) {
+      break;
+    }
+    const count = Math.min(maxCount, batchSize - storedCount);
+    const topicOffset = batch.generatedCount + tryIndex * batchSize;
+    try {
+      storedCount += await runTry(dependencies, batch, count, topicOffset);
+    } catch (error) {
+      if (!(error instanceof ModelError)) {
+        throw error;
+      }
+      dependencies.logger[error.logLevel](
+        { err: error, kind: error.kind },
+        'question generation failed',
+      );
+      // The client has already retried whatever a repeat of the request could fix.
+      if (!error.isCausedByReply) {
+        break;
+      }
+      if (error.kind === 'truncated') {
+        maxCount = Math.ceil(count / 2);
+      }
+    }
+  }
+  return storedCount >= requiredCount;
+}
+
+/** The `generate_questions` task. It always ends the batch, because children poll for that. */
+export async function runGenerationJob(
+  { pool, clock, logger, languageModel }: WorkerDependencies,
+  payload: unknown,
+  signal: AbortSignal,
+): Promise<void> {
+  const batch = await findPendingBatch(
+    pool,
+    payloadSchema.parse(payload).batchId,
+  );
+  if (!batch) {
+    return;
+  }
+  const dependencies = {
+    pool,
+    clock,
+    languageModel: withAbortSignal(languageModel, signal),
+    logger: logger.child({
+      chapterId: batch.chapter.id,
+      olympiadId: batch.style.id,
+      difficulty: batch.difficulty,
+    }),
+  };
+  let isFilled = false;
+  try {
+    isFilled = await fillBatch(dependencies, batch);
+  } finally {
+    const status = isFilled ? 'succeeded' : 'failed';
+    await finishBatch(pool, batch.id, status, clock.now());
+  }
+}

@@ -1,0 +1,107 @@
+import type { LanguageModel } from '../../llm/language-model.js';
+import { parseReply } from '../../llm/parse-reply.js';
+import { computeHashes, isDuplicate, type ItemHashes } from '../hashing.js';
+import { getLanguage, type Item } from '../item.js';
+import { shuffleOptions, type Random } from '../shuffle.js';
+import {
+  validateItem,
+  type ValidationReason,
+} from '../validation/validate-item.js';
+import { planBatch, type BatchContext } from './batch-plan.js';
+import {
+  buildGenerationRequest,
+  generationReplySchema,
+} from './generation-prompt.js';
+import { verifyItems, type Verdict } from './verification.js';
+
+const MAX_RECENT_STEM_LENGTH = 200;
+
+export type DropReason =
+  ValidationReason | 'duplicate' | Exclude<Verdict, 'verified'>;
+
+export interface GenerationOptions {
+  count: number;
+  topicOffset: number;
+  /** Shown to the model as questions to avoid. */
+  recentStems: string[];
+  /** Returns the hashes of the chapter's questions that may equal one of `candidates`. */
+  findPooledHashes: (candidates: ItemHashes[]) => Promise<ItemHashes[]>;
+  random: Random;
+}
+
+export interface GenerationResult {
+  items: Item[];
+  dropReasons: DropReason[];
+}
+
+/** Keeps the items that repeat neither a pooled question nor an earlier item. */
+export async function removeDuplicates(
+  items: Item[],
+  findPooledHashes: GenerationOptions['findPooledHashes'],
+): Promise<Item[]> {
+  const knownHashes = [...(await findPooledHashes(items.map(computeHashes)))];
+  return items.filter(item => {
+    const hashes = computeHashes(item);
+    const isNew = !knownHashes.some(known => isDuplicate(known, hashes));
+    knownHashes.push(hashes);
+    return isNew;
+  });
+}
+
+async function requestCandidates(
+  model: LanguageModel,
+  context: BatchContext,
+  options: GenerationOptions,
+): Promise<unknown[]> {
+  const plan = planBatch(context, options, options.random);
+  const recentStems = options.recentStems.map(stem =>
+    stem.slice(0, MAX_RECENT_STEM_LENGTH),
+  );
+  const reply = await model.complete(
+    buildGenerationRequest(context, plan, recentStems),
+  );
+  return parseReply(reply.text, generationReplySchema)
+    .items.slice(0, options.count)
+    .map(item => Object.assign({}, item, { difficulty: context.difficulty }));
+}
+
+/**
+ * One try: ask, validate, drop duplicates, shuffle and verify. It rejects with a
+ * `ModelError` if either model call fails, so no item leaves here unverified.
+ */
+export async function generateItems(
+  model: LanguageModel,
+  context: BatchContext,
+  options: GenerationOptions,
+): Promise<GenerationResult> {
+  const candidates = await requestCandidates(model, context, options);
+
+  const language = getLanguage(context.chapter.subject);
+  const results = candidates.map(item => validateItem(item, language));
+  const validItems = results.flatMap(result =>
+    result.isValid ? [result.item] : [],
+  );
+  const newItems = await removeDuplicates(validItems, options.findPooledHashes);
+
+  // Shuffling first keeps the solver from agreeing through a shared position bias.
+  const verdicts = await verifyItems(
+    model,
+    context.chapter,
+    newItems.map(item => shuffleOptions(item, options.random)),
+  );
+
+  return {
+    items: verdicts.flatMap(({ item, verdict }) =>
+      verdict === 'verified' ? [item] : [],
+    ),
+    dropReasons: [
+      ...results.flatMap(result => (result.isValid ? [] : [result.reason])),
+      ...Array<DropReason>(validItems.length - newItems.length).fill(
+        'duplicate',
+      ),
+      ...verdicts.flatMap(({ verdict }) =>
+        verdict === 'verified' ? [] : [verdict],
+      ),
+    ],
+  };
+}

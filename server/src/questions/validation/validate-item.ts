@@ -1,0 +1,75 @@
+import { normalizeText } from '../hashing.js';
+import { itemSchema, type Item, type Language } from '../item.js';
+import { findLayoutProblem } from './layout.js';
+import { findMarkupProblem, type TextKind } from './markup.js';
+import { findFigureReference, findOptionReference } from './references.js';
+
+function findUnsupportedMarkup(item: Item): string | null {
+  const fields: [string, TextKind, string[]][] = [
+    ['stem', 'rich', [item.stem]],
+    ['options', 'plain', item.options],
+    ['solution', 'rich', [item.solution]],
+    ['commonMistakes', 'plain', item.commonMistakes],
+  ];
+  for (const [field, kind, texts] of fields) {
+    const problem = texts
+      .map(text => findMarkupProblem(text, kind))
+      .find(Boolean);
+    if (problem) {
+      return `${field} has ${problem}`;
+    }
+  }
+  return null;
+}
+
+function findRepeatedOption(item: Item): string | null {
+  const options = item.options.map(normalizeText);
+  return (
+    options.find((option, index) => options.indexOf(option) !== index) ?? null
+  );
+}
+
+function findLanguageProblem(item: Item, language: Language): string | null {
+  const isInHindi = [item.stem, item.solution].every(text =>
+    /\p{Script=Devanagari}/u.test(text),
+  );
+  return language === 'Hindi' && !isInHindi
+    ? 'the stem and the solution must be in Devanagari'
+    : null;
+}
+
+const CHECKS = [
+  ['unsupported_markup', findUnsupportedMarkup],
+  ['repeated_option', findRepeatedOption],
+  ['figure_reference', findFigureReference],
+  ['option_reference', findOptionReference],
+  ['wrong_language', findLanguageProblem],
+  ['wrong_layout', findLayoutProblem],
+] as const;
+
+export type ValidationReason = 'malformed' | (typeof CHECKS)[number][0];
+
+export type ValidationResult =
+  | { isValid: true; item: Item }
+  | { isValid: false; reason: ValidationReason; detail: string };
+
+/** Validates one seed or generated item, and returns it trimmed and in NFC. */
+export function validateItem(
+  candidate: unknown,
+  language: Language,
+): ValidationResult {
+  const parsed = itemSchema.safeParse(candidate);
+  if (!parsed.success) {
+    const detail = parsed.error.issues
+      .map(issue => `${issue.path.join('.')}: ${issue.message}`)
+      .join('; ');
+    return { isValid: false, reason: 'malformed', detail };
+  }
+  for (const [reason, findProblem] of CHECKS) {
+    const detail = findProblem(parsed.data, language);
+    if (detail !== null) {
+      return { isValid: false, reason, detail };
+    }
+  }
+  return { isValid: true, item: parsed.data };
+}

@@ -1,0 +1,82 @@
+import { extractNumbers, normalizeText } from '../questions/hashing.js';
+import {
+  getCorrectOption,
+  OPTION_LETTERS,
+  type Item,
+} from '../questions/item.js';
+
+type Question = Pick<Item, 'stem' | 'options' | 'correctIndex'>;
+
+const WORD_PATTERN =
+  /(?:(?<![\p{L}\p{N}] ?)[−-](?=\d))?\p{Nd}+(?:[.,/]\p{Nd}+)*|[\p{L}\p{M}]+|[^\s\p{P}]/gu;
+const STEP_NUMBER_PATTERN = /^\d+\. |\bstep \d+/gim;
+const SENTENCE_END_PATTERN = /(?<=[.!?।])\s+/;
+const VERDICT_PATTERN =
+  /\b(?:answer is|is (?:the )?(?:correct|right|answer|odd one)|(?:correct|right) (?:option|choice|one) is)\b|उत्तर है|सही (?:उत्तर|विकल्प|है)/i;
+const STATEMENT_VERDICT_PATTERN =
+  /(?<!(?:whether|if) )\b(?:statement I{1,3}|both statements) (?:is|are) (?:true|false|correct|incorrect|right|wrong)\b|कथन I{1,3} (?:सही|गलत|सत्य|असत्य) है(?! या)/i;
+
+// Small counts ("2 steps", "the last 1") occur in most hints, whatever the answer.
+const COMMON_WORD_PATTERN = /^(?:\d|\p{L}[\p{L}\p{M}]{0,2})$/u;
+
+/** Joins the words of `text` so that `includes` matches only whole words and numbers. */
+function toWordSequence(text: string): string {
+  const words = normalizeText(text).toLowerCase().match(WORD_PATTERN) ?? [];
+  return ` ${words.join(' ').replaceAll(',', '')} `;
+}
+
+function containsPhrase(text: string, phrase: string): boolean {
+  return toWordSequence(text).includes(toWordSequence(phrase));
+}
+
+/** "45 L" is given away by "45" alone, unless the options differ only in their units. */
+function getAnswerPhrase(question: Question): string {
+  const answer = getCorrectOption(question);
+  const [number, ...otherNumbers] = extractNumbers(answer);
+  const isIdentifiedByNumber =
+    number !== undefined &&
+    otherNumbers.length === 0 &&
+    question.options.filter(option => extractNumbers(option).includes(number))
+      .length === 1;
+  return isIdentifiedByNumber ? number : answer;
+}
+
+function namesCorrectLetter(hint: string, question: Question): boolean {
+  const letter = OPTION_LETTERS[question.correctIndex];
+  return new RegExp(
+    `(?:[Oo]ption|[Cc]hoice|[Aa]nswer is|[Cc]hoose|[Pp]ick|विकल्प) \\(?${letter}\\b`,
+  ).test(hint);
+}
+
+function statesAnswer(hint: string, question: Question): boolean {
+  const phrase = getAnswerPhrase(question);
+  const isUnremarkable =
+    containsPhrase(question.stem, phrase) ||
+    COMMON_WORD_PATTERN.test(phrase) ||
+    question.options.every(option => containsPhrase(hint, option));
+  if (!isUnremarkable) {
+    return containsPhrase(hint, phrase);
+  }
+  return hint
+    .split(SENTENCE_END_PATTERN)
+    .filter(sentence => !sentence.endsWith('?'))
+    .some(
+      sentence =>
+        containsPhrase(sentence, phrase) &&
+        (VERDICT_PATTERN.test(sentence) ||
+          toWordSequence(sentence).endsWith(` =${toWordSequence(phrase)}`)),
+    );
+}
+
+/**
+ * Catches a hint that gives the answer away literally. Paraphrases are left to
+ * the model's review of the hint.
+ */
+export function leaksAnswer(hint: string, question: Question): boolean {
+  const text = hint.replaceAll('**', '').replace(STEP_NUMBER_PATTERN, '');
+  return (
+    namesCorrectLetter(text, question) ||
+    STATEMENT_VERDICT_PATTERN.test(text) ||
+    statesAnswer(text, question)
+  );
+}

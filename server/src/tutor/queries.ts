@@ -1,0 +1,149 @@
+import type { PoolClient } from 'pg';
+import type { CalendarDate } from '../dates.js';
+import {
+  execute,
+  queryOptionalRow,
+  queryRow,
+  queryRows,
+  type Queryable,
+} from '../db/query.js';
+import type { TutorContext } from './tutor-prompt.js';
+
+export interface Topic {
+  childId: string;
+  questionId: string;
+}
+
+export interface ThreadRow extends Topic {
+  id: string;
+  isExplained: boolean;
+}
+
+export interface TurnRow {
+  id: string;
+  role: 'student' | 'tutor';
+  text: string;
+  at: Date;
+}
+
+interface QuestionContext extends Pick<TutorContext, 'chapter' | 'question'> {
+  /** From the child's latest session with the question; null if that has none. */
+  attempt: { chosenIndex: number | null } | null;
+}
+
+const THREAD_COLUMNS = `tutor_threads.id, child_id AS "childId", question_id AS "questionId",
+  is_explained AS "isExplained"`;
+
+export function findThreadByTopic(
+  db: Queryable,
+  { childId, questionId }: Topic,
+): Promise<ThreadRow | undefined> {
+  return queryOptionalRow(
+    db,
+    `SELECT ${THREAD_COLUMNS} FROM tutor_threads WHERE child_id = $1 AND question_id = $2`,
+    [childId, questionId],
+  );
+}
+
+export function findOwnedThread(
+  db: Queryable,
+  accountId: string,
+  threadId: string,
+): Promise<ThreadRow | undefined> {
+  return queryOptionalRow(
+    db,
+    `SELECT ${THREAD_COLUMNS} FROM tutor_threads JOIN children ON children.id = child_id
+     WHERE tutor_threads.id = $1 AND account_id = $2`,
+    [threadId, accountId],
+  );
+}
+
+export function upsertThread(
+  client: PoolClient,
+  { childId, questionId }: Topic,
+  isExplained: boolean,
+): Promise<ThreadRow> {
+  return queryRow(
+    client,
+    `INSERT INTO tutor_threads (child_id, question_id, is_explained) VALUES ($1, $2, $3)
+     ON CONFLICT (child_id, question_id)
+     DO UPDATE SET is_explained = tutor_threads.is_explained OR excluded.is_explained
+     RETURNING ${THREAD_COLUMNS}`,
+    [childId, questionId, isExplained],
+  );
+}
+
+export function listTurns(db: Queryable, threadId: string): Promise<TurnRow[]> {
+  return queryRows(
+    db,
+    `SELECT id, role, text, created_at AS at FROM tutor_turns
+     WHERE thread_id = $1 ORDER BY sequence_number`,
+    [threadId],
+  );
+}
+
+export async function insertTurn(
+  client: PoolClient,
+  threadId: string,
+  turn: TurnRow,
+): Promise<void> {
+  await execute(
+    client,
+    'INSERT INTO tutor_turns (thread_id, id, role, text, created_at) VALUES ($1, $2, $3, $4, $5)',
+    [threadId, turn.id, turn.role, turn.text, turn.at],
+  );
+}
+
+export function getQuestionContext(
+  db: Queryable,
+  { childId, questionId }: Topic,
+): Promise<QuestionContext> {
+  return queryRow(
+    db,
+    `SELECT json_build_object('subject', subject, 'classLevel', class_level, 'title', title) AS chapter,
+       json_build_object('format', format, 'stem', stem, 'options', options,
+         'correctIndex', correct_index, 'solution', solution,
+         'commonMistakes', common_mistakes) AS question,
+       (SELECT CASE WHEN attempts.id IS NOT NULL
+                 THEN json_build_object('chosenIndex', chosen_index) END
+        FROM sessions
+        JOIN session_questions slot ON slot.session_id = sessions.id AND slot.question_id = $2
+        LEFT JOIN attempts ON attempts.session_id = sessions.id AND attempts.question_id = $2
+        WHERE sessions.child_id = $1
+        ORDER BY started_at DESC LIMIT 1) AS attempt
+     FROM questions JOIN chapters ON chapters.id = chapter_id
+     WHERE questions.id = $2`,
+    [childId, questionId],
+  );
+}
+
+/** Counts a message unless the account is at `maxCount`. Returns whether it was counted. */
+export async function incrementDailyUsage(
+  db: Queryable,
+  accountId: string,
+  date: CalendarDate,
+  maxCount: number,
+): Promise<boolean> {
+  const row = await queryOptionalRow(
+    db,
+    `INSERT INTO tutor_daily_usage AS usage (account_id, date, message_count) VALUES ($1, $2, 1)
+     ON CONFLICT (account_id, date) DO UPDATE SET message_count = usage.message_count + 1
+     WHERE usage.message_count < $3
+     RETURNING message_count`,
+    [accountId, date, maxCount],
+  );
+  return row !== undefined;
+}
+
+export async function decrementDailyUsage(
+  db: Queryable,
+  accountId: string,
+  date: CalendarDate,
+): Promise<void> {
+  await execute(
+    db,
+    `UPDATE tutor_daily_usage SET message_count = message_count - 1
+     WHERE account_id = $1 AND date = $2`,
+    [accountId, date],
+  );
+}

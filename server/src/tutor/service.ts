@@ -1,0 +1,176 @@
+import { randomUUID } from 'node:crypto';
+import type { PoolClient } from 'pg';
+import { getOwnedChild, lockOwnedChild } from '../children/access.js';
+import { withTransaction, type Queryable } from '../db/query.js';
+import type { WorkerDependencies } from '../dependencies.js';
+import { ApiError, createNotFoundError } from '../http/errors.js';
+import { requireServedQuestion } from '../questions/queries.js';
+import { rules } from '../rules.js';
+import {
+  findOwnedThread,
+  findThreadByTopic,
+  getQuestionContext,
+  insertTurn,
+  listTurns,
+  upsertThread,
+  type ThreadRow,
+  type Topic,
+  type TurnRow,
+} from './queries.js';
+import { requestReply } from './request-reply.js';
+
+interface Thread {
+  id: string;
+  questionId: string;
+  turns: TurnRow[];
+  remainingMessageCount: number;
+}
+
+interface TutorMessage {
+  id: string;
+  threadId: string;
+  message: string;
+  chosenIndex: number | null;
+}
+
+async function loadThread(db: Queryable, row: ThreadRow): Promise<Thread> {
+  const turns = await listTurns(db, row.id);
+  const messageCount = turns.filter(turn => turn.role === 'student').length;
+  return {
+    id: row.id,
+    questionId: row.questionId,
+    turns,
+    remainingMessageCount: rules.tutor.maxMessageCount - messageCount,
+  };
+}
+
+/** The device's `chosenIndex` comes first, because its attempt may not have synced yet. */
+async function loadQuestionState(
+  db: Queryable,
+  topic: Topic,
+  chosenIndex: number | null,
+) {
+  const { chapter, question, attempt } = await getQuestionContext(db, topic);
+  return {
+    chapter,
+    question,
+    isAnswered: chosenIndex !== null || attempt !== null,
+    chosenIndex: chosenIndex ?? attempt?.chosenIndex ?? null,
+  };
+}
+
+async function appendTurns(
+  client: PoolClient,
+  topic: Topic,
+  isAnswered: boolean,
+  turns: TurnRow[],
+): Promise<Thread> {
+  const row = await upsertThread(client, topic, isAnswered);
+  for (const turn of turns) {
+    await insertTurn(client, row.id, turn);
+  }
+  return loadThread(client, row);
+}
+
+/** A thread that has only had hints owes the child an explanation once they have answered. */
+function isUpToDate(row: ThreadRow, isAnswered: boolean): boolean {
+  return row.isExplained || !isAnswered;
+}
+
+/** Gets or creates the thread of a child and question. Its opening replies use no turn. */
+export async function openThread(
+  dependencies: WorkerDependencies,
+  accountId: string,
+  request: Topic & { chosenIndex: number | null },
+): Promise<Thread> {
+  const { pool, clock } = dependencies;
+  await getOwnedChild(pool, accountId, request.childId);
+  await requireServedQuestion(pool, request.childId, request.questionId);
+  const state = await loadQuestionState(pool, request, request.chosenIndex);
+  const row = await findThreadByTopic(pool, request);
+  if (row && isUpToDate(row, state.isAnswered)) {
+    return loadThread(pool, row);
+  }
+
+  const thread = row && (await loadThread(pool, row));
+  let text: string;
+  try {
+    text = await requestReply(dependencies, accountId, {
+      ...state,
+      history: thread?.turns ?? [],
+      message: null,
+    });
+  } catch (error) {
+    // The history needs no model; the explanation is added on a later visit.
+    if (thread && error instanceof ApiError) {
+      return thread;
+    }
+    throw error;
+  }
+
+  return withTransaction(pool, async client => {
+    await lockOwnedChild(client, accountId, request.childId);
+    const latestRow = await findThreadByTopic(client, request);
+    return latestRow && isUpToDate(latestRow, state.isAnswered)
+      ? loadThread(client, latestRow)
+      : appendTurns(client, request, state.isAnswered, [
+          { id: randomUUID(), role: 'tutor', text, at: clock.now() },
+        ]);
+  });
+}
+
+/**
+ * Returns false for a message that the thread already has.
+ * @throws ApiError `tutor_turn_limit_reached` for a new message beyond the limit.
+ */
+function acceptsMessage(thread: Thread, messageId: string): boolean {
+  if (thread.turns.some(turn => turn.id === messageId)) {
+    return false;
+  }
+  if (thread.remainingMessageCount <= 0) {
+    throw new ApiError(
+      'tutor_turn_limit_reached',
+      `Thread ${thread.id} already has ${rules.tutor.maxMessageCount} follow-ups`,
+    );
+  }
+  return true;
+}
+
+/**
+ * No connection or lock is held while the model replies. The limit is checked again
+ * under the lock, where the message and its reply are stored together or not at all.
+ */
+export async function sendMessage(
+  dependencies: WorkerDependencies,
+  accountId: string,
+  { id, threadId, message, chosenIndex }: TutorMessage,
+): Promise<Thread> {
+  const { pool, clock } = dependencies;
+  const row = await findOwnedThread(pool, accountId, threadId);
+  if (!row) {
+    throw createNotFoundError('Thread', threadId);
+  }
+  const thread = await loadThread(pool, row);
+  if (!acceptsMessage(thread, id)) {
+    return thread;
+  }
+
+  const sentAt = clock.now();
+  const state = await loadQuestionState(pool, row, chosenIndex);
+  const text = await requestReply(dependencies, accountId, {
+    ...state,
+    history: thread.turns,
+    message,
+  });
+
+  return withTransaction(pool, async client => {
+    await lockOwnedChild(client, accountId, row.childId);
+    const latestThread = await loadThread(client, row);
+    return acceptsMessage(latestThread, id)
+      ? appendTurns(client, row, state.isAnswered, [
+          { id, role: 'student', text: message, at: sentAt },
+          { id: randomUUID(), role: 'tutor', text, at: clock.now() },
+        ])
+      : latestThread;
+  });
+}
