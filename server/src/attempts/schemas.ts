@@ -4,23 +4,17 @@ import {
   instantSchema,
   uuidSchema,
 } from '../http/schemas.js';
+import { optionIndexSchema } from '../questions/item.js';
 import { rules } from '../rules.js';
 
 const MAX_ATTEMPTS_PER_REQUEST = 100;
-const MAX_OPTION_INDEX = 3;
 const MAX_DURATION_SEC = rules.session.abandonAfterHours * 3600;
-
-export const chosenIndexSchema = z
-  .int()
-  .min(0)
-  .max(MAX_OPTION_INDEX)
-  .nullable();
 
 export const attemptSchema = z
   .object({
     id: uuidSchema,
     questionId: uuidSchema,
-    chosenIndex: chosenIndexSchema,
+    chosenIndex: optionIndexSchema.nullable(),
     timeSec: z.int().min(0).max(rules.session.maxSecondsPerVisit),
     answeredAt: instantSchema,
     localDate: calendarDateSchema,

@@ -59,7 +59,7 @@ export async function getProgress(
 
 /** Also starts generating questions if needed, so that they are ready when the child has read. */
 export function markNotesRead(
-  { pool }: AppDependencies,
+  { pool, clock }: AppDependencies,
   accountId: string,
   childId: string,
   chapterId: string,
@@ -69,7 +69,11 @@ export function markNotesRead(
     if (!(await setNotesRead(client, childId, chapterId))) {
       throw createNotFoundError('Chapter', chapterId);
     }
-    await enqueueReplenishment(client, { childId, chapterId });
+    await enqueueReplenishment(client, {
+      childId,
+      chapterId,
+      now: clock.now(),
+    });
   });
 }
 

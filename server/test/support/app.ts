@@ -1,13 +1,11 @@
-import { runOnce } from 'graphile-worker';
 import { beforeEach, onTestFinished } from 'vitest';
 import { FakeClock } from '../../dev/fake-clock.js';
 import { createFakeGoogle } from '../../dev/fake-google.js';
 import { FakeMailer } from '../../dev/fake-mailer.js';
 import { FakeModel } from '../../dev/fake-model/fake-model.js';
+import { runDueJobs } from '../../dev/run-due-jobs.js';
 import { createApp } from '../../src/app.js';
-import { createJobLogger } from '../../src/jobs/logger.js';
 import { startWorker } from '../../src/jobs/runner.js';
-import { createTasks } from '../../src/jobs/tasks.js';
 import { createLogger } from '../../src/logger.js';
 import { createClient } from './client.js';
 import { createTestDatabase } from './database.js';
@@ -52,13 +50,7 @@ export async function createTestApp(overrides = {}) {
     google,
     client: createAppClient(dependencies),
 
-    /** Runs the jobs that are due, one at a time, until none is left. */
-    runJobs: () =>
-      runOnce({
-        pgPool: pool,
-        logger: createJobLogger(dependencies.logger),
-        taskList: createTasks(dependencies),
-      }),
+    runJobs: () => runDueJobs(dependencies),
 
     /** Runs a real worker until the current test ends. */
     async startWorker(options = {}) {
