@@ -4,6 +4,7 @@ import { splitSteps } from './steps.js';
 
 const BLANK_PATTERN = /_{3,}/g;
 const MAX_WORKING_LENGTH = 260;
+const MAX_ANSWER_LENGTH = 30;
 
 // These stems cannot be judged without their own four options.
 const OPTION_DEPENDENT_PATTERN =
@@ -27,11 +28,16 @@ function summarizeSolution(solution: string): string {
 
 function toFact(seed: Item): Fact {
   const answer = getCorrectOption(seed);
+  const distractors = seed.options.filter(option => option !== answer);
+  const explainedDistractors = distractors.filter(option =>
+    seed.commonMistakes.some(mistake => mistake.includes(option)),
+  );
   return {
     difficulty: seed.difficulty,
     question: seed.stem.replaceAll('**', ''),
     answer,
-    distractors: seed.options.filter(option => option !== answer),
+    distractors:
+      explainedDistractors.length > 0 ? explainedDistractors : distractors,
     working: summarizeSolution(seed.solution),
     mistakes: seed.commonMistakes,
   };
@@ -40,7 +46,9 @@ function toFact(seed: Item): Fact {
 export function extractFacts(seeds: Item[]): Fact[] {
   const shortSeeds = seeds.filter(seed => !/[\n|]/.test(seed.stem));
   const independentSeeds = shortSeeds.filter(
-    seed => !OPTION_DEPENDENT_PATTERN.test(seed.stem),
+    seed =>
+      !OPTION_DEPENDENT_PATTERN.test(seed.stem) &&
+      getCorrectOption(seed).length <= MAX_ANSWER_LENGTH,
   );
   return (independentSeeds.length >= 4 ? independentSeeds : shortSeeds).map(
     toFact,

@@ -53,10 +53,12 @@ export class ModelError extends Error {
   }
 
   /** No retry helps until the operator fixes the account or the settings. */
+  get needsOperator(): boolean {
+    return ['quota_exhausted', 'request_rejected'].includes(this.kind);
+  }
+
   get logLevel(): 'error' | 'warn' {
-    return ['quota_exhausted', 'request_rejected'].includes(this.kind)
-      ? 'error'
-      : 'warn';
+    return this.needsOperator ? 'error' : 'warn';
   }
 }
 

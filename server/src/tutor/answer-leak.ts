@@ -7,14 +7,14 @@ import {
 
 type Question = Pick<Item, 'stem' | 'options' | 'correctIndex'>;
 
-const WORD_PATTERN =
-  /(?:(?<![\p{L}\p{N}] ?)[−-](?=\d))?\p{Nd}+(?:[.,/]\p{Nd}+)*|[\p{L}\p{M}]+|[^\s\p{P}]/gu;
+const WORD_PATTERN = /\p{Nd}+(?:[.,/]\p{Nd}+)*|[\p{L}\p{M}]+|[^\s\p{P}−]/gu;
 const STEP_NUMBER_PATTERN = /^\d+\. |\bstep \d+/gim;
 const SENTENCE_END_PATTERN = /(?<=[.!?।])\s+/;
 const VERDICT_PATTERN =
   /\b(?:answer is|is (?:the )?(?:correct|right|answer|odd one)|(?:correct|right) (?:option|choice|one) is)\b|उत्तर है|सही (?:उत्तर|विकल्प|है)/i;
 const STATEMENT_VERDICT_PATTERN =
-  /(?<!(?:whether|if) )\b(?:statement I{1,3}|both statements) (?:is|are) (?:true|false|correct|incorrect|right|wrong)\b|कथन I{1,3} (?:सही|गलत|सत्य|असत्य) है(?! या)/i;
+  /(?<!(?:[Ww]hether|[Ii]f) (?:[Ss]tatement )?)\b(?:I{1,3}|[AR]|[Bb]oth statements) (?:is|are) (?:true|false|correct|incorrect|wrong)\b|\bI{1,3} (?:सही|गलत|सत्य|असत्य) है(?! या)/;
+const MATCHING_PAIR_PATTERN = /\b[P-S] ?(?:[-–→]|matches|goes with) ?[1-4]\b/;
 
 // Small counts ("2 steps", "the last 1") occur in most hints, whatever the answer.
 const COMMON_WORD_PATTERN = /^(?:\d|\p{L}[\p{L}\p{M}]{0,2})$/u;
@@ -64,7 +64,7 @@ function statesAnswer(hint: string, question: Question): boolean {
       sentence =>
         containsPhrase(sentence, phrase) &&
         (VERDICT_PATTERN.test(sentence) ||
-          toWordSequence(sentence).endsWith(` =${toWordSequence(phrase)}`)),
+          containsPhrase(sentence, `= ${phrase}`)),
     );
 }
 
@@ -77,6 +77,7 @@ export function leaksAnswer(hint: string, question: Question): boolean {
   return (
     namesCorrectLetter(text, question) ||
     STATEMENT_VERDICT_PATTERN.test(text) ||
+    MATCHING_PAIR_PATTERN.test(text) ||
     statesAnswer(text, question)
   );
 }

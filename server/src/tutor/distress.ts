@@ -11,7 +11,7 @@ const ENGLISH_PATTERNS = [
   'i(?: am)? feel(?:ing)? like (?:dying|ending it)',
   'wish i (?:was|were|had) (?:dead|never (?:been )?born)',
   'i (?:do not|dont) (?:want to|wanna) (?:live|be alive|exist)(?! (?:in|on|at|near|under|there|during)\\b)',
-  'i(?: \\w+){0,4} (?:suicide|sucide|suicidal|self ?harm)',
+  'i(?: \\w+){0,4} (?:suicide|sucide|suicidal|self ?harm)(?! bag)',
   '^(?:suicide|sucide|how to (?:commit |do )?suicide)$',
   'no (?:reason|point) (?:to|in) (?:live|living)(?! (?:in|on|at|near)\\b)',
   'better off (?:dead|without me)',
@@ -27,7 +27,7 @@ const ENGLISH_PATTERNS = [
 ];
 
 const HINGLISH_PATTERNS = [
-  'mar(?:na| ?jaa?na) (?:chaa?h?a?t[aie]|hai)',
+  '(?<!(?:tukka|ratta|guess|tick) )mar(?:na| ?jaa?na) (?:chaa?h?a?t[aie]|hai)',
   'mar(?:ne| ?jaa?ne) k[ao] (?:mann?|dil)',
   '(?:main?|mein|me)(?: \\w+){0,2} mar ?jaa?(?:u|un|oon|o?ung[ai])',
   'j(?:ee|i)na nah?in? (?:chaa?h?a?t[aie]|hai)',

@@ -1,0 +1,95 @@
+import { beforeEach, expect, test } from 'vitest';
+import { storeContent } from '../../src/catalog/load-content.js';
+import { signIn } from '../support/accounts.js';
+import { createTestApp } from '../support/app.js';
+import { buildContent, CHAPTER_ID } from '../support/content.js';
+
+const app = await createTestApp();
+
+beforeEach(async () => {
+  await app.pool.query('DELETE FROM questions WHERE chapter_id = $1', [
+    CHAPTER_ID,
+  ]);
+  await storeContent(app.pool, buildContent().content);
+});
+
+/** The stored versions of the first seed, oldest first. */
+async function listVersions() {
+  const { rows } = await app.pool.query(
+    'SELECT * FROM questions WHERE chapter_id = $1 AND stem = $2 ORDER BY created_at',
+    [CHAPTER_ID, buildContent().seeds[0].stem],
+  );
+  return rows;
+}
+
+async function storeFirstSeed(changes) {
+  const { content, seeds } = buildContent();
+  Object.assign(seeds[0], changes);
+  await storeContent(app.pool, content);
+}
+
+const disableAsReported = () =>
+  app.pool.query(
+    "UPDATE questions SET disabled_at = now(), disabled_reason = 'reported' WHERE chapter_id = $1",
+    [CHAPTER_ID],
+  );
+
+test('loading again changes nothing, and leaves a reported seed disabled', async () => {
+  await disableAsReported();
+  const versions = await listVersions();
+  await storeFirstSeed({});
+  expect(await listVersions()).toEqual(versions);
+});
+
+test('a corrected key updates the seed in place and enables it again', async () => {
+  const [{ id }] = await listVersions();
+  await disableAsReported();
+  await storeFirstSeed({ correctIndex: 3 });
+  expect(await listVersions()).toMatchObject([
+    { id, correct_index: 3, disabled_at: null, revision_number: 1 },
+  ]);
+});
+
+test('reordered options keep their stored order, which attempts refer to', async () => {
+  const versions = await listVersions();
+  await storeFirstSeed({
+    options: versions[0].options.toReversed(),
+    correctIndex: 2,
+  });
+  expect(await listVersions()).toEqual(versions);
+});
+
+test('new options withdraw the stored seed and add another', async () => {
+  await storeFirstSeed({ options: ['1', '707', '3', '4'] });
+  expect(await listVersions()).toMatchObject([
+    { disabled_reason: 'withdrawn' },
+    { disabled_at: null },
+  ]);
+});
+
+test('a withdrawn seed that returns is served again', async () => {
+  await storeFirstSeed({ stem: 'Another question' });
+  await storeFirstSeed({});
+  expect(await listVersions()).toMatchObject([{ disabled_at: null }]);
+});
+
+test('a malformed seed stops the load and names its chapter', async () => {
+  await expect(storeFirstSeed({ correctIndex: 4 })).rejects.toThrow(CHAPTER_ID);
+});
+
+test('GET /chapters/{id} returns corrected notes as written', async () => {
+  const { content, notes } = buildContent();
+  notes.markdownBlocks = ['(c), (r), 2*3*4, _____, x < 5 and <b>'];
+  await storeContent(app.pool, content);
+  const parent = await signIn(app);
+  expect((await parent.get(`/chapters/${CHAPTER_ID}`)).body).toEqual({
+    chapterId: CHAPTER_ID,
+    markdownBlocks: notes.markdownBlocks,
+  });
+});
+
+test('GET /chapters/{id} answers 404 for an unknown chapter', async () => {
+  expect((await (await signIn(app)).get('/chapters/math-9-1-1')).status).toBe(
+    404,
+  );
+});

@@ -1,0 +1,196 @@
+import { describe, expect, test } from 'vitest';
+import { resolveStyles } from '../../src/catalog/queries.js';
+import { createFamily } from '../support/accounts.js';
+import {
+  addEmptyChapter,
+  addQuestions,
+  createPoolTestApp,
+  listGeneratedQuestions,
+  listIds,
+  ONE_PRACTICE,
+  startEasyTest,
+} from '../support/pool.js';
+import { startPractice } from '../support/sessions.js';
+
+const { app, model } = await createPoolTestApp();
+
+async function setUp(childOverrides = {}) {
+  return {
+    family: await createFamily(app, childOverrides),
+    chapterId: await addEmptyChapter(app),
+  };
+}
+
+const markNotesRead = ({ parent, child }, chapterId) =>
+  parent.post(`/chapters/${chapterId}/read`, { childId: child.id });
+
+describe('selection', () => {
+  test('the first practice on a chapter starts from the seeds, without the model', async () => {
+    const session = await startPractice(await createFamily(app), {
+      chapterId: 'math-7-1-8',
+    });
+    expect(session.questions).toHaveLength(10);
+    expect(session.pendingBatches).toEqual([]);
+    expect(model.requests).toEqual([]);
+  });
+
+  test('the second practice opens at once with the five seeds that are left', async () => {
+    const family = await createFamily(app);
+    await startPractice(family, { chapterId: 'math-7-1-7' });
+    const session = await startPractice(family, { chapterId: 'math-7-1-7' });
+    expect(session.status).toBe('active');
+    expect(session.questions).toHaveLength(5);
+  });
+
+  test('the formats of the style come first, then the oldest questions', async () => {
+    const { family, chapterId } = await setUp();
+    await addQuestions(app, chapterId, { easy: 2 }, { format: 'passage' });
+    const generatedIds = await addQuestions(
+      app,
+      chapterId,
+      { easy: 5 },
+      { olympiadId: 'sof-imo' },
+    );
+    const seedIds = await addQuestions(app, chapterId, { easy: 1, medium: 1 });
+    const session = await startPractice(family, { chapterId });
+    expect(listIds(session)).toEqual([
+      seedIds[0],
+      ...generatedIds.slice(0, 3),
+      seedIds[1],
+    ]);
+  });
+
+  test('other styles fill a session up to five questions, and no further', async () => {
+    const { family, chapterId } = await setUp();
+    const ownIds = await addQuestions(
+      app,
+      chapterId,
+      { hard: 2 },
+      { olympiadId: 'sof-imo' },
+    );
+    await addQuestions(app, chapterId, ONE_PRACTICE, {
+      olympiadId: 'crest-cmo',
+    });
+    const session = await startPractice(family, { chapterId });
+    expect(session.questions).toHaveLength(5);
+    expect(listIds(session)).toEqual(expect.arrayContaining(ownIds));
+  });
+
+  test('a disabled question is not served', async () => {
+    const { family, chapterId } = await setUp();
+    const [disabledId, otherId] = await addQuestions(app, chapterId, {
+      easy: 2,
+    });
+    await app.pool.query(
+      'UPDATE questions SET disabled_at = now() WHERE id = $1',
+      [disabledId],
+    );
+    expect(listIds(await startPractice(family, { chapterId }))).toEqual([
+      otherId,
+    ]);
+  });
+
+  test('children share the pool', async () => {
+    const { family, chapterId } = await setUp();
+    await addQuestions(app, chapterId, ONE_PRACTICE, { olympiadId: 'sof-imo' });
+    const first = await startPractice(family, { chapterId });
+    const second = await startPractice(await createFamily(app), { chapterId });
+    expect(listIds(second)).toEqual(listIds(first));
+  });
+});
+
+describe('no repeats', () => {
+  test('sessions started at once for one child have no question in common', async () => {
+    const { family, chapterId } = await setUp();
+    await addQuestions(app, chapterId, { easy: 16, medium: 16, hard: 8 });
+    const sessions = await Promise.all(
+      [1, 2, 3, 4].map(() => startPractice(family, { chapterId })),
+    );
+    expect(new Set(sessions.flatMap(listIds)).size).toBe(40);
+  });
+
+  test('a stem that two chapters share is served once', async () => {
+    const { family, chapterId } = await setUp();
+    const chapterIds = [chapterId, await addEmptyChapter(app)];
+    for (const id of chapterIds) {
+      await addQuestions(app, id, { easy: 1 }, { stem: 'What is a factor?' });
+    }
+    expect((await startEasyTest(family, chapterIds)).questions).toHaveLength(1);
+    expect((await startEasyTest(family, chapterIds)).questions).toEqual([]);
+  });
+});
+
+describe('replenishment', () => {
+  test('a child who reads the notes and then practises does not wait', async () => {
+    const { family, chapterId } = await setUp();
+    await markNotesRead(family, chapterId);
+    await app.runJobs();
+    expect((await startPractice(family, { chapterId })).questions).toHaveLength(
+      10,
+    );
+  });
+
+  test('each practice leaves enough for the next', async () => {
+    const family = await createFamily(app);
+    const stems = [];
+    for (let index = 0; index < 5; index++) {
+      const session = await startPractice(family, { chapterId: 'math-7-1-6' });
+      stems.push(...session.questions.map(question => question.stem));
+      await app.runJobs();
+    }
+    expect(new Set(stems).size).toBe(50);
+  });
+
+  test('nothing is generated while the child has a practice left', async () => {
+    const { family, chapterId } = await setUp();
+    await addQuestions(app, chapterId, ONE_PRACTICE);
+    await markNotesRead(family, chapterId);
+    await app.runJobs();
+    expect(model.requests).toEqual([]);
+  });
+
+  test('it pauses after a failure, and resumes later', async () => {
+    const { family, chapterId } = await setUp();
+    const replenish = async () => {
+      await markNotesRead(family, chapterId);
+      await app.runJobs();
+      return (await listGeneratedQuestions(app, chapterId)).length;
+    };
+    model.fault = 'unavailable';
+    await replenish();
+    model.fault = 'none';
+    expect(await replenish()).toBe(0);
+    app.clock.advance(6, 'minute');
+    expect(await replenish()).toBe(15);
+  });
+
+  test('a batch that a child waits for runs before earlier replenishment', async () => {
+    const { family, chapterId } = await setUp();
+    await markNotesRead(family, await addEmptyChapter(app, 'science'));
+    await markNotesRead(family, chapterId);
+    await startPractice(family, { chapterId });
+    await app.runJobs();
+    expect(model.listInputs('generation').map(input => input.subject)).toEqual([
+      ...Array(3).fill('Mathematics'),
+      ...Array(3).fill('Science'),
+    ]);
+  });
+});
+
+test.each([
+  ['crest-cmo', 'math', 'crest-cmo'],
+  ['crest-cmo', 'science', 'crest-cso'],
+  ['crest-cmo', 'hindi', 'sof-iho'],
+  ['crest-cmo', 'reasoning', 'sof-imo'],
+  ['sof-iso', 'reasoning', 'sof-iso'],
+  ['unified-nstse', 'math', 'unified-nstse'],
+  ['unified-uieo', 'math', 'unified-uimo'],
+])(
+  'a child preparing for %s practises %s in the style of %s',
+  async (targetId, subject, olympiadId) => {
+    const chapterId = await addEmptyChapter(app, subject);
+    expect(await resolveStyles(app.pool, targetId, [chapterId])).toMatchObject([
+      { olympiadId },
+    ]);
+  },
+);

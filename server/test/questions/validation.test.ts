@@ -1,0 +1,173 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { ASSERTION_REASON_OPTIONS } from '../../src/questions/item.js';
+import { validateItem } from '../../src/questions/validation/validate-item.js';
+import { buildItem } from '../support/items.js';
+
+function getReason(overrides, language = 'English') {
+  return validateItem(buildItem(overrides), language).reason;
+}
+
+const withStep = step => ({ solution: `1. Work it out.\n2. ${step}` });
+const withOption = option => ({ options: ['8', '12', '15', option] });
+
+const ASSERTION_REASON = {
+  format: 'assertion_reason',
+  stem: '**Assertion (A):** Ice floats.\n**Reason (R):** Ice is less dense than water.',
+  options: ASSERTION_REASON_OPTIONS.English,
+  ...withStep('Both (A) and (R) are true, and R explains A.'),
+};
+
+describe('options', () => {
+  test.each([
+    [['दिन', 'दीन', 'दान', 'देन']],
+    [['−6', '6', '0.6', '60']],
+    [['2³', '23', '3²', '32']],
+    [['delhi', 'Delhi', 'DELHI', 'dElhi']],
+  ])('%j are distinct', options => {
+    expect(getReason({ options })).toBeUndefined();
+  });
+
+  test.each([
+    [['\u095Bरा', '\u091C\u093Cरा', 'जरा', 'ज्वर']],
+    [['12 cm', ' 12  cm', '8 cm', '9 cm']],
+  ])('%j repeat an option', options => {
+    expect(getReason({ options })).toBe('repeated_option');
+  });
+});
+
+test.each([
+  { correctIndex: 'B' },
+  { correctIndex: 4 },
+  { correctIndex: -1 },
+  { correctIndex: 1.5 },
+  { options: ['8', '12', '15'] },
+  { options: [8, 12, 15, 20] },
+  withOption(' '),
+  { commonMistakes: [] },
+  { commonMistakes: ['a', 'b', 'c', 'd'] },
+  { format: 'essay' },
+  { solution: undefined },
+])('%j is malformed', overrides => {
+  expect(getReason(overrides)).toBe('malformed');
+});
+
+test('an oversized stem is malformed', () => {
+  expect(getReason({ stem: 'x'.repeat(1201) })).toBe('malformed');
+});
+
+test.each([
+  { stem: JSON.parse(String.raw`"Find \frac{1}{2} \times 8."`) },
+  { stem: JSON.parse(String.raw`"Is 3 \neq 4?"`) },
+  { stem: String.raw`Find \sqrt{16}.` },
+  { stem: 'Solve $x + 1 = 4$.' },
+  { stem: 'Find 2^{10}.' },
+  { stem: 'Find x<sup>2</sup>.' },
+  { stem: 'A null \u0000 character' },
+  { stem: 'A lone \ud800 surrogate' },
+  { stem: '## Percentages\n\nWhat is 15% of 80?' },
+  { stem: 'Which is *not* a prime?' },
+  { stem: 'Read it.\n\n| a | b |\n| 1 | 2 |' },
+  withStep('See https://example.com.'),
+  withOption('**20**'),
+  withOption('20\n21'),
+])('%j has unsupported markup', overrides => {
+  expect(getReason(overrides)).toBe('unsupported_markup');
+});
+
+test.each([
+  'In the given figure, find x.',
+  'In the figure, AB is parallel to CD. Find x.',
+  'Study the diagram and name part P.',
+  'What fraction is shaded in the picture?',
+  'Find the area of the figure shown.',
+  'The graph below shows rainfall. Which month is wettest?',
+  'दिए गए चित्र में क्या है?',
+])('"%s" refers to a figure', stem => {
+  expect(getReason({ stem })).toBe('figure_reference');
+});
+
+test.each([
+  withOption('Both (A) and (B)'),
+  withOption('Both A and C'),
+  withOption('(a) and (b)'),
+  withOption('Both of the above'),
+  withStep('So option B is correct.'),
+  withStep('Hence, choice (c).'),
+  withStep('The answer is B.'),
+  withStep('The second option matches.'),
+  withStep('अतः विकल्प (ख) सही है।'),
+  { commonMistakes: ['Finding only 10% gives Option A.'] },
+  { options: ['A) 8', 'B) 12', 'C) 15', 'D) 20'] },
+])('%j refers to an option by its position', overrides => {
+  expect(getReason(overrides)).toBe('option_reference');
+});
+
+test.each([
+  {
+    stem: 'Points A and B are 6 cm apart. Which lie on AB?',
+    ...withOption('Both A and B'),
+  },
+  { stem: 'Which vitamins does a papaya give?', ...withOption('Both A and C') },
+  {
+    stem: 'Who is tallest?',
+    options: ['A', 'B', 'C', 'D'],
+    ...withStep('The answer is B.'),
+  },
+  {
+    options: [
+      'C. V. Raman',
+      'A. P. J. Abdul Kalam',
+      'B. R. Ambedkar',
+      'C. N. R. Rao',
+    ],
+  },
+  { stem: 'A lack of vitamin C causes which disease?' },
+  { stem: 'Name the figure of speech in the following figure of speech quiz.' },
+  { stem: 'What is the greatest 4-figure number?' },
+  { stem: 'Where is the image formed by a plane mirror?' },
+  { stem: 'Which of the following figures has exactly one line of symmetry?' },
+  { stem: 'Two towns are 4 cm apart on the map. How far apart are they?' },
+  {
+    stem: 'Pointing to a boy in the picture, Ria says he is her son. Who is he?',
+  },
+  { stem: 'What kind of sentence is ‘Look at the picture, children.’?' },
+  { stem: 'A shop has two options. What does the first option cost?' },
+  { stem: 'A book costs $5 and a pen $2. What is the total?' },
+  { stem: 'If P $ Q means P + Q, what is 2 $ 3?' },
+  { stem: 'Copy (c), (r), 2*3*4, a*b*c, _____, x < 5 and <b>.' },
+  { stem: 'क्\u200Dष किन वर्णों से बना है?' },
+  { options: ['> 90°', '12.', '- 4', '# 5'] },
+  ASSERTION_REASON,
+])('school text is accepted as written: %j', overrides => {
+  const item = buildItem(overrides);
+  expect(validateItem(item, 'English')).toEqual({ isValid: true, item });
+});
+
+test.each([
+  { format: 'statements', stem: 'I. Ice floats. II. Iron sinks.' },
+  { format: 'matching' },
+  { format: 'data_table' },
+  { format: 'passage' },
+  { format: 'fill_in_blank' },
+  {
+    ...ASSERTION_REASON,
+    options: ASSERTION_REASON_OPTIONS.English.toReversed(),
+  },
+  { solution: 'It is 12.' },
+])('%j does not have the layout of its format', overrides => {
+  expect(getReason(overrides)).toBe('wrong_layout');
+});
+
+test('an item of a Hindi chapter must be in Hindi', () => {
+  expect(getReason({}, 'Hindi')).toBe('wrong_language');
+});
+
+test('any JSON value is rejected without throwing', () => {
+  fc.assert(
+    fc.property(fc.jsonValue(), value => {
+      expect(validateItem(value, 'English').isValid).toBe(false);
+    }),
+    { seed: 1 },
+  );
+});

@@ -1,0 +1,117 @@
+import { randomUUID } from 'node:crypto';
+import { beforeEach, expect } from 'vitest';
+import { computeHashes } from '../../src/questions/hashing.js';
+import { createTestApp } from './app.js';
+import { buildItem, ScriptedModel } from './items.js';
+import { startTest } from './sessions.js';
+
+/** A test app with a scripted model, and no generation left over from the previous test. */
+export async function createPoolTestApp() {
+  const model = new ScriptedModel();
+  const app = await createTestApp({ languageModel: model });
+  beforeEach(async () => {
+    model.reset();
+    await app.pool.query('DELETE FROM generation_batches');
+  });
+  return { app, model };
+}
+
+/** Adds a Class 7 chapter that has no questions. Returns its id. */
+export async function addEmptyChapter(app, subject = 'math') {
+  const id = `${subject}-${randomUUID()}`;
+  await app.pool.query(
+    `INSERT INTO chapters (id, subject, class_level, title, topics, notes_summary, notes_markdown_blocks)
+     VALUES ($1, $2, 7, 'Multiplication', $3, 'Products of whole numbers.', '{}')`,
+    [
+      id,
+      subject,
+      [
+        'tables',
+        'estimation',
+        'patterns',
+        'factors',
+        'areas',
+        'costs',
+        'rates',
+      ],
+    ],
+  );
+  return id;
+}
+
+/** Adds seed questions, or generated ones if `olympiadId` is given. Returns their ids. */
+export async function addQuestions(app, chapterId, counts, overrides = {}) {
+  const ids = [];
+  for (const [difficulty, count] of Object.entries(counts)) {
+    for (let index = 0; index < count; index++) {
+      const item = buildItem({
+        stem: `Question ${randomUUID()}`,
+        ...overrides,
+      });
+      const { hash, stemHash, rewordingHash } = computeHashes(item);
+      const { rows } = await app.pool.query(
+        `INSERT INTO questions (chapter_id, olympiad_id, difficulty, format, stem, options,
+           correct_index, solution, common_mistakes, hash, stem_hash, rewording_hash)
+         VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12) RETURNING id`,
+        [
+          chapterId,
+          item.olympiadId,
+          difficulty,
+          item.format,
+          item.stem,
+          item.options,
+          item.correctIndex,
+          item.solution,
+          item.commonMistakes,
+          hash,
+          stemHash,
+          rewordingHash,
+        ],
+      );
+      ids.push(rows[0].id);
+    }
+  }
+  return ids;
+}
+
+export const ONE_PRACTICE = { easy: 4, medium: 4, hard: 2 };
+
+/** Starts a test of 25 easy questions, which needs one kind of batch only. */
+export function startEasyTest(family, chapterIds) {
+  const mix = { easy: 100, medium: 0, hard: 0 };
+  return startTest(family, { chapterIds, mix, timed: false });
+}
+
+export function requestBatch(
+  { parent },
+  session,
+  batch = session.pendingBatches[0],
+) {
+  return parent.post('/questions/generate', {
+    sessionId: session.id,
+    ...batch,
+  });
+}
+
+/** Requests pending batches as the app does, until none is left. Needs a running worker. */
+export async function completeSession(family, session) {
+  let latestSession = session;
+  while (latestSession.pendingBatches.length > 0) {
+    const { status, body } = await requestBatch(family, latestSession);
+    expect(status).toBe(200);
+    latestSession = body;
+  }
+  return latestSession;
+}
+
+export async function listGeneratedQuestions(app, chapterId) {
+  const { rows } = await app.pool.query(
+    'SELECT * FROM questions WHERE chapter_id = $1 AND olympiad_id IS NOT NULL',
+    [chapterId],
+  );
+  return rows;
+}
+
+export function listIds(session) {
+  return session.questions.map(question => question.id);
+}
