@@ -1,0 +1,87 @@
+import type { MaterialDesignIconsIconName } from '@react-native-vector-icons/material-design-icons/static';
+
+import type { BadgeCode } from '../store/api';
+
+type BadgeDetails = {
+  title: string;
+  icon: MaterialDesignIconsIconName;
+  /** How to win the badge. */
+  goal: string;
+  /** Shown once it is won. */
+  praise: string;
+};
+
+export const badgeDetails: Record<BadgeCode, BadgeDetails> = {
+  first_practice: {
+    title: 'First practice',
+    icon: 'sprout',
+    goal: 'Finish a practice',
+    praise: 'You finished your first practice.',
+  },
+  first_test: {
+    title: 'First test',
+    icon: 'flag-checkered',
+    goal: 'Finish a test',
+    praise: 'You finished your first test.',
+  },
+  streak_3: {
+    title: '3-day streak',
+    icon: 'lightning-bolt',
+    goal: 'Practise 3 days in a row',
+    praise: 'You practised 3 days in a row.',
+  },
+  streak_7: {
+    title: '7-day streak',
+    icon: 'fire',
+    goal: 'Practise 7 days in a row',
+    praise: 'You practised every day for a week.',
+  },
+  streak_30: {
+    title: '30-day streak',
+    icon: 'crown',
+    goal: 'Practise 30 days in a row',
+    praise: 'You practised every day for a month.',
+  },
+  first_chapter_ready: {
+    title: 'Chapter ready',
+    icon: 'book-check',
+    goal: 'Get a chapter ready',
+    praise: 'Your first chapter is ready for the exam.',
+  },
+  chapters_ready_5: {
+    title: '5 chapters',
+    icon: 'bookshelf',
+    goal: 'Get 5 chapters ready',
+    praise: 'Five chapters are ready for the exam.',
+  },
+  correct_100: {
+    title: '100 correct',
+    icon: 'check-decagram',
+    goal: 'Get 100 answers right',
+    praise: 'You got 100 answers right.',
+  },
+  correct_500: {
+    title: '500 correct',
+    icon: 'rocket-launch',
+    goal: 'Get 500 answers right',
+    praise: 'You got 500 answers right.',
+  },
+  perfect_test: {
+    title: 'Perfect test',
+    icon: 'trophy',
+    goal: 'Score 100%',
+    praise: 'You got every question of a test right.',
+  },
+  revised_50: {
+    title: '50 revised',
+    icon: 'autorenew',
+    goal: 'Revise 50 questions',
+    praise: 'You revised 50 questions.',
+  },
+  subjects_5: {
+    title: 'All-rounder',
+    icon: 'compass',
+    goal: 'Practise 5 subjects',
+    praise: 'You practised five different subjects.',
+  },
+};

@@ -1,0 +1,71 @@
+import chapterList from '../../content/chapters.json';
+import type { Child, ClassLevel, Subject } from '../store/api';
+import { getOlympiad } from './olympiads';
+import { CLASS_LEVELS } from './rules';
+
+export type Chapter = {
+  id: string;
+  subject: Subject;
+  classLevel: ClassLevel;
+  bookTitle: string | null;
+  partNumber: number | null;
+  ncertNo: number | null;
+  title: string;
+  skillFocus: string | null;
+  topics: string[];
+};
+
+/** The server's `content:check` validates the file against this shape. */
+const chapters = chapterList as Chapter[];
+
+const chaptersById = new Map(chapters.map(chapter => [chapter.id, chapter]));
+
+export function getChapter(chapterId: string): Chapter {
+  const chapter = chaptersById.get(chapterId);
+  if (!chapter) {
+    throw new Error(`Unknown chapterId ${chapterId}`);
+  }
+  return chapter;
+}
+
+export function listChapters(
+  classLevel: ClassLevel,
+  subject: Subject,
+): Chapter[] {
+  return chapters.filter(
+    chapter => chapter.classLevel === classLevel && chapter.subject === subject,
+  );
+}
+
+/** The chapters of the child's own class that the target Olympiad covers. */
+export function listTargetChapters(child: Child): Chapter[] {
+  return getOlympiad(child.targetOlympiadId).coveredSubjects.flatMap(subject =>
+    listChapters(child.classLevel, subject),
+  );
+}
+
+/** The child's class, then the class below, on which papers also draw. */
+export function listOfferedClasses(classLevel: ClassLevel): ClassLevel[] {
+  return CLASS_LEVELS.filter(
+    level => level === classLevel || level === classLevel - 1,
+  ).reverse();
+}
+
+/** For example "Part 1, Chapter 8", "Unit 2" or "Olympiad skill". */
+export function formatChapterNumber({
+  subject,
+  partNumber,
+  ncertNo,
+}: Chapter): string {
+  if (ncertNo === null) {
+    return 'Olympiad skill';
+  }
+  const number = `${subject === 'english' ? 'Unit' : 'Chapter'} ${ncertNo}`;
+  return partNumber === null ? number : `Part ${partNumber}, ${number}`;
+}
+
+/** What the chapter's questions test: a language lesson's skills, otherwise its title. */
+export function getChapterTopic(chapterId: string): string {
+  const { skillFocus, title } = getChapter(chapterId);
+  return skillFocus ?? title;
+}

@@ -1,0 +1,68 @@
+import olympiadList from '../../content/olympiads.json';
+import type { ClassLevel, Subject } from '../store/api';
+import { matchesSearch } from '../utils/text';
+import { subjectDetails } from './subjects';
+
+export type PaperPattern = {
+  classes: ClassLevel[];
+  questionCount: number | null;
+  durationMinutes: number | null;
+  totalMarks: number | null;
+  negativeMarking: boolean | null;
+  sections: {
+    name: string;
+    questionCount: number | null;
+    marksPerQuestion: number | null;
+  }[];
+};
+
+export type Olympiad = {
+  id: string;
+  body: { id: string; name: string; shortName: string };
+  code: string | null;
+  name: string;
+  shortName: string;
+  formerCode: string | null;
+  formerName: string | null;
+  subject: Subject;
+  coveredSubjects: Subject[];
+  classes: ClassLevel[];
+  paperPattern: PaperPattern[] | null;
+  styleProfile: { description: string };
+};
+
+/** The server's `content:check` validates the file against this shape. */
+export const olympiads = olympiadList as Olympiad[];
+
+export const AFFILIATION_NOTICE =
+  'Padak is not affiliated with any Olympiad organiser or with NCERT.';
+
+export function getOlympiad(olympiadId: string): Olympiad {
+  const olympiad = olympiads.find(({ id }) => id === olympiadId);
+  if (!olympiad) {
+    throw new Error(`Unknown olympiadId ${olympiadId}`);
+  }
+  return olympiad;
+}
+
+export function findPaperPattern(olympiad: Olympiad, classLevel: ClassLevel) {
+  return olympiad.paperPattern?.find(({ classes }) =>
+    classes.includes(classLevel),
+  );
+}
+
+export function searchOlympiads(query: string): Olympiad[] {
+  return olympiads.filter(olympiad =>
+    matchesSearch(query, [
+      olympiad.body.name,
+      olympiad.body.shortName,
+      olympiad.shortName,
+      olympiad.code,
+      olympiad.name,
+      olympiad.formerCode,
+      olympiad.formerName,
+      subjectDetails[olympiad.subject].name,
+      subjectDetails[olympiad.subject].shortName,
+    ]),
+  );
+}

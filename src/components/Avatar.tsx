@@ -1,0 +1,50 @@
+import styled from 'styled-components/native';
+
+import { useAppSelector } from '../store/hooks';
+import { selectChildren } from '../store/selectors';
+import { avatarColors, radii } from '../theme';
+import { getInitial } from '../utils/text';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+type AvatarProps = {
+  name: string;
+  /** Decides the colour. An unknown id gets the colour of the next child to be added. */
+  childId: string;
+  isLarge?: boolean;
+};
+
+export function Avatar({ name, childId, isLarge = false }: AvatarProps) {
+  const children = useAppSelector(selectChildren) ?? [];
+  const childIndex = children.findIndex(({ id }) => id === childId);
+  const colorIndex =
+    (childIndex === -1 ? children.length : childIndex) % avatarColors.length;
+  const initial = getInitial(name);
+  return (
+    <Circle
+      aria-hidden
+      $size={isLarge ? 72 : 44}
+      $fill={avatarColors[colorIndex] ?? avatarColors[0]}
+    >
+      {initial ? (
+        <AppText
+          variant={isLarge ? 'title' : 'heading'}
+          allowFontScaling={false}
+        >
+          {initial}
+        </AppText>
+      ) : (
+        <Icon name="account" size={36} />
+      )}
+    </Circle>
+  );
+}
+
+const Circle = styled.View<{ $size: number; $fill: string }>`
+  width: ${({ $size }) => $size}px;
+  height: ${({ $size }) => $size}px;
+  align-items: center;
+  justify-content: center;
+  border-radius: ${radii.round}px;
+  background-color: ${({ $fill }) => $fill};
+`;

@@ -1,0 +1,118 @@
+import { useIsFocused } from '@react-navigation/native';
+import Animated, { ZoomIn } from 'react-native-reanimated';
+import styled from 'styled-components/native';
+
+import { badgeDetails } from '../catalog/badges';
+import { useActiveChild } from '../hooks/useActiveChild';
+import { useProgress } from '../hooks/useProgress';
+import type { Progress } from '../store/api';
+import { celebrationShown, type Celebrated } from '../store/childMemorySlice';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { colors, durations, sparkleColors } from '../theme';
+import { formatNumber } from '../utils/text';
+import { AppText } from './AppText';
+import { BottomSheet } from './BottomSheet';
+import { Button } from './Button';
+import type { IconName } from './Icon';
+import { Column } from './layout';
+import { Medal } from './Medal';
+import { Sparkle } from './Sparkle';
+
+type Reward = {
+  overline: string;
+  title: string;
+  message: string;
+  icon: IconName;
+  celebrated: Celebrated;
+};
+
+function findNewReward(
+  progress: Progress,
+  celebrated: Celebrated,
+): Reward | undefined {
+  const badge = progress.badges.find(
+    ({ code, earnedAt }) =>
+      earnedAt !== null && !celebrated.badgeCodes.includes(code),
+  );
+  if (badge) {
+    const { title, praise, icon } = badgeDetails[badge.code];
+    return {
+      overline: 'New badge',
+      title,
+      message: praise,
+      icon,
+      celebrated: {
+        ...celebrated,
+        badgeCodes: [...celebrated.badgeCodes, badge.code],
+      },
+    };
+  }
+  if (progress.level > celebrated.level) {
+    return {
+      overline: 'Level up',
+      title: `Level ${progress.level}`,
+      message: `You've earned ${formatNumber(progress.xp)} XP so far.`,
+      icon: 'chevron-triple-up',
+      celebrated: { ...celebrated, level: progress.level },
+    };
+  }
+  return undefined;
+}
+
+/** Shows each new badge and level once, while its screen is focused. */
+export function Celebration() {
+  const dispatch = useAppDispatch();
+  const isFocused = useIsFocused();
+  const { id: childId } = useActiveChild();
+  const progress = useProgress().currentData;
+  const celebrated = useAppSelector(
+    state => state.childMemory[childId]?.celebrated,
+  );
+  const reward =
+    isFocused && progress && celebrated && findNewReward(progress, celebrated);
+  if (!reward) {
+    return null;
+  }
+
+  const dismissReward = () =>
+    dispatch(celebrationShown({ childId, celebrated: reward.celebrated }));
+  return (
+    <BottomSheet
+      key={reward.title}
+      title={reward.overline}
+      isTitleHidden
+      onClose={dismissReward}
+    >
+      <Column $gap={4} $align="center">
+        <Stage>
+          <Animated.View
+            entering={ZoomIn.delay(durations.short).duration(durations.medium)}
+          >
+            <Medal size={112} icon={reward.icon} />
+          </Animated.View>
+          <Sparkle color={sparkleColors.rose} size={24} left={20} top={10} />
+          <Sparkle color={sparkleColors.gold} size={28} left={218} top={0} />
+          <Sparkle color={sparkleColors.violet} size={18} left={0} top={98} />
+          <Sparkle color={sparkleColors.mint} size={20} left={234} top={92} />
+        </Stage>
+        <AppText variant="overline" color={colors.textSecondary}>
+          {reward.overline}
+        </AppText>
+        <AppText role="heading" variant="title">
+          {reward.title}
+        </AppText>
+        <AppText isCentered color={colors.textSecondary}>
+          {reward.message}
+        </AppText>
+      </Column>
+      <Button label="Nice!" onPress={dismissReward} />
+    </BottomSheet>
+  );
+}
+
+const Stage = styled.View`
+  width: 260px;
+  height: 160px;
+  align-items: center;
+  justify-content: center;
+`;

@@ -1,0 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import styled from 'styled-components/native';
+
+import { useActiveChild } from '../hooks/useActiveChild';
+import { useProgress } from '../hooks/useProgress';
+import { useAppSelector } from '../store/hooks';
+import { selectToday } from '../store/selectors';
+import { colors, MIN_TOUCH_SIZE, radii } from '../theme';
+import { getCurrentStreak } from '../utils/progress';
+import { formatCount } from '../utils/text';
+import { AppText, Caption } from './AppText';
+import { Avatar } from './Avatar';
+import { ChildSwitcher } from './ChildSwitcher';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Column, Row } from './layout';
+import { TopBar } from './TopBar';
+import { Touchable } from './Touchable';
+
+function StreakChip() {
+  const navigation = useNavigation();
+  const today = useAppSelector(selectToday);
+  const progress = useProgress().currentData;
+  const streak = progress && getCurrentStreak(progress.streak, today);
+  return (
+    <StreakButton
+      aria-label={
+        streak === undefined
+          ? 'Streak'
+          : `Streak: ${formatCount(streak, 'day')}`
+      }
+      onPress={() => navigation.navigate('Activity')}
+    >
+      <Icon name="fire" color={streak ? colors.streak : colors.iconMuted} />
+      <AppText variant="label">{streak ?? '–'}</AppText>
+    </StreakButton>
+  );
+}
+
+/** The bar of every tab: the active child, the streak and Settings. */
+export function ChildBar() {
+  const navigation = useNavigation();
+  const child = useActiveChild();
+  const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
+
+  const childButton = (
+    <Touchable
+      aria-label={`${child.name}, Class ${child.classLevel}. Switch child`}
+      onPress={() => setIsSwitcherOpen(true)}
+    >
+      <Row $gap={12}>
+        <Avatar name={child.name} childId={child.id} />
+        <Column $grow>
+          <Row $gap={2}>
+            <AppText
+              variant="label"
+              color={colors.textInverse}
+              numberOfLines={1}
+            >
+              {child.name}
+            </AppText>
+            <Icon name="chevron-down" size={20} color={colors.textInverse} />
+          </Row>
+          <Caption color={colors.textInverseSecondary}>
+            Class {child.classLevel}
+          </Caption>
+        </Column>
+      </Row>
+    </Touchable>
+  );
+
+  return (
+    <>
+      <TopBar
+        leading="none"
+        center={childButton}
+        trailing={
+          <>
+            <StreakChip />
+            <IconButton
+              icon="cog-outline"
+              label="Settings"
+              color={colors.textInverse}
+              onPress={() => navigation.navigate('Settings')}
+            />
+          </>
+        }
+      />
+      {isSwitcherOpen && (
+        <ChildSwitcher onClose={() => setIsSwitcherOpen(false)} />
+      )}
+    </>
+  );
+}
+
+const StreakButton = styled(Touchable)`
+  flex-direction: row;
+  align-items: center;
+  gap: 4px;
+  min-height: ${MIN_TOUCH_SIZE}px;
+  padding: 0px 14px 0px 12px;
+  border-radius: ${radii.round}px;
+  background-color: ${colors.surface};
+`;

@@ -1,0 +1,114 @@
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import styled from 'styled-components/native';
+
+import { colors, radii, SCREEN_GUTTER } from '../theme';
+import { Column } from './layout';
+import { Screen, useContentStyle } from './Screen';
+
+const CARD_OVERLAP = 36;
+
+type HeroScreenProps = {
+  /** Stays at the top while the rest scrolls. */
+  bar: ReactNode;
+  hero?: ReactNode;
+  /** Pulls the first card up over the indigo. */
+  isOverlapping?: boolean;
+  footer?: ReactNode;
+  children: ReactNode;
+};
+
+/** A screen that opens with the indigo header. */
+export function HeroScreen({
+  bar,
+  hero,
+  isOverlapping = false,
+  footer,
+  children,
+}: HeroScreenProps) {
+  const [barHeight, setBarHeight] = useState(0);
+  const contentStyle = useContentStyle();
+  return (
+    <Screen hasDarkTop>
+      <IndigoArea
+        onLayout={event => setBarHeight(event.nativeEvent.layout.height)}
+      >
+        <LargeCircle $offset={0} />
+        {bar}
+      </IndigoArea>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.scrollContent}
+      >
+        <OverscrollFill />
+        <Hero
+          $gap={12}
+          $bottomPadding={
+            (hero ? 20 : 16) + (isOverlapping ? CARD_OVERLAP - 4 : 0)
+          }
+        >
+          <LargeCircle $offset={barHeight} />
+          {hero && <SmallCircle />}
+          {hero}
+        </Hero>
+        <View
+          style={[
+            contentStyle,
+            isOverlapping ? styles.overlapping : styles.below,
+          ]}
+        >
+          {children}
+        </View>
+      </ScrollView>
+      {footer}
+    </Screen>
+  );
+}
+
+const IndigoArea = styled(Column)`
+  overflow: hidden;
+  background-color: ${colors.primary};
+`;
+
+const Hero = styled(IndigoArea)<{ $bottomPadding: number }>`
+  padding: 0px ${SCREEN_GUTTER}px ${({ $bottomPadding }) => $bottomPadding}px;
+  border-bottom-left-radius: ${radii.header}px;
+  border-bottom-right-radius: ${radii.header}px;
+`;
+
+/** Shown when iOS lets the content bounce below the bar. */
+const OverscrollFill = styled.View`
+  position: absolute;
+  top: -600px;
+  width: 100%;
+  height: 601px;
+  background-color: ${colors.primary};
+`;
+
+const Circle = styled.View`
+  position: absolute;
+  border-radius: ${radii.round}px;
+  background-color: ${colors.overlayFaint};
+`;
+
+/** Drawn in the bar and again in the hero, `$offset` higher, so that the two parts join. */
+const LargeCircle = styled(Circle)<{ $offset: number }>`
+  top: ${({ $offset }) => -70 - $offset}px;
+  right: -80px;
+  width: 240px;
+  height: 240px;
+`;
+
+const SmallCircle = styled(Circle)`
+  bottom: -96px;
+  left: -60px;
+  width: 160px;
+  height: 160px;
+`;
+
+const styles = StyleSheet.create({
+  scrollContent: { flexGrow: 1 },
+  below: { paddingTop: SCREEN_GUTTER },
+  overlapping: { paddingTop: 0, marginTop: -CARD_OVERLAP },
+});

@@ -1,0 +1,52 @@
+import MarkdownIt, { type StateCore, type StateInline } from 'markdown-it';
+
+/** A closed `**` pair whose content has no space at either edge. */
+const BOLD_PATTERN = /^\*\*(\S|\S.*?\S)\*\*(?!\*)/;
+const CALLOUT_PATTERN = /^\[!(EXAMPLE|WARNING|TIP)\]\s*/;
+
+/** Replaces markdown-it's emphasis rule, which would read `2*3*4` and `_____` as markup. */
+function parseBold(state: StateInline, isSilent: boolean): boolean {
+  const match = BOLD_PATTERN.exec(state.src.slice(state.pos, state.posMax));
+  const isExponent = /\d/.test(state.src.charAt(state.pos - 1));
+  if (!match?.[1] || isExponent) {
+    return false;
+  }
+  if (!isSilent) {
+    state.push('bold', 'strong', 0).content = match[1];
+  }
+  state.pos += match[0].length;
+  return true;
+}
+
+/** Moves a block quote's opening `[!KIND]` into its `callout` attribute. */
+function markCallouts({ tokens }: StateCore) {
+  tokens.forEach((token, index) => {
+    const firstLine = tokens[index + 2];
+    const match =
+      token.type === 'blockquote_open' &&
+      firstLine &&
+      CALLOUT_PATTERN.exec(firstLine.content);
+    if (match && match[1]) {
+      token.attrSet('callout', match[1]);
+      firstLine.content = firstLine.content.slice(match[0].length);
+    }
+  });
+}
+
+function createParser(): MarkdownIt {
+  const parser = new MarkdownIt('zero').enable([
+    'blockquote',
+    'list',
+    'newline',
+    'table',
+  ]);
+  parser.inline.ruler.push('bold', parseBold);
+  return parser;
+}
+
+/** For stems, solutions and tutor replies: line breaks, bold, lists, tables and passages. */
+export const textParser = createParser();
+
+/** Notes add headings and callouts. */
+export const notesParser = createParser().enable('heading');
+notesParser.core.ruler.after('block', 'callouts', markCallouts);

@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Button } from '../Button';
+
+type AskTutorButtonProps = {
+  sessionId: string;
+  questionId: string;
+  variant: 'plain' | 'outline';
+};
+
+export function AskTutorButton({
+  sessionId,
+  questionId,
+  variant,
+}: AskTutorButtonProps) {
+  const navigation = useNavigation();
+  return (
+    <Button
+      variant={variant}
+      icon="creation"
+      label="Ask AI Tutor"
+      onPress={() => navigation.navigate('Tutor', { sessionId, questionId })}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import type { Question } from '../../store/api';
+import { CARD_GAP, colors, tones } from '../../theme';
+import { getOutcome } from '../../utils/results';
+import { AppText, Caption } from '../AppText';
+import { Callout } from '../Callout';
+import { Card } from '../Card';
+import { Icon, type IconName } from '../Icon';
+import { Column, Row } from '../layout';
+import { BulletItem } from '../ListItem';
+import { RichText } from '../markdown/RichText';
+
+/** A longer answer is not repeated in the verdict; its option is marked just above. */
+const MAX_QUOTED_ANSWER_LENGTH = 24;
+
+export type Footnote = { icon: IconName; text: string };
+
+type FeedbackProps = {
+  question: Question;
+  chosenIndex: number | null;
+  footnote: Footnote;
+};
+
+function getVerdict(question: Question, chosenIndex: number | null): string {
+  const outcome = getOutcome(question, chosenIndex);
+  if (outcome === 'correct') {
+    return "That's right!";
+  }
+  const answer = question.options[question.correctIndex] ?? '';
+  const opening = outcome === 'wrong' ? 'Not quite.' : 'Not answered.';
+  return answer.length > MAX_QUOTED_ANSWER_LENGTH
+    ? `${opening} Here's why.`
+    : `${opening} It's ${answer.replace(/[.।]$/, '')}.`;
+}
+
+/** The verdict, the solution and the common mistakes of an answered question. */
+export function Feedback({ question, chosenIndex, footnote }: FeedbackProps) {
+  const tone =
+    chosenIndex === question.correctIndex ? tones.success : tones.danger;
+  return (
+    <Column $gap={CARD_GAP}>
+      <Card gap={8}>
+        <AppText
+          role="alert"
+          aria-live="polite"
+          variant="heading"
+          color={tone.text}
+        >
+          {getVerdict(question, chosenIndex)}
+        </AppText>
+        <Column testID="solution">
+          <RichText kind="explanation" markdown={question.solution} />
+        </Column>
+        <Row $gap={4}>
+          <Icon name={footnote.icon} size={16} color={colors.textSecondary} />
+          <Caption>{footnote.text}</Caption>
+        </Row>
+      </Card>
+      <Callout
+        icon="alert-outline"
+        title="Common mistakes"
+        tone={tones.warning}
+      >
+        {question.commonMistakes.map((mistake, index) => (
+          <BulletItem key={index} color={tones.warning.text}>
+            <AppText testID="common-mistake" color={tones.warning.text}>
+              {mistake}
+            </AppText>
+          </BulletItem>
+        ))}
+      </Callout>
+    </Column>
+  );
+}

@@ -1,0 +1,69 @@
+import styled from 'styled-components/native';
+
+import { getChapterTopic } from '../../catalog/chapters';
+import type { Question } from '../../store/api';
+import { CARD_GAP } from '../../theme';
+import { Caption } from '../AppText';
+import { Card } from '../Card';
+import { Column, Row } from '../layout';
+import { RichText } from '../markdown/RichText';
+import { difficultyDetails, Pill } from '../Pill';
+import { OptionButton, type OptionState } from './OptionButton';
+
+type QuestionCardProps = {
+  question: Question;
+  chosenIndex: number | null;
+  /** Marks the right and the wrong option, and locks the choice. */
+  isRevealed: boolean;
+  onChoose?: (index: number) => void;
+};
+
+export function QuestionCard({
+  question,
+  chosenIndex,
+  isRevealed,
+  onChoose,
+}: QuestionCardProps) {
+  function getOptionState(index: number): OptionState {
+    if (isRevealed && index === question.correctIndex) {
+      return 'correct';
+    }
+    if (index !== chosenIndex) {
+      return 'idle';
+    }
+    return isRevealed ? 'wrong' : 'selected';
+  }
+
+  return (
+    <Column $gap={CARD_GAP}>
+      <StemCard>
+        <Row $gap={8}>
+          <Pill {...difficultyDetails[question.difficulty]} />
+          <Caption numberOfLines={2}>
+            {getChapterTopic(question.chapterId)}
+          </Caption>
+        </Row>
+        <Column testID="question-stem">
+          <RichText kind="stem" markdown={question.stem} />
+        </Column>
+      </StemCard>
+      <Column role="radiogroup" aria-label="Options" $gap={CARD_GAP}>
+        {question.options.map((text, index) => (
+          <OptionButton
+            key={index}
+            index={index}
+            text={text}
+            state={getOptionState(index)}
+            isChosen={index === chosenIndex}
+            isLocked={isRevealed || !onChoose}
+            onPress={() => onChoose?.(index)}
+          />
+        ))}
+      </Column>
+    </Column>
+  );
+}
+
+const StemCard = styled(Card)`
+  padding: 20px;
+`;

@@ -1,0 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useAppDispatch } from '../store/hooks';
+import { startPractice } from '../store/sessions/startThunks';
+import { useActiveChild } from './useActiveChild';
+
+/** Returns a function that opens the Player on a chapter's practice. */
+export function useStartPractice() {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const child = useActiveChild();
+  return (chapterId: string) =>
+    navigation.navigate('Player', {
+      sessionId: dispatch(startPractice(child.id, chapterId)),
+    });
+}

@@ -1,0 +1,32 @@
+import { useCallback, useRef } from 'react';
+
+import { rules } from '../catalog/rules';
+import type { ActivityVisit } from '../store/api';
+import { useAppDispatch } from '../store/hooks';
+import { recordVisit } from '../store/sync/syncThunks';
+import { SECOND_MS } from '../utils/dates';
+import { useActiveChild } from './useActiveChild';
+import { useForegroundStopwatch } from './useForegroundStopwatch';
+
+/** Counts the screen's foreground time towards the day's minutes, up to the cap per visit. */
+export function useVisitTime(kind: ActivityVisit['kind']) {
+  const dispatch = useAppDispatch();
+  const { id: childId } = useActiveChild();
+  const remainingSeconds = useRef(rules.session.maxSecondsPerVisit);
+
+  useForegroundStopwatch(
+    useCallback(
+      elapsedMs => {
+        const seconds = Math.min(
+          Math.floor(elapsedMs / SECOND_MS),
+          remainingSeconds.current,
+        );
+        if (seconds > 0) {
+          remainingSeconds.current -= seconds;
+          dispatch(recordVisit({ childId, kind, seconds }));
+        }
+      },
+      [dispatch, childId, kind],
+    ),
+  );
+}

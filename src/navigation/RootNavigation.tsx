@@ -1,0 +1,97 @@
+import { createStaticNavigation, DefaultTheme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { AccountLoadingScreen } from '../screens/AccountLoading/AccountLoadingScreen';
+import { AchievementsScreen } from '../screens/Achievements/AchievementsScreen';
+import { ActivityScreen } from '../screens/Activity/ActivityScreen';
+import { ChapterScreen } from '../screens/Chapter/ChapterScreen';
+import { ChildFormScreen } from '../screens/ChildForm/ChildFormScreen';
+import { CodeEntryScreen } from '../screens/CodeEntry/CodeEntryScreen';
+import { LaunchScreen } from '../screens/Launch/LaunchScreen';
+import { PaperPatternScreen } from '../screens/PaperPattern/PaperPatternScreen';
+import { PastResultsScreen } from '../screens/PastResults/PastResultsScreen';
+import { PlayerScreen } from '../screens/Player/PlayerScreen';
+import { PrivacyNoticeScreen } from '../screens/PrivacyNotice/PrivacyNoticeScreen';
+import { ResultsScreen } from '../screens/Results/ResultsScreen';
+import { ReviewScreen } from '../screens/Review/ReviewScreen';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { SignInScreen } from '../screens/SignIn/SignInScreen';
+import { SubjectScreen } from '../screens/Subject/SubjectScreen';
+import { TestBuilderScreen } from '../screens/TestBuilder/TestBuilderScreen';
+import { TutorScreen } from '../screens/Tutor/TutorScreen';
+import { useListChildrenQuery } from '../store/api';
+import { useAppSelector } from '../store/hooks';
+import { selectAppPhase, type AppPhase } from '../store/selectors';
+import { colors } from '../theme';
+import { MainTabs } from './MainTabs';
+
+function createPhaseCondition(...phases: AppPhase[]) {
+  return function useIsInPhase() {
+    return phases.includes(useAppSelector(selectAppPhase));
+  };
+}
+
+/** Each phase starts on the first screen that is available in it. */
+const RootStack = createNativeStackNavigator({
+  screenOptions: { headerShown: false },
+  groups: {
+    SignedOut: {
+      if: createPhaseCondition('signedOut'),
+      screens: { SignIn: SignInScreen, CodeEntry: CodeEntryScreen },
+    },
+    Loading: {
+      if: createPhaseCondition('loadingChildren'),
+      screens: { AccountLoading: AccountLoadingScreen },
+    },
+    Child: {
+      if: createPhaseCondition('ready'),
+      screens: {
+        Tabs: MainTabs,
+        Subject: SubjectScreen,
+        Chapter: ChapterScreen,
+        PaperPattern: PaperPatternScreen,
+        TestBuilder: TestBuilderScreen,
+        Player: { screen: PlayerScreen, options: { gestureEnabled: false } },
+        Tutor: TutorScreen,
+        Results: ResultsScreen,
+        Review: ReviewScreen,
+        PastResults: PastResultsScreen,
+        Activity: ActivityScreen,
+        Achievements: AchievementsScreen,
+      },
+    },
+    Parent: {
+      if: createPhaseCondition('noChild', 'ready'),
+      screens: { ChildForm: ChildFormScreen, Settings: SettingsScreen },
+    },
+    Always: { screens: { PrivacyNotice: PrivacyNoticeScreen } },
+  },
+});
+
+const Navigation = createStaticNavigation(RootStack);
+
+const navigationTheme = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    background: colors.background,
+    primary: colors.primary,
+  },
+};
+
+/** A change of phase remounts the navigator, so that no screen outlives the account or child it needs. */
+export function RootNavigation() {
+  const phase = useAppSelector(selectAppPhase);
+  useListChildrenQuery(undefined, {
+    skip: phase === 'launching' || phase === 'signedOut',
+  });
+  return phase === 'launching' ? (
+    <LaunchScreen />
+  ) : (
+    <Navigation
+      key={phase}
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+    />
+  );
+}

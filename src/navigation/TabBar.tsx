@@ -1,0 +1,109 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import Animated, {
+  useAnimatedStyle,
+  withSpring,
+} from 'react-native-reanimated';
+import styled from 'styled-components/native';
+
+import { AppText, Icon, Row, Touchable, type IconName } from '../components';
+import { useUnreadReport } from '../hooks/useUnreadReport';
+import { colors, radii } from '../theme';
+import type { TabParams } from './routes';
+
+const TAB_ICONS: Record<keyof TabParams, IconName> = {
+  Home: 'home-variant',
+  Prep: 'bullseye-arrow',
+  Revision: 'autorenew',
+  Reports: 'chart-bar',
+};
+
+type TabProps = {
+  name: keyof TabParams;
+  isFocused: boolean;
+  hasNews: boolean;
+  onPress: () => void;
+};
+
+function Tab({ name, isFocused, hasNews, onPress }: TabProps) {
+  const color = isFocused ? colors.primaryText : colors.textSecondary;
+  const iconScale = useAnimatedStyle(() => ({
+    transform: [
+      {
+        scale: withSpring(isFocused ? 1.1 : 1, {
+          duration: 300,
+          dampingRatio: 0.4,
+        }),
+      },
+    ],
+  }));
+  return (
+    <TabButton
+      role="tab"
+      aria-selected={isFocused}
+      aria-label={hasNews ? `${name}, new report` : name}
+      isRepeatable
+      onPress={onPress}
+    >
+      <IconPill $isFocused={isFocused}>
+        <Animated.View style={iconScale}>
+          <Icon name={TAB_ICONS[name]} color={color} />
+        </Animated.View>
+        {hasNews && <NewsDot />}
+      </IconPill>
+      <AppText
+        variant="caption"
+        isBold
+        color={color}
+        maxFontSizeMultiplier={1.2}
+      >
+        {name}
+      </AppText>
+    </TabButton>
+  );
+}
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const hasUnreadReport = useUnreadReport() !== undefined;
+  return (
+    <Bar role="tablist" $bottomInset={insets.bottom}>
+      {state.routes.map(({ key, name, params }, index) => (
+        <Tab
+          key={key}
+          name={name as keyof TabParams}
+          isFocused={index === state.index}
+          hasNews={name === 'Reports' && hasUnreadReport}
+          onPress={() => navigation.navigate(name, params)}
+        />
+      ))}
+    </Bar>
+  );
+}
+
+const Bar = styled(Row)<{ $bottomInset: number }>`
+  padding-bottom: ${({ $bottomInset }) => Math.max($bottomInset, 10)}px;
+  border-top-width: 1px;
+  border-top-color: ${colors.border};
+  background-color: ${colors.surface};
+`;
+
+const TabButton = styled(Touchable)`
+  flex: 1;
+  align-items: center;
+  padding-top: 8px;
+`;
+
+const IconPill = styled.View<{ $isFocused: boolean }>`
+  padding: 4px 17px;
+  border-radius: ${radii.round}px;
+  background-color: ${({ $isFocused }) => ($isFocused ? colors.primaryTint : colors.transparent)};
+`;
+
+const NewsDot = styled.View`
+  position: absolute;
+  top: 2px;
+  right: 10px;
+  width: 9px;
+  height: 9px;
+  border-radius: ${radii.round}px;
+  background-color: ${colors.streak};
+`;

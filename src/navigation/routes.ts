@@ -1,0 +1,44 @@
+import type {
+  NavigatorScreenParams,
+  StaticScreenProps,
+} from '@react-navigation/native';
+
+import type { Subject } from '../store/api';
+import type { LocalDate } from '../utils/dates';
+
+export type TabParams = {
+  Home: undefined;
+  Prep: undefined;
+  Revision: undefined;
+  Reports: { week?: LocalDate } | undefined;
+};
+
+export type RootParams = {
+  SignIn: undefined;
+  CodeEntry: { email: string; resendAt: number };
+  AccountLoading: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  ChildForm: { childId?: string } | undefined;
+  Subject: { subject: Subject };
+  Chapter: { chapterId: string };
+  PaperPattern: undefined;
+  TestBuilder: undefined;
+  Player: { sessionId: string };
+  Tutor: { sessionId: string; questionId: string };
+  Results: { sessionId: string };
+  Review: { sessionId: string; questionId: string; isWrongOnly: boolean };
+  PastResults: undefined;
+  Activity: undefined;
+  Achievements: undefined;
+  Settings: undefined;
+  PrivacyNotice: undefined;
+};
+
+export type ScreenProps<Name extends keyof (RootParams & TabParams)> =
+  StaticScreenProps<(RootParams & TabParams)[Name]>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootParams {}
+  }
+}

@@ -1,0 +1,114 @@
+import { useEffect } from 'react';
+
+import { formatChapterNumber, getChapter } from '../../catalog/chapters';
+import { subjectDetails } from '../../catalog/subjects';
+import {
+  AppText,
+  Banner,
+  Button,
+  Caption,
+  Column,
+  Footer,
+  HeroScreen,
+  HeroText,
+  Pill,
+  RichText,
+  statusDetails,
+  TopBar,
+} from '../../components';
+import { useActiveChild } from '../../hooks/useActiveChild';
+import { useProgress } from '../../hooks/useProgress';
+import { useStartPractice } from '../../hooks/useStartPractice';
+import { useVisitTime } from '../../hooks/useVisitTime';
+import type { ScreenProps } from '../../navigation/routes';
+import type { ChapterProgress } from '../../store/api';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectOpenPractice } from '../../store/sessions/sessionSelectors';
+import { markNotesRead } from '../../store/sync/syncThunks';
+import { colors } from '../../theme';
+import { findChapterProgress } from '../../utils/progress';
+import { formatCount, formatPercent } from '../../utils/text';
+import { useChapterNotes } from './useChapterNotes';
+
+const WORDS_PER_MINUTE = 130;
+
+function describeReading(
+  markdown: string,
+  stats: ChapterProgress | undefined,
+): string {
+  const readingTime = `${Math.ceil(markdown.split(/\s+/).length / WORDS_PER_MINUTE)} min read`;
+  return stats && stats.attempted > 0
+    ? `${readingTime} · ${stats.attempted} answered · ${formatPercent(stats.correct, stats.attempted)} correct`
+    : readingTime;
+}
+
+function describeGoal({
+  recentCorrect,
+  recentAttempted,
+  correctAnswersToReady,
+}: ChapterProgress): string {
+  return `${recentCorrect} of your last ${recentAttempted} were right. ${formatCount(correctAnswersToReady, 'more right answer')} will make this chapter Ready.`;
+}
+
+export function ChapterScreen({ route }: ScreenProps<'Chapter'>) {
+  const chapter = getChapter(route.params.chapterId);
+  const dispatch = useAppDispatch();
+  const child = useActiveChild();
+  const markdown = useChapterNotes(chapter);
+  const stats = findChapterProgress(useProgress().currentData, chapter.id);
+  const isResuming = useAppSelector(
+    state =>
+      selectOpenPractice(state, child.id, chapter.id)?.status === 'active',
+  );
+  const startPractice = useStartPractice();
+
+  useVisitTime('notes');
+  useEffect(
+    () => dispatch(markNotesRead(child.id, chapter.id)),
+    [dispatch, child.id, chapter.id],
+  );
+
+  const source = `${chapter.ncertNo === null ? '' : 'NCERT '}${formatChapterNumber(chapter)}`;
+  const hero = (
+    <Column $gap={2}>
+      <AppText variant="overline" color={colors.textInverseSecondary}>
+        {`${subjectDetails[chapter.subject].shortName} · Class ${chapter.classLevel} · ${source}`}
+      </AppText>
+      <HeroText title={chapter.title} />
+      {chapter.skillFocus !== null && (
+        <AppText variant="label" color={colors.textInverse}>
+          {chapter.skillFocus}
+        </AppText>
+      )}
+      <Caption color={colors.textInverseSecondary}>
+        {describeReading(markdown, stats)}
+      </Caption>
+    </Column>
+  );
+
+  return (
+    <HeroScreen
+      bar={
+        <TopBar
+          isInverse
+          trailing={<Pill {...statusDetails[stats?.status ?? 'not_started']} />}
+        />
+      }
+      hero={hero}
+      footer={
+        <Footer>
+          <Button
+            isFlexible
+            label={isResuming ? 'Continue practice' : 'Practise this chapter'}
+            onPress={() => startPractice(chapter.id)}
+          />
+        </Footer>
+      }
+    >
+      {stats?.status === 'in_progress' && (
+        <Banner icon="flag-outline" message={describeGoal(stats)} />
+      )}
+      <RichText kind="notes" markdown={markdown} />
+    </HeroScreen>
+  );
+}

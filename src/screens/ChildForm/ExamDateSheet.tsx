@@ -1,0 +1,48 @@
+import { useState } from 'react';
+
+import { BottomSheet, Caption, MonthGrid } from '../../components';
+import { colors } from '../../theme';
+import { formatDate, toMonth, type LocalDate } from '../../utils/dates';
+import { getLatestExamDate } from './childSchema';
+
+const SELECTED_TONE = { text: colors.textInverse, tint: colors.primary };
+const IDLE_TONE = { text: colors.text, tint: colors.background };
+
+type ExamDateSheetProps = {
+  today: LocalDate;
+  selectedDate: LocalDate | null;
+  onSelect: (date: LocalDate) => void;
+  onClose: () => void;
+};
+
+export function ExamDateSheet({
+  today,
+  selectedDate,
+  onSelect,
+  onClose,
+}: ExamDateSheetProps) {
+  const [month, setMonth] = useState(
+    toMonth(
+      selectedDate !== null && selectedDate > today ? selectedDate : today,
+    ),
+  );
+  return (
+    <BottomSheet title="When is the exam?" onClose={onClose}>
+      <MonthGrid
+        month={month}
+        onMonthChange={setMonth}
+        minDate={today}
+        maxDate={getLatestExamDate(today)}
+        outlinedDate={today}
+        getDayAppearance={date => ({
+          tone: date === selectedDate ? SELECTED_TONE : IDLE_TONE,
+          label: formatDate(date, 'full'),
+        })}
+        onDayPress={onSelect}
+      />
+      <Caption isCentered>
+        Not sure yet? Pick a likely date and change it later.
+      </Caption>
+    </BottomSheet>
+  );
+}

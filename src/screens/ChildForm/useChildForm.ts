@@ -1,0 +1,55 @@
+import { useFormik } from 'formik';
+import { useState } from 'react';
+import { v4 as createUuid } from 'uuid';
+import * as v from 'valibot';
+
+import {
+  useCreateChildMutation,
+  useUpdateChildMutation,
+  type Child,
+  type ClassLevel,
+} from '../../store/api';
+import { useAppSelector } from '../../store/hooks';
+import { selectToday } from '../../store/selectors';
+import type { LocalDate } from '../../utils/dates';
+import { validateWith } from '../../utils/validateWith';
+import { createChildSchema } from './childSchema';
+
+type ChildValues = {
+  name: string;
+  classLevel: ClassLevel | null;
+  targetOlympiadId: string | null;
+  examDate: LocalDate | null;
+};
+
+const EMPTY_VALUES: ChildValues = {
+  name: '',
+  classLevel: null,
+  targetOlympiadId: null,
+  examDate: null,
+};
+
+/** The form for `savedChild`, or for a new child when it is undefined. */
+export function useChildForm(savedChild: Child | undefined) {
+  const today = useAppSelector(selectToday);
+  // Fixed for the form's lifetime, so that a retried save cannot add the child twice.
+  const [childId] = useState(() => savedChild?.id ?? createUuid());
+  const [createChild, creation] = useCreateChildMutation();
+  const [updateChild, update] = useUpdateChildMutation();
+  const schema = createChildSchema(today, savedChild?.examDate);
+
+  const form = useFormik<ChildValues>({
+    initialValues: savedChild ?? EMPTY_VALUES,
+    validate: validateWith(schema),
+    onSubmit(values) {
+      const fields = { ...v.parse(schema, values), localDate: today };
+      return savedChild
+        ? updateChild({ id: childId, childUpdate: fields })
+        : createChild({ newChild: { id: childId, ...fields } });
+    },
+  });
+
+  return { form, childId, save: savedChild ? update : creation };
+}
+
+export type ChildForm = ReturnType<typeof useChildForm>['form'];

@@ -1,0 +1,24 @@
+import type { FallbackProps } from 'react-error-boundary';
+import styled from 'styled-components/native';
+
+import { EmptyState } from '../../components';
+import { colors, SCREEN_GUTTER } from '../../theme';
+
+export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
+  return (
+    <Page>
+      <EmptyState
+        icon="emoticon-confused-outline"
+        title="Something went wrong"
+        message="Your answers are saved on this phone."
+        action={{ label: 'Start again', onPress: () => resetErrorBoundary() }}
+      />
+    </Page>
+  );
+}
+
+const Page = styled.View`
+  flex: 1;
+  padding: ${SCREEN_GUTTER}px;
+  background-color: ${colors.background};
+`;

@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import styled from 'styled-components/native';
+
+import { getOlympiad } from '../../catalog/olympiads';
+import { rules } from '../../catalog/rules';
+import {
+  Caption,
+  Column,
+  HeroText,
+  NextOlympiadButton,
+  ProgressBar,
+  Touchable,
+} from '../../components';
+import { useActiveChild } from '../../hooks/useActiveChild';
+import type { Progress } from '../../store/api';
+import { useAppSelector } from '../../store/hooks';
+import { selectToday } from '../../store/selectors';
+import { colors, MIN_TOUCH_SIZE } from '../../theme';
+import { EXAM_PASSED_MESSAGE } from '../../utils/countdown';
+import { countDaysBetween } from '../../utils/dates';
+import { getXpWithinLevel } from '../../utils/progress';
+
+function getHeadline(dayCount: number, examName: string): string {
+  if (dayCount < 0) {
+    return EXAM_PASSED_MESSAGE;
+  }
+  return (
+    [`Exam day: ${examName}`, `${examName} is tomorrow`][dayCount] ??
+    `${dayCount} days to ${examName}`
+  );
+}
+
+export function HomeHero({ progress }: { progress: Progress | undefined }) {
+  const navigation = useNavigation();
+  const child = useActiveChild();
+  const dayCount = countDaysBetween(
+    useAppSelector(selectToday),
+    child.examDate,
+  );
+  const levelXp = getXpWithinLevel(progress?.xp ?? 0);
+  return (
+    <>
+      <HeroText
+        title={getHeadline(
+          dayCount,
+          getOlympiad(child.targetOlympiadId).shortName,
+        )}
+      />
+      {dayCount < 0 && <NextOlympiadButton />}
+      <LevelRow onPress={() => navigation.navigate('Achievements')}>
+        <Caption color={colors.textInverseSecondary}>
+          Level {progress?.level ?? '–'}
+        </Caption>
+        <Column aria-hidden $grow>
+          <ProgressBar
+            label="Level"
+            fraction={levelXp / rules.xp.perLevel}
+            color={colors.accent}
+            trackColor={colors.overlayLight}
+          />
+        </Column>
+        <Caption color={colors.textInverseSecondary}>
+          {progress ? levelXp : '–'} / {rules.xp.perLevel} XP
+        </Caption>
+      </LevelRow>
+    </>
+  );
+}
+
+const LevelRow = styled(Touchable)`
+  flex-direction: row;
+  align-items: center;
+  gap: 12px;
+  min-height: ${MIN_TOUCH_SIZE}px;
+  margin: -14px 0px;
+`;

@@ -1,0 +1,32 @@
+import { ChildBar, HeroScreen, SyncBanner } from '../../components';
+import { useProgress } from '../../hooks/useProgress';
+import { ContinueCard } from './ContinueCard';
+import { ExpiredSessionBanner } from './ExpiredSessionBanner';
+import { HomeHero } from './HomeHero';
+import { RecentBadges } from './RecentBadges';
+import { ShortcutTiles } from './ShortcutTiles';
+import { SubjectShortcuts } from './SubjectShortcuts';
+import { TodayCard } from './TodayCard';
+
+export function HomeScreen() {
+  const query = useProgress();
+  const progress = query.currentData;
+  return (
+    <HeroScreen
+      bar={<ChildBar />}
+      hero={<HomeHero progress={progress} />}
+      isOverlapping
+    >
+      <ContinueCard
+        progress={progress}
+        isLoading={!progress && query.isFetching}
+      />
+      <SyncBanner query={query} />
+      <ExpiredSessionBanner />
+      <ShortcutTiles />
+      <SubjectShortcuts />
+      {progress && <TodayCard progress={progress} />}
+      {progress && <RecentBadges badges={progress.badges} />}
+    </HeroScreen>
+  );
+}

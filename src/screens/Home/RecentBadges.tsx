@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { badgeDetails } from '../../catalog/badges';
+import {
+  AppText,
+  Card,
+  Column,
+  Medal,
+  Row,
+  SectionHeader,
+} from '../../components';
+import type { Badge } from '../../store/api';
+import { colors } from '../../theme';
+import { listWonBadges } from '../../utils/progress';
+
+const SHOWN_BADGE_COUNT = 3;
+
+/** The newest badges, filled up with the next ones to win. */
+export function RecentBadges({ badges }: { badges: Badge[] }) {
+  const navigation = useNavigation();
+  const wonBadges = listWonBadges(badges);
+  const shownBadges = [
+    ...wonBadges,
+    ...badges.filter(({ earnedAt }) => earnedAt === null),
+  ].slice(0, SHOWN_BADGE_COUNT);
+  return (
+    <>
+      <SectionHeader
+        title={wonBadges.length > 0 ? 'Recent badges' : 'Badges to win'}
+        action={{
+          label: 'See all',
+          onPress: () => navigation.navigate('Achievements'),
+        }}
+      />
+      <Card>
+        <Row $gap={4} $align="flex-start">
+          {shownBadges.map(({ code, earnedAt }) => {
+            const { title, icon } = badgeDetails[code];
+            const isLocked = earnedAt === null;
+            return (
+              <Column
+                key={code}
+                accessible
+                role="group"
+                aria-label={`${title}, ${isLocked ? 'not won yet' : 'won'}`}
+                $grow
+                $gap={4}
+                $align="center"
+              >
+                <Medal size={38} icon={icon} isLocked={isLocked} />
+                <AppText
+                  variant="caption"
+                  isBold
+                  isCentered
+                  color={isLocked ? colors.textSecondary : colors.text}
+                >
+                  {title}
+                </AppText>
+              </Column>
+            );
+          })}
+        </Row>
+      </Card>
+    </>
+  );
+}

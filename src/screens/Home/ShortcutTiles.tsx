@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import styled from 'styled-components/native';
+
+import { rules } from '../../catalog/rules';
+import {
+  AppText,
+  Caption,
+  Column,
+  IconTile,
+  Row,
+  Touchable,
+  type IconName,
+} from '../../components';
+import { useRevisionAgenda } from '../../hooks/useRevisionAgenda';
+import { CARD_GAP, cardShadow, colors, radii, tones } from '../../theme';
+
+const APPEARANCES = {
+  light: {
+    fill: colors.surface,
+    title: colors.text,
+    detail: colors.textSecondary,
+    tone: tones.warning,
+  },
+  dark: {
+    fill: colors.surfaceInverse,
+    title: colors.textInverse,
+    detail: colors.primarySoft,
+    tone: { text: colors.accent, tint: colors.overlayLight },
+  },
+};
+
+type TileProps = {
+  appearance: keyof typeof APPEARANCES;
+  icon: IconName;
+  title: string;
+  detail: string;
+  onPress: () => void;
+};
+
+function Tile({ appearance, icon, title, detail, onPress }: TileProps) {
+  const palette = APPEARANCES[appearance];
+  return (
+    <TileFrame style={cardShadow} $fill={palette.fill} onPress={onPress}>
+      <IconTile icon={icon} tone={palette.tone} />
+      <Column>
+        <AppText variant="label" color={palette.title}>
+          {title}
+        </AppText>
+        <Caption color={palette.detail}>{detail}</Caption>
+      </Column>
+    </TileFrame>
+  );
+}
+
+function describeRevision(dueCount: number | undefined) {
+  if (dueCount === undefined) {
+    return { title: 'Revision', detail: "See what's due" };
+  }
+  return {
+    title: `${dueCount} to revise`,
+    detail: dueCount === 0 ? 'All caught up' : 'Due today',
+  };
+}
+
+export function ShortcutTiles() {
+  const navigation = useNavigation();
+  const { agenda } = useRevisionAgenda();
+  return (
+    <Row $gap={CARD_GAP} $align="stretch">
+      <Tile
+        appearance="light"
+        icon="autorenew"
+        {...describeRevision(agenda?.dueCount)}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Revision' })}
+      />
+      <Tile
+        appearance="dark"
+        icon="timer-outline"
+        title="Build a test"
+        detail={`${rules.session.testQuestionCounts.join(' or ')} questions`}
+        onPress={() => navigation.navigate('TestBuilder')}
+      />
+    </Row>
+  );
+}
+
+const TileFrame = styled(Touchable)<{ $fill: string }>`
+  flex: 1;
+  gap: 8px;
+  padding: 14px;
+  border-radius: ${radii.card}px;
+  background-color: ${({ $fill }) => $fill};
+`;

@@ -1,0 +1,115 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { FlatList } from 'react-native';
+
+import {
+  ChipRow,
+  Column,
+  EmptyState,
+  IconTile,
+  ListCard,
+  ListRow,
+  Pill,
+  QueryFallback,
+  Screen,
+  SyncBanner,
+  TopBar,
+  useContentStyle,
+  type Choice,
+} from '../../components';
+import { useActiveChild } from '../../hooks/useActiveChild';
+import {
+  useListSessionsQuery,
+  type SessionKind,
+  type SessionSummary,
+} from '../../store/api';
+import { tones } from '../../theme';
+import { formatDate } from '../../utils/dates';
+import { getAccuracyTone } from '../../utils/progress';
+import {
+  formatSessionChapters,
+  formatSessionKind,
+} from '../../utils/sessionLabels';
+
+const KIND_ICONS = {
+  practice: 'pencil-outline',
+  test: 'timer-outline',
+  revision: 'autorenew',
+} as const;
+
+const KIND_CHOICES: Choice<SessionKind | null>[] = [
+  { value: null, label: 'All' },
+  { value: 'test', label: 'Tests' },
+  { value: 'practice', label: 'Practice' },
+  { value: 'revision', label: 'Revision' },
+];
+
+function ResultCard({ summary }: { summary: SessionSummary }) {
+  const navigation = useNavigation();
+  const { id, kind, correctCount, questionCount, submittedAt } = summary;
+  return (
+    <ListCard>
+      <ListRow
+        leading={<IconTile icon={KIND_ICONS[kind]} />}
+        title={formatSessionChapters(summary)}
+        subtitle={`${formatSessionKind(summary)} · ${formatDate(submittedAt, 'medium')}`}
+        trailing={
+          <Pill
+            label={`${correctCount}/${questionCount}`}
+            tone={tones[getAccuracyTone(correctCount, questionCount)]}
+          />
+        }
+        onPress={() => navigation.navigate('Results', { sessionId: id })}
+      />
+    </ListCard>
+  );
+}
+
+export function PastResultsScreen() {
+  const navigation = useNavigation();
+  const query = useListSessionsQuery({ childId: useActiveChild().id });
+  const [kind, setKind] = useState<SessionKind | null>(null);
+  const summaries = query.currentData;
+
+  const header = summaries && (
+    <Column $gap={12}>
+      <SyncBanner query={query} />
+      {summaries.length > 0 && (
+        <ChipRow
+          label="Kind"
+          choices={KIND_CHOICES}
+          value={kind}
+          onChange={setKind}
+        />
+      )}
+    </Column>
+  );
+  const emptyState = (
+    <EmptyState
+      icon="clipboard-text-outline"
+      title="No results yet"
+      message="Whatever you finish appears here, with every question to review."
+      action={{
+        label: 'Build a test',
+        onPress: () => navigation.navigate('TestBuilder'),
+      }}
+    />
+  );
+
+  return (
+    <Screen>
+      <TopBar title="Past results" />
+      <FlatList
+        data={summaries?.filter(
+          summary => kind === null || summary.kind === kind,
+        )}
+        renderItem={({ item }) => <ResultCard summary={item} />}
+        contentContainerStyle={useContentStyle()}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          summaries ? emptyState : <QueryFallback query={query} />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,88 @@
+import { useCallback, useEffect } from 'react';
+import styled from 'styled-components/native';
+
+import { getOlympiad } from '../../catalog/olympiads';
+import {
+  AppText,
+  Caption,
+  Card,
+  Column,
+  Icon,
+  Row,
+  Skeleton,
+  SlowCallRetry,
+} from '../../components';
+import { useForegroundStopwatch } from '../../hooks/useForegroundStopwatch';
+import { useAppDispatch } from '../../store/hooks';
+import type { LocalSession } from '../../store/sessions/localSession';
+import { waitRefunded } from '../../store/sessions/sessionsSlice';
+import { colors, radii } from '../../theme';
+
+const REFUND_INTERVAL_MS = 500;
+
+/** Gives a timed test back the time for which the child watches this view. */
+function useWaitRefund(sessionId: string) {
+  const dispatch = useAppDispatch();
+  const refundWait = useForegroundStopwatch(
+    useCallback(
+      waitedMs => {
+        dispatch(waitRefunded({ sessionId, waitedMs }));
+      },
+      [dispatch, sessionId],
+    ),
+  );
+  useEffect(() => {
+    const timer = setInterval(refundWait, REFUND_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [refundWait]);
+}
+
+export function GeneratingView({
+  session,
+  onRetry,
+}: {
+  session: LocalSession;
+  onRetry: () => void;
+}) {
+  useWaitRefund(session.id);
+  const style =
+    session.styleOlympiadId && getOlympiad(session.styleOlympiadId).shortName;
+  return (
+    <>
+      <Card>
+        <Skeleton width={96} height={24} />
+        <Skeleton />
+        <Skeleton width="55%" />
+      </Card>
+      <Column $gap={4} $align="center" role="status" aria-live="polite">
+        <Row $gap={4}>
+          <Icon name="creation" color={colors.primary} />
+          <AppText variant="heading">
+            {session.unsentRequest
+              ? 'Picking your questions'
+              : 'Writing new questions'}
+          </AppText>
+        </Row>
+        <Caption isCentered>
+          {style ? `In ${style} style. ` : ''}AI double-checks each answer.
+        </Caption>
+      </Column>
+      <SlowCallRetry onRetry={onRetry} />
+      {(['55%', '40%', '65%', '45%'] as const).map(width => (
+        <OptionSkeleton key={width} $gap={12}>
+          <Skeleton width={32} height={32} />
+          <Skeleton width={width} />
+        </OptionSkeleton>
+      ))}
+    </>
+  );
+}
+
+const OptionSkeleton = styled(Row)`
+  height: 58px;
+  padding: 0px 12px;
+  border: 2px solid ${colors.border};
+  border-bottom-width: 4px;
+  border-radius: ${radii.option}px;
+  background-color: ${colors.surface};
+`;

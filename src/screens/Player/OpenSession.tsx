@@ -1,0 +1,125 @@
+import { useCallback, useEffect, useState } from 'react';
+
+import { ConfirmDialog } from '../../components';
+import { useForegroundStopwatch } from '../../hooks/useForegroundStopwatch';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useServices } from '../../hooks/useServices';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectIsOnline } from '../../store/selectors';
+import { checkAnswer, finishSession } from '../../store/sessions/answerThunks';
+import { fetchSessionQuestions } from '../../store/sessions/deliveryThunks';
+import {
+  countAnswered,
+  hasUndeliveredQuestions,
+  type LocalSession,
+} from '../../store/sessions/localSession';
+import { timerStarted, timeSpent } from '../../store/sessions/sessionsSlice';
+import { FinishDialog } from './FinishDialog';
+import { PlayerBar } from './PlayerBar';
+import { PlayerFooter } from './PlayerFooter';
+import { QuestionView } from './QuestionView';
+import { WaitingView } from './WaitingView';
+
+export function OpenSession({ session }: { session: LocalSession }) {
+  const dispatch = useAppDispatch();
+  const { clock } = useServices();
+  const isOnline = useAppSelector(selectIsOnline);
+  const [isConfirmingFinish, setIsConfirmingFinish] = useState(false);
+  const leaveGuard = useLeaveGuard(session.deadlineAt !== null);
+  const sessionId = session.id;
+  const question =
+    session.status === 'active'
+      ? session.questions[session.currentIndex]
+      : undefined;
+  const questionId = question?.id;
+
+  const shouldFetch = hasUndeliveredQuestions(session) && isOnline;
+  useEffect(() => {
+    if (shouldFetch) {
+      dispatch(fetchSessionQuestions(sessionId));
+    }
+  }, [shouldFetch, sessionId, dispatch]);
+
+  const shouldStartTimer =
+    session.timed && session.deadlineAt === null && question !== undefined;
+  useEffect(() => {
+    if (shouldStartTimer) {
+      dispatch(timerStarted({ sessionId, now: clock.now() }));
+    }
+  }, [shouldStartTimer, sessionId, dispatch, clock]);
+
+  const recordTime = useForegroundStopwatch(
+    useCallback(
+      elapsedMs => {
+        if (questionId !== undefined) {
+          dispatch(timeSpent({ sessionId, questionId, elapsedMs }));
+        }
+      },
+      [sessionId, questionId, dispatch],
+    ),
+  );
+
+  function checkCurrentAnswer() {
+    if (questionId !== undefined) {
+      recordTime();
+      dispatch(checkAnswer(sessionId, questionId));
+    }
+  }
+
+  function finishNow() {
+    recordTime();
+    dispatch(finishSession(sessionId));
+  }
+
+  function requestFinish() {
+    if (
+      session.kind === 'test' ||
+      countAnswered(session) < session.questions.length
+    ) {
+      setIsConfirmingFinish(true);
+    } else {
+      finishNow();
+    }
+  }
+
+  return (
+    <>
+      <PlayerBar session={session} question={question} onTimeUp={finishNow} />
+      {question ? (
+        <>
+          <QuestionView
+            key={question.id}
+            session={session}
+            question={question}
+          />
+          <PlayerFooter
+            session={session}
+            question={question}
+            onCheck={checkCurrentAnswer}
+            onFinish={requestFinish}
+          />
+        </>
+      ) : (
+        <WaitingView session={session} onFinish={requestFinish} />
+      )}
+      {isConfirmingFinish && (
+        <FinishDialog
+          session={session}
+          onConfirm={finishNow}
+          onCancel={() => setIsConfirmingFinish(false)}
+        />
+      )}
+      {leaveGuard.isConfirming && (
+        <ConfirmDialog
+          icon="timer-outline"
+          title="Leave the test?"
+          message="The timer keeps running. You can come back from Home until the time is up."
+          confirmLabel="Leave"
+          cancelLabel="Stay"
+          onConfirm={leaveGuard.confirmLeave}
+          onCancel={leaveGuard.cancelLeave}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import {
+  AppText,
+  Column,
+  ProgressBar,
+  ReportQuestionButton,
+  Row,
+  TopBar,
+} from '../../components';
+import type { Question } from '../../store/api';
+import type { LocalSession } from '../../store/sessions/localSession';
+import { colors } from '../../theme';
+import { TestTimer } from './TestTimer';
+
+type PlayerBarProps = {
+  session: LocalSession;
+  question: Question | undefined;
+  onTimeUp: () => void;
+};
+
+export function PlayerBar({ session, question, onTimeUp }: PlayerBarProps) {
+  const number = session.status === 'active' ? session.currentIndex + 1 : 0;
+  const progress = (
+    <Row $gap={12}>
+      <Column $grow>
+        <ProgressBar
+          label="Questions"
+          fraction={number / session.count}
+          trackColor={colors.primaryTint}
+        />
+      </Column>
+      <AppText isBold>{`${number}/${session.count}`}</AppText>
+    </Row>
+  );
+  return (
+    <TopBar
+      leading="close"
+      center={progress}
+      trailing={
+        <>
+          {session.deadlineAt !== null && (
+            <TestTimer deadlineAt={session.deadlineAt} onTimeUp={onTimeUp} />
+          )}
+          {question && !session.timed && (
+            <ReportQuestionButton questionId={question.id} />
+          )}
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,97 @@
+import { useState } from 'react';
+
+import { Button, Footer, IconButton, type ButtonProps } from '../../components';
+import type { Question } from '../../store/api';
+import { useAppDispatch } from '../../store/hooks';
+import {
+  getDraft,
+  hasUndeliveredQuestions,
+  isAnswered,
+  type LocalSession,
+} from '../../store/sessions/localSession';
+import { questionOpened } from '../../store/sessions/sessionsSlice';
+import { colors } from '../../theme';
+import { QuestionNavigator } from './QuestionNavigator';
+
+type PlayerFooterProps = {
+  session: LocalSession;
+  question: Question;
+  onCheck: () => void;
+  onFinish: () => void;
+};
+
+export function PlayerFooter({
+  session,
+  question,
+  onCheck,
+  onFinish,
+}: PlayerFooterProps) {
+  const dispatch = useAppDispatch();
+  const [isNavigatorOpen, setIsNavigatorOpen] = useState(false);
+  const { currentIndex } = session;
+  const isTest = session.kind === 'test';
+
+  function openQuestion(index: number) {
+    setIsNavigatorOpen(false);
+    dispatch(questionOpened({ sessionId: session.id, index }));
+  }
+
+  function finishFromNavigator() {
+    setIsNavigatorOpen(false);
+    onFinish();
+  }
+
+  function getMainAction(): ButtonProps {
+    const needsAnswer = !session.timed && !isAnswered(session, question.id);
+    if (needsAnswer && getDraft(session, question.id).chosenIndex !== null) {
+      return { label: 'Check', onPress: onCheck };
+    }
+    const variant = needsAnswer ? 'tonal' : 'primary';
+    if (
+      currentIndex === session.questions.length - 1 &&
+      !hasUndeliveredQuestions(session)
+    ) {
+      return {
+        variant,
+        label: isTest ? 'Submit' : 'Finish',
+        onPress: onFinish,
+      };
+    }
+    return {
+      variant,
+      label: needsAnswer ? 'Skip' : 'Next',
+      onPress: () => openQuestion(currentIndex + 1),
+    };
+  }
+
+  return (
+    <Footer>
+      <Button
+        isFlexible
+        variant="outline"
+        label="Previous"
+        isDisabled={currentIndex === 0}
+        onPress={() => openQuestion(currentIndex - 1)}
+      />
+      {isTest && (
+        <IconButton
+          icon="view-grid-outline"
+          label="All questions"
+          size={52}
+          color={colors.primaryText}
+          fill={colors.primarySurface}
+          onPress={() => setIsNavigatorOpen(true)}
+        />
+      )}
+      <Button isFlexible {...getMainAction()} />
+      {isNavigatorOpen && (
+        <QuestionNavigator
+          session={session}
+          onOpenQuestion={openQuestion}
+          onSubmit={finishFromNavigator}
+          onClose={() => setIsNavigatorOpen(false)}
+        />
+      )}
+    </Footer>
+  );
+}

@@ -1,0 +1,111 @@
+import { useRef, useState } from 'react';
+import { View, type LayoutChangeEvent, type ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { rules } from '../../catalog/rules';
+import {
+  AskTutorButton,
+  Button,
+  Caption,
+  Feedback,
+  QuestionCard,
+  Row,
+  ScrollContent,
+  type Footnote,
+} from '../../components';
+import { useServices } from '../../hooks/useServices';
+import type { Question } from '../../store/api';
+import { useAppDispatch } from '../../store/hooks';
+import { getDraft, type LocalSession } from '../../store/sessions/localSession';
+import { choiceChanged, markToggled } from '../../store/sessions/sessionsSlice';
+import { findAttempt } from '../../utils/results';
+
+/** How much of the options stays visible above the feedback, in points. */
+const FEEDBACK_SCROLL_MARGIN = 220;
+
+const CORRECT_FOOTNOTE: Footnote = {
+  icon: 'star-four-points',
+  text: `+${rules.xp.correctAnswer} XP`,
+};
+const WRONG_FOOTNOTE: Footnote = {
+  icon: 'autorenew',
+  text: 'Back in your revision tomorrow',
+};
+
+type QuestionViewProps = { session: LocalSession; question: Question };
+
+/** Mounted anew for each question, which resets the scroll position. */
+export function QuestionView({ session, question }: QuestionViewProps) {
+  const dispatch = useAppDispatch();
+  const { clock } = useServices();
+  const isMotionReduced = useReducedMotion();
+  const scrollView = useRef<ScrollView>(null);
+  const ids = { sessionId: session.id, questionId: question.id };
+  const { chosenIndex, isMarked } = getDraft(session, question.id);
+  const isChecked = findAttempt(session, question.id) !== undefined;
+  const [wasCheckedOnMount] = useState(isChecked);
+
+  function chooseOption(index: number | null) {
+    dispatch(choiceChanged({ ...ids, chosenIndex: index, now: clock.now() }));
+  }
+
+  function scrollToFeedback({ nativeEvent }: LayoutChangeEvent) {
+    if (!wasCheckedOnMount) {
+      scrollView.current?.scrollTo({
+        y: Math.max(0, nativeEvent.layout.y - FEEDBACK_SCROLL_MARGIN),
+        animated: !isMotionReduced,
+      });
+    }
+  }
+
+  return (
+    <ScrollContent ref={scrollView}>
+      <QuestionCard
+        question={question}
+        chosenIndex={chosenIndex}
+        isRevealed={isChecked}
+        onChoose={chooseOption}
+      />
+      {isChecked && (
+        <View onLayout={scrollToFeedback}>
+          <Feedback
+            question={question}
+            chosenIndex={chosenIndex}
+            footnote={
+              chosenIndex === question.correctIndex
+                ? CORRECT_FOOTNOTE
+                : WRONG_FOOTNOTE
+            }
+          />
+        </View>
+      )}
+      {session.kind === 'test' && (
+        <Row $justify="space-between" $wrap>
+          <Button
+            variant="plain"
+            isCompact
+            icon={isMarked ? 'bookmark' : 'bookmark-outline'}
+            label={isMarked ? 'Marked for review' : 'Mark for review'}
+            onPress={() => dispatch(markToggled(ids))}
+          />
+          {chosenIndex !== null && !isChecked && (
+            <Button
+              variant="plain"
+              isCompact
+              icon="eraser"
+              label="Clear"
+              onPress={() => chooseOption(null)}
+            />
+          )}
+        </Row>
+      )}
+      {session.timed ? (
+        <Caption isCentered>
+          Answers and the tutor open when you submit.
+        </Caption>
+      ) : (
+        <AskTutorButton {...ids} variant={isChecked ? 'outline' : 'plain'} />
+      )}
+    </ScrollContent>
+  );
+}

@@ -1,0 +1,109 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+
+import {
+  Button,
+  EmptyState,
+  Footer,
+  ScrollContent,
+  type Action,
+} from '../../components';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectIsOnline } from '../../store/selectors';
+import { fetchSessionQuestions } from '../../store/sessions/deliveryThunks';
+import type { LocalSession } from '../../store/sessions/localSession';
+import {
+  questionOpened,
+  startedWithFewerQuestions,
+} from '../../store/sessions/sessionsSlice';
+import { describeError, OFFLINE_MESSAGE } from '../../utils/errors';
+import { formatCount } from '../../utils/text';
+import { GeneratingView } from './GeneratingView';
+
+type WaitingViewProps = { session: LocalSession; onFinish: () => void };
+
+/** Shown in place of a question that has not arrived: generating, offline or failed. */
+export function WaitingView({ session, onFinish }: WaitingViewProps) {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const sessionId = session.id;
+  const isOnline = useAppSelector(selectIsOnline);
+  const delivery = useAppSelector(
+    state => state.player.deliveryBySessionId[sessionId],
+  );
+  const hasStarted = session.status === 'active';
+  const retryAction = {
+    label: 'Try again',
+    onPress: () => dispatch(fetchSessionQuestions(sessionId)),
+  };
+
+  function getAlternative(): Action | undefined {
+    const [chapterId] = session.chapterIds;
+    if (hasStarted) {
+      return undefined;
+    }
+    if (session.questions.length > 0) {
+      return {
+        label: `Start with ${formatCount(session.questions.length, 'question')}`,
+        onPress: () => dispatch(startedWithFewerQuestions({ sessionId })),
+      };
+    }
+    return session.kind === 'practice' && chapterId !== undefined
+      ? {
+          label: 'Read the notes',
+          onPress: () =>
+            navigation.dispatch(StackActions.popTo('Chapter', { chapterId })),
+        }
+      : { label: 'Go back', onPress: navigation.goBack };
+  }
+
+  function renderStatus() {
+    const actions = { action: retryAction, secondaryAction: getAlternative() };
+    if (!isOnline) {
+      return (
+        <EmptyState
+          icon="wifi-off"
+          title={OFFLINE_MESSAGE}
+          message="Notes and revision still work. Your answers are saved on this phone."
+          {...actions}
+        />
+      );
+    }
+    if (delivery?.status === 'failed') {
+      return (
+        <EmptyState
+          icon="cloud-alert-outline"
+          title="No new questions yet"
+          message={describeError(delivery.error)}
+          {...actions}
+        />
+      );
+    }
+    return <GeneratingView session={session} onRetry={retryAction.onPress} />;
+  }
+
+  return (
+    <>
+      <ScrollContent>{renderStatus()}</ScrollContent>
+      {hasStarted && (
+        <Footer>
+          <Button
+            isFlexible
+            variant="outline"
+            label="Previous"
+            onPress={() =>
+              dispatch(
+                questionOpened({ sessionId, index: session.currentIndex - 1 }),
+              )
+            }
+          />
+          <Button
+            isFlexible
+            variant="tonal"
+            label="Finish here"
+            onPress={onFinish}
+          />
+        </Footer>
+      )}
+    </>
+  );
+}

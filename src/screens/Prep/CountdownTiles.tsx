@@ -1,0 +1,97 @@
+import styled from 'styled-components/native';
+
+import {
+  AppText,
+  Caption,
+  Column,
+  NextOlympiadButton,
+  Row,
+} from '../../components';
+import { useAppSelector } from '../../store/hooks';
+import { colors, radii } from '../../theme';
+import { EXAM_PASSED_MESSAGE, getCountdown } from '../../utils/countdown';
+import type { LocalDate } from '../../utils/dates';
+
+function MessageTile({ title, detail }: { title: string; detail: string }) {
+  return (
+    <Row>
+      <Tile $grow $align="center">
+        <AppText variant="title" isCentered color={colors.textInverse}>
+          {title}
+        </AppText>
+        <Caption isCentered color={colors.textInverseSecondary}>
+          {detail}
+        </Caption>
+      </Tile>
+    </Row>
+  );
+}
+
+export function CountdownTiles({ examDate }: { examDate: LocalDate }) {
+  const countdown = getCountdown(
+    examDate,
+    useAppSelector(state => state.device.now),
+  );
+  if (countdown.phase === 'passed') {
+    return (
+      <>
+        <MessageTile
+          title={EXAM_PASSED_MESSAGE}
+          detail="Your progress and revision stay."
+        />
+        <NextOlympiadButton />
+      </>
+    );
+  }
+  if (countdown.phase === 'today') {
+    return (
+      <MessageTile
+        title="Exam day"
+        detail="Read each question twice. All the best!"
+      />
+    );
+  }
+  const { days, hours, minutes } = countdown;
+  if (days === 1) {
+    return (
+      <MessageTile
+        title="Tomorrow"
+        detail={`${hours} h ${minutes} min left today. Revise lightly and sleep well.`}
+      />
+    );
+  }
+  const units = [
+    { value: days, label: 'days' },
+    { value: hours, label: hours === 1 ? 'hour' : 'hours' },
+    { value: minutes, label: minutes === 1 ? 'minute' : 'minutes' },
+  ];
+  return (
+    <Row
+      accessible
+      role="timer"
+      aria-label={units
+        .map(({ value, label }) => `${value} ${label}`)
+        .join(', ')}
+      $gap={8}
+    >
+      {units.map(({ value, label }, index) => (
+        <Tile key={index} $grow $align="center">
+          <AppText
+            variant="display"
+            color={colors.textInverse}
+            maxFontSizeMultiplier={1.1}
+          >
+            {value}
+          </AppText>
+          <Caption color={colors.textInverseSecondary}>{label}</Caption>
+        </Tile>
+      ))}
+    </Row>
+  );
+}
+
+const Tile = styled(Column)`
+  padding: 8px 4px 10px;
+  border-radius: ${radii.callout}px;
+  background-color: ${colors.overlayDark};
+`;

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import styled from 'styled-components/native';
+
+import type { Chapter } from '../../catalog/chapters';
+import {
+  AppText,
+  Button,
+  Caption,
+  Card,
+  Column,
+  ProgressRing,
+  Row,
+} from '../../components';
+import type { ChapterStatus, Progress } from '../../store/api';
+import { tones } from '../../theme';
+import { findChapterProgress } from '../../utils/progress';
+
+export function CoverageCard({
+  chapters,
+  progress,
+}: {
+  chapters: Chapter[];
+  progress: Progress;
+}) {
+  const navigation = useNavigation();
+  const countByStatus = (status: ChapterStatus) =>
+    chapters.filter(
+      ({ id }) => findChapterProgress(progress, id)?.status === status,
+    ).length;
+  const readyCount = countByStatus('ready');
+  return (
+    <Card>
+      <Row $gap={12} $wrap>
+        <ProgressRing
+          fraction={readyCount / chapters.length}
+          size={56}
+          thickness={7}
+          color={tones.success.fill}
+        >
+          <AppText variant="label" aria-hidden>
+            {readyCount}
+          </AppText>
+        </ProgressRing>
+        <Summary>
+          <AppText variant="label">
+            {readyCount} of {chapters.length} ready
+          </AppText>
+          <Caption>{countByStatus('in_progress')} in progress</Caption>
+        </Summary>
+        <ButtonSlot>
+          <Button
+            variant="tonal"
+            isCompact
+            label="Build a test"
+            onPress={() => navigation.navigate('TestBuilder')}
+          />
+        </ButtonSlot>
+      </Row>
+    </Card>
+  );
+}
+
+const Summary = styled(Column)`
+  flex-grow: 100;
+`;
+
+/** Grows only when a narrow screen wraps it onto a line of its own. */
+const ButtonSlot = styled(Column)`
+  flex-grow: 1;
+`;

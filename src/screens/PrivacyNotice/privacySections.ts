@@ -1,0 +1,45 @@
+import type { IconName } from '../../components';
+
+/** A change of meaning here needs a new `privacyNoticeVersion` in content/rules.json. */
+export const PRIVACY_SECTIONS: {
+  icon: IconName;
+  title: string;
+  points: string[];
+}[] = [
+  {
+    icon: 'database-outline',
+    title: 'What we store',
+    points: [
+      'Your email address, your Google account ID if you sign in with Google, and when you accepted this notice.',
+      "Each child's name, class, Olympiad and exam date.",
+      'Their answers, practice time, badges, tutor chats and any questions they report. We use these for revision, progress and your weekly report.',
+      'For about an hour, a scrambled form of your internet address, to stop misuse of sign-in codes.',
+    ],
+  },
+  {
+    icon: 'creation',
+    title: 'What goes to the AI',
+    points: [
+      'To write questions, an outside AI service gets the chapter, the class and the paper style.',
+      "For the tutor it also gets the question, your child's choice and the messages in that chat.",
+      'We never add a name, email address or ID. Please ask your child not to type personal details to the tutor.',
+      'Notes and questions are written and checked by AI, which can make mistakes. You can report any question or reply.',
+    ],
+  },
+  {
+    icon: 'shield-check-outline',
+    title: 'What we never do',
+    points: [
+      "Padak has no ads and no third-party trackers. It doesn't use your location, contacts, camera or microphone.",
+    ],
+  },
+  {
+    icon: 'trash-can-outline',
+    title: 'How to delete it',
+    points: [
+      'To erase one child, open Settings, choose the child and tap Delete child.',
+      'To erase everything, tap Delete my data in Settings. You are signed out at once, and all records are removed within 30 days.',
+      'Signing out clears this phone. Answers that have not synced wait here for 30 days, for your next sign-in.',
+    ],
+  },
+];

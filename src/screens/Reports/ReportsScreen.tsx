@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+
+import {
+  ChildBar,
+  ChipRow,
+  EmptyState,
+  HeroScreen,
+  Pager,
+  QueryFallback,
+  SyncBanner,
+} from '../../components';
+import { useActiveChild } from '../../hooks/useActiveChild';
+import type { ScreenProps } from '../../navigation/routes';
+import { childActivated } from '../../store/accountSlice';
+import { useGetWeeklyReportQuery } from '../../store/api';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectChildren, selectToday } from '../../store/selectors';
+import {
+  addDays,
+  formatDate,
+  getWeekStart,
+  toLocalDate,
+  type LocalDate,
+} from '../../utils/dates';
+import { UnreadReportBanner, WeeklyNoticeOffer } from './ReportNotices';
+import { WeekReport } from './WeekReport';
+
+export function ReportsScreen({ route }: ScreenProps<'Reports'>) {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const child = useActiveChild();
+  const children = useAppSelector(selectChildren) ?? [];
+  const currentWeek = getWeekStart(useAppSelector(selectToday));
+  const week = route.params?.week ?? currentWeek;
+  const query = useGetWeeklyReportQuery({ childId: child.id, week });
+  const report = query.currentData;
+
+  function openWeek(weekStart: LocalDate) {
+    // Without a week in the route, the screen follows the calendar into the next one.
+    navigation.navigate('Tabs', {
+      screen: 'Reports',
+      params: { week: weekStart === currentWeek ? undefined : weekStart },
+    });
+  }
+
+  function renderReport() {
+    if (!report) {
+      return <QueryFallback query={query} />;
+    }
+    if (report.totalSeconds > 0 || report.attempted > 0) {
+      return <WeekReport report={report} />;
+    }
+    return week === currentWeek ? (
+      <EmptyState
+        icon="chart-bar"
+        title="No practice yet this week"
+        message={`Time, accuracy and weak chapters appear here as ${child.name} practises.`}
+        action={{
+          label: 'Choose a chapter',
+          onPress: () => navigation.navigate('Tabs', { screen: 'Prep' }),
+        }}
+      />
+    ) : (
+      <EmptyState
+        icon="calendar-blank-outline"
+        title="A week off"
+        message={`${child.name} didn't practise that week.`}
+        action={{
+          label: 'See this week',
+          onPress: () => openWeek(currentWeek),
+        }}
+      />
+    );
+  }
+
+  const childChips = children.length > 1 && (
+    <ChipRow
+      surface="hero"
+      label="Child"
+      choices={children.map(({ id, name }) => ({ value: id, label: name }))}
+      value={child.id}
+      onChange={childId => dispatch(childActivated({ childId }))}
+    />
+  );
+
+  return (
+    <HeroScreen bar={<ChildBar />} hero={childChips}>
+      <UnreadReportBanner shownWeek={week} onOpenWeek={openWeek} />
+      {report && <SyncBanner query={query} />}
+      <Pager
+        title={`${formatDate(week, 'short')} – ${formatDate(addDays(week, 6), 'short')}`}
+        unit="week"
+        canGoBack={week > toLocalDate(child.createdAt)}
+        canGoForward={week < currentWeek}
+        onStep={step => openWeek(addDays(week, 7 * step))}
+      />
+      {renderReport()}
+      {report && <WeeklyNoticeOffer />}
+    </HeroScreen>
+  );
+}

@@ -1,0 +1,165 @@
+import { useNavigation } from '@react-navigation/native';
+import styled from 'styled-components/native';
+
+import { getChapterTopic } from '../../catalog/chapters';
+import { rules } from '../../catalog/rules';
+import { subjectDetails } from '../../catalog/subjects';
+import {
+  AccuracyBar,
+  AppText,
+  Caption,
+  Card,
+  Column,
+  Icon,
+  Row,
+  StatsCard,
+  Touchable,
+} from '../../components';
+import type { WeeklyReport } from '../../store/api';
+import { useAppSelector } from '../../store/hooks';
+import { selectToday } from '../../store/selectors';
+import { colors, MIN_TOUCH_SIZE } from '../../theme';
+import { formatHoursAndMinutes, toMinutes } from '../../utils/durations';
+import { getCurrentStreak } from '../../utils/progress';
+import { formatCount, formatPercent } from '../../utils/text';
+import { ChangePill } from './ChangePill';
+import { MinutesChart } from './MinutesChart';
+
+type ReportProps = { report: WeeklyReport };
+
+function TimeCard({ report }: ReportProps) {
+  const minutes = toMinutes(report.totalSeconds);
+  return (
+    <Card gap={4}>
+      <Row $gap={8}>
+        <Column $grow>
+          <AppText variant="overline" color={colors.textSecondary}>
+            Time spent
+          </AppText>
+          <AppText variant="title">
+            {minutes === 0 ? 'Under 1 min' : formatHoursAndMinutes(minutes)}
+          </AppText>
+        </Column>
+        {report.previousWeek.totalSeconds > 0 && (
+          <ChangePill
+            change={minutes - toMinutes(report.previousWeek.totalSeconds)}
+            formatAmount={formatHoursAndMinutes}
+          />
+        )}
+      </Row>
+      <MinutesChart days={report.days} />
+    </Card>
+  );
+}
+
+function WeakChaptersCard({ report }: ReportProps) {
+  const navigation = useNavigation();
+  return (
+    <Card gap={4}>
+      <AppText role="heading" variant="label">
+        Chapters that need work
+      </AppText>
+      {report.weakChapters.map(({ chapterId, correct, attempted }) => (
+        <ChapterButton
+          key={chapterId}
+          aria-label={`${getChapterTopic(chapterId)}, ${formatPercent(correct, attempted)} correct`}
+          onPress={() => navigation.navigate('Chapter', { chapterId })}
+        >
+          <Column aria-hidden $grow>
+            <AccuracyBar
+              title={getChapterTopic(chapterId)}
+              value={formatPercent(correct, attempted)}
+              correct={correct}
+              attempted={attempted}
+            />
+          </Column>
+          <Icon name="chevron-right" color={colors.iconMuted} />
+        </ChapterButton>
+      ))}
+      {report.weakChapters.length === 0 && (
+        <AppText color={colors.textSecondary}>
+          Too early to tell. A chapter appears here after{' '}
+          {rules.weakChapter.minAttemptCount} answers in a week.
+        </AppText>
+      )}
+    </Card>
+  );
+}
+
+function SubjectsCard({ report }: ReportProps) {
+  const { previousWeek } = report;
+  const pointChange =
+    Math.round((100 * report.correct) / report.attempted) -
+    Math.round((100 * previousWeek.correct) / previousWeek.attempted);
+  return (
+    <Card>
+      <Row $gap={8}>
+        <Column $grow>
+          <AppText role="heading" variant="label">
+            Accuracy by subject
+          </AppText>
+          <Caption>
+            {report.correct} right out of{' '}
+            {formatCount(report.attempted, 'question')}
+          </Caption>
+        </Column>
+        {previousWeek.attempted > 0 && (
+          <ChangePill
+            change={pointChange}
+            formatAmount={points => formatCount(points, 'point')}
+          />
+        )}
+      </Row>
+      {report.subjects.map(({ subject, correct, attempted }) => (
+        <AccuracyBar
+          key={subject}
+          title={subjectDetails[subject].name}
+          value={`${formatPercent(correct, attempted)} of ${attempted}`}
+          correct={correct}
+          attempted={attempted}
+        />
+      ))}
+    </Card>
+  );
+}
+
+export function WeekReport({ report }: ReportProps) {
+  const today = useAppSelector(selectToday);
+  const hasAnswers = report.attempted > 0;
+  return (
+    <>
+      <TimeCard report={report} />
+      <StatsCard
+        stats={[
+          {
+            label: 'Accuracy',
+            value: hasAnswers
+              ? formatPercent(report.correct, report.attempted)
+              : '–',
+          },
+          {
+            label: 'Current streak',
+            value: String(getCurrentStreak(report.streak, today)),
+            hasFlame: true,
+          },
+          { label: 'Best streak', value: String(report.streak.best) },
+        ]}
+      />
+      <WeakChaptersCard report={report} />
+      {hasAnswers && <SubjectsCard report={report} />}
+      {report.previousWeek.totalSeconds > 0 && (
+        <Caption isCentered>
+          Arrows show the change from the week before.
+        </Caption>
+      )}
+    </>
+  );
+}
+
+const ChapterButton = styled(Touchable)`
+  flex-direction: row;
+  align-items: center;
+  gap: 4px;
+  min-height: ${MIN_TOUCH_SIZE}px;
+  padding: 4px 0px;
+`;

@@ -1,0 +1,78 @@
+import {
+  AppText,
+  Caption,
+  Column,
+  HeroRing,
+  HeroText,
+  Pill,
+  Row,
+} from '../../components';
+import { useActiveChild } from '../../hooks/useActiveChild';
+import { colors } from '../../theme';
+
+const XP_TONE = { text: colors.textInverse, tint: colors.overlayDark };
+
+/** A longer name would push the greeting past the score ring. */
+const MAX_GREETED_NAME_LENGTH = 12;
+
+function getPraise(accuracy: number): string {
+  if (accuracy === 1) {
+    return 'Perfect';
+  }
+  if (accuracy >= 0.75) {
+    return 'Well done';
+  }
+  return accuracy >= 0.5 ? 'Good effort' : 'Keep going';
+}
+
+type ScoreHeroProps = {
+  correctCount: number;
+  questionCount: number;
+  xp: number;
+};
+
+export function ScoreHero({ correctCount, questionCount, xp }: ScoreHeroProps) {
+  const { name } = useActiveChild();
+  const accuracy = correctCount / questionCount;
+  const praise = getPraise(accuracy);
+  return (
+    <Row $gap={20}>
+      <HeroRing fraction={accuracy}>
+        <Column
+          accessible
+          role="group"
+          aria-label={`Score: ${correctCount} out of ${questionCount}`}
+          $align="center"
+        >
+          <AppText
+            variant="display"
+            color={colors.textInverse}
+            allowFontScaling={false}
+          >
+            {correctCount}
+          </AppText>
+          <Caption color={colors.textInverseSecondary} allowFontScaling={false}>
+            out of {questionCount}
+          </Caption>
+        </Column>
+      </HeroRing>
+      <Column $grow $gap={8}>
+        <HeroText
+          title={
+            name.length > MAX_GREETED_NAME_LENGTH
+              ? `${praise}!`
+              : `${praise}, ${name}!`
+          }
+        />
+        <Row>
+          <Pill
+            icon="star-four-points"
+            iconColor={colors.accent}
+            tone={XP_TONE}
+            label={`+${xp} XP`}
+          />
+        </Row>
+      </Column>
+    </Row>
+  );
+}

@@ -1,0 +1,103 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+
+import { getChapterTopic } from '../../catalog/chapters';
+import {
+  AccuracyBar,
+  AppText,
+  Banner,
+  Button,
+  Card,
+  Celebration,
+  Footer,
+  HeroScreen,
+  StatsCard,
+  SyncBanner,
+  TopBar,
+} from '../../components';
+import type { Session } from '../../store/api';
+import { useAppDispatch } from '../../store/hooks';
+import { getTimeLimitSec } from '../../store/sessions/localSession';
+import { startPractice } from '../../store/sessions/startThunks';
+import { formatMinutesAndSeconds } from '../../utils/durations';
+import { listReviewItems, summariseResults } from '../../utils/results';
+import { formatPercent } from '../../utils/text';
+import { ReviewList } from './ReviewList';
+import { ScoreHero } from './ScoreHero';
+
+export function SessionResults({ session }: { session: Session }) {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const items = listReviewItems(session);
+  const { chapterScores, ...score } = summariseResults(items);
+  const weakestChapter = chapterScores.at(-1);
+  const hasRunOutOfTime =
+    session.timed && session.durationSec >= getTimeLimitSec(session);
+
+  function practiseChapter(chapterId: string) {
+    const sessionId = dispatch(startPractice(session.childId, chapterId));
+    navigation.dispatch(StackActions.replace('Player', { sessionId }));
+  }
+
+  const footer = weakestChapter && (
+    <Footer>
+      <Button
+        isFlexible
+        label={
+          chapterScores.length > 1
+            ? 'Practise my weakest chapter'
+            : 'Practise again'
+        }
+        onPress={() => practiseChapter(weakestChapter.chapterId)}
+      />
+    </Footer>
+  );
+
+  return (
+    <HeroScreen
+      bar={<TopBar isInverse leading="close" title="Results" />}
+      hero={<ScoreHero {...score} />}
+      isOverlapping
+      footer={footer}
+    >
+      <StatsCard
+        stats={[
+          {
+            label: 'Accuracy',
+            value: formatPercent(score.correctCount, score.questionCount),
+          },
+          {
+            label: 'Time taken',
+            value: formatMinutesAndSeconds(session.durationSec),
+          },
+          {
+            label: 'To revise',
+            value: String(score.questionCount - score.correctCount),
+          },
+        ]}
+      />
+      {hasRunOutOfTime && (
+        <Banner
+          icon="timer-alert-outline"
+          message="Time ran out, so the test was submitted. Unanswered questions count as wrong."
+        />
+      )}
+      <SyncBanner />
+      <Card>
+        <AppText role="heading" variant="label">
+          By chapter
+        </AppText>
+        {chapterScores.map(({ chapterId, correct, attempted }) => (
+          <AccuracyBar
+            key={chapterId}
+            title={getChapterTopic(chapterId)}
+            value={`${correct} of ${attempted}`}
+            correct={correct}
+            attempted={attempted}
+          />
+        ))}
+      </Card>
+      <ReviewList sessionId={session.id} items={items} />
+      <Celebration />
+    </HeroScreen>
+  );
+}

@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import {
+  AskTutorButton,
+  Button,
+  Feedback,
+  Footer,
+  QueryFallback,
+  QuestionCard,
+  ReportQuestionButton,
+  Screen,
+  ScrollContent,
+  TopBar,
+} from '../../components';
+import { useSession } from '../../hooks/useSession';
+import type { ScreenProps } from '../../navigation/routes';
+import { formatMinutesAndSeconds } from '../../utils/durations';
+import { filterReviewItems, listReviewItems } from '../../utils/results';
+
+export function ReviewScreen({ route }: ScreenProps<'Review'>) {
+  const { sessionId, isWrongOnly } = route.params;
+  const navigation = useNavigation();
+  const { session, query } = useSession(sessionId);
+  const [questionId, setQuestionId] = useState(route.params.questionId);
+  const items = session
+    ? filterReviewItems(listReviewItems(session), isWrongOnly)
+    : [];
+  const index = items.findIndex(({ question }) => question.id === questionId);
+  const [previous, current, next] = [
+    items[index - 1],
+    items[index],
+    items[index + 1],
+  ];
+
+  if (!current) {
+    return (
+      <Screen>
+        <TopBar title="Review" />
+        <ScrollContent>
+          <QueryFallback query={query} />
+        </ScrollContent>
+      </Screen>
+    );
+  }
+
+  const { number, question, attempt } = current;
+  return (
+    <Screen>
+      <TopBar
+        title={`Question ${number}`}
+        trailing={<ReportQuestionButton questionId={questionId} />}
+      />
+      <ScrollContent key={questionId}>
+        <QuestionCard
+          question={question}
+          chosenIndex={attempt.chosenIndex}
+          isRevealed
+        />
+        <Feedback
+          question={question}
+          chosenIndex={attempt.chosenIndex}
+          footnote={{
+            icon: 'timer-outline',
+            text: `Time on this question: ${formatMinutesAndSeconds(attempt.timeSec)}`,
+          }}
+        />
+        <AskTutorButton
+          variant="outline"
+          sessionId={sessionId}
+          questionId={questionId}
+        />
+      </ScrollContent>
+      <Footer>
+        <Button
+          isFlexible
+          variant="outline"
+          label="Previous"
+          isDisabled={!previous}
+          onPress={() => previous && setQuestionId(previous.question.id)}
+        />
+        <Button
+          isFlexible
+          label={next ? 'Next' : 'Done'}
+          onPress={() =>
+            next ? setQuestionId(next.question.id) : navigation.goBack()
+          }
+        />
+      </Footer>
+    </Screen>
+  );
+}

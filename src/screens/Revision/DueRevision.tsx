@@ -1,0 +1,127 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { getChapterTopic } from '../../catalog/chapters';
+import { rules } from '../../catalog/rules';
+import { subjectDetails, SUBJECTS } from '../../catalog/subjects';
+import {
+  Button,
+  ChildBar,
+  ChipRow,
+  HeroScreen,
+  HeroText,
+  ListCard,
+  ListRow,
+  SectionHeader,
+  SubjectTile,
+  SyncBanner,
+  type QueryStatus,
+} from '../../components';
+import { useActiveChild } from '../../hooks/useActiveChild';
+import type { RevisionItem, Subject } from '../../store/api';
+import { useAppDispatch } from '../../store/hooks';
+import { startRevision } from '../../store/sessions/startThunks';
+import { getItemSubject, type RevisionAgenda } from '../../utils/revision';
+import { formatCount, toPlainPreview } from '../../utils/text';
+import { UpcomingCard } from './UpcomingCard';
+
+const COLLAPSED_ROW_COUNT = 3;
+
+export function DueRevision({
+  agenda,
+  query,
+}: {
+  agenda: RevisionAgenda;
+  query: QueryStatus;
+}) {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const child = useActiveChild();
+  const [chosenSubject, setChosenSubject] = useState<Subject | null>(null);
+  const [isExpanded, setIsExpanded] = useState(false);
+
+  const dueSubjects = SUBJECTS.filter(subject =>
+    agenda.dueItems.some(item => getItemSubject(item) === subject),
+  );
+  const subject =
+    dueSubjects.find(dueSubject => dueSubject === chosenSubject) ?? null;
+  const matchingItems = agenda.dueItems.filter(
+    item => subject === null || getItemSubject(item) === subject,
+  );
+  const sessionItems = matchingItems.slice(
+    0,
+    rules.session.maxRevisionQuestionCount,
+  );
+  const subjectChoices = dueSubjects.map(value => ({
+    value,
+    label: subjectDetails[value].shortName,
+  }));
+
+  function openRevision(items: RevisionItem[]) {
+    const questions = items.map(({ question }) => question);
+    navigation.navigate('Player', {
+      sessionId: dispatch(startRevision(child.id, questions)),
+    });
+  }
+
+  const hero = (
+    <>
+      <HeroText
+        title={`${formatCount(agenda.dueCount, 'question')} to revise`}
+        subtitle="They come back just before you'd forget them."
+      />
+      <Button
+        variant="accent"
+        icon="play"
+        label={
+          subject ? `Revise ${subjectDetails[subject].name}` : 'Start revision'
+        }
+        onPress={() => openRevision(sessionItems)}
+      />
+    </>
+  );
+
+  return (
+    <HeroScreen bar={<ChildBar />} hero={hero}>
+      <SyncBanner query={query} />
+      <SectionHeader title="Due today" />
+      {dueSubjects.length > 1 && (
+        <ChipRow
+          label="Subject"
+          choices={[{ value: null, label: 'All' }, ...subjectChoices]}
+          value={subject}
+          onChange={setChosenSubject}
+        />
+      )}
+      <ListCard>
+        {(isExpanded
+          ? sessionItems
+          : sessionItems.slice(0, COLLAPSED_ROW_COUNT)
+        ).map(item => (
+          <ListRow
+            key={item.question.id}
+            leading={<SubjectTile subject={getItemSubject(item)} />}
+            title={toPlainPreview(item.question.stem)}
+            titleLineCount={2}
+            subtitle={getChapterTopic(item.question.chapterId)}
+            onPress={() =>
+              openRevision([
+                item,
+                ...sessionItems.filter(other => other !== item),
+              ])
+            }
+          />
+        ))}
+        {!isExpanded && sessionItems.length > COLLAPSED_ROW_COUNT && (
+          <Button
+            variant="plain"
+            isCompact
+            label={`Show ${matchingItems.length > sessionItems.length ? 'the first' : 'all'} ${sessionItems.length}`}
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
+      </ListCard>
+      <UpcomingCard days={agenda.upcomingDays} />
+    </HeroScreen>
+  );
+}

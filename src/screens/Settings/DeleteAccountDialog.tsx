@@ -1,0 +1,55 @@
+import { useState } from 'react';
+
+import { ConfirmDialog, TextBox } from '../../components';
+import { useDeleteAccountDataMutation } from '../../store/api';
+import { clearAccount } from '../../store/authThunks';
+import { useAppDispatch } from '../../store/hooks';
+import { describeError } from '../../utils/errors';
+
+const CONFIRMATION_WORD = 'DELETE';
+
+type DeleteAccountDialogProps = { childNames: string[]; onCancel: () => void };
+
+export function DeleteAccountDialog({
+  childNames,
+  onCancel,
+}: DeleteAccountDialogProps) {
+  const dispatch = useAppDispatch();
+  const [typedText, setTypedText] = useState('');
+  const [deleteAccountData, deletion] = useDeleteAccountDataMutation();
+  const scope =
+    childNames.length === 0
+      ? ''
+      : ` and everything for ${childNames.length > 2 ? 'your children' : childNames.join(' and ')}`;
+
+  async function confirmDeletion() {
+    const { error } = await deleteAccountData();
+    if (!error) {
+      await dispatch(clearAccount('deleted'));
+    }
+  }
+
+  return (
+    <ConfirmDialog
+      isDestructive
+      icon="trash-can-outline"
+      title="Delete all your data?"
+      message={`This removes your account${scope}. It can't be undone. Type ${CONFIRMATION_WORD} to confirm.`}
+      input={
+        <TextBox
+          aria-label={`Type ${CONFIRMATION_WORD} to confirm`}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          value={typedText}
+          onChangeText={setTypedText}
+        />
+      }
+      confirmLabel="Delete"
+      isConfirmDisabled={typedText.trim().toUpperCase() !== CONFIRMATION_WORD}
+      isLoading={deletion.isLoading}
+      error={deletion.error && describeError(deletion.error)}
+      onConfirm={confirmDeletion}
+      onCancel={onCancel}
+    />
+  );
+}

@@ -1,0 +1,57 @@
+import { useState } from 'react';
+
+import { rules } from '../../catalog/rules';
+import { Button, InlineError } from '../../components';
+import { useServices } from '../../hooks/useServices';
+import { useSignInWithGoogleMutation } from '../../store/api';
+import { completeSignIn } from '../../store/authThunks';
+import { useAppDispatch } from '../../store/hooks';
+import { describeError } from '../../utils/errors';
+
+export function GoogleButton() {
+  const dispatch = useAppDispatch();
+  const { googleSignIn } = useServices();
+  const [signInWithGoogle] = useSignInWithGoogleMutation();
+  const [isBusy, setIsBusy] = useState(false);
+  const [errorMessage, setErrorMessage] = useState<string>();
+
+  async function handlePress() {
+    setIsBusy(true);
+    setErrorMessage(undefined);
+    try {
+      const idToken = await googleSignIn.requestIdToken();
+      if (idToken !== null) {
+        const googleSignInRequest = {
+          idToken,
+          privacyNoticeVersion: rules.privacyNoticeVersion,
+        };
+        await dispatch(
+          completeSignIn(
+            await signInWithGoogle({ googleSignInRequest }).unwrap(),
+          ),
+        );
+      }
+    } catch (error) {
+      setErrorMessage(
+        error instanceof Error
+          ? "Google sign-in didn't work. Try again, or use your email."
+          : describeError(error),
+      );
+    } finally {
+      setIsBusy(false);
+    }
+  }
+
+  return (
+    <>
+      <Button
+        variant="outline"
+        icon="google"
+        label="Continue with Google"
+        isLoading={isBusy}
+        onPress={handlePress}
+      />
+      <InlineError message={errorMessage} />
+    </>
+  );
+}

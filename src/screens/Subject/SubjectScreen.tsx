@@ -1,0 +1,79 @@
+import { useState } from 'react';
+
+import { listChapters, listOfferedClasses } from '../../catalog/chapters';
+import { subjectDetails } from '../../catalog/subjects';
+import {
+  Caption,
+  ChapterRow,
+  ChipRow,
+  Column,
+  HeroScreen,
+  HeroText,
+  ListCard,
+  Row,
+  SubjectTile,
+  SyncBanner,
+  TopBar,
+} from '../../components';
+import { useActiveChild } from '../../hooks/useActiveChild';
+import { useProgress } from '../../hooks/useProgress';
+import type { ScreenProps } from '../../navigation/routes';
+import { findChapterProgress } from '../../utils/progress';
+
+export function SubjectScreen({ route }: ScreenProps<'Subject'>) {
+  const { subject } = route.params;
+  const child = useActiveChild();
+  const query = useProgress();
+  const [classLevel, setClassLevel] = useState(child.classLevel);
+  const classChoices = listOfferedClasses(child.classLevel).map(value => ({
+    value,
+    label: `Class ${value}`,
+  }));
+  const chapters = listChapters(classLevel, subject);
+  const readyCount = chapters.filter(
+    ({ id }) => findChapterProgress(query.currentData, id)?.status === 'ready',
+  ).length;
+
+  const hero = (
+    <>
+      <Row $gap={12}>
+        <SubjectTile subject={subject} />
+        <Column $grow>
+          <HeroText
+            title={subjectDetails[subject].name}
+            subtitle={`Class ${classLevel} · ${readyCount} of ${chapters.length} chapters ready`}
+          />
+        </Column>
+      </Row>
+      {classChoices.length > 1 && (
+        <ChipRow
+          surface="hero"
+          label="Class"
+          choices={classChoices}
+          value={classLevel}
+          onChange={setClassLevel}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <HeroScreen bar={<TopBar isInverse />} hero={hero}>
+      <SyncBanner query={query} />
+      {classLevel !== child.classLevel && (
+        <Caption isCentered>
+          Olympiad papers often ask about the class below, too.
+        </Caption>
+      )}
+      <ListCard>
+        {chapters.map(chapter => (
+          <ChapterRow
+            key={chapter.id}
+            chapter={chapter}
+            stats={findChapterProgress(query.currentData, chapter.id)}
+          />
+        ))}
+      </ListCard>
+    </HeroScreen>
+  );
+}

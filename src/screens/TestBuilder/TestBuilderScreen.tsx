@@ -1,0 +1,119 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useFormik } from 'formik';
+
+import { rules } from '../../catalog/rules';
+import {
+  Banner,
+  Button,
+  Card,
+  Footer,
+  ListCard,
+  Screen,
+  ScrollContent,
+  SegmentedControl,
+  SwitchRow,
+  TopBar,
+} from '../../components';
+import { useActiveChild } from '../../hooks/useActiveChild';
+import type { TestChoices } from '../../store/childMemorySlice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectIsOnline } from '../../store/selectors';
+import { getTimeLimitSec } from '../../store/sessions/localSession';
+import { startTest } from '../../store/sessions/startThunks';
+import { toMinutes } from '../../utils/durations';
+import { OFFLINE_MESSAGE } from '../../utils/errors';
+import { validateWith } from '../../utils/validateWith';
+import { ChaptersCard } from './ChaptersCard';
+import { MixCard } from './MixCard';
+import { testSchema } from './testSchema';
+
+const { testQuestionCounts, defaultMix } = rules.session;
+
+const DEFAULT_CHOICES: TestChoices = {
+  chapterIds: [],
+  count: Math.min(...testQuestionCounts),
+  mix: defaultMix,
+  timed: true,
+};
+
+const COUNT_CHOICES = testQuestionCounts.map(value => ({
+  value,
+  label: `${value} questions`,
+}));
+
+export function TestBuilderScreen() {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const child = useActiveChild();
+  const isOnline = useAppSelector(selectIsOnline);
+  const lastChoices = useAppSelector(
+    state => state.childMemory[child.id]?.testChoices,
+  );
+
+  const form = useFormik({
+    initialValues: lastChoices ?? DEFAULT_CHOICES,
+    validate: validateWith(testSchema),
+    onSubmit(choices) {
+      const sessionId = dispatch(startTest(child.id, choices));
+      navigation.dispatch(StackActions.replace('Player', { sessionId }));
+    },
+  });
+  const { chapterIds, count, mix, timed } = form.values;
+  // `validateWith` reports one message per top-level field, where Formik's type expects nested errors.
+  const errors = form.errors as Partial<Record<keyof TestChoices, string>>;
+
+  return (
+    <Screen>
+      <TopBar title="Build a test" />
+      <ScrollContent>
+        {!isOnline && (
+          <Banner tone="warning" icon="wifi-off" message={OFFLINE_MESSAGE} />
+        )}
+        <ChaptersCard
+          chapterIds={chapterIds}
+          error={
+            form.submitCount > 0 || chapterIds.length > 0
+              ? errors.chapterIds
+              : undefined
+          }
+          onChange={value => form.setFieldValue('chapterIds', value)}
+        />
+        <Card>
+          <SegmentedControl
+            label="Number of questions"
+            choices={COUNT_CHOICES}
+            value={count}
+            onChange={value => form.setFieldValue('count', value)}
+          />
+        </Card>
+        <MixCard
+          mix={mix}
+          error={errors.mix}
+          onChange={value => form.setFieldValue('mix', value)}
+        />
+        <ListCard>
+          <SwitchRow
+            icon="timer-outline"
+            title="Timed"
+            subtitle={
+              timed
+                ? `${toMinutes(getTimeLimitSec({ count }))} minutes · answers at the end`
+                : 'No timer · answers as you go'
+            }
+            isOn={timed}
+            onChange={value => form.setFieldValue('timed', value)}
+          />
+        </ListCard>
+      </ScrollContent>
+      <Footer>
+        <Button
+          isFlexible
+          label="Start test"
+          isDisabled={!isOnline}
+          isLoading={form.isSubmitting}
+          onPress={form.submitForm}
+        />
+      </Footer>
+    </Screen>
+  );
+}

@@ -1,0 +1,91 @@
+import styled from 'styled-components/native';
+
+import { rules } from '../../catalog/rules';
+import {
+  AppText,
+  Chip,
+  Column,
+  EdgeToEdgeRow,
+  Footer,
+  IconButton,
+  InlineError,
+  TextBox,
+} from '../../components';
+import { colors, SCREEN_GUTTER } from '../../theme';
+import { countCharacters } from '../../utils/text';
+
+const { maxMessageLength } = rules.tutor;
+
+type ComposerProps = {
+  draft: string;
+  suggestions: string[];
+  canSend: boolean;
+  onDraftChange: (draft: string) => void;
+  onSend: (message: string) => void;
+};
+
+export function Composer({
+  draft,
+  suggestions,
+  canSend,
+  onDraftChange,
+  onSend,
+}: ComposerProps) {
+  const message = draft.trim();
+  const excessLength = countCharacters(message) - maxMessageLength;
+  const isSendable = canSend && message !== '' && excessLength <= 0;
+  return (
+    <>
+      {canSend && draft === '' && (
+        <Suggestions>
+          <EdgeToEdgeRow>
+            {suggestions.map(suggestion => (
+              <Chip
+                key={suggestion}
+                $tint={colors.surface}
+                onPress={() => onSend(suggestion)}
+              >
+                <AppText isBold color={colors.primaryText}>
+                  {suggestion}
+                </AppText>
+              </Chip>
+            ))}
+          </EdgeToEdgeRow>
+        </Suggestions>
+      )}
+      <Footer>
+        <Column $grow $gap={8}>
+          <InlineError
+            message={
+              excessLength > 0
+                ? `Too long. Please use ${maxMessageLength} characters or fewer.`
+                : undefined
+            }
+          />
+          <TextBox
+            aria-label="Ask about this question"
+            placeholder="Ask about this question"
+            returnKeyType="send"
+            hasError={excessLength > 0}
+            value={draft}
+            onChangeText={onDraftChange}
+            onSubmitEditing={() => isSendable && onSend(message)}
+          />
+        </Column>
+        <IconButton
+          icon="send"
+          label="Send"
+          size={52}
+          color={colors.textInverse}
+          fill={colors.primary}
+          isDisabled={!isSendable}
+          onPress={() => onSend(message)}
+        />
+      </Footer>
+    </>
+  );
+}
+
+const Suggestions = styled.View`
+  padding: 8px ${SCREEN_GUTTER}px;
+`;

@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import styled from 'styled-components/native';
+
+import {
+  AppText,
+  BottomSheet,
+  Column,
+  Icon,
+  QuestionCard,
+  Touchable,
+} from '../../components';
+import type { Attempt, Question } from '../../store/api';
+import { colors, radii, SCREEN_GUTTER } from '../../theme';
+import { toPlainPreview } from '../../utils/text';
+
+/** The start of the question above the chat. It opens the whole question in a sheet. */
+export function QuestionPreview({
+  question,
+  attempt,
+}: {
+  question: Question;
+  attempt: Attempt | undefined;
+}) {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Strip
+        aria-label="Show the whole question"
+        onPress={() => setIsOpen(true)}
+      >
+        <Column $grow>
+          <AppText
+            variant="caption"
+            color={colors.primaryText}
+            numberOfLines={2}
+          >
+            {toPlainPreview(question.stem)}
+          </AppText>
+        </Column>
+        <Icon name="chevron-down" />
+      </Strip>
+      {isOpen && (
+        <BottomSheet title="The question" onClose={() => setIsOpen(false)}>
+          <QuestionCard
+            question={question}
+            chosenIndex={attempt?.chosenIndex ?? null}
+            isRevealed={attempt !== undefined}
+          />
+        </BottomSheet>
+      )}
+    </>
+  );
+}
+
+const Strip = styled(Touchable)`
+  flex-direction: row;
+  align-items: center;
+  gap: 8px;
+  min-height: 48px;
+  margin: 0px ${SCREEN_GUTTER}px 8px;
+  padding: 8px 14px;
+  border-radius: ${radii.option}px;
+  background-color: ${colors.primaryTint};
+`;

@@ -1,0 +1,187 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
+
+import {
+  Banner,
+  Button,
+  Caption,
+  Column,
+  EmptyState,
+  Footer,
+  Pill,
+  ReportSheet,
+  ScrollContent,
+  SlowCallRetry,
+  TopBar,
+} from '../../components';
+import { useActiveChild } from '../../hooks/useActiveChild';
+import type { Attempt, Question } from '../../store/api';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { tutorDraftRestored, tutorDraftSaved } from '../../store/playerSlice';
+import { selectIsOnline } from '../../store/selectors';
+import { colors } from '../../theme';
+import {
+  describeError,
+  getApiError,
+  OFFLINE_MESSAGE,
+} from '../../utils/errors';
+import { formatCount } from '../../utils/text';
+import { StudentBubble, TutorBubble, TypingBubble } from './Bubbles';
+import { Composer } from './Composer';
+import { QuestionPreview } from './QuestionPreview';
+import { listSuggestions } from './suggestions';
+import { useTutorThread } from './useTutorThread';
+
+const COUNTER_TONE = { text: colors.primaryText, tint: colors.surface };
+
+export function TutorChat({
+  question,
+  attempt,
+}: {
+  question: Question;
+  attempt: Attempt | undefined;
+}) {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const { id: childId } = useActiveChild();
+  const isOnline = useAppSelector(selectIsOnline);
+  const scrollView = useRef<ScrollView>(null);
+  const [reportedTurnId, setReportedTurnId] = useState<string>();
+  const chosenIndex = attempt?.chosenIndex ?? null;
+  const {
+    thread,
+    outgoingMessage,
+    isWaiting,
+    error,
+    loadThread,
+    sendFollowUp,
+  } = useTutorThread({ childId, questionId: question.id, chosenIndex });
+
+  const threadKey = `${childId}/${question.id}`;
+  const draft = useAppSelector(
+    state => state.player.tutorDraftByThreadKey[threadKey] ?? '',
+  );
+  const saveDraft = (text: string) =>
+    dispatch(tutorDraftSaved({ threadKey, draft: text }));
+
+  async function sendMessage(message: string) {
+    if (draft.trim() === message) {
+      saveDraft('');
+    }
+    if (!(await sendFollowUp(message))) {
+      dispatch(tutorDraftRestored({ threadKey, draft: message }));
+    }
+  }
+
+  const retryRequest = () =>
+    outgoingMessage === undefined ? loadThread() : sendMessage(outgoingMessage);
+  const isFinished =
+    thread?.remainingMessageCount === 0 ||
+    getApiError(error)?.code === 'tutor_turn_limit_reached';
+  const problem = isOnline
+    ? error !== undefined && describeError(error)
+    : OFFLINE_MESSAGE;
+  const problemIcon = isOnline ? 'cloud-alert-outline' : 'wifi-off';
+
+  if (!thread && problem) {
+    return (
+      <>
+        <TopBar title="AI Tutor" />
+        <ScrollContent>
+          <EmptyState
+            icon={problemIcon}
+            title={problem}
+            message="The solution to each question is saved on this phone."
+            action={{ label: 'Try again', onPress: loadThread }}
+            secondaryAction={{
+              label: 'Back to the question',
+              onPress: navigation.goBack,
+            }}
+          />
+        </ScrollContent>
+      </>
+    );
+  }
+
+  return (
+    <>
+      <TopBar
+        title="AI Tutor"
+        trailing={
+          thread && (
+            <Pill
+              tone={COUNTER_TONE}
+              label={`${formatCount(thread.remainingMessageCount, 'message')} left`}
+            />
+          )
+        }
+      />
+      <QuestionPreview question={question} attempt={attempt} />
+      <ScrollContent
+        ref={scrollView}
+        onContentSizeChange={() =>
+          (thread?.turns.length !== 1 || isWaiting) &&
+          scrollView.current?.scrollToEnd()
+        }
+      >
+        {thread?.turns.map(({ id, role, text }) =>
+          role === 'tutor' ? (
+            <TutorBubble
+              key={id}
+              markdown={text}
+              onReport={() => setReportedTurnId(id)}
+            />
+          ) : (
+            <StudentBubble key={id} text={text} />
+          ),
+        )}
+        {isWaiting && (
+          <>
+            {outgoingMessage !== undefined && (
+              <StudentBubble text={outgoingMessage} />
+            )}
+            <TypingBubble />
+            <SlowCallRetry onRetry={retryRequest} />
+          </>
+        )}
+        {problem && !isFinished && (
+          <Banner
+            tone="warning"
+            icon={problemIcon}
+            message={problem}
+            action={
+              isOnline ? { label: 'Retry', onPress: retryRequest } : undefined
+            }
+          />
+        )}
+      </ScrollContent>
+      {isFinished ? (
+        <Footer>
+          <Column $grow $gap={8}>
+            <Caption isCentered>
+              That's all the messages for this question. Good work sticking with
+              it!
+            </Caption>
+            <Button label="Back to the question" onPress={navigation.goBack} />
+          </Column>
+        </Footer>
+      ) : (
+        <Composer
+          draft={draft}
+          suggestions={listSuggestions(question, chosenIndex)}
+          canSend={thread !== undefined && isOnline && !isWaiting}
+          onDraftChange={saveDraft}
+          onSend={sendMessage}
+        />
+      )}
+      {reportedTurnId !== undefined && (
+        <ReportSheet
+          questionId={question.id}
+          tutorTurnId={reportedTurnId}
+          onClose={() => setReportedTurnId(undefined)}
+        />
+      )}
+    </>
+  );
+}

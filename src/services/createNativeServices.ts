@@ -1,0 +1,39 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
+import Config from 'react-native-config';
+
+import { version } from '../../package.json';
+import { createAppAuthGoogleSignIn } from './appAuthGoogleSignIn';
+import { keychainTokenStorage } from './keychainTokenStorage';
+import { createNetInfoNetwork } from './netInfoNetwork';
+import { createNotifeeNotifications } from './notifeeNotifications';
+import type { Services } from './types';
+
+const APPLICATION_ID = 'com.padak.app';
+
+function readSetting(name: string): string {
+  const value = Config[name];
+  if (!value) {
+    throw new Error(`${name} is missing from .env; see .env.example`);
+  }
+  return value;
+}
+
+export function createNativeServices(): Services {
+  return {
+    config: { apiUrl: readSetting('API_URL'), appVersion: version },
+    clock: { now: () => Date.now() },
+    storage: createAsyncStorage('padak'),
+    tokenStorage: keychainTokenStorage,
+    network: createNetInfoNetwork(),
+    notifications: createNotifeeNotifications(),
+    googleSignIn: createAppAuthGoogleSignIn({
+      clientId: readSetting(
+        Platform.OS === 'ios'
+          ? 'GOOGLE_IOS_CLIENT_ID'
+          : 'GOOGLE_ANDROID_CLIENT_ID',
+      ),
+      redirectUrl: `${APPLICATION_ID}:/oauth2redirect`,
+    }),
+  };
+}

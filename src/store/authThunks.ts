@@ -1,0 +1,36 @@
+import { api, type SignIn } from './api';
+import { signedIn, signedOut, type SignOutReason } from './authEvents';
+import { removeResponses } from './responseCache';
+import type { AppThunk } from './rootReducer';
+import { submitRunningTests } from './sessions/answerThunks';
+import { accountEntriesDropped } from './sync/syncQueueSlice';
+
+export function completeSignIn(signIn: SignIn): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { storage, tokenStorage }) => {
+    await removeResponses(storage);
+    await tokenStorage.saveToken(signIn.token);
+    dispatch(signedIn(signIn));
+  };
+}
+
+/** Clears the account from the device. Unsent answers stay queued for its next sign-in, unless it was deleted. */
+export function clearAccount(reason: SignOutReason): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { storage, tokenStorage }) => {
+    dispatch(submitRunningTests());
+    const accountId = getState().account.parent?.id;
+    if (reason === 'deleted' && accountId) {
+      dispatch(accountEntriesDropped({ accountId }));
+    }
+    dispatch(signedOut({ reason }));
+    dispatch(api.util.resetApiState());
+    await Promise.all([tokenStorage.clearToken(), removeResponses(storage)]);
+  };
+}
+
+/** Signs out on the device even when the server cannot be reached to revoke the token. */
+export function signOut(): AppThunk<Promise<void>> {
+  return async dispatch => {
+    await dispatch(api.endpoints.signOut.initiate());
+    await dispatch(clearAccount('requested'));
+  };
+}

@@ -1,0 +1,58 @@
+import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { rememberEnhancer, rememberReducer } from 'redux-remember';
+
+import type { Services } from '../services/types';
+import { api } from './api';
+import { listenForAuthChanges } from './authListeners';
+import { listenForChildChanges } from './childListeners';
+import { storageFailed } from './deviceSlice';
+import { listenForReminderChanges } from './reminderListeners';
+import { listenForResponses } from './responseCache';
+import { rootReducer, type AppDispatch, type RootState } from './rootReducer';
+import { listenForSyncWork } from './sync/syncListeners';
+
+const PERSISTED_SLICES: (keyof RootState)[] = [
+  'account',
+  'childMemory',
+  'sessions',
+  'syncQueue',
+];
+
+/** The number is the storage format version. A new format needs a migration from the previous key. */
+const PERSISTED_STATE_PREFIX = 'state:1:';
+
+export function createStore(services: Services) {
+  const listeners = createListenerMiddleware<RootState, AppDispatch, Services>({
+    extra: services,
+  });
+  listenForAuthChanges(listeners.startListening);
+  listenForChildChanges(listeners.startListening);
+  listenForReminderChanges(listeners.startListening);
+  listenForResponses(listeners.startListening);
+  listenForSyncWork(listeners.startListening);
+
+  const store = configureStore({
+    reducer: rememberReducer(rootReducer),
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        // Both development checks walk every cached question on each action.
+        immutableCheck: false,
+        serializableCheck: false,
+      })
+        .prepend(listeners.middleware)
+        .concat(api.middleware),
+    enhancers: getDefaultEnhancers =>
+      getDefaultEnhancers().prepend(
+        rememberEnhancer(services.storage, PERSISTED_SLICES, {
+          prefix: PERSISTED_STATE_PREFIX,
+          // One value, so that an answer and its sync entry are written atomically.
+          persistWholeStore: true,
+          errorHandler: () => {
+            store.dispatch(storageFailed());
+          },
+        }),
+      ),
+  });
+  return store;
+}

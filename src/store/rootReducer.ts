@@ -1,0 +1,42 @@
+import {
+  combineSlices,
+  type ThunkAction,
+  type ThunkDispatch,
+  type TypedStartListening,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+
+import type { Services } from '../services/types';
+import { accountSlice } from './accountSlice';
+import { api } from './api';
+import { authSlice } from './authSlice';
+import { childMemorySlice } from './childMemorySlice';
+import { deviceSlice } from './deviceSlice';
+import { playerSlice } from './playerSlice';
+import { sessionsSlice } from './sessions/sessionsSlice';
+import { syncQueueSlice } from './sync/syncQueueSlice';
+
+export const rootReducer = combineSlices(
+  api,
+  accountSlice,
+  authSlice,
+  childMemorySlice,
+  deviceSlice,
+  playerSlice,
+  sessionsSlice,
+  syncQueueSlice,
+);
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<
+  Result,
+  RootState,
+  Services,
+  UnknownAction
+>;
+export type StartListening = TypedStartListening<
+  RootState,
+  AppDispatch,
+  Services
+>;

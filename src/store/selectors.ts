@@ -1,0 +1,44 @@
+import { toLocalDate } from '../utils/dates';
+import { api, type Child } from './api';
+import type { RootState } from './rootReducer';
+
+const NO_IDS: string[] = [];
+
+const selectChildrenQuery = api.endpoints.listChildren.select();
+
+export const selectIsOnline = (state: RootState) => state.device.isOnline;
+
+export const selectToday = (state: RootState) => toLocalDate(state.device.now);
+
+/** Undefined until the account's children are known. */
+export const selectChildren = (state: RootState) =>
+  selectChildrenQuery(state).data;
+
+export function selectActiveChild(state: RootState): Child | undefined {
+  const children = selectChildren(state);
+  return (
+    children?.find(({ id }) => id === state.account.activeChildId) ??
+    children?.[0]
+  );
+}
+
+export function selectReportedIds(state: RootState, childId: string): string[] {
+  return state.childMemory[childId]?.reportedIds ?? NO_IDS;
+}
+
+export type AppPhase =
+  'launching' | 'signedOut' | 'loadingChildren' | 'noChild' | 'ready';
+
+export function selectAppPhase(state: RootState): AppPhase {
+  if (!state.auth.isRestored) {
+    return 'launching';
+  }
+  if (state.auth.token === null) {
+    return 'signedOut';
+  }
+  const children = selectChildren(state);
+  if (!children) {
+    return 'loadingChildren';
+  }
+  return children.length === 0 ? 'noChild' : 'ready';
+}

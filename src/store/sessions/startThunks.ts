@@ -1,0 +1,109 @@
+import { v4 as createUuid } from 'uuid';
+
+import { rules } from '../../catalog/rules';
+import { toIsoInstant } from '../../utils/dates';
+import type { NewSession, Question } from '../api';
+import { testChoicesSaved, type TestChoices } from '../childMemorySlice';
+import type { AppThunk, RootState } from '../rootReducer';
+import { queueRequest } from '../sync/syncThunks';
+import { finishSession } from './answerThunks';
+import { createLocalSession, isSessionOpen } from './localSession';
+import { selectChildSessions, selectOpenPractice } from './sessionSelectors';
+import { sessionAdded, sessionsRemoved } from './sessionsSlice';
+
+/** How many synced, closed sessions stay on the device so that their Results open offline. */
+const KEPT_CLOSED_SESSION_COUNT = 5;
+
+function selectDisposableSessionIds(state: RootState): string[] {
+  return state.sessions
+    .filter(
+      session =>
+        !isSessionOpen(session) &&
+        !state.syncQueue.some(({ orderingKey }) => orderingKey === session.id),
+    )
+    .slice(0, -KEPT_CLOSED_SESSION_COUNT)
+    .map(({ id }) => id);
+}
+
+function createIdentity(childId: string, now: number) {
+  return { id: createUuid(), childId, startedAt: toIsoInstant(now) };
+}
+
+function addSession(
+  request: NewSession,
+  questions?: Question[],
+): AppThunk<string> {
+  return (dispatch, getState) => {
+    dispatch(
+      sessionsRemoved({ sessionIds: selectDisposableSessionIds(getState()) }),
+    );
+    dispatch(sessionAdded(createLocalSession(request, questions)));
+    return request.id;
+  };
+}
+
+/** Returns the id of the chapter's open practice, starting one if there is none. */
+export function startPractice(
+  childId: string,
+  chapterId: string,
+): AppThunk<string> {
+  return (dispatch, getState, { clock }) =>
+    selectOpenPractice(getState(), childId, chapterId)?.id ??
+    dispatch(
+      addSession({
+        ...createIdentity(childId, clock.now()),
+        kind: 'practice',
+        chapterId,
+      }),
+    );
+}
+
+/** Returns the new session's id, and remembers `testChoices` for the next test. */
+export function startTest(
+  childId: string,
+  testChoices: TestChoices,
+): AppThunk<string> {
+  return (dispatch, _getState, { clock }) => {
+    dispatch(testChoicesSaved({ childId, testChoices }));
+    return dispatch(
+      addSession({
+        ...createIdentity(childId, clock.now()),
+        kind: 'test',
+        ...testChoices,
+      }),
+    );
+  };
+}
+
+/**
+ * Returns the new session's id. Works offline: the questions are cached and the request is queued.
+ * An open revision is closed first, since its unanswered questions are still in `dueQuestions`.
+ */
+export function startRevision(
+  childId: string,
+  dueQuestions: Question[],
+): AppThunk<string> {
+  return (dispatch, getState, { clock }) => {
+    selectChildSessions(getState(), childId)
+      .filter(session => session.kind === 'revision' && isSessionOpen(session))
+      .forEach(({ id }) => dispatch(finishSession(id)));
+
+    const questions = dueQuestions.slice(
+      0,
+      rules.session.maxRevisionQuestionCount,
+    );
+    const newSession: NewSession = {
+      ...createIdentity(childId, clock.now()),
+      kind: 'revision',
+      questionIds: questions.map(({ id }) => id),
+    };
+    dispatch(
+      queueRequest(
+        childId,
+        { endpoint: 'createSession', args: { newSession } },
+        newSession.id,
+      ),
+    );
+    return dispatch(addSession(newSession, questions));
+  };
+}

@@ -1,0 +1,75 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { HOUR_MS } from '../../utils/dates';
+import type {
+  CreateSessionApiArg,
+  MarkNotesReadApiArg,
+  RecordActivityApiArg,
+  RecordAttemptsApiArg,
+  ReportContentApiArg,
+  SubmitSessionApiArg,
+} from '../api';
+import { childRemoved } from '../authEvents';
+
+/** How long the entries of a signed-out account are kept. */
+const RETENTION_MS = 30 * 24 * HOUR_MS;
+
+/** An idempotent write of learning data. */
+export type SyncRequest =
+  | { endpoint: 'createSession'; args: CreateSessionApiArg }
+  | { endpoint: 'recordAttempts'; args: RecordAttemptsApiArg }
+  | { endpoint: 'submitSession'; args: SubmitSessionApiArg }
+  | { endpoint: 'markNotesRead'; args: MarkNotesReadApiArg }
+  | { endpoint: 'recordActivity'; args: RecordActivityApiArg }
+  | { endpoint: 'reportContent'; args: ReportContentApiArg };
+
+export type SyncEntry = {
+  id: string;
+  accountId: string;
+  childId: string;
+  /** Entries with the same key are sent in order; other keys do not wait for them. */
+  orderingKey: string;
+  queuedAt: number;
+  request: SyncRequest;
+};
+
+const initialState: SyncEntry[] = [];
+
+export const syncQueueSlice = createSlice({
+  name: 'syncQueue',
+  initialState,
+  reducers: {
+    entryQueued: (entries, { payload }: PayloadAction<SyncEntry>) => [
+      ...entries,
+      payload,
+    ],
+    entryRemoved: (entries, { payload }: PayloadAction<{ entryId: string }>) =>
+      entries.filter(({ id }) => id !== payload.entryId),
+    accountEntriesDropped: (
+      entries,
+      { payload }: PayloadAction<{ accountId: string }>,
+    ) => entries.filter(({ accountId }) => accountId !== payload.accountId),
+    expiredEntriesDropped: (
+      entries,
+      {
+        payload,
+      }: PayloadAction<{ now: number; signedInAccountId: string | undefined }>,
+    ) =>
+      entries.filter(
+        ({ accountId, queuedAt }) =>
+          accountId === payload.signedInAccountId ||
+          payload.now - queuedAt < RETENTION_MS,
+      ),
+  },
+  extraReducers: builder =>
+    builder.addCase(childRemoved, (entries, { payload }) =>
+      entries.filter(({ childId }) => childId !== payload.childId),
+    ),
+});
+
+export const {
+  entryQueued,
+  entryRemoved,
+  accountEntriesDropped,
+  expiredEntriesDropped,
+} = syncQueueSlice.actions;

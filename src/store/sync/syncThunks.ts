@@ -1,0 +1,109 @@
+import { v4 as createUuid } from 'uuid';
+
+import { toLocalDate } from '../../utils/dates';
+import { api, type ActivityVisit, type ContentReport } from '../api';
+import { contentReported } from '../childMemorySlice';
+import type { AppThunk } from '../rootReducer';
+import { entryQueued, type SyncRequest } from './syncQueueSlice';
+
+/** Queues `request`. Pass a session's id as `orderingKey` to keep that session's writes in order. */
+export function queueRequest(
+  childId: string,
+  request: SyncRequest,
+  orderingKey?: string,
+): AppThunk {
+  return (dispatch, getState, { clock }) => {
+    const accountId = getState().account.parent?.id;
+    // A screen that unmounts because of a sign-out still reports its time.
+    if (accountId === undefined) {
+      return;
+    }
+    const id = createUuid();
+    dispatch(
+      entryQueued({
+        id,
+        accountId,
+        childId,
+        orderingKey: orderingKey ?? id,
+        queuedAt: clock.now(),
+        request,
+      }),
+    );
+  };
+}
+
+export function markNotesRead(childId: string, chapterId: string): AppThunk {
+  return queueRequest(childId, {
+    endpoint: 'markNotesRead',
+    args: { id: chapterId, notesRead: { childId } },
+  });
+}
+
+export function recordVisit(
+  visit: Omit<ActivityVisit, 'id' | 'localDate'>,
+): AppThunk {
+  return (dispatch, _getState, { clock }) => {
+    const activityVisit = {
+      ...visit,
+      id: createUuid(),
+      localDate: toLocalDate(clock.now()),
+    };
+    dispatch(
+      queueRequest(visit.childId, {
+        endpoint: 'recordActivity',
+        args: { activityVisit },
+      }),
+    );
+  };
+}
+
+export function reportContent(report: Omit<ContentReport, 'id'>): AppThunk {
+  return dispatch => {
+    const { childId, questionId, tutorTurnId } = report;
+    const contentReport = { ...report, id: createUuid() };
+    dispatch(
+      queueRequest(childId, {
+        endpoint: 'reportContent',
+        args: { contentReport },
+      }),
+    );
+    dispatch(
+      contentReported({ childId, reportedId: tutorTurnId ?? questionId }),
+    );
+  };
+}
+
+/** Sends one queued request, and resolves to its error if it failed. */
+export function sendRequest(
+  request: SyncRequest,
+): AppThunk<Promise<{ error?: unknown }>> {
+  const options = { track: false };
+  return dispatch => {
+    switch (request.endpoint) {
+      case 'createSession':
+        return dispatch(
+          api.endpoints.createSession.initiate(request.args, options),
+        );
+      case 'recordAttempts':
+        return dispatch(
+          api.endpoints.recordAttempts.initiate(request.args, options),
+        );
+      case 'submitSession':
+        return dispatch(
+          api.endpoints.submitSession.initiate(request.args, options),
+        );
+      case 'markNotesRead':
+        return dispatch(
+          api.endpoints.markNotesRead.initiate(request.args, options),
+        );
+      case 'recordActivity':
+        return dispatch(
+          api.endpoints.recordActivity.initiate(request.args, options),
+        );
+      case 'reportContent':
+        return dispatch(
+          api.endpoints.reportContent.initiate(request.args, options),
+        );
+    }
+  };
+}

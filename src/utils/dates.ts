@@ -1,0 +1,83 @@
+import dayjs from 'dayjs';
+
+/** A calendar date on the device, as YYYY-MM-DD. Such strings sort in date order. */
+export type LocalDate = string;
+
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+
+export function toLocalDate(instant: dayjs.ConfigType): LocalDate {
+  return dayjs(instant).format('YYYY-MM-DD');
+}
+
+export function toIsoInstant(epochMs: number): string {
+  return new Date(epochMs).toISOString();
+}
+
+export function addDays(date: LocalDate, dayCount: number): LocalDate {
+  return toLocalDate(dayjs(date).add(dayCount, 'day'));
+}
+
+export function countDaysBetween(from: LocalDate, to: LocalDate): number {
+  return dayjs(to).diff(from, 'day');
+}
+
+/** The Monday of the week that holds `date`. */
+export function getWeekStart(date: LocalDate): LocalDate {
+  return addDays(date, -((dayjs(date).day() + 6) % 7));
+}
+
+/** The YYYY-MM month that holds `date`. */
+export function toMonth(date: LocalDate): string {
+  return date.slice(0, 7);
+}
+
+export function addMonths(month: string, monthCount: number): string {
+  return dayjs(`${month}-01`).add(monthCount, 'month').format('YYYY-MM');
+}
+
+/** The Monday-first weeks of a YYYY-MM month, with null for the days of other months. */
+export function listMonthWeeks(month: string): (LocalDate | null)[][] {
+  const weeks = [];
+  for (
+    let monday = getWeekStart(`${month}-01`);
+    toMonth(monday) <= month;
+    monday = addDays(monday, 7)
+  ) {
+    weeks.push(
+      listDates(monday, 7).map(date => (toMonth(date) === month ? date : null)),
+    );
+  }
+  return weeks;
+}
+
+export function listDates(firstDate: LocalDate, dayCount: number): LocalDate[] {
+  return Array.from({ length: dayCount }, (_, index) =>
+    addDays(firstDate, index),
+  );
+}
+
+const DATE_FORMATS = {
+  full: 'ddd, D MMM YYYY',
+  long: 'dddd, D MMMM',
+  medium: 'D MMM YYYY',
+  short: 'D MMM',
+  month: 'MMMM YYYY',
+  weekday: 'ddd',
+  day: 'D',
+};
+
+export function formatDate(
+  date: string,
+  format: keyof typeof DATE_FORMATS,
+): string {
+  return dayjs(date).format(DATE_FORMATS[format]);
+}
+
+export type TimeOfDay = { hour: number; minute: number };
+
+/** For example "6:30 pm". */
+export function formatTimeOfDay({ hour, minute }: TimeOfDay): string {
+  return `${hour % 12 || 12}:${String(minute).padStart(2, '0')} ${hour < 12 ? 'am' : 'pm'}`;
+}

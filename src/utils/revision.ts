@@ -1,0 +1,62 @@
+import { getChapter } from '../catalog/chapters';
+import type { Attempt, Revision, RevisionItem, Subject } from '../store/api';
+import { addDays, listDates, type LocalDate } from './dates';
+
+export type RevisionAgenda = {
+  /** The due items that are on the device, the longest overdue first. */
+  dueItems: RevisionItem[];
+  /** All due items, including any beyond those that the server sent. */
+  dueCount: number;
+  /** The seven days after today. */
+  upcomingDays: { date: LocalDate; count: number }[];
+};
+
+/** What happened on this device, which the cached `Revision` may not reflect yet. */
+export type LocalChanges = { attempts: Attempt[]; reportedIds: string[] };
+
+function sumCounts(dueCounts: Revision['dueCounts']): number {
+  return dueCounts.reduce((total, { count }) => total + count, 0);
+}
+
+function isSettled(
+  { question, dueDate }: RevisionItem,
+  { attempts, reportedIds }: LocalChanges,
+): boolean {
+  return (
+    reportedIds.includes(question.id) ||
+    attempts.some(
+      attempt =>
+        attempt.questionId === question.id && attempt.localDate >= dueDate,
+    )
+  );
+}
+
+export function buildRevisionAgenda(
+  revision: Revision,
+  localChanges: LocalChanges,
+  today: LocalDate,
+): RevisionAgenda {
+  const cachedDueItems = revision.items.filter(
+    ({ dueDate }) => dueDate <= today,
+  );
+  const dueItems = cachedDueItems.filter(
+    item => !isSettled(item, localChanges),
+  );
+  const settledCount = cachedDueItems.length - dueItems.length;
+  return {
+    dueItems,
+    dueCount:
+      sumCounts(revision.dueCounts.filter(({ dueDate }) => dueDate <= today)) -
+      settledCount,
+    upcomingDays: listDates(addDays(today, 1), 7).map(date => ({
+      date,
+      count: sumCounts(
+        revision.dueCounts.filter(({ dueDate }) => dueDate === date),
+      ),
+    })),
+  };
+}
+
+export function getItemSubject({ question }: RevisionItem): Subject {
+  return getChapter(question.chapterId).subject;
+}
