@@ -1,0 +1,89 @@
+import { version } from '../../package.json';
+import type {
+  GoogleSignIn,
+  KeyValueStorage,
+  Network,
+  Notifications,
+  Services,
+  TokenStorage,
+} from '../../src/services/types';
+import {
+  API_URL,
+  callDevRoute,
+  isSwitchOn,
+  STORAGE_KEYS,
+  subscribeToStorage,
+} from './switches';
+
+const GOOGLE_EMAIL = 'padak.preview@gmail.com';
+
+const { appPrefix } = STORAGE_KEYS;
+
+const storage: KeyValueStorage = {
+  getItem: async key => localStorage.getItem(appPrefix + key),
+  setItem: async (key, value) => localStorage.setItem(appPrefix + key, value),
+  removeMany: async keys =>
+    keys.forEach(key => localStorage.removeItem(appPrefix + key)),
+  getAllKeys: async () =>
+    Object.keys(localStorage)
+      .filter(key => key.startsWith(appPrefix))
+      .map(key => key.slice(appPrefix.length)),
+};
+
+const tokenStorage: TokenStorage = {
+  loadToken: async () => localStorage.getItem(STORAGE_KEYS.token),
+  saveToken: async token => localStorage.setItem(STORAGE_KEYS.token, token),
+  clearToken: async () => localStorage.removeItem(STORAGE_KEYS.token),
+};
+
+const network: Network = {
+  fetch: request =>
+    isSwitchOn('offline')
+      ? Promise.reject(new TypeError('Network request failed'))
+      : fetch(request),
+  subscribeToStatus(listener) {
+    const reportStatus = () => listener(!isSwitchOn('offline'));
+    reportStatus();
+    return subscribeToStorage(reportStatus);
+  },
+};
+
+/** The panel lists the schedule, and a click there stands for a tap on the notification. */
+const notifications: Notifications = {
+  requestPermission: async () => !isSwitchOn('refuseNotifications'),
+  openSystemSettings: async () =>
+    window.alert('On a phone, this opens the system settings for Padak.'),
+  replaceSchedule: async schedule =>
+    localStorage.setItem(STORAGE_KEYS.schedule, JSON.stringify(schedule)),
+  subscribeToPress: listener =>
+    subscribeToStorage(({ key, newValue }) => {
+      if (key === STORAGE_KEYS.pressedNotification && newValue !== null) {
+        localStorage.removeItem(key);
+        listener(newValue);
+      }
+    }),
+};
+
+const googleSignIn: GoogleSignIn = {
+  async requestIdToken() {
+    if (isSwitchOn('cancelGoogle')) {
+      return null;
+    }
+    const { idToken } = await callDevRoute<{ idToken: string }>(
+      'POST',
+      'google-token',
+      { email: GOOGLE_EMAIL },
+    );
+    return idToken;
+  },
+};
+
+export const browserServices: Services = {
+  config: { apiUrl: API_URL, appVersion: version },
+  clock: { now: () => Date.now() },
+  storage,
+  tokenStorage,
+  network,
+  notifications,
+  googleSignIn,
+};
