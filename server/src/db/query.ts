@@ -6,8 +6,9 @@ export type Queryable = pg.Pool | pg.PoolClient;
 /** The database did not complete a statement, for a reason that a retry can clear. */
 export class DatabaseUnavailableError extends Error {}
 
-// SQLSTATE classes: connection, transaction rollback, resources, operator intervention.
-const TRANSIENT_SQLSTATE = /^(08|40|53|57)/;
+// By SQLSTATE prefix: connection failure (08, 28, 3D), read-only after a failover
+// (25006), deadlock (40), resources (53), not accepting connections (55), shutdown (57).
+const TRANSIENT_SQLSTATE = /^(08|28|3D|25006|40|53|55|57)/;
 
 function rethrowDatabaseError(error: unknown): never {
   if (

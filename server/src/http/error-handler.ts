@@ -11,8 +11,14 @@ function toApiError(error: Error): ApiError {
   if (error instanceof DatabaseUnavailableError) {
     return new ApiError('service_unavailable', error.message);
   }
-  // Hono throws these for malformed JSON and for an unsupported Content-Type.
-  if (error instanceof HTTPException && error.status < 500) {
+  if (error instanceof HTTPException && error.status === 415) {
+    return new ApiError(
+      'invalid_request',
+      'Content-Type must be application/json',
+    );
+  }
+  // Hono throws this for malformed JSON.
+  if (error instanceof HTTPException && error.status === 400) {
     return new ApiError('invalid_request', error.message);
   }
   return new ApiError('internal_error', 'Internal server error');

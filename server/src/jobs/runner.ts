@@ -21,14 +21,27 @@ export interface Worker {
 /** Fails `task` after `timeoutSec`, so that an older lock always means a dead worker. */
 function withTimeout(task: Task, timeoutSec: number): Task {
   return async (payload, helpers) => {
+    // Node 20 can garbage-collect an AbortSignal.timeout that only AbortSignal.any refers to.
+    const controller = new AbortController();
+    const timer = setTimeout(() => {
+      controller.abort(
+        new Error(`Job exceeded its timeout of ${timeoutSec} s`),
+      );
+    }, timeoutSec * 1000);
     const abortSignal = AbortSignal.any([
       helpers.abortSignal,
-      AbortSignal.timeout(timeoutSec * 1000),
+      controller.signal,
     ]);
     const aborted = once(abortSignal, 'abort').then(() => {
       abortSignal.throwIfAborted();
     });
-    await Promise.race([task(payload, { ...helpers, abortSignal }), aborted]);
+    try {
+      await Promise.race([task(payload, { ...helpers, abortSignal }), aborted]);
+    } finally {
+      clearTimeout(timer);
+      // Removes the listener, which would otherwise keep abortSignal in memory.
+      controller.abort();
+    }
   };
 }
 

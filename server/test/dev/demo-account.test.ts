@@ -1,0 +1,53 @@
+import { expect, test } from 'vitest';
+import { DemoAccount } from '../../dev/demo/account.js';
+import { createTestApp, TODAY } from '../support/app.js';
+import { readChildData } from '../support/sessions.js';
+
+const app = await createTestApp();
+const demoAccount = new DemoAccount(app.dependencies);
+
+async function signInToDemo() {
+  const { token, account } = await demoAccount.signIn();
+  return { ...app.client.withToken(token), account };
+}
+
+test('the demo account fills every screen for both children', async () => {
+  const parent = await signInToDemo();
+  const children = (await parent.get('/children')).body;
+
+  expect(children).toMatchObject([
+    { name: 'Aanya', classLevel: 7, targetOlympiadId: 'sof-imo' },
+    { name: 'Kabir', classLevel: 6, targetOlympiadId: 'crest-cso' },
+  ]);
+  expect((await parent.get('/notifications')).body).toMatchObject([
+    { weekStart: '2026-12-28', readAt: null },
+  ]);
+  for (const child of children) {
+    const family = { parent, child };
+    const progress = await readChildData(family, '/progress');
+    expect(progress.streak.expiresOn > TODAY).toBe(true);
+    expect(progress.chapters.map(chapter => chapter.status)).toEqual(
+      expect.arrayContaining(['ready', 'in_progress']),
+    );
+    expect(progress.badges.some(badge => badge.earnedAt)).toBe(true);
+    expect(
+      (await readChildData(family, '/revision')).items[0].dueDate <= TODAY,
+    ).toBe(true);
+    expect(
+      (await readChildData(family, '/sessions')).map(session => session.kind),
+    ).toContain('test');
+    expect(
+      (await readChildData(family, '/reports', { week: '2026-11-30' }))
+        .attempted,
+    ).toBeGreaterThan(0);
+  }
+});
+
+test('the demo account is reused on the same day, and rebuilt after its deletion', async () => {
+  const first = await signInToDemo();
+  expect((await signInToDemo()).account).toEqual(first.account);
+
+  await first.delete('/account/data');
+
+  expect((await (await signInToDemo()).get('/children')).body).toHaveLength(2);
+});
