@@ -46,15 +46,20 @@ export interface Shortfall {
 const LEARNER_COLUMNS = `children.id AS "childId", account_id AS "accountId",
   target_olympiad_id AS "targetOlympiadId"`;
 
-const DEMANDS = `jsonb_to_recordset($2) AS demand
-  ("chapterId" text, "olympiadId" text, formats text[], difficulty text, count integer)`;
+// The LIMIT only corrects the planner's guess of 100 rows, at which a large pool
+// would trigger JIT compilation.
+const DEMANDS = `(
+  SELECT * FROM jsonb_to_recordset($2) AS entry
+    ("chapterId" text, "olympiadId" text, formats text[], difficulty text, count integer)
+  LIMIT jsonb_array_length($2)
+) AS demand`;
 
-// The scalar subquery stays one index probe per question. NOT EXISTS may be
-// planned as a hash of everything that the child has ever seen.
+// One index probe per question, in index order. With NOT EXISTS the planner may hash
+// all that the child has seen; with IS NULL it expects no match and sorts the pool.
 const UNSEEN_QUESTIONS = `questions WHERE chapter_id = demand."chapterId"
   AND questions.difficulty = demand.difficulty AND disabled_at IS NULL
   AND (SELECT true FROM seen_questions seen
-       WHERE seen.child_id = $1 AND seen.stem_hash = questions.stem_hash) IS NULL`;
+       WHERE seen.child_id = $1 AND seen.stem_hash = questions.stem_hash) IS NOT TRUE`;
 
 export function getLearner(db: Queryable, childId: string): Promise<Learner> {
   return queryRow(db, `SELECT ${LEARNER_COLUMNS} FROM children WHERE id = $1`, [
