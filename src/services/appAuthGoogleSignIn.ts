@@ -1,11 +1,23 @@
-import { authorize } from 'react-native-app-auth';
+import { authorize, type AppAuthError } from 'react-native-app-auth';
 
 import type { GoogleSignIn } from './types';
 
-/** AppAuth has no cancellation code: Android reports it in words, iOS as general error -3. */
-const CANCELLATION_PATTERN = /cancel|access_denied|error -3\b/i;
+/** AppAuth has no error code for a dismissed browser, only these messages. */
+const DISMISSAL_MESSAGES = [
+  'User cancelled flow', // Android: the browser was closed.
+  'Data intent is null', // Android: the app was reopened over the browser.
+  'org.openid.appauth.general error -3', // iOS
+];
 
 type GoogleClient = { clientId: string; redirectUrl: string };
+
+function isCancellation(error: unknown): boolean {
+  const { code, message } = error as AppAuthError;
+  return (
+    code === 'access_denied' ||
+    DISMISSAL_MESSAGES.some(dismissal => message.includes(dismissal))
+  );
+}
 
 export function createAppAuthGoogleSignIn(client: GoogleClient): GoogleSignIn {
   return {
@@ -19,7 +31,7 @@ export function createAppAuthGoogleSignIn(client: GoogleClient): GoogleSignIn {
         });
         return idToken;
       } catch (error) {
-        if (CANCELLATION_PATTERN.test(String(error))) {
+        if (isCancellation(error)) {
           return null;
         }
         throw error;

@@ -11,7 +11,8 @@ const service = 'padak.session';
 
 export const keychainTokenStorage: TokenStorage = {
   async loadToken() {
-    const credentials = await getGenericPassword({ service });
+    // Android rejects when its keystore has lost the key; signing in again is the only recovery.
+    const credentials = await getGenericPassword({ service }).catch(() => null);
     return credentials ? credentials.password : null;
   },
   async saveToken(token) {

@@ -1,11 +1,12 @@
 import notifee, {
+  AlarmType,
   AuthorizationStatus,
   EventType,
   RepeatFrequency,
   TriggerType,
   type Event,
 } from '@notifee/react-native';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { colors } from '../theme';
 import type { Notifications, RepeatingNotification } from './types';
@@ -25,6 +26,7 @@ async function scheduleNotification({
   const channelId = await notifee.createChannel({
     id: 'reminders',
     name: 'Reminders and reports',
+    sound: 'default',
   });
   await notifee.createTriggerNotification(
     {
@@ -37,19 +39,28 @@ async function scheduleNotification({
         color: colors.primary,
         pressAction: { id: 'default' },
       },
+      ios: { sound: 'default' },
     },
     {
       type: TriggerType.TIMESTAMP,
       timestamp: firstAt,
       repeatFrequency: REPEAT_FREQUENCIES[repeat],
+      // The default, WorkManager, drifts by hours. An inexact alarm does not, and needs no permission.
+      alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
     },
   );
+}
+
+async function rescheduleNotifications(notifications: RepeatingNotification[]) {
+  await notifee.cancelTriggerNotifications();
+  await Promise.all(notifications.map(scheduleNotification));
 }
 
 /** Call once, outside React: notifee needs its background handler before the first render. */
 export function createNotifeeNotifications(): Notifications {
   let pressListener: ((id: string) => void) | null = null;
   let undeliveredId: string | null = null;
+  let latestReschedule = Promise.resolve();
 
   function reportPress(id: string | undefined) {
     if (id === undefined) {
@@ -67,9 +78,12 @@ export function createNotifeeNotifications(): Notifications {
 
   notifee.onBackgroundEvent(handleEvent);
   notifee.onForegroundEvent(handleEvent);
-  notifee
-    .getInitialNotification()
-    .then(initial => reportPress(initial?.notification.id));
+  // iOS reports the press that launched the app as a foreground event.
+  if (Platform.OS === 'android') {
+    notifee
+      .getInitialNotification()
+      .then(initial => reportPress(initial?.notification.id));
+  }
 
   return {
     async requestPermission() {
@@ -77,9 +91,11 @@ export function createNotifeeNotifications(): Notifications {
       return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
     },
     openSystemSettings: () => Linking.openSettings(),
-    async replaceSchedule(notifications) {
-      await notifee.cancelTriggerNotifications();
-      await Promise.all(notifications.map(scheduleNotification));
+    replaceSchedule(notifications) {
+      // Serialised, or an earlier call could schedule a notification after a later call cancelled it.
+      const reschedule = () => rescheduleNotifications(notifications);
+      latestReschedule = latestReschedule.then(reschedule, reschedule);
+      return latestReschedule;
     },
     subscribeToPress(listener) {
       pressListener = listener;
