@@ -1,6 +1,7 @@
 import { parseArgs } from 'node:util';
 import { Hono } from 'hono';
 import { cors } from 'hono/cors';
+import { mount } from 'hono/mount';
 import pretty from 'pino-pretty';
 import { z } from 'zod';
 import { createApp } from '../src/app.js';
@@ -95,7 +96,7 @@ await runEntry(async () => {
     '/',
     createDevRoutes({ mailer, google, fakeModel, demoAccount }),
   );
-  const app = new Hono().use(cors()).mount('/', api.fetch);
+  const app = new Hono().use(cors()).all('*', mount(api.fetch));
   const server = await startHttpServer(app, config.HOST, config.PORT);
   const worker = await startWorker(dependencies, {
     concurrency: config.WORKER_CONCURRENCY,

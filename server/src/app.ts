@@ -1,5 +1,4 @@
 import { Hono } from 'hono';
-import { bodyLimit } from 'hono/body-limit';
 import { accountRoutes } from './account/routes.js';
 import { authRoutes } from './auth/routes.js';
 import { catalogRoutes } from './catalog/routes.js';
@@ -7,6 +6,7 @@ import { childRoutes } from './children/routes.js';
 import { contentReportRoutes } from './content-reports/routes.js';
 import type { AppDependencies } from './dependencies.js';
 import { healthRoutes } from './health/routes.js';
+import { limitBodySize } from './http/body-limit.js';
 import { createContextMiddleware, type AppEnv } from './http/context.js';
 import { handleError } from './http/error-handler.js';
 import { ApiError } from './http/errors.js';
@@ -18,8 +18,6 @@ import { reportRoutes } from './reports/routes.js';
 import { revisionRoutes } from './revision/routes.js';
 import { sessionRoutes } from './sessions/routes.js';
 import { tutorRoutes } from './tutor/routes.js';
-
-const MAX_BODY_BYTES = 256 * 1024;
 
 const routes = createRouter();
 routes.route('/', healthRoutes);
@@ -47,20 +45,10 @@ export function createOpenApiDocument() {
   });
 }
 
-export function createApp(dependencies: AppDependencies): Hono<AppEnv> {
+export function createApp(dependencies: AppDependencies) {
   return new Hono<AppEnv>()
     .use(createContextMiddleware(dependencies))
-    .use(
-      bodyLimit({
-        maxSize: MAX_BODY_BYTES,
-        onError: () => {
-          throw new ApiError(
-            'payload_too_large',
-            `Request body exceeds ${MAX_BODY_BYTES} bytes`,
-          );
-        },
-      }),
-    )
+    .use(limitBodySize)
     .route('/', routes)
     .notFound(context =>
       handleError(

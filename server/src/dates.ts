@@ -1,4 +1,4 @@
-import dayjs from 'dayjs';
+import dayjs, { type Dayjs } from 'dayjs';
 import isoWeek from 'dayjs/plugin/isoWeek.js';
 import utc from 'dayjs/plugin/utc.js';
 
@@ -10,11 +10,14 @@ export type CalendarDate = string;
 
 export const DAYS_PER_WEEK = 7;
 
-const DATE_FORMAT = 'YYYY-MM-DD';
 const INDIA_UTC_OFFSET_MINUTES = 330;
 
+function toCalendarDate(utcTime: Dayjs): CalendarDate {
+  return utcTime.toISOString().slice(0, 'YYYY-MM-DD'.length);
+}
+
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return dayjs.utc(date).add(dayCount, 'day').format(DATE_FORMAT);
+  return toCalendarDate(dayjs.utc(date).add(dayCount, 'day'));
 }
 
 /** Shifts `instant` by `amount` units; a negative `amount` goes back. */
@@ -28,18 +31,17 @@ export function addTime(
 
 /** Returns the Monday of the week that contains `date`. */
 export function getWeekStart(date: CalendarDate): CalendarDate {
-  return dayjs.utc(date).startOf('isoWeek').format(DATE_FORMAT);
+  return toCalendarDate(dayjs.utc(date).startOf('isoWeek'));
 }
 
 export function getMonthEnd(date: CalendarDate): CalendarDate {
-  return dayjs.utc(date).endOf('month').format(DATE_FORMAT);
+  return toCalendarDate(dayjs.utc(date).endOf('month'));
 }
 
 export function getIndiaDate(instant: Date): CalendarDate {
-  return dayjs
-    .utc(instant)
-    .add(INDIA_UTC_OFFSET_MINUTES, 'minute')
-    .format(DATE_FORMAT);
+  return toCalendarDate(
+    dayjs.utc(instant).add(INDIA_UTC_OFFSET_MINUTES, 'minute'),
+  );
 }
 
 /** Returns the instant at which `date` begins in India. */

@@ -21,7 +21,6 @@ import {
   storeAccountReports,
 } from '../../src/reports/job.js';
 import { rules } from '../../src/rules.js';
-import { findUnknownChapterId } from '../../src/sessions/queries.js';
 import { FakeClock } from '../fake-clock.js';
 import { runDueJobs } from '../run-due-jobs.js';
 import {
@@ -79,11 +78,7 @@ async function simulateHistory(
       continue;
     }
     const chapterId = practiceQueue.shift();
-    // A chapter is loaded only once it has notes.
-    if (
-      !chapterId ||
-      (await findUnknownChapterId(dependencies.pool, [chapterId]))
-    ) {
+    if (!chapterId) {
       continue;
     }
     if (!studiedChapterIds.includes(chapterId)) {

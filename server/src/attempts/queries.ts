@@ -47,11 +47,12 @@ export function lockOwnedSession(
             'chapterId', chapter_id,
             'correctIndex', (SELECT correct_index FROM questions WHERE id = question_id))), '[]')
         FROM session_questions
-        WHERE session_id = $1 AND question_id = ANY($3)) AS "answerKeys"
+        WHERE session_id = $1 AND $3::jsonb ? question_id::text) AS "answerKeys"
      FROM sessions JOIN children ON children.id = sessions.child_id
      WHERE sessions.id = $1 AND children.account_id = $2
      FOR NO KEY UPDATE OF children`,
-    [sessionId, accountId, questionIds],
+    // With an array parameter, PostgreSQL would plan this statement again on every call.
+    [sessionId, accountId, JSON.stringify(questionIds)],
   );
 }
 

@@ -5,7 +5,8 @@ export const uuidSchema = z.guid().toLowerCase();
 /** The id of a chapter or an Olympiad, such as `math-7-1-8` or `sof-imo`. */
 export const contentIdSchema = z.string().regex(/^[a-z0-9-]{1,64}$/);
 
-export const calendarDateSchema = z.iso.date();
+/** `abort` keeps refinements from running on an invalid date. */
+export const calendarDateSchema = z.iso.date({ abort: true });
 
 export const instantSchema = z.iso.datetime({ offset: true });
 
