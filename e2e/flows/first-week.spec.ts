@@ -1,0 +1,60 @@
+import { getDate, getInstant, MINUTE_MS } from '../support/dates';
+import { createEmail, createFamily } from '../support/server';
+import {
+  answerQuestions,
+  fillChildForm,
+  signInWithCode,
+  startPractice,
+} from '../support/steps';
+import { expect, test } from '../support/test';
+
+test('a new parent adds a child, who finishes three practices with no stem twice', async ({
+  phone,
+}) => {
+  await phone.launch();
+  await signInWithCode(phone, createEmail());
+  await fillChildForm(phone, { name: 'Aanya', examDate: getDate(30) });
+  await phone.tap('Save and start');
+  await startPractice(phone);
+
+  const questions = await answerQuestions(phone, 10, 4);
+  await phone.tap('Nice!');
+  for (let round = 0; round < 2; round += 1) {
+    await phone.tap('Practise again');
+    questions.push(...(await answerQuestions(phone, 10, 4)));
+  }
+
+  await phone.expectText('out of 10');
+  expect(new Set(questions.map(({ stem }) => stem)).size).toBe(30);
+});
+
+test('Prep shows 30 days for a new child, and counts down', async ({
+  phone,
+  page,
+}) => {
+  await page.clock.install({ time: getInstant(0, '19:41') });
+  await phone.launch(await createFamily());
+  await fillChildForm(phone, { name: 'Aanya', examDate: getDate(30) });
+  await phone.tap('Save and start');
+  await phone.openTab('Prep');
+
+  await page.clock.pauseAt(getInstant(0, '19:45'));
+  await expect(page.getByRole('timer')).toHaveAccessibleName(
+    '30 days, 4 hours, 14 minutes',
+  );
+  await page.clock.runFor(MINUTE_MS);
+  await expect(page.getByRole('timer')).toHaveAccessibleName(
+    '30 days, 4 hours, 13 minutes',
+  );
+});
+
+test('the Olympiad picker finds an exam by its former code', async ({
+  phone,
+}) => {
+  await phone.launch(await createFamily());
+  await phone.tap(/^Target Olympiad/);
+  await phone.type('Search by name or organiser', ' nso ');
+  await phone.tap('ISO (formerly NSO)', 'radio');
+
+  await phone.expectText('SOF ISO');
+});

@@ -1,0 +1,112 @@
+import { DAY_MS, MINUTE_MS } from '../support/dates';
+import {
+  createFamily,
+  getProgress,
+  recordPractice,
+  setModelFault,
+} from '../support/server';
+import {
+  answerQuestion,
+  answerQuestions,
+  openChapter,
+  startPractice,
+} from '../support/steps';
+import { allowFailedRequests, expect, test } from '../support/test';
+
+test('an answer shows the solution and one to three common mistakes', async ({
+  phone,
+  page,
+}) => {
+  await phone.launch(await createFamily({}));
+  await startPractice(phone);
+  const question = await answerQuestion(phone, false);
+
+  await phone.expectText('Not quite.');
+  await expect(page.getByTestId('solution')).not.toBeEmpty();
+  await expect(page.getByTestId('common-mistake')).toHaveText(
+    question.commonMistakes,
+  );
+  expect([1, 2, 3]).toContain(question.commonMistakes.length);
+});
+
+test('opening a chapter marks its notes read', async ({ phone }) => {
+  const family = await createFamily({});
+  await phone.launch(family);
+  await openChapter(phone);
+
+  await expect
+    .poll(async () => (await getProgress(family, family.child)).chapters)
+    .toMatchObject([{ notesRead: true }]);
+});
+
+test('a practice continues where it was left, after a restart', async ({
+  phone,
+}) => {
+  await phone.launch(await createFamily({}));
+  await startPractice(phone);
+  await answerQuestions(phone, 3);
+  await phone.restart();
+  await phone.expectText('3 of 10 done');
+  await phone.tap('Continue practice');
+
+  await phone.expectText('4/10');
+});
+
+test('two quick taps on Next move one step', async ({ phone }) => {
+  await phone.launch(await createFamily({}));
+  await startPractice(phone);
+  await answerQuestion(phone, true);
+  await phone.getButton('Next').dblclick();
+
+  await phone.expectText('2/10');
+});
+
+test('a practice left for a day is closed, and Home says so', async ({
+  phone,
+  page,
+}) => {
+  await page.clock.install();
+  await phone.launch(await createFamily({}));
+  await startPractice(phone);
+  await phone.restart();
+  await phone.expectText('0 of 10 done');
+  await page.clock.fastForward(DAY_MS + 2 * MINUTE_MS);
+
+  await phone.expectText('Your unfinished practice closed after 24 hours');
+});
+
+test('a past result opens for review on another phone', async ({ phone }) => {
+  const family = await createFamily({});
+  await recordPractice(family, family.child, { wrongCount: 1 });
+  await phone.launch(family);
+  await phone.openTab('Prep');
+  await phone.tap('Past results');
+  await phone.tap('9/10');
+  await phone.tap('Wrong only');
+  await phone.tap('Question 1 · Wrong');
+
+  await phone.expectText('Time on this question: 0:20');
+});
+
+test.describe('with the model down', () => {
+  allowFailedRequests();
+  test.beforeEach(() => setModelFault('unavailable'));
+  test.afterEach(() => setModelFault('none'));
+
+  test('practice lasts as long as the pool, then offers a retry that works once the model is back', async ({
+    phone,
+  }) => {
+    const family = await createFamily({});
+    await recordPractice(family, family.child, { chapterId: 'science-7-1-12' });
+    await phone.launch(family);
+    await startPractice(phone, 'Earth, Moon', 'Science');
+    await answerQuestions(phone, 5);
+    await expect(phone.getText('No new questions yet')).toBeVisible({
+      timeout: 90_000,
+    });
+
+    await setModelFault('none');
+    await phone.tap('Try again');
+    await expect(phone.getButton('Skip')).toBeVisible({ timeout: 60_000 });
+  });
+});

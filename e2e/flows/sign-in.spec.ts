@@ -1,0 +1,103 @@
+import { MINUTE_MS } from '../support/dates';
+import {
+  dropAllRequests,
+  failRequests,
+  restoreRequests,
+} from '../support/faults';
+import {
+  callApi,
+  createEmail,
+  createFamily,
+  getLastCode,
+} from '../support/server';
+import { signInWithCode } from '../support/steps';
+import { allowFailedRequests, expect, test } from '../support/test';
+
+test('a new parent lands on Child Setup, with no data', async ({ phone }) => {
+  await phone.launch();
+  await signInWithCode(phone, createEmail());
+
+  await phone.expectText('Add your child');
+  const token = (await phone.readStorage())['preview:token'];
+  expect(await callApi('GET', '/children', { token })).toEqual([]);
+});
+
+test('an email in any case and a code pasted with a space sign in', async ({
+  phone,
+}) => {
+  const email = createEmail();
+  await phone.launch();
+  await phone.type('Email', ` ${email.toUpperCase()} `);
+  await phone.tap('Email me a code');
+  await phone.expectText(email);
+  await phone.type(
+    '6-digit code',
+    (await getLastCode(email)).replace(/^.../, '$& '),
+  );
+
+  await phone.expectText('Add your child');
+});
+
+test('Google sign-in opens an account', async ({ phone }) => {
+  await phone.launch();
+  await phone.tap('Continue with Google');
+
+  await phone.expectText('Add your child');
+});
+
+test('cancelling Google sign-in shows no error', async ({ phone, page }) => {
+  await phone.launch();
+  await phone.setSwitch('cancelGoogle', true);
+  await phone.tap('Continue with Google');
+
+  await expect(phone.getButton('Continue with Google')).toBeEnabled();
+  await expect(page.getByRole('alert')).toHaveCount(0);
+});
+
+test('a new code can be requested after the wait', async ({ phone, page }) => {
+  await page.clock.install();
+  await phone.launch();
+  await phone.type('Email', createEmail());
+  await phone.tap('Email me a code');
+  await phone.expectText(/Send a new code in 0:\d\d/);
+  await page.clock.fastForward(MINUTE_MS);
+
+  await expect(phone.getButton('Send a new code')).toBeEnabled();
+});
+
+test.describe('when a request fails', () => {
+  allowFailedRequests();
+
+  test('an expired code is explained inline', async ({ phone, page }) => {
+    await failRequests(page, '/auth/verify', 400, 'code_expired');
+    await phone.launch();
+    await signInWithCode(phone, createEmail());
+
+    await phone.expectText('That code has expired');
+  });
+
+  test('an unreachable server can be retried without retyping', async ({
+    phone,
+    page,
+  }) => {
+    await phone.launch();
+    await dropAllRequests(page);
+    await phone.type('Email', createEmail());
+    await phone.tap('Email me a code');
+    await phone.expectText("We couldn't reach Padak");
+    await restoreRequests(page);
+    await phone.tap('Email me a code');
+
+    await phone.expectText('Check your email');
+  });
+
+  test('a revoked token signs the parent out', async ({ phone }) => {
+    const family = await createFamily({});
+    await phone.launch(family);
+    await phone.expectText('30 days to SOF IMO');
+    await callApi('POST', '/auth/sign-out', { token: family.token });
+    await phone.openTab('Reports');
+
+    await phone.expectText('You were signed out');
+  });
+});

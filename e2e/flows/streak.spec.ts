@@ -1,0 +1,30 @@
+import { DAY_MS, getInstant } from '../support/dates';
+import { createFamily, recordPractice } from '../support/server';
+import { answerQuestions, startPractice } from '../support/steps';
+import { expect, test } from '../support/test';
+
+test('a 3-day streak, a skipped day and a practice give a streak of 1', async ({
+  phone,
+  page,
+}) => {
+  const family = await createFamily({});
+  for (const [index, dayOffset] of [-4, -3, -2].entries()) {
+    await recordPractice(family, family.child, {
+      dayOffset,
+      chapterId: `math-7-1-${index + 1}`,
+    });
+  }
+  await page.clock.install({ time: getInstant(-2, '18:00') });
+  await phone.launch(family);
+  await expect(phone.getButton('Streak: 3 days')).toBeVisible();
+
+  await page.clock.fastForward(2 * DAY_MS);
+  await expect(phone.getButton('Streak: 0 days')).toBeVisible();
+
+  await startPractice(phone);
+  await answerQuestions(phone, 10);
+  await phone.tap('Close');
+  await phone.tap('Back');
+  await phone.tap('Back');
+  await expect(phone.getButton('Streak: 1 day')).toBeVisible();
+});

@@ -1,0 +1,60 @@
+import { createFamily, setModelFault } from '../support/server';
+import { answerQuestion, startPractice } from '../support/steps';
+import { allowFailedRequests, expect, test } from '../support/test';
+
+const INPUT_NAME = 'Ask about this question';
+
+test.beforeEach(async ({ phone }) => {
+  await phone.launch(await createFamily({}));
+  await startPractice(phone);
+  await answerQuestion(phone, false);
+  await phone.tap('Ask AI Tutor');
+  await phone.expectText('10 messages left');
+});
+
+test('the first reply has numbered steps', async ({ page }) => {
+  await expect(
+    page.getByTestId('tutor-reply').getByText('2', { exact: true }),
+  ).toBeVisible();
+});
+
+test('follow-ups stop at ten', async ({ phone, page }) => {
+  for (let sentCount = 1; sentCount <= 10; sentCount += 1) {
+    await phone.type(INPUT_NAME, `Please explain step ${sentCount}`);
+    await phone.tap('Send');
+    await expect(page.getByTestId('tutor-reply')).toHaveCount(1 + sentCount);
+  }
+
+  await phone.expectText('0 messages left');
+  await expect(page.getByRole('textbox')).toHaveCount(0);
+});
+
+test('a thread reopens with its history', async ({ phone }) => {
+  await phone.type(INPUT_NAME, 'Is 2*3*4 < 25 <b>here</b>?');
+  await phone.tap('Send');
+  await phone.expectText('9 messages left');
+  await phone.tap('Back');
+  await phone.tap('Ask AI Tutor');
+
+  await phone.expectText('Is 2*3*4 < 25 <b>here</b>?');
+});
+
+test.describe('when the model fails', () => {
+  allowFailedRequests();
+  test.afterEach(() => setModelFault('none'));
+
+  test('the draft is kept, and Retry uses one message', async ({
+    phone,
+    page,
+  }) => {
+    await setModelFault('unavailable');
+    await phone.type(INPUT_NAME, 'Why do we divide?');
+    await phone.tap('Send');
+    await phone.expectText("The tutor couldn't reply just now.");
+    await expect(page.getByRole('textbox')).toHaveValue('Why do we divide?');
+
+    await setModelFault('none');
+    await phone.tap('Retry');
+    await phone.expectText('9 messages left');
+  });
+});

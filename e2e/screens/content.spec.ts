@@ -1,0 +1,76 @@
+import { readFileSync } from 'node:fs';
+
+import chapters from '../../content/chapters.json';
+import { API_URL } from '../support/addresses';
+import { createFamily } from '../support/server';
+import { answerQuestion, startPractice } from '../support/steps';
+import { test } from '../support/test';
+import { captureScreen, scrollDown } from './capture';
+
+const SUBJECT_NAMES = {
+  math: 'Mathematics',
+  science: 'Science',
+  english: 'English',
+  hindi: 'Hindi',
+  sst: 'Social Science',
+  reasoning: 'Reasoning',
+  gk: 'General Knowledge',
+};
+
+const LAID_OUT_FORMATS = [
+  'statements',
+  'assertion_reason',
+  'matching',
+  'passage',
+  'data_table',
+  'fill_in_blank',
+];
+
+for (const [subject, name] of Object.entries(SUBJECT_NAMES)) {
+  test(`a chapter and a question of ${name}`, async ({ phone }) => {
+    const { title } = chapters.filter(
+      chapter => chapter.subject === subject && chapter.classLevel === 7,
+    )[2];
+    await phone.launch(await createFamily({}));
+    await phone.tap(new RegExp(`^${name}$`));
+    await captureScreen(phone, `subject-${subject}`);
+    await phone.tap(title);
+    await captureScreen(phone, `chapter-${subject}`);
+    await scrollDown(phone, 1100);
+    await captureScreen(phone, `chapter-${subject}-scrolled`);
+    await phone.tap('Practise this chapter');
+    await answerQuestion(phone, true);
+    await scrollDown(phone, -5000);
+    await captureScreen(phone, `question-${subject}`);
+  });
+}
+
+test('each question format', async ({ phone, page }) => {
+  const seeds = [
+    'science-7-1-2',
+    'science-7-1-3',
+    'english-7-comprehension',
+    'math-7-1-3',
+  ].flatMap(chapterId =>
+    JSON.parse(
+      readFileSync(`server/seeds/questions/${chapterId}.json`, 'utf8'),
+    ).map(seed => ({ ...seed, chapterId })),
+  );
+  await page.route(`${API_URL}/sessions`, async route => {
+    const response = await route.fetch();
+    const session = await response.json();
+    LAID_OUT_FORMATS.forEach((format, index) =>
+      Object.assign(
+        session.questions[index],
+        seeds.find(seed => seed.format === format),
+      ),
+    );
+    await route.fulfill({ response, json: session });
+  });
+  await phone.launch(await createFamily({}));
+  await startPractice(phone);
+  for (const format of LAID_OUT_FORMATS) {
+    await captureScreen(phone, `format-${format}`);
+    await phone.tap('Skip');
+  }
+});

@@ -1,0 +1,116 @@
+import { expect, type Page } from '@playwright/test';
+
+import { buildSignedInStorage } from '../../dev/preview/signedInStorage';
+import { API_URL } from './addresses';
+
+/** Just over the time for which a control ignores a second tap. */
+const DOUBLE_TAP_WINDOW_MS = 380;
+
+const APP_PATH = `/app?api=${API_URL}`;
+
+/** Drives the preview as a person drives a phone. */
+export class Phone {
+  constructor(readonly page: Page) {}
+
+  /** Opens the app as a fresh install, or already signed in when `signIn` is given. */
+  async launch(signIn?) {
+    if (signIn) {
+      await this.page.addInitScript(entries => {
+        if (localStorage.length === 0) {
+          Object.entries(entries).forEach(([key, value]) =>
+            localStorage.setItem(key, value),
+          );
+        }
+      }, buildSignedInStorage(signIn));
+    }
+    await this.page.goto(APP_PATH);
+  }
+
+  /** Ends the app's process by leaving for a page without it, after pending writes have reached storage. */
+  async kill() {
+    await this.page.waitForTimeout(DOUBLE_TAP_WINDOW_MS);
+    await this.page.route('**/blank', route =>
+      route.fulfill({ contentType: 'text/html', body: '' }),
+    );
+    await this.page.goto('/blank');
+  }
+
+  async restart() {
+    await this.kill();
+    await this.launch();
+  }
+
+  getText(text) {
+    return this.page
+      .getByText(text)
+      .and(this.page.locator(':not([aria-hidden="true"] *)'))
+      .filter({ visible: true })
+      .first();
+  }
+
+  getButton(name) {
+    return this.page.getByRole('button', { name }).last();
+  }
+
+  async tap(name, role: Parameters<Page['getByRole']>[0] = 'button') {
+    await this.page.getByRole(role, { name }).last().click();
+    await this.page.waitForTimeout(DOUBLE_TAP_WINDOW_MS);
+  }
+
+  openTab(name) {
+    return this.tap(name, 'tab');
+  }
+
+  type(name, text) {
+    return this.page.getByRole('textbox', { name }).fill(text);
+  }
+
+  expectText(text) {
+    return expect(this.getText(text)).toBeVisible();
+  }
+
+  /** Sets a value that the preview panel would set. */
+  setPanelValue(key, value) {
+    return this.page.evaluate(
+      ([storageKey, newValue]) => {
+        localStorage.setItem(storageKey, newValue);
+        window.dispatchEvent(
+          new StorageEvent('storage', { key: storageKey, newValue }),
+        );
+      },
+      [key, String(value)],
+    );
+  }
+
+  setSwitch(name, isOn) {
+    return this.setPanelValue(`preview:switch:${name}`, isOn);
+  }
+
+  async setForeground(isForeground) {
+    await this.page.evaluate(
+      visibilityState => {
+        Object.defineProperty(document, 'visibilityState', {
+          value: visibilityState,
+          configurable: true,
+        });
+        document.dispatchEvent(new Event('visibilitychange'));
+      },
+      isForeground ? 'visible' : 'hidden',
+    );
+    await this.page.waitForTimeout(DOUBLE_TAP_WINDOW_MS);
+  }
+
+  readStorage() {
+    return this.page.evaluate(() => ({ ...localStorage }));
+  }
+
+  async readState() {
+    return JSON.parse((await this.readStorage())['padak:state:1:rootState']);
+  }
+
+  waitUntilSynced() {
+    return expect
+      .poll(async () => (await this.readState()).syncQueue)
+      .toEqual([]);
+  }
+}

@@ -1,0 +1,44 @@
+import { test as baseTest, expect } from '@playwright/test';
+
+import { Phone } from './Phone';
+
+/** Chromium logs each failed request itself; the app logged nothing. */
+const FAILED_REQUEST_LOG = /^Failed to load resource/;
+
+/** A tall phone has a notch and a home bar; a short one only a status bar. */
+function getSafeAreaInsets({ height }) {
+  return height > 700 ? { top: 44, bottom: 24 } : { top: 20, bottom: 0 };
+}
+
+/** Every test fails on a console error or warning, or an uncaught exception. */
+export const test = baseTest.extend<{
+  phone: Phone;
+  allowedLog: RegExp | null;
+}>({
+  allowedLog: [null, { option: true }],
+  phone: async ({ page, allowedLog }, provide) => {
+    const problems = [];
+    page.on('pageerror', error => problems.push(error.stack));
+    page.on('console', message => {
+      if (
+        ['error', 'warning'].includes(message.type()) &&
+        !allowedLog?.test(message.text())
+      ) {
+        problems.push(message.text());
+      }
+    });
+    const devTools = await page.context().newCDPSession(page);
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', {
+      insets: getSafeAreaInsets(page.viewportSize()),
+    });
+    await provide(new Phone(page));
+    expect(problems).toEqual([]);
+  },
+});
+
+/** Call in a file or `describe` block whose tests make requests fail on purpose. */
+export function allowFailedRequests() {
+  test.use({ allowedLog: FAILED_REQUEST_LOG });
+}
+
+export { expect };
