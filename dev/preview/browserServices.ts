@@ -11,6 +11,7 @@ import {
   API_URL,
   callDevRoute,
   isSwitchOn,
+  setSwitch,
   STORAGE_KEYS,
   subscribeToStorage,
 } from './switches';
@@ -51,8 +52,7 @@ const network: Network = {
 /** The panel lists the schedule, and a click there stands for a tap on the notification. */
 const notifications: Notifications = {
   requestPermission: async () => !isSwitchOn('refuseNotifications'),
-  openSystemSettings: async () =>
-    window.alert('On a phone, this opens the system settings for Padak.'),
+  openSystemSettings: async () => setSwitch('refuseNotifications', false),
   replaceSchedule: async schedule =>
     localStorage.setItem(STORAGE_KEYS.schedule, JSON.stringify(schedule)),
   subscribeToPress: listener =>

@@ -20,9 +20,9 @@
       }
       iframe {
         width: 390px;
-        height: min(844px, 100vh - 32px);
-        border: 0;
-        border-radius: 32px;
+        height: min(844px, 100vh - 48px);
+        border: 8px solid #1e1b4b;
+        border-radius: 24px;
         box-shadow: 0 12px 40px #1e1b4b33;
       }
       aside {

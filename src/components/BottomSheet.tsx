@@ -52,9 +52,11 @@ export function BottomSheet({
   function slideOut() {
     'worklet';
     offset.set(
-      withTiming(windowHeight, { duration: durations.short }, () =>
-        scheduleOnRN(onClose),
-      ),
+      withTiming(windowHeight, { duration: durations.short }, isFinished => {
+        if (isFinished) {
+          scheduleOnRN(onClose);
+        }
+      }),
     );
   }
 

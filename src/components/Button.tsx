@@ -72,6 +72,7 @@ export function Button({
     <Container
       aria-label={label}
       aria-busy={isLoading}
+      needsOffscreenAlphaCompositing
       disabled={isDisabled || isLoading}
       onPress={onPress}
       $fill={fill}

@@ -4,6 +4,7 @@ import styled from 'styled-components/native';
 
 import { badgeDetails } from '../catalog/badges';
 import { useActiveChild } from '../hooks/useActiveChild';
+import { useHasElapsed } from '../hooks/useHasElapsed';
 import { useProgress } from '../hooks/useProgress';
 import type { Progress } from '../store/api';
 import { celebrationShown, type Celebrated } from '../store/childMemorySlice';
@@ -17,6 +18,9 @@ import type { IconName } from './Icon';
 import { Column } from './layout';
 import { Medal } from './Medal';
 import { Sparkle } from './Sparkle';
+
+/** Lets the previous sheet or screen transition finish: iOS presents one modal at a time. */
+const REVEAL_DELAY_MS = 400;
 
 type Reward = {
   overline: string;
@@ -59,30 +63,19 @@ function findNewReward(
   return undefined;
 }
 
-/** Shows each new badge and level once, while its screen is focused. */
-export function Celebration() {
-  const dispatch = useAppDispatch();
-  const isFocused = useIsFocused();
-  const { id: childId } = useActiveChild();
-  const progress = useProgress().currentData;
-  const celebrated = useAppSelector(
-    state => state.childMemory[childId]?.celebrated,
-  );
-  const reward =
-    isFocused && progress && celebrated && findNewReward(progress, celebrated);
-  if (!reward) {
+function RewardSheet({
+  reward,
+  onClose,
+}: {
+  reward: Reward;
+  onClose: () => void;
+}) {
+  const isDue = useHasElapsed(REVEAL_DELAY_MS);
+  if (!isDue) {
     return null;
   }
-
-  const dismissReward = () =>
-    dispatch(celebrationShown({ childId, celebrated: reward.celebrated }));
   return (
-    <BottomSheet
-      key={reward.title}
-      title={reward.overline}
-      isTitleHidden
-      onClose={dismissReward}
-    >
+    <BottomSheet title={reward.overline} isTitleHidden onClose={onClose}>
       <Column $gap={4} $align="center">
         <Stage>
           <Animated.View
@@ -105,8 +98,30 @@ export function Celebration() {
           {reward.message}
         </AppText>
       </Column>
-      <Button label="Nice!" onPress={dismissReward} />
+      <Button label="Nice!" onPress={onClose} />
     </BottomSheet>
+  );
+}
+
+/** Shows each new badge and level once, while its screen is focused. */
+export function Celebration() {
+  const dispatch = useAppDispatch();
+  const isFocused = useIsFocused();
+  const { id: childId } = useActiveChild();
+  const progress = useProgress().currentData;
+  const celebrated = useAppSelector(
+    state => state.childMemory[childId]?.celebrated,
+  );
+  const reward =
+    isFocused && progress && celebrated && findNewReward(progress, celebrated);
+  if (!reward) {
+    return null;
+  }
+
+  const dismissReward = () =>
+    dispatch(celebrationShown({ childId, celebrated: reward.celebrated }));
+  return (
+    <RewardSheet key={reward.title} reward={reward} onClose={dismissReward} />
   );
 }
 

@@ -23,7 +23,10 @@ function describeProgress(stats: ChapterProgress | undefined): string | null {
   if (!stats || stats.attempted === 0) {
     return stats?.notesRead ? 'Notes read' : null;
   }
-  return `${formatPercent(stats.recentCorrect, stats.recentAttempted)} correct`;
+  const accuracy = `${formatPercent(stats.recentCorrect, stats.recentAttempted)} correct`;
+  return stats.status === 'ready'
+    ? accuracy
+    : `${accuracy} · ${stats.correctAnswersToReady} more right to be Ready`;
 }
 
 function CoverageMark({ stats }: Pick<ChapterRowProps, 'stats'>) {

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import styled from 'styled-components/native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { colors, getTextStyle, radii, tones } from '../theme';
 import { containsDevanagari } from '../utils/text';
 import { AppText, MAX_FONT_SCALE } from './AppText';
@@ -22,11 +23,12 @@ export function Field({ label, error, children }: FieldProps) {
 }
 
 export function InlineError({ message }: { message: string | undefined }) {
+  useAnnouncement(message);
   if (!message) {
     return null;
   }
   return (
-    <Row role="alert" aria-live="polite" $gap={8} $align="flex-start">
+    <Row role="alert" $gap={8} $align="flex-start">
       <Icon name="alert-circle" size={20} color={tones.danger.text} />
       <AppText isBold color={tones.danger.text}>
         {message}

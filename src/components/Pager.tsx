@@ -26,7 +26,7 @@ export function Pager({
         isDisabled={!canGoBack}
         onPress={() => onStep(-1)}
       />
-      <AppText variant="label" isCentered aria-live="polite">
+      <AppText variant="label" isCentered accessibilityLiveRegion="polite">
         {title}
       </AppText>
       <IconButton

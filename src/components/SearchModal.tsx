@@ -80,6 +80,7 @@ export function SearchModal({
           data={groups.filter(({ rows }) => rows.length > 0)}
           keyExtractor={group => group.title}
           initialNumToRender={3}
+          windowSize={5}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           contentContainerStyle={useContentStyle()}

@@ -27,7 +27,9 @@ function DelayedRetry({ onRetry }: { onRetry: () => void }) {
     <Column $gap={8} $align="center">
       <Row $gap={8}>
         <ActivityIndicator aria-hidden color={colors.primary} />
-        <Caption aria-live="polite">This is taking longer than usual.</Caption>
+        <Caption accessibilityLiveRegion="polite">
+          This is taking longer than usual.
+        </Caption>
       </Row>
       <Button
         variant="outline"

@@ -1,5 +1,6 @@
 import { createStaticNavigation, DefaultTheme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import styled from 'styled-components/native';
 
 import { AccountLoadingScreen } from '../screens/AccountLoading/AccountLoadingScreen';
 import { AchievementsScreen } from '../screens/Achievements/AchievementsScreen';
@@ -88,10 +89,18 @@ export function RootNavigation() {
   return phase === 'launching' ? (
     <LaunchScreen />
   ) : (
-    <Navigation
-      key={phase}
-      theme={navigationTheme}
-      documentTitle={{ enabled: false }}
-    />
+    <Backdrop>
+      <Navigation
+        key={phase}
+        theme={navigationTheme}
+        documentTitle={{ enabled: false }}
+      />
+    </Backdrop>
   );
 }
+
+/** Hides the native window's launch colour during transitions. */
+const Backdrop = styled.View`
+  flex: 1;
+  background-color: ${colors.background};
+`;

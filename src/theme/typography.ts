@@ -17,6 +17,8 @@ const textVariants = {
   title: { fontSize: 26, lineHeight: 32, weight: 'black' },
   heading: { fontSize: 19, lineHeight: 28, weight: 'bold' },
   label: { fontSize: 16, lineHeight: 22, weight: 'bold' },
+  option: { fontSize: 17, lineHeight: 24, weight: 'regular' },
+  emphasis: { fontSize: 16, lineHeight: 25, weight: 'bold' },
   reading: { fontSize: 16, lineHeight: 25, weight: 'regular' },
   body: { fontSize: 15, lineHeight: 22, weight: 'regular' },
   caption: { fontSize: 13, lineHeight: 18, weight: 'regular' },

@@ -20,6 +20,14 @@ const KINDS = {
       blockGap: 12,
     }),
   },
+  longStem: {
+    markdownit: textParser,
+    rules: createRenderRules({
+      paragraphVariant: 'emphasis',
+      detailVariant: 'reading',
+      blockGap: 12,
+    }),
+  },
   explanation: {
     markdownit: textParser,
     rules: createRenderRules({

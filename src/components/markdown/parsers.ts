@@ -33,6 +33,11 @@ function markCallouts({ tokens }: StateCore) {
   });
 }
 
+/** Starts a paragraph at each line that opens with a bold label, such as "Statement II:". */
+function separateLabelledLines(state: StateCore) {
+  state.src = state.src.replace(/\n(?=\*\*[^*\n]+:\*\*)/g, '\n\n');
+}
+
 function createParser(): MarkdownIt {
   const parser = new MarkdownIt('zero').enable([
     'blockquote',
@@ -40,6 +45,7 @@ function createParser(): MarkdownIt {
     'newline',
     'table',
   ]);
+  parser.core.ruler.before('block', 'labels', separateLabelledLines);
   parser.inline.ruler.push('bold', parseBold);
   return parser;
 }

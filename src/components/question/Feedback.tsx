@@ -1,3 +1,4 @@
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { Question } from '../../store/api';
 import { CARD_GAP, colors, tones } from '../../theme';
 import { getOutcome } from '../../utils/results';
@@ -36,16 +37,18 @@ function getVerdict(question: Question, chosenIndex: number | null): string {
 export function Feedback({ question, chosenIndex, footnote }: FeedbackProps) {
   const tone =
     chosenIndex === question.correctIndex ? tones.success : tones.danger;
+  const verdict = getVerdict(question, chosenIndex);
+  useAnnouncement(verdict);
   return (
     <Column $gap={CARD_GAP}>
       <Card gap={8}>
         <AppText
           role="alert"
-          aria-live="polite"
+
           variant="heading"
           color={tone.text}
         >
-          {getVerdict(question, chosenIndex)}
+          {verdict}
         </AppText>
         <Column testID="solution">
           <RichText kind="explanation" markdown={question.solution} />

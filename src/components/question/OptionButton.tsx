@@ -75,7 +75,7 @@ export function OptionButton({
         </AppText>
       </LetterBadge>
       <Column $grow>
-        <AppText variant="reading">{text}</AppText>
+        <AppText variant="option">{text}</AppText>
       </Column>
       {mark && <Icon name={mark.icon} size={24} color={badge} />}
     </OptionFrame>

@@ -10,6 +10,9 @@ import { RichText } from '../markdown/RichText';
 import { difficultyDetails, Pill } from '../Pill';
 import { OptionButton, type OptionState } from './OptionButton';
 
+/** A longer stem is set smaller, so that its options stay in view. */
+const LONG_STEM_LENGTH = 240;
+
 type QuestionCardProps = {
   question: Question;
   chosenIndex: number | null;
@@ -44,7 +47,10 @@ export function QuestionCard({
           </Caption>
         </Row>
         <Column testID="question-stem">
-          <RichText kind="stem" markdown={question.stem} />
+          <RichText
+            kind={question.stem.length > LONG_STEM_LENGTH ? 'longStem' : 'stem'}
+            markdown={question.stem}
+          />
         </Column>
       </StemCard>
       <Column role="radiogroup" aria-label="Options" $gap={CARD_GAP}>

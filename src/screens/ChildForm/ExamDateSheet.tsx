@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import styled from 'styled-components/native';
 
 import { BottomSheet, Caption, MonthGrid } from '../../components';
 import { colors } from '../../theme';
@@ -28,21 +29,28 @@ export function ExamDateSheet({
   );
   return (
     <BottomSheet title="When is the exam?" onClose={onClose}>
-      <MonthGrid
-        month={month}
-        onMonthChange={setMonth}
-        minDate={today}
-        maxDate={getLatestExamDate(today)}
-        outlinedDate={today}
-        getDayAppearance={date => ({
-          tone: date === selectedDate ? SELECTED_TONE : IDLE_TONE,
-          label: formatDate(date, 'full'),
-        })}
-        onDayPress={onSelect}
-      />
+      <SixWeekArea>
+        <MonthGrid
+          month={month}
+          onMonthChange={setMonth}
+          minDate={today}
+          maxDate={getLatestExamDate(today)}
+          outlinedDate={today}
+          getDayAppearance={date => ({
+            tone: date === selectedDate ? SELECTED_TONE : IDLE_TONE,
+            label: formatDate(date, 'full'),
+          })}
+          onDayPress={onSelect}
+        />
+      </SixWeekArea>
       <Caption isCentered>
         Not sure yet? Pick a likely date and change it later.
       </Caption>
     </BottomSheet>
   );
 }
+
+/** As tall as the longest month, so that the month arrows stay under the thumb. */
+const SixWeekArea = styled.View`
+  min-height: 354px;
+`;

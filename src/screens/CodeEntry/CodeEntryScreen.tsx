@@ -79,7 +79,10 @@ export function CodeEntryScreen({ route }: ScreenProps<'CodeEntry'>) {
           <AppText role="heading" variant="title">
             Check your email
           </AppText>
-          <AppText color={colors.textSecondary} aria-live="polite">
+          <AppText
+            color={colors.textSecondary}
+            accessibilityLiveRegion="polite"
+          >
             We sent a {resend.isSuccess ? 'new ' : ''}
             {codeLength}-digit code to <AppText isBold>{email}</AppText>. It
             works for {codeLifetimeMinutes} minutes.

@@ -1,4 +1,5 @@
 import type { FallbackProps } from 'react-error-boundary';
+import { StatusBar } from 'react-native';
 import styled from 'styled-components/native';
 
 import { EmptyState } from '../../components';
@@ -7,6 +8,7 @@ import { colors, SCREEN_GUTTER } from '../../theme';
 export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
   return (
     <Page>
+      <StatusBar barStyle="dark-content" />
       <EmptyState
         icon="emoticon-confused-outline"
         title="Something went wrong"

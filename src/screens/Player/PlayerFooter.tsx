@@ -10,7 +10,7 @@ import {
   type LocalSession,
 } from '../../store/sessions/localSession';
 import { questionOpened } from '../../store/sessions/sessionsSlice';
-import { colors } from '../../theme';
+import { colors, durations } from '../../theme';
 import { QuestionNavigator } from './QuestionNavigator';
 
 type PlayerFooterProps = {
@@ -38,7 +38,8 @@ export function PlayerFooter({
 
   function finishFromNavigator() {
     setIsNavigatorOpen(false);
-    onFinish();
+    // iOS does not present a modal while it is dismissing another.
+    setTimeout(onFinish, durations.medium);
   }
 
   function getMainAction(): ButtonProps {

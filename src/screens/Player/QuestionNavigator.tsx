@@ -102,7 +102,7 @@ const Grid = styled(Row)`
 `;
 
 const CellSlot = styled.View`
-  width: 20%;
+  width: 19.99%;
   padding: 4px;
 `;
 

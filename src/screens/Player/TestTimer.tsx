@@ -1,8 +1,9 @@
 import { useEffect, useEffectEvent } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
 
 import { AppText, Icon, Row } from '../../components';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useSecondsUntil } from '../../hooks/useSecondsUntil';
 import { colors, radii, tones } from '../../theme';
 import { formatMinutesAndSeconds } from '../../utils/durations';
@@ -18,13 +19,12 @@ export function TestTimer({ deadlineAt, onTimeUp }: TestTimerProps) {
   const isTimeUp = remainingSec === 0;
   const reportTimeUp = useEffectEvent(onTimeUp);
 
+  useAnnouncement(isLastMinute ? 'Less than a minute left' : undefined);
   useEffect(() => {
     if (isTimeUp) {
       reportTimeUp();
-    } else if (isLastMinute) {
-      AccessibilityInfo.announceForAccessibility('Less than a minute left');
     }
-  }, [isTimeUp, isLastMinute]);
+  }, [isTimeUp]);
 
   return (
     <Capsule

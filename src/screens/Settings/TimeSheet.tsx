@@ -40,7 +40,7 @@ function Stepper({ unit, text, onStep }: StepperProps) {
         label={`Later ${unit}`}
         onPress={() => onStep(1)}
       />
-      <AppText variant="display" aria-live="polite">
+      <AppText variant="display" accessibilityLiveRegion="polite">
         {text}
       </AppText>
       <IconButton

@@ -71,7 +71,7 @@ export function MixCard({ mix, error, onChange }: MixCardProps) {
             <AppText isBold>{difficultyDetails[difficulty].label}</AppText>
           </Column>
           {renderStepButton(difficulty, -1)}
-          <Percent variant="label" isCentered aria-live="polite">
+          <Percent variant="label" isCentered accessibilityLiveRegion="polite">
             {mix[difficulty]}%
           </Percent>
           {renderStepButton(difficulty, 1)}

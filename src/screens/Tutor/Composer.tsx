@@ -66,6 +66,7 @@ export function Composer({
             aria-label="Ask about this question"
             placeholder="Ask about this question"
             returnKeyType="send"
+            submitBehavior="submit"
             hasError={excessLength > 0}
             value={draft}
             onChangeText={onDraftChange}

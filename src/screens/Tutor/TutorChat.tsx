@@ -74,6 +74,13 @@ export function TutorChat({
     }
   }
 
+  /** The first reply is read from its top; after it the newest message stays in view. */
+  function scrollToLatest() {
+    if (thread?.turns.length !== 1 || outgoingMessage !== undefined) {
+      scrollView.current?.scrollToEnd();
+    }
+  }
+
   const retryRequest = () =>
     outgoingMessage === undefined ? loadThread() : sendMessage(outgoingMessage);
   const isFinished =
@@ -120,10 +127,8 @@ export function TutorChat({
       <QuestionPreview question={question} attempt={attempt} />
       <ScrollContent
         ref={scrollView}
-        onContentSizeChange={() =>
-          (thread?.turns.length !== 1 || isWaiting) &&
-          scrollView.current?.scrollToEnd()
-        }
+        onContentSizeChange={scrollToLatest}
+        onLayout={scrollToLatest}
       >
         {thread?.turns.map(({ id, role, text }) =>
           role === 'tutor' ? (
