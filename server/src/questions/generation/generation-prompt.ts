@@ -29,6 +29,7 @@ SCOPE
 STEM
 - It is specific and self-contained, and names the things that it asks about: "Which of mango, guava, carrot and papaya is a root?", never a bare "Which of the following is correct?".
 - There is no picture. Never refer to a figure, diagram, map, the textbook or another question.
+- Name unknowns and samples P, Q, R, S or X, Y, Z, never A to D, which label the options.
 - It does not give away the answer, and holds nothing that is not needed. Put a negative in bold: **not**.
 
 OPTIONS
@@ -41,7 +42,7 @@ SOLUTION
 - Work it out before you write the options: 2 to 5 numbered steps ("1. ", "2. "), each on its own line, each short enough for a child to follow alone. The last step states the answer. Check every calculation. Show only the finished working, with no second thoughts.
 
 COMMON MISTAKES
-- One to three, usually two. Each is one sentence that names a slip and the wrong option that it leads to, by content: "Adding the denominators as well, which gives 5/12."
+- One to three, usually two. Each is one sentence that names a slip and the wrong option that it leads to, by content: "Adding the denominators as well, which gives 5/12." One believable mistake is better than two of which one is far-fetched.
 
 KEY
 - "correctIndex" is the position of the right option, counted from 0. Check it against the last step of the solution.
@@ -73,7 +74,7 @@ function describeLayouts(language: Language): Record<QuestionFormat, string> {
   return {
     direct: 'One clear question, in a sentence or two.',
     word_problem: 'A short real-life situation, then one question about it.',
-    statements: `A question line that names the subject matter, a blank line, then "**${statement} I:** ..." and "**${statement} II:** ..." (and III if needed), each on its own line. Each is plainly true or plainly false. Options are combinations, such as: ${STATEMENT_OPTIONS[language]}. Do not favour all being true.`,
+    statements: `A question line that names the subject matter, a blank line, then "**${statement} I:** ..." and "**${statement} II:** ..." (and III if needed), each on its own line. Each is plainly true or plainly false. Options are combinations, such as: ${STATEMENT_OPTIONS[language]}. Write the statements first, then order them so that Statement I is false in about half of such items; do not favour all being true.`,
     assertion_reason: `"**${assertion} (A):** ..." and "**${reason} (R):** ...", each on its own line. Whether R explains A must be beyond dispute. The options are exactly these, in this order: ${ASSERTION_REASON_OPTIONS[language].join('; ')}. Do not favour the first.`,
     matching:
       'An instruction line, a blank line, then a two-column pipe table: a header row, the row "| --- | --- |", and rows "| P. ... | 1. ... |" to "| S. ... | 4. ... |". Cells are short, each fits exactly one partner, and the second column is scrambled. Options look like "P-2, Q-4, R-1, S-3"; knowing one pair must not settle the answer.',
