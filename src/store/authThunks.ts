@@ -3,7 +3,10 @@ import { signedIn, signedOut, type SignOutReason } from './authEvents';
 import { removeResponses } from './responseCache';
 import type { AppThunk } from './rootReducer';
 import { submitRunningTests } from './sessions/answerThunks';
-import { accountEntriesDropped } from './sync/syncQueueSlice';
+import {
+  accountEntriesDropped,
+  retentionRestarted,
+} from './sync/syncQueueSlice';
 
 export function completeSignIn(signIn: SignIn): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { storage, tokenStorage }) => {
@@ -15,11 +18,15 @@ export function completeSignIn(signIn: SignIn): AppThunk<Promise<void>> {
 
 /** Clears the account from the device. Unsent answers stay queued for its next sign-in, unless it was deleted. */
 export function clearAccount(reason: SignOutReason): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { storage, tokenStorage }) => {
+  return async (dispatch, getState, { clock, storage, tokenStorage }) => {
     dispatch(submitRunningTests());
     const accountId = getState().account.parent?.id;
-    if (reason === 'deleted' && accountId) {
-      dispatch(accountEntriesDropped({ accountId }));
+    if (accountId) {
+      dispatch(
+        reason === 'deleted'
+          ? accountEntriesDropped({ accountId })
+          : retentionRestarted({ accountId, now: clock.now() }),
+      );
     }
     dispatch(signedOut({ reason }));
     dispatch(api.util.resetApiState());

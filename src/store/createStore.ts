@@ -1,5 +1,9 @@
-import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
-import { rememberEnhancer, rememberReducer } from 'redux-remember';
+import {
+  configureStore,
+  createListenerMiddleware,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import { REMEMBER_REHYDRATED, rememberEnhancer } from 'redux-remember';
 
 import type { Services } from '../services/types';
 import { api } from './api';
@@ -21,6 +25,20 @@ const PERSISTED_SLICES: (keyof RootState)[] = [
 /** The number is the storage format version. A new format needs a migration from the previous key. */
 const PERSISTED_STATE_PREFIX = 'state:1:';
 
+/**
+ * The rehydration payload holds every slice as it was before storage was read. redux-remember's own
+ * reducer would take it whole, and so lose a network status that was reported in the meantime.
+ */
+function reduceWithRehydration(
+  state: RootState | undefined,
+  action: UnknownAction,
+): RootState {
+  if (state && action.type === REMEMBER_REHYDRATED) {
+    return { ...(action.payload as RootState), device: state.device };
+  }
+  return rootReducer(state, action);
+}
+
 export function createStore(services: Services) {
   const listeners = createListenerMiddleware<RootState, AppDispatch, Services>({
     extra: services,
@@ -32,7 +50,7 @@ export function createStore(services: Services) {
   listenForSyncWork(listeners.startListening);
 
   const store = configureStore({
-    reducer: rememberReducer(rootReducer),
+    reducer: reduceWithRehydration,
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: { extraArgument: services },

@@ -22,6 +22,19 @@ async function listCacheKeys(storage: KeyValueStorage): Promise<string[]> {
   return (await storage.getAllKeys()).filter(key => key.startsWith(KEY_PREFIX));
 }
 
+/** An unreadable entry is a cache miss: the response is fetched again. */
+async function readEntry(
+  storage: KeyValueStorage,
+  key: string,
+): Promise<CacheEntry | null> {
+  try {
+    const value = await storage.getItem(key);
+    return value === null ? null : (JSON.parse(value) as CacheEntry);
+  } catch {
+    return null;
+  }
+}
+
 export function listenForResponses(startListening: StartListening) {
   startListening({
     predicate: isCacheableResponse,
@@ -43,11 +56,10 @@ export function listenForResponses(startListening: StartListening) {
 export function restoreResponses(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { storage }) => {
     const keys = await listCacheKeys(storage);
-    const values = await Promise.all(keys.map(key => storage.getItem(key)));
-    const entries = values.flatMap(value =>
-      value === null ? [] : [JSON.parse(value) as CacheEntry],
+    const entries = await Promise.all(keys.map(key => readEntry(storage, key)));
+    dispatch(
+      api.util.upsertQueryEntries(entries.filter(entry => entry !== null)),
     );
-    dispatch(api.util.upsertQueryEntries(entries));
   };
 }
 

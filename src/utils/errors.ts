@@ -38,7 +38,8 @@ export function getHttpStatus(error: unknown): number | undefined {
 
 /** The server's error body, or undefined when the failure did not come from the server. */
 export function getApiError(error: unknown): ApiError['error'] | undefined {
-  return (error as { data?: Partial<ApiError> } | undefined)?.data?.error;
+  const body = (error as { data?: Partial<ApiError> } | undefined)?.data?.error;
+  return typeof body?.code === 'string' ? body : undefined;
 }
 
 /** Translates a failed request into the user's words. */

@@ -44,14 +44,32 @@ function splitSearchWords(text: string): string[] {
     .filter(Boolean);
 }
 
-/** True when every word of `query` starts some word of `fields`, in any order and case. */
+/**
+ * True when every word of `query` starts some word of `fields`, in any order and case.
+ * Spacing may differ: "hummingbird" finds "Humming Bird", and "silver zone" finds "SilverZone".
+ */
 export function matchesSearch(
   query: string,
   fields: (string | null)[],
 ): boolean {
   const fieldWords = splitSearchWords(fields.join(' '));
-  return splitSearchWords(query).every(queryWord =>
-    fieldWords.some(word => word.startsWith(queryWord)),
+  const joinedWords = fieldWords.map(
+    (word, index) => word + (fieldWords[index + 1] ?? ''),
+  );
+  const hasPrefix = (prefix: string) =>
+    joinedWords.some(word => word.startsWith(prefix));
+  return splitSearchWords(query).every(
+    (word, index, words) =>
+      hasPrefix(word) || hasPrefix((words[index - 1] ?? '') + word),
+  );
+}
+
+/** True when the `**` at `index` follows a digit, or joins an operand to a digit as in `x**2`. */
+export function isExponentOperator(text: string, index: number): boolean {
+  const previous = text.charAt(index - 1);
+  return (
+    /\d/.test(previous) ||
+    (/[a-z)]/i.test(previous) && /\d/.test(text.charAt(index + 2)))
   );
 }
 
@@ -61,7 +79,9 @@ export function toPlainPreview(markdown: string): string {
     .split('\n')
     .filter(line => !/^\s*[|>]/.test(line))
     .join(' ')
-    .replace(/\*\*(.+?)\*\*/g, '$1')
+    .replace(/\*\*(.+?)\*\*/g, (pair, content, index, text) =>
+      isExponentOperator(text, index) ? pair : content,
+    )
     .replace(/\s+/g, ' ')
     .trim();
 }

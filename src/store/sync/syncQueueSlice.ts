@@ -29,7 +29,8 @@ export type SyncEntry = {
   childId: string;
   /** Entries with the same key are sent in order; other keys do not wait for them. */
   orderingKey: string;
-  queuedAt: number;
+  /** Epoch milliseconds at which the entry was queued or, if later, its account signed out. */
+  retainedSince: number;
   request: SyncRequest;
 };
 
@@ -49,6 +50,15 @@ export const syncQueueSlice = createSlice({
       entries,
       { payload }: PayloadAction<{ accountId: string }>,
     ) => entries.filter(({ accountId }) => accountId !== payload.accountId),
+    retentionRestarted: (
+      entries,
+      { payload }: PayloadAction<{ accountId: string; now: number }>,
+    ) =>
+      entries.map(entry =>
+        entry.accountId === payload.accountId
+          ? { ...entry, retainedSince: payload.now }
+          : entry,
+      ),
     expiredEntriesDropped: (
       entries,
       {
@@ -56,9 +66,9 @@ export const syncQueueSlice = createSlice({
       }: PayloadAction<{ now: number; signedInAccountId: string | undefined }>,
     ) =>
       entries.filter(
-        ({ accountId, queuedAt }) =>
+        ({ accountId, retainedSince }) =>
           accountId === payload.signedInAccountId ||
-          payload.now - queuedAt < RETENTION_MS,
+          payload.now - retainedSince < RETENTION_MS,
       ),
   },
   extraReducers: builder =>
@@ -71,5 +81,6 @@ export const {
   entryQueued,
   entryRemoved,
   accountEntriesDropped,
+  retentionRestarted,
   expiredEntriesDropped,
 } = syncQueueSlice.actions;

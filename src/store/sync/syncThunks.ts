@@ -25,7 +25,7 @@ export function queueRequest(
         accountId,
         childId,
         orderingKey: orderingKey ?? id,
-        queuedAt: clock.now(),
+        retainedSince: clock.now(),
         request,
       }),
     );
