@@ -1,10 +1,5 @@
 import type { PoolClient } from 'pg';
-import {
-  execute,
-  queryOptionalRow,
-  queryRows,
-  type Queryable,
-} from '../db/query.js';
+import { execute, queryRows, type Queryable } from '../db/query.js';
 import type { ChapterState } from '../progress/chapter-status.js';
 import type { Schedule } from '../revision/scheduler.js';
 import type { SessionKind } from '../sessions/schemas.js';
@@ -14,14 +9,14 @@ import type { Attempt } from './schemas.js';
 const ATTEMPT_COLUMNS = `id, question_id AS "questionId", chosen_index AS "chosenIndex",
   time_sec AS "timeSec", answered_at AS "answeredAt", local_date AS "localDate"`;
 
-const GRADED_ATTEMPT_COLUMNS = `${ATTEMPT_COLUMNS}, session_id AS "sessionId",
+export const GRADED_ATTEMPT_COLUMNS = `${ATTEMPT_COLUMNS}, session_id AS "sessionId",
   chapter_id AS "chapterId", is_correct AS "isCorrect"`;
 
-export interface LockedSession {
+export interface VersionedSession {
   id: string;
   childId: string;
   kind: SessionKind;
-  answerKeys: { questionId: string; chapterId: string; correctIndex: number }[];
+  attemptsVersion: number;
 }
 
 export interface AttemptEffects {
@@ -29,30 +24,18 @@ export interface AttemptEffects {
   schedules: (Schedule & { questionId: string })[];
 }
 
-/**
- * Locks the session's child, as `lockOwnedChild` does, and reads the answer keys
- * of those `questionIds` that are in the session, in one round trip.
- */
-export function lockOwnedSession(
+/** Takes the lock of `lockOwnedChild` on the session's child, if the account owns it. */
+export async function lockSessionChild(
   client: PoolClient,
   accountId: string,
   sessionId: string,
-  questionIds: string[],
-): Promise<LockedSession | undefined> {
-  return queryOptionalRow(
+): Promise<void> {
+  await execute(
     client,
-    `SELECT sessions.id, child_id AS "childId", kind,
-       (SELECT coalesce(json_agg(json_build_object(
-            'questionId', question_id,
-            'chapterId', chapter_id,
-            'correctIndex', (SELECT correct_index FROM questions WHERE id = question_id))), '[]')
-        FROM session_questions
-        WHERE session_id = $1 AND $3::jsonb ? question_id::text) AS "answerKeys"
-     FROM sessions JOIN children ON children.id = sessions.child_id
-     WHERE sessions.id = $1 AND children.account_id = $2
-     FOR NO KEY UPDATE OF children`,
-    // With an array parameter, PostgreSQL would plan this statement again on every call.
-    [sessionId, accountId, JSON.stringify(questionIds)],
+    `SELECT FROM children
+     WHERE id = (SELECT child_id FROM sessions WHERE id = $1) AND account_id = $2
+     FOR NO KEY UPDATE`,
+    [sessionId, accountId],
   );
 }
 
@@ -64,26 +47,6 @@ export function listSessionAttempts(
     db,
     `SELECT ${ATTEMPT_COLUMNS} FROM attempts WHERE session_id = $1 ORDER BY answered_at, id`,
     [sessionId],
-  );
-}
-
-/** Returns the child's stored attempts that share a question or an id with one of `attempts`. */
-export function listRelatedAttempts(
-  db: Queryable,
-  childId: string,
-  attempts: GradedAttempt[],
-): Promise<GradedAttempt[]> {
-  return queryRows(
-    db,
-    `SELECT DISTINCT related.*
-     FROM jsonb_to_recordset($2) AS incoming (id uuid, "chapterId" text, "questionId" uuid),
-     LATERAL (
-       SELECT ${GRADED_ATTEMPT_COLUMNS} FROM attempts
-       WHERE child_id = $1 AND chapter_id = incoming."chapterId" AND question_id = incoming."questionId"
-       UNION ALL
-       SELECT ${GRADED_ATTEMPT_COLUMNS} FROM attempts WHERE child_id = $1 AND id = incoming.id
-     ) AS related`,
-    [childId, JSON.stringify(attempts)],
   );
 }
 
@@ -99,20 +62,28 @@ export function listChapterAttempts(
   );
 }
 
-/** Stores `attempts`, adds them to the session's and the days' totals, and saves `effects`. */
+/**
+ * Stores `attempts`, adds them to the session's and the days' totals, and saves
+ * `effects`, in one atomic statement. Returns false, and writes nothing, if the
+ * child's attempts are no longer at `session.attemptsVersion`.
+ */
 export async function insertAttempts(
   db: Queryable,
-  session: LockedSession,
+  session: VersionedSession,
   attempts: GradedAttempt[],
   effects: AttemptEffects,
-): Promise<void> {
-  await execute(
+): Promise<boolean> {
+  const updatedSessions = await queryRows(
     db,
-    `WITH inserted AS (
+    `WITH child AS (
+       UPDATE children SET attempts_version = attempts_version + 1
+       WHERE id = $1 AND attempts_version = $7
+       RETURNING id
+     ), inserted AS (
        INSERT INTO attempts (
          child_id, session_id, is_revision, id, question_id, chapter_id, chosen_index,
          is_correct, time_sec, answered_at, local_date)
-       SELECT $1, $2, $3, * FROM jsonb_to_recordset($4) AS attempt (
+       SELECT child.id, $2, $3, attempt.* FROM child, jsonb_to_recordset($4) AS attempt (
          id uuid, "questionId" uuid, "chapterId" text, "chosenIndex" smallint,
          "isCorrect" boolean, "timeSec" smallint, "answeredAt" timestamptz, "localDate" date)
        RETURNING *
@@ -126,7 +97,7 @@ export async function insertAttempts(
        INSERT INTO chapter_progress (
          child_id, chapter_id, attempt_count, answered_count, correct_count, recent_results,
          is_ready, first_answered_at, first_ready_at, last_attempt_at)
-       SELECT $1, * FROM jsonb_to_recordset($5) AS state (
+       SELECT * FROM child, jsonb_to_recordset($5) AS state (
          "chapterId" text, "attemptCount" integer, "answeredCount" integer, "correctCount" integer,
          "recentResults" boolean[], "isReady" boolean, "firstAnsweredAt" timestamptz,
          "firstReadyAt" timestamptz, "lastAttemptAt" timestamptz)
@@ -141,7 +112,7 @@ export async function insertAttempts(
          last_attempt_at = excluded.last_attempt_at
      ), schedules AS (
        INSERT INTO revision_items (child_id, question_id, ease_factor, interval_days, repetitions, due_date)
-       SELECT $1, * FROM jsonb_to_recordset($6) AS schedule (
+       SELECT * FROM child, jsonb_to_recordset($6) AS schedule (
          "questionId" uuid, "easeFactor" double precision, "intervalDays" integer,
          repetitions integer, "dueDate" date)
        ON CONFLICT (child_id, question_id) DO UPDATE SET
@@ -153,7 +124,8 @@ export async function insertAttempts(
      UPDATE sessions SET
        attempt_count = attempt_count + (SELECT count(*) FROM inserted),
        correct_count = correct_count + (SELECT count(*) FROM inserted WHERE is_correct)
-     WHERE id = $2`,
+     FROM child WHERE sessions.id = $2
+     RETURNING sessions.id`,
     [
       session.childId,
       session.id,
@@ -161,8 +133,10 @@ export async function insertAttempts(
       JSON.stringify(attempts),
       JSON.stringify(effects.chapterStates),
       JSON.stringify(effects.schedules),
+      session.attemptsVersion,
     ],
   );
+  return updatedSessions.length > 0;
 }
 
 /**

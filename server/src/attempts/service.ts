@@ -1,5 +1,5 @@
 import type { PoolClient } from 'pg';
-import { withTransaction } from '../db/query.js';
+import { withTransaction, type Queryable } from '../db/query.js';
 import type { AppDependencies } from '../dependencies.js';
 import { DeviceDateRange } from '../http/device-dates.js';
 import { createFieldError, createNotFoundError } from '../http/errors.js';
@@ -8,23 +8,33 @@ import {
   INITIAL_CHAPTER_STATE,
   type ChapterState,
 } from '../progress/chapter-status.js';
-import { findChapterState } from '../progress/queries.js';
 import { replaySchedule } from '../revision/scheduler.js';
 import { mergeAttempts, sortAttempts, type GradedAttempt } from './history.js';
 import {
   deleteAttempt,
   insertAttempts,
   listChapterAttempts,
-  listRelatedAttempts,
-  lockOwnedSession,
-  type AttemptEffects,
-  type LockedSession,
+  lockSessionChild,
 } from './queries.js';
 import type { Attempt } from './schemas.js';
+import { findSnapshot, type Snapshot } from './snapshot.js';
+
+interface AttemptRequest {
+  accountId: string;
+  sessionId: string;
+  attempts: Attempt[];
+  now: Date;
+}
+
+interface Change {
+  snapshot: Snapshot;
+  added: GradedAttempt[];
+  superseded: GradedAttempt[];
+}
 
 /** Validates `attempts` against the session, and grades them by the server's answer keys. */
 function gradeAttempts(
-  session: LockedSession,
+  { session, answerKeys }: Snapshot,
   attempts: Attempt[],
   now: Date,
 ): GradedAttempt[] {
@@ -34,7 +44,7 @@ function gradeAttempts(
     const answeredAt = new Date(attempt.answeredAt);
     dateRange.assertIncludes(`${field}.answeredAt`, answeredAt);
     dateRange.assertIncludes(`${field}.localDate`, attempt.localDate);
-    const answerKey = session.answerKeys.find(
+    const answerKey = answerKeys.find(
       ({ questionId }) => questionId === attempt.questionId,
     );
     if (!answerKey) {
@@ -59,15 +69,33 @@ function gradeAttempts(
   });
 }
 
-/** Advances the stored state if `added` follows it in time, and otherwise replays the chapter. */
+async function planChange(
+  db: Queryable,
+  { accountId, sessionId, attempts, now }: AttemptRequest,
+): Promise<Change> {
+  const snapshot = await findSnapshot(db, accountId, sessionId, attempts);
+  if (!snapshot) {
+    throw createNotFoundError('Session', sessionId);
+  }
+  return {
+    snapshot,
+    ...mergeAttempts(
+      snapshot.relatedAttempts,
+      gradeAttempts(snapshot, attempts, now),
+    ),
+  };
+}
+
+/** Advances the stored state if the added attempts follow it in time, and otherwise replays the chapter. */
 async function computeChapterState(
-  client: PoolClient,
-  childId: string,
+  db: Queryable,
+  change: Change,
   chapterId: string,
-  added: GradedAttempt[],
 ): Promise<ChapterState> {
+  const { session, chapterStates } = change.snapshot;
+  const added = change.added.filter(attempt => attempt.chapterId === chapterId);
   const state =
-    (await findChapterState(client, childId, chapterId)) ??
+    chapterStates.find(stored => stored.chapterId === chapterId) ??
     INITIAL_CHAPTER_STATE;
   const { lastAttemptAt } = state;
   if (
@@ -76,89 +104,78 @@ async function computeChapterState(
   ) {
     return added.reduce(advanceChapterState, state);
   }
-  const stored = await listChapterAttempts(client, childId, chapterId);
+  const stored = await listChapterAttempts(db, session.childId, chapterId);
   return sortAttempts([...stored, ...added]).reduce(
     advanceChapterState,
     INITIAL_CHAPTER_STATE,
   );
 }
 
-/** `stored` holds every earlier attempt at the questions of `added`. */
-async function computeEffects(
-  client: PoolClient,
-  childId: string,
-  stored: GradedAttempt[],
-  added: GradedAttempt[],
-): Promise<AttemptEffects> {
-  const chapterStates = [];
-  for (const chapterId of new Set(added.map(attempt => attempt.chapterId))) {
-    const chapterAttempts = added.filter(
-      attempt => attempt.chapterId === chapterId,
-    );
-    chapterStates.push({
-      ...(await computeChapterState(
-        client,
-        childId,
-        chapterId,
-        chapterAttempts,
-      )),
-      chapterId,
-    });
-  }
-  const history = sortAttempts([...stored, ...added]);
-  const schedules = added.flatMap(({ questionId }) => {
+function computeSchedules({ snapshot, added, superseded }: Change) {
+  const kept = snapshot.relatedAttempts.filter(
+    attempt => !superseded.includes(attempt),
+  );
+  const history = sortAttempts([...kept, ...added]);
+  return added.flatMap(({ questionId }) => {
     const schedule = replaySchedule(
       history.filter(attempt => attempt.questionId === questionId),
     );
     return schedule ? { ...schedule, questionId } : [];
   });
-  return { chapterStates, schedules };
 }
 
-/** Stores `attempts` and all their effects in the transaction of `client`. */
+/** Returns false, and writes nothing, if the child has gained attempts since the snapshot. */
+async function saveAddedAttempts(
+  db: Queryable,
+  change: Change,
+): Promise<boolean> {
+  const { snapshot, added } = change;
+  if (added.length === 0) {
+    return true;
+  }
+  const chapterStates = [];
+  for (const chapterId of new Set(added.map(attempt => attempt.chapterId))) {
+    chapterStates.push({
+      ...(await computeChapterState(db, change, chapterId)),
+      chapterId,
+    });
+  }
+  return insertAttempts(db, snapshot.session, added, {
+    chapterStates,
+    schedules: computeSchedules(change),
+  });
+}
+
+/** Stores the attempts and all their effects in the transaction of `client`, under the child's lock. */
 export async function applyAttempts(
   client: PoolClient,
-  {
-    accountId,
-    sessionId,
-    attempts,
-    now,
-  }: { accountId: string; sessionId: string; attempts: Attempt[]; now: Date },
+  request: AttemptRequest,
 ): Promise<void> {
-  const session = await lockOwnedSession(
-    client,
-    accountId,
-    sessionId,
-    attempts.map(attempt => attempt.questionId),
-  );
-  if (!session) {
-    throw createNotFoundError('Session', sessionId);
-  }
-  const incoming = gradeAttempts(session, attempts, now);
-  const related = await listRelatedAttempts(client, session.childId, incoming);
-  const { added, superseded } = mergeAttempts(related, incoming);
-  if (added.length === 0) {
-    return;
-  }
-  for (const attempt of superseded) {
+  await lockSessionChild(client, request.accountId, request.sessionId);
+  const change = await planChange(client, request);
+  for (const attempt of change.superseded) {
     await deleteAttempt(client, attempt);
   }
-  const stored = related.filter(attempt => !superseded.includes(attempt));
-  await insertAttempts(
-    client,
-    session,
-    added,
-    await computeEffects(client, session.childId, stored, added),
-  );
+  if (!(await saveAddedAttempts(client, change))) {
+    throw new Error('attempts_version changed while the child was locked');
+  }
 }
 
-export function recordAttempts(
+/**
+ * The most frequent write, so it is optimistic: one read and one atomic statement.
+ * Only a concurrent write for the child, or a superseded attempt, needs the lock.
+ */
+export async function recordAttempts(
   { pool, clock }: AppDependencies,
   accountId: string,
   sessionId: string,
   attempts: Attempt[],
 ): Promise<void> {
-  return withTransaction(pool, client =>
-    applyAttempts(client, { accountId, sessionId, attempts, now: clock.now() }),
-  );
+  const request = { accountId, sessionId, attempts, now: clock.now() };
+  const change = await planChange(pool, request);
+  const isSaved =
+    change.superseded.length === 0 && (await saveAddedAttempts(pool, change));
+  if (!isSaved) {
+    await withTransaction(pool, client => applyAttempts(client, request));
+  }
 }

@@ -11,7 +11,7 @@ import type { ChapterState } from './chapter-status.js';
 import type { ActivityVisit, DailyActivity } from './schemas.js';
 import { countsForStreak } from './streak.js';
 
-const CHAPTER_STATE_COLUMNS = `attempt_count AS "attemptCount", answered_count AS "answeredCount",
+export const CHAPTER_STATE_COLUMNS = `attempt_count AS "attemptCount", answered_count AS "answeredCount",
   correct_count AS "correctCount", recent_results AS "recentResults", is_ready AS "isReady",
   first_answered_at AS "firstAnsweredAt", first_ready_at AS "firstReadyAt",
   last_attempt_at AS "lastAttemptAt"`;
@@ -20,18 +20,6 @@ export interface ChapterProgressRow extends ChapterState {
   chapterId: string;
   subject: string;
   notesRead: boolean;
-}
-
-export function findChapterState(
-  db: Queryable,
-  childId: string,
-  chapterId: string,
-): Promise<ChapterState | undefined> {
-  return queryOptionalRow(
-    db,
-    `SELECT ${CHAPTER_STATE_COLUMNS} FROM chapter_progress WHERE child_id = $1 AND chapter_id = $2`,
-    [childId, chapterId],
-  );
 }
 
 export function listChapterProgress(
