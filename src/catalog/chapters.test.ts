@@ -1,0 +1,46 @@
+import { buildChild, FRACTIONS } from '../../test/builders';
+import {
+  formatChapterNumber,
+  getChapter,
+  listChapters,
+  listOfferedClasses,
+  listTargetChapters,
+} from './chapters';
+import { olympiads } from './olympiads';
+import { CLASS_LEVELS } from './rules';
+
+test.each([
+  [6, [6]],
+  [7, [7, 6]],
+  [8, [8, 7]],
+])('Class %i is offered the classes %j', (classLevel, expectedClasses) => {
+  expect(listOfferedClasses(classLevel)).toEqual(expectedClasses);
+});
+
+test.each(CLASS_LEVELS)(
+  'every Olympiad covers chapters of Class %i, and of no other',
+  classLevel => {
+    for (const { id } of olympiads) {
+      const chapters = listTargetChapters(
+        buildChild({ classLevel, targetOlympiadId: id }),
+      );
+      expect(new Set(chapters.map(chapter => chapter.classLevel))).toEqual(
+        new Set([classLevel]),
+      );
+    }
+  },
+);
+
+test('a chapter number names the part of its book', () => {
+  expect(formatChapterNumber(getChapter(FRACTIONS))).toBe('Part 1, Chapter 8');
+});
+
+test('a chapter outside NCERT has no number', () => {
+  expect(formatChapterNumber(listChapters(7, 'reasoning')[0])).toBe(
+    'Olympiad skill',
+  );
+});
+
+test('an unknown chapterId is named in the error', () => {
+  expect(() => getChapter('math-9-1-1')).toThrow('math-9-1-1');
+});

@@ -1,0 +1,86 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { render } from '@testing-library/react-native';
+import { listTexts } from '../../../test/renderedTree';
+import { listChapters } from '../../catalog/chapters';
+import { loadBundledNotes } from '../../catalog/notes';
+import { CLASS_LEVELS } from '../../catalog/rules';
+import { SUBJECTS } from '../../catalog/subjects';
+import { toPlainPreview } from '../../utils/text';
+import { RichText } from './RichText';
+
+const SEED_DIRECTORY = path.join(__dirname, '../../../server/seeds/questions');
+const LEFTOVER_MARKUP_PATTERN = /\*\*|\[!|\| ?:?---|^#+ |^\|.*\|$/m;
+
+const BOOKS = CLASS_LEVELS.flatMap(classLevel =>
+  SUBJECTS.map(subject => [classLevel, subject]),
+);
+
+function loadSeedQuestions({ id }) {
+  return JSON.parse(
+    readFileSync(path.join(SEED_DIRECTORY, `${id}.json`), 'utf8'),
+  );
+}
+
+function extractLetters(text) {
+  return text.replace(/\[![A-Z]+\]/g, '').match(/[\p{L}\p{M}]+/gu) ?? [];
+}
+
+/** The leftover markup of `markdown` as rendered, and the words that rendering lost. */
+function listRenderingFaults(kind, markdown) {
+  const { toJSON, unmount } = render(
+    <RichText kind={kind} markdown={markdown} />,
+  );
+  const texts = listTexts(toJSON());
+  unmount();
+  const shownText = texts.join('\n');
+  return [
+    ...texts.filter(text => LEFTOVER_MARKUP_PATTERN.test(text)),
+    ...extractLetters(markdown).filter(word => !shownText.includes(word)),
+  ];
+}
+
+test('the books cover every seed file', () => {
+  const fileNames = BOOKS.flatMap(book => listChapters(...book)).map(
+    ({ id }) => `${id}.json`,
+  );
+  expect(fileNames.sort()).toEqual(readdirSync(SEED_DIRECTORY).sort());
+});
+
+describe.each(BOOKS)('Class %i %s', (classLevel, subject) => {
+  const chapters = listChapters(classLevel, subject);
+
+  test('notes render whole, without leftover markup', () => {
+    expect(
+      chapters.flatMap(chapter =>
+        listRenderingFaults('notes', loadBundledNotes(chapter).join('\n\n')),
+      ),
+    ).toEqual([]);
+  });
+
+  test('stems and solutions render whole, without leftover markup', () => {
+    expect(
+      chapters
+        .flatMap(loadSeedQuestions)
+        .flatMap(({ stem, solution }) => [
+          ...listRenderingFaults('stem', stem),
+          ...listRenderingFaults('explanation', solution),
+        ]),
+    ).toEqual([]);
+  });
+
+  test('options, mistakes and previews, which are shown as plain text, are neither empty nor marked up', () => {
+    const plainTexts = chapters
+      .flatMap(loadSeedQuestions)
+      .flatMap(({ stem, options, commonMistakes }) => [
+        toPlainPreview(stem),
+        ...options,
+        ...commonMistakes,
+      ]);
+    expect(
+      plainTexts.filter(
+        text => text === '' || LEFTOVER_MARKUP_PATTERN.test(text),
+      ),
+    ).toEqual([]);
+  });
+});

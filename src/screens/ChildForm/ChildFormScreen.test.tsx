@@ -1,0 +1,50 @@
+import { screen } from '@testing-library/react-native';
+import {
+  enterText,
+  launchSignedInApp,
+  pressControls,
+} from '../../../test/appDriver';
+import { ASHA } from '../../../test/builders';
+import { failConnection } from '../../../test/fakeServer';
+import { createFakeServices } from '../../../test/fakeServices';
+
+async function fillChildForm(name) {
+  await enterText('Name', name);
+  await pressControls(
+    'Class 7',
+    /^Target Olympiad:/,
+    'IMO',
+    /^Exam date:/,
+    'Wed, 20 Jan 2027',
+  );
+}
+
+test.each(['अनन्या', "D'Souza", '<b>Ria</b>'])(
+  'the name %s is saved and shown as typed',
+  async name => {
+    await launchSignedInApp(createFakeServices({ children: [] }));
+    await fillChildForm(name);
+    await pressControls('Save and start');
+    expect(
+      screen.getByLabelText(`${name}, Class 7. Switch child`),
+    ).toBeOnTheScreen();
+    expect(screen.getByText(name)).toBeOnTheScreen();
+  },
+);
+
+test('a failed save is retried with the same child', async () => {
+  const services = createFakeServices({ children: [] });
+  services.server.handlers['POST /children'] = failConnection;
+  await launchSignedInApp(services);
+  await fillChildForm('Ria');
+  await pressControls('Save and start', 'Save and start');
+  const [first, second] = services.server.listRequests('POST /children');
+  expect(screen.getByText(/^We couldn't reach Padak/)).toBeOnTheScreen();
+  expect(second).toEqual(first);
+});
+
+test('deleting the last child opens Child Setup', async () => {
+  await launchSignedInApp(createFakeServices({ children: [ASHA] }));
+  await pressControls('Settings', 'Asha', 'Delete child', 'Delete');
+  expect(screen.getByText('Add your child')).toBeOnTheScreen();
+});

@@ -1,0 +1,40 @@
+import { screen } from '@testing-library/react-native';
+import {
+  applyChange,
+  doubleTapControl,
+  launchApp,
+  launchSignedInApp,
+  pressControls,
+  terminateApp,
+} from '../../../test/appDriver';
+import { buildRevision } from '../../../test/builders';
+import { createFakeServices } from '../../../test/fakeServices';
+
+let services;
+
+beforeEach(async () => {
+  services = createFakeServices();
+  services.server.handlers['GET /revision'] = () =>
+    buildRevision(['2027-01-09', '2027-01-10']);
+  await launchSignedInApp(services);
+  terminateApp();
+  services.network.setOnline(false);
+  await launchApp(services);
+  await pressControls('Revision');
+});
+
+test('after an offline cold start, an answered item leaves the due list at once', async () => {
+  await pressControls('Start revision', 'A: one', 'Check', 'Close');
+  expect(screen.getByText('1 question to revise')).toBeOnTheScreen();
+  expect(
+    screen.getByText("You're offline. 1 answer waiting to sync."),
+  ).toBeOnTheScreen();
+});
+
+test('a double tap on Start creates one revision', async () => {
+  await doubleTapControl('Start revision');
+  await applyChange(() => services.network.setOnline(true));
+  expect(services.server.listRequests('POST /sessions')).toMatchObject([
+    { body: { questionIds: ['question-1', 'question-2'] } },
+  ]);
+});

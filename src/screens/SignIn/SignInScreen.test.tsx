@@ -1,0 +1,53 @@
+import { screen } from '@testing-library/react-native';
+import {
+  doubleTapControl,
+  enterText,
+  launchApp,
+  pressControls,
+} from '../../../test/appDriver';
+import { createErrorResponse } from '../../../test/fakeServer';
+import { createFakeServices } from '../../../test/fakeServices';
+
+let server;
+
+beforeEach(async () => {
+  const services = createFakeServices({ children: [] });
+  server = services.server;
+  await launchApp(services);
+  await enterText('Email', ' Parent@Example.COM ');
+});
+
+test('a double tap requests one code, for the normalised address', async () => {
+  await doubleTapControl('Email me a code');
+  expect(server.listRequests('POST /auth/code')).toMatchObject([
+    { body: { email: 'parent@example.com' } },
+  ]);
+});
+
+test.each(['123 456', ' 123-456\n', '१२३४५६'])(
+  'the pasted code %j signs in',
+  async pastedText => {
+    await pressControls('Email me a code');
+    await enterText('6-digit code', pastedText);
+    expect(server.listRequests('POST /auth/verify')).toMatchObject([
+      { body: { code: '123456' } },
+    ]);
+    expect(screen.getByText('Add your child')).toBeOnTheScreen();
+  },
+);
+
+test('a wrong code shows an inline error', async () => {
+  server.handlers['POST /auth/verify'] = () =>
+    createErrorResponse(400, 'invalid_code');
+  await pressControls('Email me a code');
+  await enterText('6-digit code', '000000');
+  expect(
+    screen.getByText("That code isn't right. Try again."),
+  ).toBeOnTheScreen();
+});
+
+test('cancelling Google sign-in is not an error', async () => {
+  await pressControls('Continue with Google');
+  expect(screen.queryByText(/didn't work|couldn't reach/)).toBeNull();
+  expect(server.requests).toEqual([]);
+});

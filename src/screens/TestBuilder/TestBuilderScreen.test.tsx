@@ -1,0 +1,43 @@
+import { screen } from '@testing-library/react-native';
+import {
+  doubleTapControl,
+  launchSignedInApp,
+  pressControls,
+} from '../../../test/appDriver';
+import { buildTestChoices, NUMBER_PLAY } from '../../../test/builders';
+import { createFakeServices } from '../../../test/fakeServices';
+
+let server;
+
+beforeEach(async () => {
+  const services = createFakeServices();
+  server = services.server;
+  await launchSignedInApp(services);
+  await pressControls(
+    'Build a test',
+    'Choose chapters',
+    'Number Play',
+    /^Done/,
+  );
+});
+
+test('a double tap on Start creates one test', async () => {
+  await doubleTapControl('Start test');
+  expect(server.listRequests('POST /sessions')).toMatchObject([
+    { body: buildTestChoices({ chapterIds: [NUMBER_PLAY] }) },
+  ]);
+});
+
+test('a mix that is not 100% starts nothing and says why', async () => {
+  await pressControls('More hard questions', 'Start test');
+  expect(
+    screen.getByText('These add up to 105%. Make them 100%.'),
+  ).toBeOnTheScreen();
+  expect(server.listRequests('POST /sessions')).toEqual([]);
+});
+
+test("the child's last choices are offered again", async () => {
+  await pressControls('Timed', 'Start test', 'Close', 'Build a test');
+  expect(screen.getByLabelText('Remove Number Play')).toBeOnTheScreen();
+  expect(screen.getByText('No timer · answers as you go')).toBeOnTheScreen();
+});

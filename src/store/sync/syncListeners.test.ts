@@ -1,0 +1,302 @@
+import {
+  ASHA,
+  FRACTIONS,
+  KABIR,
+  NUMBER_PLAY,
+  OTHER_PARENT,
+  buildQuestions,
+} from '../../../test/builders';
+import {
+  ATTEMPTS_ROUTE,
+  createErrorResponse,
+  failConnection,
+  SUBMIT_ROUTE,
+  withholdResponse,
+} from '../../../test/fakeServer';
+import { createFakeServices } from '../../../test/fakeServices';
+import {
+  advanceTime,
+  answerQuestion,
+  launchSignedInStore,
+  launchStore,
+  openPractice,
+  relaunchStore,
+  signIn,
+} from '../../../test/storeDriver';
+import { api } from '../api';
+import { clearAccount, signOut } from '../authThunks';
+import { playerVisibilityChanged } from '../playerSlice';
+import { finishSession } from '../sessions/answerThunks';
+import { startRevision } from '../sessions/startThunks';
+import { selectUnsyncedAnswerCount } from './syncSelectors';
+import { markNotesRead } from './syncThunks';
+
+let services, server, store, sessionId, acceptAttempts;
+
+beforeEach(async () => {
+  services = createFakeServices();
+  server = services.server;
+  acceptAttempts = server.handlers[ATTEMPTS_ROUTE];
+  store = await launchSignedInStore(services);
+  sessionId = await openPractice(store);
+  await advanceTime();
+  server.requests.length = 0;
+});
+
+const listSentQuestionIds = () =>
+  server
+    .listRequests(ATTEMPTS_ROUTE)
+    .map(({ body }) => body.attempts[0].questionId);
+
+async function answerOffline() {
+  services.network.setOnline(false);
+  answerQuestion(store, sessionId, 1);
+  await advanceTime();
+}
+
+async function reconnectNetwork() {
+  services.network.setOnline(true);
+  await advanceTime();
+}
+
+describe('sending', () => {
+  test('an accepted answer leaves the queue', async () => {
+    answerQuestion(store, sessionId, 1);
+    await advanceTime();
+    expect(listSentQuestionIds()).toEqual(['question-1']);
+    expect(store.getState().syncQueue).toEqual([]);
+  });
+
+  test('an entry is not sent until it has been persisted', async () => {
+    const { setItem } = services.storage;
+    let finishWrite;
+    const writeFinished = new Promise(resolve => (finishWrite = resolve));
+    services.storage.setItem = (key, value) =>
+      writeFinished.then(() => setItem(key, value));
+    answerQuestion(store, sessionId, 1);
+    await advanceTime(5000);
+    expect(listSentQuestionIds()).toEqual([]);
+
+    finishWrite();
+    await advanceTime();
+    expect(listSentQuestionIds()).toEqual(['question-1']);
+  });
+
+  test('an answer still reaches the server when storage is full', async () => {
+    services.storage.setItem = () => Promise.reject(new Error('Disk full'));
+    answerQuestion(store, sessionId, 1);
+    await advanceTime();
+    answerQuestion(store, sessionId, 2);
+    await advanceTime();
+    expect(store.getState().device.hasStorageFailed).toBe(true);
+    expect(listSentQuestionIds()).toEqual(['question-1', 'question-2']);
+  });
+
+  test("a session's writes are sent in order after a reconnection", async () => {
+    services.network.setOnline(false);
+    const revisionId = store.dispatch(
+      startRevision(ASHA.id, buildQuestions(2)),
+    );
+    answerQuestion(store, revisionId, 2);
+    answerQuestion(store, revisionId, 1);
+    store.dispatch(finishSession(revisionId));
+    await advanceTime();
+    await reconnectNetwork();
+    expect(
+      server.requests
+        .map(({ route }) => route)
+        .filter(route => route.startsWith('POST')),
+    ).toEqual(['POST /sessions', ATTEMPTS_ROUTE, ATTEMPTS_ROUTE, SUBMIT_ROUTE]);
+    expect(listSentQuestionIds()).toEqual(['question-2', 'question-1']);
+  });
+
+  test("a session's next write waits for the previous response", async () => {
+    server.handlers[ATTEMPTS_ROUTE] = withholdResponse;
+    answerQuestion(store, sessionId, 1);
+    answerQuestion(store, sessionId, 2);
+    await advanceTime(5000);
+    expect(listSentQuestionIds()).toEqual(['question-1']);
+  });
+
+  test('a cold start sends what the previous process left in the queue', async () => {
+    await answerOffline();
+    store.terminate();
+    services.network.setOnline(true);
+    await launchStore(services);
+    expect(listSentQuestionIds()).toEqual(['question-1']);
+  });
+
+  test('an answer sent two days late keeps its own date', async () => {
+    await answerOffline();
+    services.clock.setTime('2027-01-12 09:00');
+    store = await relaunchStore(store);
+    await reconnectNetwork();
+    expect(
+      server.listRequests(ATTEMPTS_ROUTE)[0].body.attempts[0].localDate,
+    ).toBe('2027-01-10');
+  });
+
+  test('progress is refetched once, after the Player closes', async () => {
+    await store.dispatch(
+      api.endpoints.getProgress.initiate({ childId: ASHA.id }),
+    );
+    store.dispatch(playerVisibilityChanged({ isOpen: true }));
+    for (const questionNumber of [1, 2, 3]) {
+      answerQuestion(store, sessionId, questionNumber);
+      await advanceTime();
+    }
+    expect(server.listRequests('GET /progress')).toHaveLength(1);
+
+    store.dispatch(playerVisibilityChanged({ isOpen: false }));
+    await advanceTime();
+    expect(server.listRequests('GET /progress')).toHaveLength(2);
+  });
+});
+
+describe('failures', () => {
+  test.each([
+    ['a network error', failConnection],
+    ['a 429', () => createErrorResponse(429, 'rate_limited')],
+    ['a 503', () => createErrorResponse(503, 'service_unavailable')],
+    [
+      "a proxy's 403",
+      () => Response.json({ message: 'Blocked' }, { status: 403 }),
+    ],
+    [
+      "a proxy's 403 with an error string",
+      () => Response.json({ error: 'Blocked' }, { status: 403 }),
+    ],
+    ["a captive portal's page", () => new Response('<html>Log in</html>')],
+  ])('the same attempt is resent after %s', async (_cause, handler) => {
+    server.handlers[ATTEMPTS_ROUTE] = handler;
+    answerQuestion(store, sessionId, 1);
+    await advanceTime();
+    server.handlers[ATTEMPTS_ROUTE] = acceptAttempts;
+    await advanceTime(1000);
+    const [first, second] = server.listRequests(ATTEMPTS_ROUTE);
+    expect(second).toEqual(first);
+    expect(store.getState().syncQueue).toEqual([]);
+  });
+
+  test('the retry delay doubles, up to a minute', async () => {
+    const sentInstants = [];
+    server.handlers[ATTEMPTS_ROUTE] = () => {
+      sentInstants.push(services.clock.now());
+      return failConnection();
+    };
+    answerQuestion(store, sessionId, 1);
+    await advanceTime(200000);
+    [1000, 2000, 4000, 8000, 16000, 32000, 60000, 60000].forEach(
+      (maxDelayMs, index) => {
+        const delayMs = sentInstants[index + 1] - sentInstants[index];
+        expect(delayMs).toBeGreaterThanOrEqual(maxDelayMs / 2);
+        expect(delayMs).toBeLessThanOrEqual(maxDelayMs);
+      },
+    );
+  });
+
+  test('a reconnection ends the retry delay', async () => {
+    server.handlers[ATTEMPTS_ROUTE] = failConnection;
+    answerQuestion(store, sessionId, 1);
+    await advanceTime(120000);
+    services.network.setOnline(false);
+    server.handlers[ATTEMPTS_ROUTE] = acceptAttempts;
+    await reconnectNetwork();
+    expect(store.getState().syncQueue).toEqual([]);
+  });
+
+  test('one failing session blocks no other write', async () => {
+    const otherSessionId = await openPractice(store, {
+      chapterId: NUMBER_PLAY,
+    });
+    server.handlers[ATTEMPTS_ROUTE] = ({ id }) =>
+      id === sessionId ? failConnection() : acceptAttempts();
+    answerQuestion(store, sessionId, 1);
+    answerQuestion(store, otherSessionId, 1);
+    store.dispatch(markNotesRead(ASHA.id, FRACTIONS));
+    await advanceTime();
+    expect(store.getState().syncQueue).toMatchObject([
+      { orderingKey: sessionId },
+    ]);
+  });
+
+  test.each([
+    [400, 'invalid_request'],
+    [404, 'not_found'],
+  ])(
+    'an entry refused with %i is dropped, and the next one is sent',
+    async (status, code) => {
+      server.handlers[ATTEMPTS_ROUTE] = () => createErrorResponse(status, code);
+      answerQuestion(store, sessionId, 1);
+      answerQuestion(store, sessionId, 2);
+      await advanceTime(5000);
+      expect(listSentQuestionIds()).toEqual(['question-1', 'question-2']);
+      expect(store.getState().syncQueue).toEqual([]);
+    },
+  );
+});
+
+describe('ownership', () => {
+  test("a 401 keeps the entry for the account's next sign-in", async () => {
+    server.handlers[ATTEMPTS_ROUTE] = () =>
+      createErrorResponse(401, 'unauthorized');
+    answerQuestion(store, sessionId, 1);
+    await advanceTime(5000);
+    expect(store.getState().auth.token).toBeNull();
+
+    server.handlers[ATTEMPTS_ROUTE] = acceptAttempts;
+    await signIn(store);
+    expect(listSentQuestionIds()).toEqual(['question-1', 'question-1']);
+    expect(store.getState().syncQueue).toEqual([]);
+  });
+
+  test('another account neither sends, counts nor drops the entry', async () => {
+    await answerOffline();
+    await store.dispatch(signOut());
+    await reconnectNetwork();
+    server.handlers['GET /children'] = () => [];
+    await signIn(store, OTHER_PARENT);
+    expect(listSentQuestionIds()).toEqual([]);
+    expect(selectUnsyncedAnswerCount(store.getState())).toBe(0);
+    expect(store.getState().syncQueue).toHaveLength(1);
+  });
+
+  test.each([
+    ['2027-01-10 16:01', '2027-02-09 15:00', 1],
+    ['2027-01-10 16:01', '2027-02-09 17:00', 0],
+    ['2027-01-30 16:00', '2027-03-01 15:00', 1],
+  ])(
+    'a sign-out at %s and a sign-in at %s send %i answers',
+    async (signedOutAt, signedInAt, expectedCount) => {
+      await answerOffline();
+      services.clock.setTime(signedOutAt);
+      await store.dispatch(signOut());
+      await reconnectNetwork();
+      services.clock.setTime(signedInAt);
+      await signIn(await relaunchStore(store));
+      expect(listSentQuestionIds()).toHaveLength(expectedCount);
+    },
+  );
+
+  test("a signed-in account's entries do not expire", async () => {
+    await answerOffline();
+    services.clock.setTime('2027-04-01 09:00');
+    store = await relaunchStore(store);
+    expect(selectUnsyncedAnswerCount(store.getState())).toBe(1);
+  });
+
+  test("deleting the account drops the account's entries", async () => {
+    await answerOffline();
+    await store.dispatch(clearAccount('deleted'));
+    expect(store.getState().syncQueue).toEqual([]);
+  });
+
+  test("deleting a child drops only that child's entries", async () => {
+    server.handlers['POST /chapters/:id/read'] = failConnection;
+    store.dispatch(markNotesRead(ASHA.id, FRACTIONS));
+    store.dispatch(markNotesRead(KABIR.id, FRACTIONS));
+    await store.dispatch(api.endpoints.deleteChild.initiate({ id: ASHA.id }));
+    await advanceTime();
+    expect(store.getState().syncQueue).toMatchObject([{ childId: KABIR.id }]);
+  });
+});

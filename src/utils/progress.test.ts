@@ -1,0 +1,68 @@
+import { buildDailyActivity } from '../../test/builders';
+import {
+  describeDailyActivity,
+  getAccuracyTone,
+  getCurrentStreak,
+  getStreakDayFraction,
+  listWonBadges,
+} from './progress';
+
+test.each([
+  ['2027-01-11', 3],
+  ['2027-01-12', 0],
+])(
+  'on %s a streak that expires on 12 January is %i',
+  (today, expectedLength) => {
+    expect(
+      getCurrentStreak({ length: 3, best: 5, expiresOn: '2027-01-12' }, today),
+    ).toBe(expectedLength);
+  },
+);
+
+test.each([
+  [20, 1, 0.1],
+  [150, 1, 0.5],
+  [300, 0, 1],
+  [0, 25, 1],
+])(
+  '%i seconds and %i questions complete %d of a streak day',
+  (seconds, questionCount, expectedFraction) => {
+    expect(
+      getStreakDayFraction(
+        buildDailyActivity('2027-01-10', { seconds, questionCount }),
+      ),
+    ).toBe(expectedFraction);
+  },
+);
+
+test.each([
+  [0, 0, 'No practice'],
+  [20, 1, 'Under a minute · 1 question'],
+  [2460, 35, '41 minutes · 35 questions'],
+])(
+  '%i seconds and %i questions read "%s"',
+  (seconds, questionCount, expectedText) => {
+    expect(
+      describeDailyActivity(
+        buildDailyActivity('2027-01-10', { seconds, questionCount }),
+      ),
+    ).toBe(expectedText);
+  },
+);
+
+test.each([
+  [15, 'success'],
+  [14, 'warning'],
+  [9, 'danger'],
+])('%i right of 20 has the %s tone', (correctCount, expectedTone) => {
+  expect(getAccuracyTone(correctCount, 20)).toBe(expectedTone);
+});
+
+test('won badges are listed newest first', () => {
+  const [older, locked, newer] = [
+    '2027-01-01T00:00:00Z',
+    null,
+    '2027-01-09T00:00:00Z',
+  ].map(earnedAt => ({ earnedAt }));
+  expect(listWonBadges([older, locked, newer])).toEqual([newer, older]);
+});

@@ -1,0 +1,71 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { App } from '../src/App';
+import { advanceTime, launchSignedInStore } from './storeDriver';
+
+export function advanceAppTime(durationMs?: number) {
+  return act(() => advanceTime(durationMs));
+}
+
+/** Runs `change`, then lets the app finish reacting to it. */
+export async function applyChange(change: () => void) {
+  await act(async () => change());
+  await advanceAppTime();
+}
+
+export async function launchApp(services, renderOptions = {}) {
+  jest.mocked(AppState.addEventListener).mockClear();
+  render(<App services={services} />, renderOptions);
+  await advanceAppTime();
+  await advanceAppTime();
+}
+
+/** Ends the app's process: whatever has not been stored yet is lost. */
+export function terminateApp() {
+  screen.unmount();
+  jest.clearAllTimers();
+}
+
+/** Stores a signed-in account and whatever `prepareStore` adds, then starts the app on it. */
+export async function launchSignedInApp(services, prepareStore?) {
+  const store = await launchSignedInStore(services);
+  await prepareStore?.(store);
+  await advanceTime();
+  store.terminate();
+  await launchApp(services);
+}
+
+export function setAppState(appState: 'active' | 'background') {
+  const listeners = jest
+    .mocked(AppState.addEventListener)
+    .mock.calls.filter(([eventName]) => eventName === 'change');
+  return applyChange(() =>
+    listeners.forEach(([, listener]) => listener(appState)),
+  );
+}
+
+/** The last visible match by accessibility label, else by text, so that a dialog wins over its screen. */
+export function getControl(name: string | RegExp) {
+  return (
+    screen.queryAllByLabelText(name).at(-1) ?? screen.getAllByText(name).at(-1)
+  );
+}
+
+/** Presses each control in turn, waiting out the double-tap window after each. */
+export async function pressControls(...names: (string | RegExp)[]) {
+  for (const name of names) {
+    await applyChange(() => fireEvent.press(getControl(name)));
+  }
+}
+
+/** Two taps 100 ms apart. The second lands on whatever the first left at that position. */
+export async function doubleTapControl(name: string) {
+  const control = getControl(name);
+  await act(async () => fireEvent.press(control));
+  await advanceAppTime(100);
+  await applyChange(() => fireEvent.press(control));
+}
+
+export function enterText(label: string, text: string) {
+  return applyChange(() => fireEvent.changeText(getControl(label), text));
+}
