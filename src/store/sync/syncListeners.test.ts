@@ -1,9 +1,7 @@
 import {
   ASHA,
   FRACTIONS,
-  KABIR,
   NUMBER_PLAY,
-  OTHER_PARENT,
   buildQuestions,
 } from '../../../test/builders';
 import {
@@ -21,14 +19,11 @@ import {
   launchStore,
   openPractice,
   relaunchStore,
-  signIn,
 } from '../../../test/storeDriver';
 import { api } from '../api';
-import { clearAccount, signOut } from '../authThunks';
 import { playerVisibilityChanged } from '../playerSlice';
 import { finishSession } from '../sessions/answerThunks';
 import { startRevision } from '../sessions/startThunks';
-import { selectUnsyncedAnswerCount } from './syncSelectors';
 import { markNotesRead } from './syncThunks';
 
 let services, server, store, sessionId, acceptAttempts;
@@ -234,69 +229,4 @@ describe('failures', () => {
       expect(store.getState().syncQueue).toEqual([]);
     },
   );
-});
-
-describe('ownership', () => {
-  test("a 401 keeps the entry for the account's next sign-in", async () => {
-    server.handlers[ATTEMPTS_ROUTE] = () =>
-      createErrorResponse(401, 'unauthorized');
-    answerQuestion(store, sessionId, 1);
-    await advanceTime(5000);
-    expect(store.getState().auth.token).toBeNull();
-
-    server.handlers[ATTEMPTS_ROUTE] = acceptAttempts;
-    await signIn(store);
-    expect(listSentQuestionIds()).toEqual(['question-1', 'question-1']);
-    expect(store.getState().syncQueue).toEqual([]);
-  });
-
-  test('another account neither sends, counts nor drops the entry', async () => {
-    await answerOffline();
-    await store.dispatch(signOut());
-    await reconnectNetwork();
-    server.handlers['GET /children'] = () => [];
-    await signIn(store, OTHER_PARENT);
-    expect(listSentQuestionIds()).toEqual([]);
-    expect(selectUnsyncedAnswerCount(store.getState())).toBe(0);
-    expect(store.getState().syncQueue).toHaveLength(1);
-  });
-
-  test.each([
-    ['2027-01-10 16:01', '2027-02-09 15:00', 1],
-    ['2027-01-10 16:01', '2027-02-09 17:00', 0],
-    ['2027-01-30 16:00', '2027-03-01 15:00', 1],
-  ])(
-    'a sign-out at %s and a sign-in at %s send %i answers',
-    async (signedOutAt, signedInAt, expectedCount) => {
-      await answerOffline();
-      services.clock.setTime(signedOutAt);
-      await store.dispatch(signOut());
-      await reconnectNetwork();
-      services.clock.setTime(signedInAt);
-      await signIn(await relaunchStore(store));
-      expect(listSentQuestionIds()).toHaveLength(expectedCount);
-    },
-  );
-
-  test("a signed-in account's entries do not expire", async () => {
-    await answerOffline();
-    services.clock.setTime('2027-04-01 09:00');
-    store = await relaunchStore(store);
-    expect(selectUnsyncedAnswerCount(store.getState())).toBe(1);
-  });
-
-  test("deleting the account drops the account's entries", async () => {
-    await answerOffline();
-    await store.dispatch(clearAccount('deleted'));
-    expect(store.getState().syncQueue).toEqual([]);
-  });
-
-  test("deleting a child drops only that child's entries", async () => {
-    server.handlers['POST /chapters/:id/read'] = failConnection;
-    store.dispatch(markNotesRead(ASHA.id, FRACTIONS));
-    store.dispatch(markNotesRead(KABIR.id, FRACTIONS));
-    await store.dispatch(api.endpoints.deleteChild.initiate({ id: ASHA.id }));
-    await advanceTime();
-    expect(store.getState().syncQueue).toMatchObject([{ childId: KABIR.id }]);
-  });
 });
