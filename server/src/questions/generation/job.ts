@@ -16,7 +16,7 @@ import {
   type PendingBatch,
 } from './queries.js';
 
-const MAX_TRY_COUNT = 3;
+export const MAX_TRY_COUNT = 3;
 
 const payloadSchema = z.object({ batchId: z.string() });
 
