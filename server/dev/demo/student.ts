@@ -132,7 +132,7 @@ export class SimulatedStudent {
     };
   }
 
-  /** Draws from a fixed sequence, so that every run gives the same history. Both bounds are inclusive. */
+  /** Draws from a fixed sequence, so that every run gives a similar history. Both bounds are inclusive. */
   private drawInteger(min: number, max: number): number {
     const digest = createHash('sha256')
       .update(`${this.profile.name}:${this.drawCount++}`)
