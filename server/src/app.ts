@@ -10,6 +10,7 @@ import { limitBodySize } from './http/body-limit.js';
 import { createContextMiddleware, type AppEnv } from './http/context.js';
 import { handleError } from './http/error-handler.js';
 import { ApiError } from './http/errors.js';
+import { preventCaching } from './http/prevent-caching.js';
 import { createRouter } from './http/router.js';
 import { notificationRoutes } from './notifications/routes.js';
 import { progressRoutes } from './progress/routes.js';
@@ -48,6 +49,7 @@ export function createOpenApiDocument() {
 export function createApp(dependencies: AppDependencies) {
   return new Hono<AppEnv>()
     .use(createContextMiddleware(dependencies))
+    .use(preventCaching)
     .use(limitBodySize)
     .route('/', routes)
     .notFound(context =>

@@ -9,7 +9,11 @@ const rulesSchema = z.object({
     maxNameLength: count,
     maxExamDaysAhead: count,
   }),
-  signIn: z.object({ codeLength: count, codeLifetimeMinutes: count }),
+  signIn: z.object({
+    codeLength: count,
+    codeLifetimeMinutes: count,
+    codeRetentionHours: count,
+  }),
   privacyNoticeVersion: count,
   session: z.object({
     practiceQuestionCount: count,

@@ -30,7 +30,7 @@ const IP_ADDRESS_LIMIT: RateLimit = { maxCount: 300, windowSec: 3600 };
 const MAX_FAILED_ATTEMPTS_PER_CODE = 5;
 /** Counted over the retained codes, so that asking for a new code does not reset it. */
 const MAX_FAILED_ATTEMPTS_PER_EMAIL = 100;
-const CODE_RETENTION_HOURS = 24;
+const CODE_RETENTION_HOURS = rules.signIn.codeRetentionHours;
 
 function computeHmac(secret: string, ...parts: string[]): Buffer {
   return createHmac('sha256', secret).update(JSON.stringify(parts)).digest();

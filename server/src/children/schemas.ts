@@ -10,20 +10,19 @@ import {
 import { rules } from '../rules.js';
 
 const { maxNameLength } = rules.child;
-/** One character of an Indic script, or one emoji, can take this many UTF-16 code units. */
-const MAX_CODE_UNITS_PER_GRAPHEME = 12;
+/** One letter with its combining marks, or one emoji, can take this many UTF-16 code units. */
+const MAX_CODE_UNITS_PER_LETTER = 12;
 
-const graphemeSegmenter = new Intl.Segmenter();
+/** Combining marks, such as Devanagari vowel signs, belong to the letter before them. */
+function countLetters(name: string): number {
+  return name.match(/\P{M}/gu)?.length ?? 0;
+}
 
-const nameSchema = createTextSchema(maxNameLength * MAX_CODE_UNITS_PER_GRAPHEME)
+const nameSchema = createTextSchema(maxNameLength * MAX_CODE_UNITS_PER_LETTER)
   .overwrite(name => name.replace(/\s+/g, ' '))
   .refine(
-    name => [...graphemeSegmenter.segment(name)].length <= maxNameLength,
-    {
-      error: `must have at most ${maxNameLength} characters`,
-      // Segmenting is slow on long text, which the length check has already refused.
-      when: ({ issues }) => issues.length === 0,
-    },
+    name => countLetters(name) <= maxNameLength,
+    `must have at most ${maxNameLength} characters`,
   );
 
 const profileSchema = z.object({

@@ -21,7 +21,6 @@ const STATUS_BY_ERROR_CODE = {
   model_unavailable: 503,
   tutor_turn_limit_reached: 429,
   tutor_daily_limit_reached: 429,
-  tutor_busy: 409,
 } as const satisfies Record<string, ContentfulStatusCode>;
 
 export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;

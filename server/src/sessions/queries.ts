@@ -7,6 +7,7 @@ import {
 import type { Slot } from './planning.js';
 import type { Question, SessionKind, SessionSummary } from './schemas.js';
 
+/** Per kind, so that daily practice does not push tests out of the list. */
 const MAX_SUMMARY_COUNT = 50;
 
 /** Builds a `Question` from a row of `questions`. */
@@ -135,10 +136,13 @@ export function listSessionSummaries(
     db,
     `SELECT id, kind, chapter_ids AS "chapterIds", timed, submitted_at AS "submittedAt",
        duration_sec AS "durationSec", attempt_count AS "questionCount", correct_count AS "correctCount"
-     FROM sessions
-     WHERE child_id = $1 AND submitted_at IS NOT NULL AND attempt_count > 0
-     ORDER BY submitted_at DESC
-     LIMIT ${MAX_SUMMARY_COUNT}`,
+     FROM (
+       SELECT *, row_number() OVER (PARTITION BY kind ORDER BY submitted_at DESC) AS recency_rank
+       FROM sessions
+       WHERE child_id = $1 AND submitted_at IS NOT NULL AND attempt_count > 0
+     ) ranked
+     WHERE recency_rank <= ${MAX_SUMMARY_COUNT}
+     ORDER BY submitted_at DESC`,
     [childId],
   );
 }

@@ -26,10 +26,7 @@ export interface TurnRow {
   at: Date;
 }
 
-interface QuestionContext extends Pick<TutorContext, 'chapter' | 'question'> {
-  /** From the child's latest session with the question; null if that has none. */
-  attempt: { chosenIndex: number | null } | null;
-}
+interface QuestionContext extends Pick<TutorContext, 'chapter' | 'question'> {}
 
 const THREAD_COLUMNS = `tutor_threads.id, child_id AS "childId", question_id AS "questionId",
   is_explained AS "isExplained"`;
@@ -96,24 +93,17 @@ export async function insertTurn(
 
 export function getQuestionContext(
   db: Queryable,
-  { childId, questionId }: Topic,
+  questionId: string,
 ): Promise<QuestionContext> {
   return queryRow(
     db,
     `SELECT json_build_object('subject', subject, 'classLevel', class_level, 'title', title) AS chapter,
        json_build_object('format', format, 'stem', stem, 'options', options,
          'correctIndex', correct_index, 'solution', solution,
-         'commonMistakes', common_mistakes) AS question,
-       (SELECT CASE WHEN attempts.id IS NOT NULL
-                 THEN json_build_object('chosenIndex', chosen_index) END
-        FROM sessions
-        JOIN session_questions slot ON slot.session_id = sessions.id AND slot.question_id = $2
-        LEFT JOIN attempts ON attempts.session_id = sessions.id AND attempts.question_id = $2
-        WHERE sessions.child_id = $1
-        ORDER BY started_at DESC LIMIT 1) AS attempt
+         'commonMistakes', common_mistakes) AS question
      FROM questions JOIN chapters ON chapters.id = chapter_id
-     WHERE questions.id = $2`,
-    [childId, questionId],
+     WHERE questions.id = $1`,
+    [questionId],
   );
 }
 

@@ -33,11 +33,20 @@ const tutorThreadSchema = z
   })
   .openapi('TutorThread');
 
+/** Sent by the device, because its attempt may not have synced yet. */
+const answerStateShape = {
+  chosenIndex: optionIndexSchema.nullable(),
+  isLeftBlank: z.boolean().optional().openapi({
+    description:
+      'True for a question that was unanswered when its test was submitted',
+  }),
+};
+
 const tutorThreadRequestSchema = z
   .object({
     childId: uuidSchema,
     questionId: uuidSchema,
-    chosenIndex: optionIndexSchema.nullable(),
+    ...answerStateShape,
   })
   .openapi('TutorThreadRequest');
 
@@ -46,7 +55,7 @@ const tutorMessageSchema = z
     id: uuidSchema,
     threadId: uuidSchema,
     message: createTextSchema(rules.tutor.maxMessageLength),
-    chosenIndex: optionIndexSchema.nullable(),
+    ...answerStateShape,
   })
   .openapi('TutorMessage');
 

@@ -26,11 +26,15 @@ interface Thread {
   remainingMessageCount: number;
 }
 
-interface TutorMessage {
+interface AnswerState {
+  chosenIndex: number | null;
+  isLeftBlank?: boolean | undefined;
+}
+
+interface TutorMessage extends AnswerState {
   id: string;
   threadId: string;
   message: string;
-  chosenIndex: number | null;
 }
 
 async function loadThread(db: Queryable, row: ThreadRow): Promise<Thread> {
@@ -44,18 +48,15 @@ async function loadThread(db: Queryable, row: ThreadRow): Promise<Thread> {
   };
 }
 
-/** The device's `chosenIndex` comes first, because its attempt may not have synced yet. */
 async function loadQuestionState(
   db: Queryable,
-  topic: Topic,
-  chosenIndex: number | null,
+  questionId: string,
+  { chosenIndex, isLeftBlank = false }: AnswerState,
 ) {
-  const { chapter, question, attempt } = await getQuestionContext(db, topic);
   return {
-    chapter,
-    question,
-    isAnswered: chosenIndex !== null || attempt !== null,
-    chosenIndex: chosenIndex ?? attempt?.chosenIndex ?? null,
+    ...(await getQuestionContext(db, questionId)),
+    isAnswered: chosenIndex !== null || isLeftBlank,
+    chosenIndex,
   };
 }
 
@@ -81,12 +82,12 @@ function isUpToDate(row: ThreadRow, isAnswered: boolean): boolean {
 export async function openThread(
   dependencies: WorkerDependencies,
   accountId: string,
-  request: Topic & { chosenIndex: number | null },
+  request: Topic & AnswerState,
 ): Promise<Thread> {
   const { pool, clock } = dependencies;
   await getOwnedChild(pool, accountId, request.childId);
   await requireServedQuestion(pool, request.childId, request.questionId);
-  const state = await loadQuestionState(pool, request, request.chosenIndex);
+  const state = await loadQuestionState(pool, request.questionId, request);
   const row = await findThreadByTopic(pool, request);
   if (row && isUpToDate(row, state.isAnswered)) {
     return loadThread(pool, row);
@@ -143,7 +144,7 @@ function acceptsMessage(thread: Thread, messageId: string): boolean {
 export async function sendMessage(
   dependencies: WorkerDependencies,
   accountId: string,
-  { id, threadId, message, chosenIndex }: TutorMessage,
+  { id, threadId, message, ...answerState }: TutorMessage,
 ): Promise<Thread> {
   const { pool, clock } = dependencies;
   const row = await findOwnedThread(pool, accountId, threadId);
@@ -156,7 +157,7 @@ export async function sendMessage(
   }
 
   const sentAt = clock.now();
-  const state = await loadQuestionState(pool, row, chosenIndex);
+  const state = await loadQuestionState(pool, row.questionId, answerState);
   const text = await requestReply(dependencies, accountId, {
     ...state,
     history: thread.turns,

@@ -75,3 +75,8 @@ test('an unexpected error is logged, and the response does not disclose it', asy
   ]);
   expect(logs.lines.join('')).toContain('internal detail');
 });
+
+test.each(['/health', '/children'])('%s may not be cached', async path => {
+  const response = await app.client.get(path);
+  expect(response.headers.get('Cache-Control')).toBe('no-store');
+});
