@@ -34,6 +34,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
+    { name: 'bench', testDir: 'e2e/bench' },
     { name: 'screens-390', testDir: 'e2e/screens' },
     {
       name: 'screens-320',

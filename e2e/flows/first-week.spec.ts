@@ -11,16 +11,16 @@ import { expect, test } from '../support/test';
 test('a new parent adds a child, who finishes three practices with no stem twice', async ({
   phone,
 }) => {
-  await phone.launch();
+  await phone.launchApp();
   await signInWithCode(phone, createEmail());
   await fillChildForm(phone, { name: 'Aanya', examDate: getDate(30) });
-  await phone.tap('Save and start');
+  await phone.tapControl('Save and start');
   await startPractice(phone);
 
   const questions = await answerQuestions(phone, 10, 4);
-  await phone.tap('Nice!');
+  await phone.tapControl('Nice!');
   for (let round = 0; round < 2; round += 1) {
-    await phone.tap('Practise again');
+    await phone.tapControl('Practise again');
     questions.push(...(await answerQuestions(phone, 10, 4)));
   }
 
@@ -33,9 +33,9 @@ test('Prep shows 30 days for a new child, and counts down', async ({
   page,
 }) => {
   await page.clock.install({ time: getInstant(0, '19:41') });
-  await phone.launch(await createFamily());
+  await phone.launchApp(await createFamily());
   await fillChildForm(phone, { name: 'Aanya', examDate: getDate(30) });
-  await phone.tap('Save and start');
+  await phone.tapControl('Save and start');
   await phone.openTab('Prep');
 
   await page.clock.pauseAt(getInstant(0, '19:45'));
@@ -51,10 +51,10 @@ test('Prep shows 30 days for a new child, and counts down', async ({
 test('the Olympiad picker finds an exam by its former code', async ({
   phone,
 }) => {
-  await phone.launch(await createFamily());
-  await phone.tap(/^Target Olympiad/);
-  await phone.type('Search by name or organiser', ' nso ');
-  await phone.tap('ISO (formerly NSO)', 'radio');
+  await phone.launchApp(await createFamily());
+  await phone.tapControl(/^Target Olympiad/);
+  await phone.enterText('Search by name or organiser', ' nso ');
+  await phone.tapControl('ISO (formerly NSO)', 'radio');
 
   await phone.expectText('SOF ISO');
 });

@@ -12,14 +12,14 @@ const OFFLINE_MESSAGE = "You're offline – reconnect for new questions.";
 test('notes open offline after a cold start, and a new practice says why it cannot', async ({
   phone,
 }) => {
-  await phone.launch(await createFamily({}));
+  await phone.launchApp(await createFamily({}));
   await openChapter(phone);
   await phone.setSwitch('offline', true);
-  await phone.restart();
+  await phone.restartApp();
 
   await openChapter(phone);
   await phone.expectText('Worked example');
-  await phone.tap('Practise this chapter');
+  await phone.tapControl('Practise this chapter');
   await phone.expectText(OFFLINE_MESSAGE);
 });
 
@@ -27,7 +27,7 @@ test('a practice finishes offline, and its answers sync on reconnecting', async 
   phone,
 }) => {
   const family = await createFamily({});
-  await phone.launch(family);
+  await phone.launchApp(family);
   await startPractice(phone);
   await phone.setSwitch('offline', true);
   await answerQuestions(phone, 10, 3);
@@ -45,15 +45,15 @@ test('due revision works offline after a cold start, and leaves the list at once
 }) => {
   const family = await createFamily({});
   await recordPractice(family, family.child, { dayOffset: -1, wrongCount: 2 });
-  await phone.launch(family);
+  await phone.launchApp(family);
   await phone.expectText('2 to revise');
   await phone.setSwitch('offline', true);
-  await phone.restart();
+  await phone.restartApp();
 
   await phone.openTab('Revision');
-  await phone.tap('Start revision');
+  await phone.tapControl('Start revision');
   await answerQuestions(phone, 2);
-  await phone.tap('Close');
+  await phone.tapControl('Close');
   await phone.expectText('All caught up');
 
   await phone.setSwitch('offline', false);
@@ -63,10 +63,10 @@ test('due revision works offline after a cold start, and leaves the list at once
 });
 
 test('the tutor says that it needs a connection', async ({ phone }) => {
-  await phone.launch(await createFamily({}));
+  await phone.launchApp(await createFamily({}));
   await startPractice(phone);
   await phone.setSwitch('offline', true);
-  await phone.tap('Ask AI Tutor');
+  await phone.tapControl('Ask AI Tutor');
 
   await phone.expectText(OFFLINE_MESSAGE);
 });
@@ -75,22 +75,37 @@ test("a second child's offline answers stay theirs across a switch and a restart
   phone,
 }) => {
   const family = await createFamily({ name: 'Aanya' }, { name: 'Kabir' });
-  await phone.launch(family);
+  await phone.launchApp(family);
   await switchChild(phone, 'Kabir');
   await startPractice(phone);
   await phone.setSwitch('offline', true);
   await answerQuestions(phone, 3);
-  await phone.restart();
+  await phone.restartApp();
   await switchChild(phone, 'Aanya');
   await phone.setSwitch('offline', false);
   await phone.waitUntilSynced();
-  await phone.restart();
+  await phone.restartApp();
   await switchChild(phone, 'Kabir');
-  await phone.tap('Continue practice');
+  await phone.tapControl('Continue practice');
 
   await phone.expectText('4/10');
   const progresses = await Promise.all(
     family.children.map(child => getProgress(family, child)),
   );
   expect(progresses.map(({ xp }) => xp)).toEqual([0, 30]);
+});
+
+test('a result finished offline reopens after a cold start', async ({
+  phone,
+}) => {
+  await phone.launchApp(await createFamily({}));
+  await startPractice(phone);
+  await phone.setSwitch('offline', true);
+  await answerQuestions(phone, 10, 3);
+  await phone.restartApp();
+  await phone.openTab('Prep');
+  await phone.tapControl('Past results');
+  await phone.tapControl('7/10');
+
+  await phone.expectText('+76 XP');
 });

@@ -16,10 +16,10 @@ const KABIR = {
 };
 
 async function deleteChild(phone, name) {
-  await phone.tap(/Switch child/);
-  await phone.tap(`Edit ${name}`);
-  await phone.tap('Delete child');
-  await phone.tap(/^Delete$/);
+  await phone.tapControl(/Switch child/);
+  await phone.tapControl(`Edit ${name}`);
+  await phone.tapControl('Delete child');
+  await phone.tapControl(/^Delete$/);
 }
 
 async function readSchedule(phone) {
@@ -36,7 +36,7 @@ test("switching child shows the second child's Prep and report", async ({
     wrongCount: 6,
     chapterId: 'science-6-1-2',
   });
-  await phone.launch(family);
+  await phone.launchApp(family);
   await phone.openTab('Reports');
   await expect(
     page.getByRole('group', { name: 'Accuracy: 90%' }),
@@ -57,11 +57,11 @@ test('deleting a child erases their sessions and leaves the other child', async 
 }) => {
   const family = await createFamily({}, KABIR);
   const session = await recordPractice(family, family.child);
-  await phone.launch(family);
+  await phone.launchApp(family);
   await startPractice(phone, 'Number Play');
-  await phone.restart();
+  await phone.restartApp();
   await deleteChild(phone, 'Aanya');
-  await phone.tap(/Switch child/);
+  await phone.tapControl(/Switch child/);
 
   await expect(page.getByRole('dialog').getByRole('radio')).toHaveText([
     /Kabir/,
@@ -75,7 +75,7 @@ test('deleting a child erases their sessions and leaves the other child', async 
 });
 
 test('deleting the last child opens Child Setup', async ({ phone }) => {
-  await phone.launch(await createFamily({}));
+  await phone.launchApp(await createFamily({}));
   await deleteChild(phone, 'Aanya');
 
   await phone.expectText('Add your child');
@@ -84,65 +84,65 @@ test('deleting the last child opens Child Setup', async ({ phone }) => {
 test('an added child becomes active, with the name as typed', async ({
   phone,
 }) => {
-  await phone.launch(await createFamily({}));
-  await phone.tap(/Switch child/);
-  await phone.tap('Add a child');
+  await phone.launchApp(await createFamily({}));
+  await phone.tapControl(/Switch child/);
+  await phone.tapControl('Add a child');
   await fillChildForm(phone, { name: ' <b>Ria</b> ', examDate: getDate(10) });
-  await phone.tap('Save and start');
+  await phone.tapControl('Save and start');
 
   await phone.expectText('10 days to SOF IMO');
   await expect(phone.getButton('<b>Ria</b>, Class 7')).toBeVisible();
 });
 
-test('an edit shows in Settings after saving', async ({ phone }) => {
-  await phone.launch(await createFamily({}));
-  await phone.tap('Settings');
-  await phone.tap(/^Aanya/);
-  await phone.type('Name', 'अनन्या');
-  await phone.tap('Save changes');
+test('saving an edit goes to Home, which shows it', async ({ phone }) => {
+  await phone.launchApp(await createFamily({}));
+  await phone.tapControl('Settings');
+  await phone.tapControl(/^Aanya/);
+  await phone.enterText('Name', 'अनन्या');
+  await phone.tapControl('Save changes');
 
-  await expect(phone.getButton('अनन्या Class 7')).toBeVisible();
+  await expect(phone.getButton('अनन्या, Class 7')).toBeVisible();
 });
 
 test('leaving an edited form asks first', async ({ phone }) => {
-  await phone.launch(await createFamily({}));
-  await phone.tap('Settings');
-  await phone.tap(/^Aanya/);
-  await phone.type('Name', 'Anya');
-  await phone.tap('Back');
-  await phone.tap(/^Leave$/);
+  await phone.launchApp(await createFamily({}));
+  await phone.tapControl('Settings');
+  await phone.tapControl(/^Aanya/);
+  await phone.enterText('Name', 'Anya');
+  await phone.tapControl('Back');
+  await phone.tapControl(/^Leave$/);
 
   await expect(phone.getButton('Aanya Class 7')).toBeVisible();
 });
 
 test("the weekly notification opens last week's report", async ({ phone }) => {
-  await phone.launch(await createFamily({}));
-  await phone.tap('Settings');
+  await phone.launchApp(await createFamily({}));
+  await phone.tapControl('Settings');
   await phone.setPanelValue('preview:pressedNotification', 'weekly-report');
 
   await phone.expectText("Aanya didn't practise that week.");
 });
 
 test('signing out cancels the reminders', async ({ phone }) => {
-  await phone.launch(await createFamily({}));
-  await phone.tap('Settings');
-  await phone.tap('Daily reminder', 'switch');
+  await phone.launchApp(await createFamily({}));
+  await phone.tapControl('Settings');
+  await phone.tapControl('Daily reminder', 'switch');
   expect(await readSchedule(phone)).toMatchObject([{ id: 'daily-reminder' }]);
-  await phone.tap('Sign out');
-  await phone.tap('Sign out');
+  await phone.tapControl('Sign out');
+  await phone.tapControl('Sign out');
 
   await phone.expectText('Parents, sign in here');
   expect(await readSchedule(phone)).toEqual([]);
 });
 
 test('signing out with unsynced answers says so', async ({ phone }) => {
-  await phone.launch(await createFamily({}));
+  await phone.launchApp(await createFamily({}));
   await startPractice(phone);
   await phone.setSwitch('offline', true);
   await answerQuestion(phone, true);
-  await phone.restart();
-  await phone.tap('Settings');
-  await phone.tap('Sign out');
+  await phone.restartApp();
+  await phone.tapControl('Settings');
+  await phone.tapControl('Sign out');
 
   await phone.expectText('1 answer has not synced yet');
 });
@@ -151,12 +151,12 @@ test('typing DELETE erases the account and clears the phone', async ({
   phone,
 }) => {
   const family = await createFamily({});
-  await phone.launch(family);
-  await phone.tap('Settings');
-  await phone.tap('Delete my data');
+  await phone.launchApp(family);
+  await phone.tapControl('Settings');
+  await phone.tapControl('Delete my data');
   await expect(phone.getButton(/^Delete$/)).toBeDisabled();
-  await phone.type('Type DELETE to confirm', 'DELETE');
-  await phone.tap(/^Delete$/);
+  await phone.enterText('Type DELETE to confirm', 'DELETE');
+  await phone.tapControl(/^Delete$/);
 
   await phone.expectText('Your account has been deleted.');
   await expect(callApi('GET', '/children', family)).rejects.toThrow('401');

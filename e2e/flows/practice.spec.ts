@@ -17,7 +17,7 @@ test('an answer shows the solution and one to three common mistakes', async ({
   phone,
   page,
 }) => {
-  await phone.launch(await createFamily({}));
+  await phone.launchApp(await createFamily({}));
   await startPractice(phone);
   const question = await answerQuestion(phone, false);
 
@@ -31,7 +31,7 @@ test('an answer shows the solution and one to three common mistakes', async ({
 
 test('opening a chapter marks its notes read', async ({ phone }) => {
   const family = await createFamily({});
-  await phone.launch(family);
+  await phone.launchApp(family);
   await openChapter(phone);
 
   await expect
@@ -42,18 +42,18 @@ test('opening a chapter marks its notes read', async ({ phone }) => {
 test('a practice continues where it was left, after a restart', async ({
   phone,
 }) => {
-  await phone.launch(await createFamily({}));
+  await phone.launchApp(await createFamily({}));
   await startPractice(phone);
   await answerQuestions(phone, 3);
-  await phone.restart();
+  await phone.restartApp();
   await phone.expectText('3 of 10 done');
-  await phone.tap('Continue practice');
+  await phone.tapControl('Continue practice');
 
   await phone.expectText('4/10');
 });
 
 test('two quick taps on Next move one step', async ({ phone }) => {
-  await phone.launch(await createFamily({}));
+  await phone.launchApp(await createFamily({}));
   await startPractice(phone);
   await answerQuestion(phone, true);
   await phone.getButton('Next').dblclick();
@@ -66,9 +66,9 @@ test('a practice left for a day is closed, and Home says so', async ({
   page,
 }) => {
   await page.clock.install();
-  await phone.launch(await createFamily({}));
+  await phone.launchApp(await createFamily({}));
   await startPractice(phone);
-  await phone.restart();
+  await phone.restartApp();
   await phone.expectText('0 of 10 done');
   await page.clock.fastForward(DAY_MS + 2 * MINUTE_MS);
 
@@ -78,12 +78,12 @@ test('a practice left for a day is closed, and Home says so', async ({
 test('a past result opens for review on another phone', async ({ phone }) => {
   const family = await createFamily({});
   await recordPractice(family, family.child, { wrongCount: 1 });
-  await phone.launch(family);
+  await phone.launchApp(family);
   await phone.openTab('Prep');
-  await phone.tap('Past results');
-  await phone.tap('9/10');
-  await phone.tap('Wrong only');
-  await phone.tap('Question 1 · Wrong');
+  await phone.tapControl('Past results');
+  await phone.tapControl('9/10');
+  await phone.tapControl('Wrong only');
+  await phone.tapControl('Question 1 · Wrong');
 
   await phone.expectText('Time on this question: 0:20');
 });
@@ -98,7 +98,7 @@ test.describe('with the model down', () => {
   }) => {
     const family = await createFamily({});
     await recordPractice(family, family.child, { chapterId: 'science-7-1-12' });
-    await phone.launch(family);
+    await phone.launchApp(family);
     await startPractice(phone, 'Earth, Moon', 'Science');
     await answerQuestions(phone, 5);
     await expect(phone.getText('No new questions yet')).toBeVisible({
@@ -106,7 +106,7 @@ test.describe('with the model down', () => {
     });
 
     await setModelFault('none');
-    await phone.tap('Try again');
+    await phone.tapControl('Try again');
     await expect(phone.getButton('Skip')).toBeVisible({ timeout: 60_000 });
   });
 });

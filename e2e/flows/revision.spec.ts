@@ -20,15 +20,15 @@ test('a wrong answer is due tomorrow, and a right one then moves it six days on'
 }) => {
   const family = await createFamily({});
   await page.clock.install({ time: getInstant(-1) });
-  await phone.launch(family);
+  await phone.launchApp(family);
   await startPractice(phone);
   await answerQuestion(phone, false);
-  await phone.restart();
+  await phone.restartApp();
   await phone.openTab('Revision');
   await phone.expectText('1 question comes back tomorrow');
 
   await page.clock.fastForward(DAY_MS);
-  await phone.tap('Start revision');
+  await phone.tapControl('Start revision');
   await answerQuestions(phone, 1);
 
   await expect.poll(() => listDueDates(family)).toEqual([getDate(6)]);
@@ -41,11 +41,11 @@ test('a reported question leaves revision', async ({ phone }) => {
     wrongCount: 1,
     chapterId: 'math-7-1-2',
   });
-  await phone.launch(family);
+  await phone.launchApp(family);
   await phone.openTab('Revision');
-  await phone.tap('Start revision');
-  await phone.tap('Report this question');
-  await phone.tap('The answer is wrong');
+  await phone.tapControl('Start revision');
+  await phone.tapControl('Report this question');
+  await phone.tapControl('The answer is wrong');
 
   await expect.poll(() => listDueDates(family)).toEqual([]);
 });
@@ -57,7 +57,7 @@ test('midnight brings the due questions and exam day without a restart', async (
   const family = await createFamily({ examDate: getDate(0) });
   await recordPractice(family, family.child, { dayOffset: -1, wrongCount: 3 });
   await page.clock.install({ time: getInstant(-1, '23:58') });
-  await phone.launch(family);
+  await phone.launchApp(family);
   await phone.expectText('0 to revise');
   await page.clock.fastForward(4 * MINUTE_MS);
 

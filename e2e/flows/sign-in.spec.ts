@@ -14,7 +14,7 @@ import { signInWithCode } from '../support/steps';
 import { allowFailedRequests, expect, test } from '../support/test';
 
 test('a new parent lands on Child Setup, with no data', async ({ phone }) => {
-  await phone.launch();
+  await phone.launchApp();
   await signInWithCode(phone, createEmail());
 
   await phone.expectText('Add your child');
@@ -26,11 +26,11 @@ test('an email in any case and a code pasted with a space sign in', async ({
   phone,
 }) => {
   const email = createEmail();
-  await phone.launch();
-  await phone.type('Email', ` ${email.toUpperCase()} `);
-  await phone.tap('Email me a code');
+  await phone.launchApp();
+  await phone.enterText('Email', ` ${email.toUpperCase()} `);
+  await phone.tapControl('Email me a code');
   await phone.expectText(email);
-  await phone.type(
+  await phone.enterText(
     '6-digit code',
     (await getLastCode(email)).replace(/^.../, '$& '),
   );
@@ -39,16 +39,16 @@ test('an email in any case and a code pasted with a space sign in', async ({
 });
 
 test('Google sign-in opens an account', async ({ phone }) => {
-  await phone.launch();
-  await phone.tap('Continue with Google');
+  await phone.launchApp();
+  await phone.tapControl('Continue with Google');
 
   await phone.expectText('Add your child');
 });
 
 test('cancelling Google sign-in shows no error', async ({ phone, page }) => {
-  await phone.launch();
+  await phone.launchApp();
   await phone.setSwitch('cancelGoogle', true);
-  await phone.tap('Continue with Google');
+  await phone.tapControl('Continue with Google');
 
   await expect(phone.getButton('Continue with Google')).toBeEnabled();
   await expect(page.getByRole('alert')).toHaveCount(0);
@@ -56,9 +56,9 @@ test('cancelling Google sign-in shows no error', async ({ phone, page }) => {
 
 test('a new code can be requested after the wait', async ({ phone, page }) => {
   await page.clock.install();
-  await phone.launch();
-  await phone.type('Email', createEmail());
-  await phone.tap('Email me a code');
+  await phone.launchApp();
+  await phone.enterText('Email', createEmail());
+  await phone.tapControl('Email me a code');
   await phone.expectText(/Send a new code in 0:\d\d/);
   await page.clock.fastForward(MINUTE_MS);
 
@@ -70,7 +70,7 @@ test.describe('when a request fails', () => {
 
   test('an expired code is explained inline', async ({ phone, page }) => {
     await failRequests(page, '/auth/verify', 400, 'code_expired');
-    await phone.launch();
+    await phone.launchApp();
     await signInWithCode(phone, createEmail());
 
     await phone.expectText('That code has expired');
@@ -80,20 +80,20 @@ test.describe('when a request fails', () => {
     phone,
     page,
   }) => {
-    await phone.launch();
+    await phone.launchApp();
     await dropAllRequests(page);
-    await phone.type('Email', createEmail());
-    await phone.tap('Email me a code');
+    await phone.enterText('Email', createEmail());
+    await phone.tapControl('Email me a code');
     await phone.expectText("We couldn't reach Padak");
     await restoreRequests(page);
-    await phone.tap('Email me a code');
+    await phone.tapControl('Email me a code');
 
     await phone.expectText('Check your email');
   });
 
   test('a revoked token signs the parent out', async ({ phone }) => {
     const family = await createFamily({});
-    await phone.launch(family);
+    await phone.launchApp(family);
     await phone.expectText('30 days to SOF IMO');
     await callApi('POST', '/auth/sign-out', { token: family.token });
     await phone.openTab('Reports');

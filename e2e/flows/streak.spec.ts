@@ -15,7 +15,7 @@ test('a 3-day streak, a skipped day and a practice give a streak of 1', async ({
     });
   }
   await page.clock.install({ time: getInstant(-2, '18:00') });
-  await phone.launch(family);
+  await phone.launchApp(family);
   await expect(phone.getButton('Streak: 3 days')).toBeVisible();
 
   await page.clock.fastForward(2 * DAY_MS);
@@ -23,8 +23,8 @@ test('a 3-day streak, a skipped day and a practice give a streak of 1', async ({
 
   await startPractice(phone);
   await answerQuestions(phone, 10);
-  await phone.tap('Close');
-  await phone.tap('Back');
-  await phone.tap('Back');
+  await phone.tapControl('Close');
+  await phone.tapControl('Back');
+  await phone.tapControl('Back');
   await expect(phone.getButton('Streak: 1 day')).toBeVisible();
 });

@@ -13,13 +13,13 @@ let family;
 test.beforeEach(async ({ phone, page }) => {
   family = await createFamily({});
   await page.clock.install({ time: Date.now() - 3 * 60 * MINUTE_MS });
-  await phone.launch(family);
+  await phone.launchApp(family);
 });
 
 async function chooseRightAnswers(phone, count) {
   for (let index = 0; index < count; index += 1) {
     await chooseOption(phone, true);
-    await phone.tap('Next');
+    await phone.tapControl('Next');
   }
 }
 
@@ -29,14 +29,14 @@ test('25 timed questions at 40/40/20 give 25:00 and a 10/10/5 split', async ({
 }) => {
   await chooseTestChapters(phone);
   await page.clock.setFixedTime(Date.now());
-  await phone.tap('Start test');
+  await phone.tapControl('Start test');
   await expect(page.getByRole('timer')).toHaveAccessibleName('Time left 25:00');
 
   const counts = { Easy: 0, Medium: 0, Hard: 0 };
   for (let number = 1; number <= 25; number += 1) {
     await phone.expectText(`${number}/25`);
     counts[await phone.getText(/^(Easy|Medium|Hard)$/).innerText()] += 1;
-    await phone.tap(/^(Next|Submit)$/);
+    await phone.tapControl(/^(Next|Submit)$/);
   }
   expect(counts).toEqual({ Easy: 10, Medium: 10, Hard: 5 });
 });
@@ -48,12 +48,12 @@ test('a timed test submits itself, with unanswered questions marked wrong', asyn
   await startTest(phone);
   await chooseRightAnswers(phone, 2);
   await page.clock.fastForward(25 * MINUTE_MS);
-  await phone.tap('Nice!');
+  await phone.tapControl('Nice!');
 
   await expect(
     page.getByRole('group', { name: 'Score: 2 out of 25' }),
   ).toBeVisible();
-  await phone.tap('Wrong only');
+  await phone.tapControl('Wrong only');
   await expect(page.getByRole('button', { name: 'Not answered' })).toHaveCount(
     23,
   );
@@ -72,9 +72,9 @@ test('a timed test runs on while the app is away and killed, and is submitted on
     /Time left 9:\d\d/,
   );
 
-  await phone.kill();
+  await phone.terminateApp();
   await page.clock.fastForward(25 * MINUTE_MS);
-  await phone.launch();
+  await phone.launchApp();
   await phone.expectText('Time ran out, so your test was submitted.');
   await expect
     .poll(() => callApi('GET', `/sessions?childId=${family.child.id}`, family))
@@ -88,9 +88,9 @@ test('a timed test holds feedback back, and a choice can be cleared', async ({
   await startTest(phone);
   await chooseOption(phone, false);
   await expect(page.getByTestId('solution')).toHaveCount(0);
-  await phone.tap('Clear');
-  await phone.tap('All questions');
-  await phone.tap('Submit test');
+  await phone.tapControl('Clear');
+  await phone.tapControl('All questions');
+  await phone.tapControl('Submit test');
 
   await phone.expectText('25 questions are unanswered');
 });
@@ -112,8 +112,8 @@ test('an untimed test does not count time in the background', async ({
 
 test('the Test Builder remembers the last choices', async ({ phone, page }) => {
   await startTest(phone, { isTimed: false });
-  await phone.tap('Close');
-  await phone.tap('Build a test');
+  await phone.tapControl('Close');
+  await phone.tapControl('Build a test');
 
   await expect(phone.getButton('Remove Number Play')).toBeVisible();
   await expect(page.getByRole('switch', { name: 'Timed' })).not.toBeChecked();

@@ -5,10 +5,10 @@ import { allowFailedRequests, expect, test } from '../support/test';
 const INPUT_NAME = 'Ask about this question';
 
 test.beforeEach(async ({ phone }) => {
-  await phone.launch(await createFamily({}));
+  await phone.launchApp(await createFamily({}));
   await startPractice(phone);
   await answerQuestion(phone, false);
-  await phone.tap('Ask AI Tutor');
+  await phone.tapControl('Ask AI Tutor');
   await phone.expectText('10 messages left');
 });
 
@@ -20,8 +20,8 @@ test('the first reply has numbered steps', async ({ page }) => {
 
 test('follow-ups stop at ten', async ({ phone, page }) => {
   for (let sentCount = 1; sentCount <= 10; sentCount += 1) {
-    await phone.type(INPUT_NAME, `Please explain step ${sentCount}`);
-    await phone.tap('Send');
+    await phone.enterText(INPUT_NAME, `Please explain step ${sentCount}`);
+    await phone.tapControl('Send');
     await expect(page.getByTestId('tutor-reply')).toHaveCount(1 + sentCount);
   }
 
@@ -30,11 +30,11 @@ test('follow-ups stop at ten', async ({ phone, page }) => {
 });
 
 test('a thread reopens with its history', async ({ phone }) => {
-  await phone.type(INPUT_NAME, 'Is 2*3*4 < 25 <b>here</b>?');
-  await phone.tap('Send');
+  await phone.enterText(INPUT_NAME, 'Is 2*3*4 < 25 <b>here</b>?');
+  await phone.tapControl('Send');
   await phone.expectText('9 messages left');
-  await phone.tap('Back');
-  await phone.tap('Ask AI Tutor');
+  await phone.tapControl('Back');
+  await phone.tapControl('Ask AI Tutor');
 
   await phone.expectText('Is 2*3*4 < 25 <b>here</b>?');
 });
@@ -48,13 +48,13 @@ test.describe('when the model fails', () => {
     page,
   }) => {
     await setModelFault('unavailable');
-    await phone.type(INPUT_NAME, 'Why do we divide?');
-    await phone.tap('Send');
+    await phone.enterText(INPUT_NAME, 'Why do we divide?');
+    await phone.tapControl('Send');
     await phone.expectText("The tutor couldn't reply just now.");
     await expect(page.getByRole('textbox')).toHaveValue('Why do we divide?');
 
     await setModelFault('none');
-    await phone.tap('Retry');
+    await phone.tapControl('Retry');
     await phone.expectText('9 messages left');
   });
 });

@@ -2,7 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 
 import { expect } from '../support/test';
 
-const ANIMATION_MS = 600;
+const ANIMATION_MS = 900;
 
 /** Saves screenshots/<width>/<name>.png, and fails on a serious accessibility finding. */
 export async function captureScreen({ page }, name) {

@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '../support/dates';
 import {
+  editSession,
   failRequests,
   restoreRequests,
   stallRequests,
@@ -32,100 +33,119 @@ test('practice and its results', async ({ phone }) => {
     chapterId: 'math-7-1-5',
     wrongCount: 6,
   });
-  await phone.launch(family);
+  await phone.launchApp(family);
   await startPractice(phone);
   await chooseOption(phone, false);
   await captureScreen(phone, 'player');
-  await phone.tap('Check');
+  await phone.tapControl('Check');
   await captureScreen(phone, 'player-wrong');
-  await phone.tap('Report this question');
+  await phone.tapControl('Report this question');
   await captureScreen(phone, 'report-sheet');
-  await phone.tap("It's hard to understand");
+  await phone.tapControl("It's hard to understand");
   await captureScreen(phone, 'report-sent');
-  await phone.tap('Done');
-  await phone.tap('Next');
+  await phone.tapControl('Done');
+  await phone.tapControl('Next');
   await answerQuestion(phone, true);
   await captureScreen(phone, 'player-right');
-  await phone.tap('Next');
+  await phone.tapControl('Next');
   await answerQuestions(phone, 8, 1);
   await phone.expectText('Level up');
   await captureScreen(phone, 'level-up');
-  await phone.tap('Nice!');
+  await phone.tapControl('Nice!');
   await captureScreen(phone, 'results');
-  await phone.tap('Question 3');
+  await phone.tapControl('Question 3');
   await captureScreen(phone, 'review');
 });
 
 test('tutor', async ({ phone, page }) => {
-  await phone.launch(await createFamily({}));
+  await phone.launchApp(await createFamily({}));
   await startPractice(phone);
-  await phone.tap('Ask AI Tutor');
-  await phone.tap('Give me another hint');
+  await phone.tapControl('Ask AI Tutor');
+  await phone.tapControl('Give me another hint');
   await phone.expectText('9 messages left');
   await captureScreen(phone, 'tutor');
   await failRequests(page, '/tutor', 503, 'model_unavailable');
-  await phone.type('Ask about this question', 'Do I multiply the tops?');
-  await phone.tap('Send');
+  await phone.enterText('Ask about this question', 'Do I multiply the tops?');
+  await phone.tapControl('Send');
   await captureScreen(phone, 'tutor-failed');
   await restoreRequests(page);
   await stallRequests(page, '/tutor');
-  await phone.tap('Retry');
+  await phone.tapControl('Retry');
   await captureScreen(phone, 'tutor-typing');
   await restoreRequests(page);
-  await phone.tap('Back');
+  await phone.tapControl('Back');
   await phone.setSwitch('offline', true);
-  await phone.tap('Ask AI Tutor');
+  await phone.tapControl('Ask AI Tutor');
   await captureScreen(phone, 'tutor-offline');
   await phone.setSwitch('offline', false);
   await failRequests(page, '/tutor', 429, 'tutor_turn_limit_reached');
-  await phone.tap('Give me another hint');
+  await phone.tapControl('Give me another hint');
   await captureScreen(phone, 'tutor-finished');
 });
 
 test('waiting for questions', async ({ phone, page }) => {
   await page.clock.install();
-  await phone.launch(await createFamily({}));
+  await phone.launchApp(await createFamily({}));
   await openChapter(phone);
   await stallRequests(page, '/sessions');
-  await phone.tap('Practise this chapter');
+  await phone.tapControl('Practise this chapter');
   await captureScreen(phone, 'player-generating');
   await phone.setSwitch('offline', true);
   await captureScreen(phone, 'player-offline');
-  await restoreRequests(page);
   await failRequests(page, '/sessions', 503, 'generation_failed');
   await phone.setSwitch('offline', false);
+  await phone.expectText('No new questions yet');
   await captureScreen(phone, 'player-failed');
   await page.clock.fastForward(25 * 60 * MINUTE_MS);
   await captureScreen(phone, 'player-abandoned');
 });
 
+test('a slow batch', async ({ phone, page }) => {
+  await page.clock.install();
+  await editSession(page, session => ({
+    ...session,
+    questions: [],
+    pendingBatches: [
+      { chapterId: session.chapterIds[0], difficulty: 'easy', count: 4 },
+    ],
+  }));
+  await stallRequests(page, '/questions/generate');
+  await phone.launchApp(await createFamily({}));
+  await openChapter(phone);
+  await phone.tapControl('Practise this chapter');
+  await phone.expectText('Writing new questions');
+  await page.clock.fastForward(16_000);
+  await scrollDown(phone);
+  await captureScreen(phone, 'player-slow');
+});
+
 test('timed test', async ({ phone, page }) => {
   await page.clock.install();
-  await phone.launch(await createFamily({}));
+  await phone.launchApp(await createFamily({}));
   await chooseTestChapters(phone);
   await captureScreen(phone, 'test-builder');
-  await phone.tap('More hard questions');
+  await phone.tapControl('More hard questions');
   await captureScreen(phone, 'test-builder-invalid');
-  await phone.tap('Fewer hard questions');
-  await phone.tap('Change');
+  await phone.tapControl('Fewer hard questions');
+  await phone.tapControl('Change');
   await captureScreen(phone, 'chapter-picker');
-  await phone.tap(/^Done/);
-  await phone.tap('Start test');
+  await phone.tapControl(/^Done/);
+  await phone.tapControl('Start test');
   for (const isCorrect of [true, false, true]) {
     await chooseOption(phone, isCorrect);
-    await phone.tap('Next');
+    await phone.tapControl('Next');
   }
   await chooseOption(phone, true);
-  await phone.tap('Mark for review');
+  await phone.tapControl('Mark for review');
   await captureScreen(phone, 'player-timed');
-  await phone.tap('All questions');
+  await phone.tapControl('All questions');
   await captureScreen(phone, 'question-navigator');
-  await phone.tap('Submit test');
+  await phone.tapControl('Submit test');
   await captureScreen(phone, 'submit-dialog');
-  await phone.tap('Not yet');
-  await phone.tap('Close');
+  await phone.tapControl('Not yet');
+  await phone.tapControl('Close');
   await captureScreen(phone, 'leave-test-dialog');
-  await phone.tap('Stay');
+  await phone.tapControl('Stay');
   await page.clock.fastForward(24 * MINUTE_MS);
   await captureScreen(phone, 'player-last-minute');
   await page.clock.fastForward(MINUTE_MS);

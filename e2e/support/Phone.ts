@@ -13,7 +13,7 @@ export class Phone {
   constructor(readonly page: Page) {}
 
   /** Opens the app as a fresh install, or already signed in when `signIn` is given. */
-  async launch(signIn?) {
+  async launchApp(signIn?) {
     if (signIn) {
       await this.page.addInitScript(entries => {
         if (localStorage.length === 0) {
@@ -27,7 +27,7 @@ export class Phone {
   }
 
   /** Ends the app's process by leaving for a page without it, after pending writes have reached storage. */
-  async kill() {
+  async terminateApp() {
     await this.page.waitForTimeout(DOUBLE_TAP_WINDOW_MS);
     await this.page.route('**/blank', route =>
       route.fulfill({ contentType: 'text/html', body: '' }),
@@ -35,9 +35,9 @@ export class Phone {
     await this.page.goto('/blank');
   }
 
-  async restart() {
-    await this.kill();
-    await this.launch();
+  async restartApp() {
+    await this.terminateApp();
+    await this.launchApp();
   }
 
   getText(text) {
@@ -52,16 +52,16 @@ export class Phone {
     return this.page.getByRole('button', { name }).last();
   }
 
-  async tap(name, role: Parameters<Page['getByRole']>[0] = 'button') {
+  async tapControl(name, role: Parameters<Page['getByRole']>[0] = 'button') {
     await this.page.getByRole(role, { name }).last().click();
     await this.page.waitForTimeout(DOUBLE_TAP_WINDOW_MS);
   }
 
   openTab(name) {
-    return this.tap(name, 'tab');
+    return this.tapControl(name, 'tab');
   }
 
-  type(name, text) {
+  enterText(name, text) {
     return this.page.getByRole('textbox', { name }).fill(text);
   }
 

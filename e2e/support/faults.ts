@@ -27,3 +27,11 @@ export function dropAllRequests(page) {
 export function restoreRequests(page) {
   return page.unrouteAll({ behavior: 'ignoreErrors' });
 }
+
+/** Passes each created session through `edit` before the app receives it. */
+export function editSession(page, edit) {
+  return page.route(matchPath('/sessions'), async route => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: edit(await response.json()) });
+  });
+}

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
+import rules from '../../content/rules.json';
 import { API_URL } from './addresses';
 import { getDate, getInstant } from './dates';
 
-export const FRACTIONS_ID = 'math-7-1-8';
+const FRACTIONS_ID = 'math-7-1-8';
 
 export async function callApi(
   method,
@@ -48,7 +49,11 @@ export async function createFamily(...childOverrides) {
   const email = createEmail();
   await callApi('POST', '/auth/code', { body: { email } });
   const signIn = await callApi('POST', '/auth/verify', {
-    body: { email, code: await getLastCode(email), privacyNoticeVersion: 1 },
+    body: {
+      email,
+      code: await getLastCode(email),
+      privacyNoticeVersion: rules.privacyNoticeVersion,
+    },
   });
   const children = [];
   for (const overrides of childOverrides) {

@@ -17,14 +17,14 @@ export const test = baseTest.extend<{
 }>({
   allowedLog: [null, { option: true }],
   phone: async ({ page, allowedLog }, provide) => {
-    const problems = [];
-    page.on('pageerror', error => problems.push(error.stack));
+    const consoleErrors = [];
+    page.on('pageerror', error => consoleErrors.push(error.stack));
     page.on('console', message => {
       if (
         ['error', 'warning'].includes(message.type()) &&
         !allowedLog?.test(message.text())
       ) {
-        problems.push(message.text());
+        consoleErrors.push(message.text());
       }
     });
     const devTools = await page.context().newCDPSession(page);
@@ -32,7 +32,7 @@ export const test = baseTest.extend<{
       insets: getSafeAreaInsets(page.viewportSize()),
     });
     await provide(new Phone(page));
-    expect(problems).toEqual([]);
+    expect(consoleErrors).toEqual([]);
   },
 });
 

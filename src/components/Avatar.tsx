@@ -1,11 +1,10 @@
-import styled from 'styled-components/native';
-
 import { useAppSelector } from '../store/hooks';
 import { selectChildren } from '../store/selectors';
-import { avatarColors, radii } from '../theme';
+import { avatarColors } from '../theme';
 import { getInitial } from '../utils/text';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { Circle } from './layout';
 
 type AvatarProps = {
   name: string;
@@ -39,12 +38,3 @@ export function Avatar({ name, childId, isLarge = false }: AvatarProps) {
     </Circle>
   );
 }
-
-const Circle = styled.View<{ $size: number; $fill: string }>`
-  width: ${({ $size }) => $size}px;
-  height: ${({ $size }) => $size}px;
-  align-items: center;
-  justify-content: center;
-  border-radius: ${radii.round}px;
-  background-color: ${({ $fill }) => $fill};
-`;

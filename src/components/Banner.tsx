@@ -4,7 +4,8 @@ import { radii, tones, type ToneName } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './layout';
-import { TextLink, type Action } from './SectionHeader';
+import { TextLink } from './TextLink';
+import type { Action } from './Touchable';
 
 type BannerProps = {
   icon: IconName;

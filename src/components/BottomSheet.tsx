@@ -49,7 +49,7 @@ export function BottomSheet({
     offset.set(withTiming(0, { duration: durations.medium }));
   }, [offset]);
 
-  function slideOut() {
+  function closeSheet() {
     'worklet';
     offset.set(
       withTiming(windowHeight, { duration: durations.short }, isFinished => {
@@ -64,7 +64,7 @@ export function BottomSheet({
     onUpdate: ({ translationY }) => offset.set(Math.max(0, translationY)),
     onDeactivate: ({ translationY, velocityY }) => {
       if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY) {
-        slideOut();
+        closeSheet();
       } else {
         offset.set(withTiming(0, { duration: durations.short }));
       }
@@ -84,7 +84,7 @@ export function BottomSheet({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={() => slideOut()}
+      onRequestClose={() => closeSheet()}
     >
       <GestureHandlerRootView style={styles.root}>
         <Animated.View style={[styles.scrim, scrimMotion]}>
@@ -92,7 +92,7 @@ export function BottomSheet({
             role="button"
             aria-label="Close"
             style={styles.root}
-            onPress={() => slideOut()}
+            onPress={() => closeSheet()}
           />
         </Animated.View>
         <Animated.View

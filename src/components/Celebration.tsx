@@ -7,7 +7,10 @@ import { useActiveChild } from '../hooks/useActiveChild';
 import { useHasElapsed } from '../hooks/useHasElapsed';
 import { useProgress } from '../hooks/useProgress';
 import type { Progress } from '../store/api';
-import { celebrationShown, type Celebrated } from '../store/childMemorySlice';
+import {
+  celebrationShown,
+  type Celebrated,
+} from '../store/childLocalStateSlice';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { colors, durations, sparkleColors } from '../theme';
 import { formatNumber } from '../utils/text';
@@ -77,7 +80,7 @@ function RewardSheet({
   return (
     <BottomSheet title={reward.overline} isTitleHidden onClose={onClose}>
       <Column $gap={4} $align="center">
-        <Stage>
+        <MedalContainer>
           <Animated.View
             entering={ZoomIn.delay(durations.short).duration(durations.medium)}
           >
@@ -87,7 +90,7 @@ function RewardSheet({
           <Sparkle color={sparkleColors.gold} size={28} left={218} top={0} />
           <Sparkle color={sparkleColors.violet} size={18} left={0} top={98} />
           <Sparkle color={sparkleColors.mint} size={20} left={234} top={92} />
-        </Stage>
+        </MedalContainer>
         <AppText variant="overline" color={colors.textSecondary}>
           {reward.overline}
         </AppText>
@@ -110,7 +113,7 @@ export function Celebration() {
   const { id: childId } = useActiveChild();
   const progress = useProgress().currentData;
   const celebrated = useAppSelector(
-    state => state.childMemory[childId]?.celebrated,
+    state => state.childLocalState[childId]?.celebrated,
   );
   const reward =
     isFocused && progress && celebrated && findNewReward(progress, celebrated);
@@ -125,7 +128,7 @@ export function Celebration() {
   );
 }
 
-const Stage = styled.View`
+const MedalContainer = styled.View`
   width: 260px;
   height: 160px;
   align-items: center;

@@ -1,15 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWindowDimensions } from 'react-native';
-import styled from 'styled-components/native';
 
 import { formatChapterNumber, type Chapter } from '../catalog/chapters';
+import { statusDetails } from '../catalog/labels';
 import type { ChapterProgress } from '../store/api';
-import { colors, radii, tones } from '../theme';
+import { colors, tones } from '../theme';
 import { getReadyFraction } from '../utils/progress';
 import { formatPercent } from '../utils/text';
 import { Icon } from './Icon';
+import { Circle } from './layout';
 import { ListRow } from './ListRow';
-import { Pill, statusDetails } from './Pill';
+import { Pill } from './Pill';
 import { ProgressRing } from './ProgressRing';
 
 const MARK_SIZE = 40;
@@ -17,28 +18,37 @@ const MARK_SIZE = 40;
 /** Below this width, in font-scaled points, the status moves from a pill into the subtitle. */
 const MIN_WIDTH_FOR_PILL = 350;
 
-type ChapterRowProps = { chapter: Chapter; stats: ChapterProgress | undefined };
+type ChapterRowProps = {
+  chapter: Chapter;
+  chapterProgress: ChapterProgress | undefined;
+};
 
-function describeProgress(stats: ChapterProgress | undefined): string | null {
-  if (!stats || stats.attempted === 0) {
-    return stats?.notesRead ? 'Notes read' : null;
+function describeProgress(
+  chapterProgress: ChapterProgress | undefined,
+): string | null {
+  if (!chapterProgress || chapterProgress.attempted === 0) {
+    return chapterProgress?.notesRead ? 'Notes read' : null;
   }
-  const accuracy = `${formatPercent(stats.recentCorrect, stats.recentAttempted)} correct`;
-  return stats.status === 'ready'
+  const accuracy = `${formatPercent(chapterProgress.recentCorrect, chapterProgress.recentAttempted)} correct`;
+  return chapterProgress.status === 'ready'
     ? accuracy
-    : `${accuracy} · ${stats.correctAnswersToReady} more right to be Ready`;
+    : `${accuracy} · ${chapterProgress.correctAnswersToReady} more right to be Ready`;
 }
 
-function CoverageMark({ stats }: Pick<ChapterRowProps, 'stats'>) {
-  if (stats?.status === 'ready') {
+function CoverageMark({
+  chapterProgress,
+}: Pick<ChapterRowProps, 'chapterProgress'>) {
+  if (chapterProgress?.status === 'ready') {
     return (
-      <ReadyMark>
+      <Circle $size={MARK_SIZE} $fill={tones.success.text}>
         <Icon name="check-bold" color={colors.textInverse} />
-      </ReadyMark>
+      </Circle>
     );
   }
   const fraction =
-    stats?.status === 'in_progress' ? getReadyFraction(stats) : 0;
+    chapterProgress?.status === 'in_progress'
+      ? getReadyFraction(chapterProgress)
+      : 0;
   return (
     <ProgressRing
       fraction={fraction}
@@ -49,32 +59,23 @@ function CoverageMark({ stats }: Pick<ChapterRowProps, 'stats'>) {
   );
 }
 
-export function ChapterRow({ chapter, stats }: ChapterRowProps) {
+export function ChapterRow({ chapter, chapterProgress }: ChapterRowProps) {
   const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
-  const hasRoomForPill = width / fontScale >= MIN_WIDTH_FOR_PILL;
-  const status = statusDetails[stats?.status ?? 'not_started'];
+  const isPillVisible = width / fontScale >= MIN_WIDTH_FOR_PILL;
+  const status = statusDetails[chapterProgress?.status ?? 'not_started'];
   const details = [
     chapter.skillFocus ?? formatChapterNumber(chapter),
-    hasRoomForPill ? null : status.label,
-    describeProgress(stats),
+    isPillVisible ? null : status.label,
+    describeProgress(chapterProgress),
   ];
   return (
     <ListRow
-      leading={<CoverageMark stats={stats} />}
+      leading={<CoverageMark chapterProgress={chapterProgress} />}
       title={chapter.title}
       subtitle={details.filter(Boolean).join(' · ')}
-      trailing={hasRoomForPill ? <Pill {...status} /> : undefined}
+      trailing={isPillVisible ? <Pill {...status} /> : undefined}
       onPress={() => navigation.navigate('Chapter', { chapterId: chapter.id })}
     />
   );
 }
-
-const ReadyMark = styled.View`
-  width: ${MARK_SIZE}px;
-  height: ${MARK_SIZE}px;
-  align-items: center;
-  justify-content: center;
-  border-radius: ${radii.round}px;
-  background-color: ${tones.success.text};
-`;

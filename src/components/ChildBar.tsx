@@ -6,7 +6,7 @@ import { useActiveChild } from '../hooks/useActiveChild';
 import { useProgress } from '../hooks/useProgress';
 import { useAppSelector } from '../store/hooks';
 import { selectToday } from '../store/selectors';
-import { colors, MIN_TOUCH_SIZE, radii } from '../theme';
+import { colors, radii } from '../theme';
 import { getCurrentStreak } from '../utils/progress';
 import { formatCount } from '../utils/text';
 import { AppText, Caption } from './AppText';
@@ -16,7 +16,7 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Column, Row } from './layout';
 import { TopBar } from './TopBar';
-import { Touchable } from './Touchable';
+import { Touchable, TouchableRow } from './Touchable';
 
 function StreakChip() {
   const navigation = useNavigation();
@@ -25,6 +25,7 @@ function StreakChip() {
   const streak = progress && getCurrentStreak(progress.streak, today);
   return (
     <StreakButton
+      $gap={4}
       aria-label={
         streak === undefined
           ? 'Streak'
@@ -94,11 +95,7 @@ export function ChildBar() {
   );
 }
 
-const StreakButton = styled(Touchable)`
-  flex-direction: row;
-  align-items: center;
-  gap: 4px;
-  min-height: ${MIN_TOUCH_SIZE}px;
+const StreakButton = styled(TouchableRow)`
   padding: 0px 14px 0px 12px;
   border-radius: ${radii.round}px;
   background-color: ${colors.surface};

@@ -1,9 +1,8 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
 
-import { colors, MIN_TOUCH_SIZE, radii, SCREEN_GUTTER } from '../theme';
+import { colors, MIN_TOUCH_SIZE, radii } from '../theme';
 import { AppText } from './AppText';
+import { EdgeToEdgeRow } from './EdgeToEdgeRow';
 import { Touchable } from './Touchable';
 
 const CHIP_TONES = {
@@ -59,26 +58,6 @@ export function ChipRow<Value extends string | number | null>({
   );
 }
 
-type EdgeToEdgeRowProps = {
-  children: ReactNode;
-  role?: 'radiogroup';
-  'aria-label'?: string;
-};
-
-/** A row that scrolls sideways under the screen's gutters. */
-export function EdgeToEdgeRow(props: EdgeToEdgeRowProps) {
-  return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.row}
-      contentContainerStyle={styles.rowContent}
-      {...props}
-    />
-  );
-}
-
 export const Chip = styled(Touchable)<{ $tint: string }>`
   min-height: ${MIN_TOUCH_SIZE}px;
   justify-content: center;
@@ -86,8 +65,3 @@ export const Chip = styled(Touchable)<{ $tint: string }>`
   border-radius: ${radii.round}px;
   background-color: ${({ $tint }) => $tint};
 `;
-
-const styles = StyleSheet.create({
-  row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SCREEN_GUTTER },
-  rowContent: { gap: 8, paddingHorizontal: SCREEN_GUTTER },
-});

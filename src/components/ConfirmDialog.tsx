@@ -71,6 +71,7 @@ export function ConfirmDialog({
           isFlexible
           variant="outline"
           label={cancelLabel}
+          isDisabled={isLoading}
           onPress={onCancel}
         />
         <Button
@@ -90,7 +91,8 @@ export function ConfirmDialog({
       show
       customView={content}
       onDismiss={onCancel}
-      closeOnTouchOutside={!input}
+      closeOnTouchOutside={!input && !isLoading}
+      closeOnHardwareBackPress={!isLoading}
       modalProps={{
         statusBarTranslucent: true,
         navigationBarTranslucent: true,

@@ -1,11 +1,11 @@
 import styled from 'styled-components/native';
 
-import { colors, radii, sparkleColors, tones, type ToneName } from '../theme';
+import { colors, sparkleColors, tones, type ToneName } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
-import { Column } from './layout';
-import type { Action } from './SectionHeader';
+import { Circle, Column } from './layout';
+import type { Action } from './Touchable';
 import { Sparkle } from './Sparkle';
 
 type EmptyStateProps = {
@@ -30,13 +30,13 @@ export function EmptyState({
   return (
     <Container $gap={16} $justify="center">
       <Column $gap={8} $align="center">
-        <Halo $size={160} $fill={tint}>
-          <Halo $size={110} $fill={soft}>
+        <Circle $size={160} $fill={tint}>
+          <Circle $size={110} $fill={soft}>
             <Icon name={icon} size={56} color={text} />
-          </Halo>
+          </Circle>
           <Sparkle color={sparkleColors.gold} size={26} left={134} top={12} />
           <Sparkle color={sparkleColors.rose} size={16} left={0} top={120} />
-        </Halo>
+        </Circle>
         <Title role="heading" variant="heading" isCentered>
           {title}
         </Title>
@@ -55,15 +55,6 @@ export function EmptyState({
 const Container = styled(Column)`
   flex-grow: 1;
   padding: 16px;
-`;
-
-const Halo = styled.View<{ $size: number; $fill: string }>`
-  width: ${({ $size }) => $size}px;
-  height: ${({ $size }) => $size}px;
-  align-items: center;
-  justify-content: center;
-  border-radius: ${radii.round}px;
-  background-color: ${({ $fill }) => $fill};
 `;
 
 const Title = styled(AppText)`

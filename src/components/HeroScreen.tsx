@@ -12,7 +12,7 @@ type HeroScreenProps = {
   /** Stays at the top while the rest scrolls. */
   bar: ReactNode;
   hero?: ReactNode;
-  /** Pulls the first card up over the indigo. */
+  /** Offsets the content upwards by `CARD_OVERLAP`, over the header. */
   isOverlapping?: boolean;
   footer?: ReactNode;
   children: ReactNode;
@@ -72,7 +72,7 @@ const IndigoArea = styled(Column)`
 `;
 
 const Hero = styled(IndigoArea)<{ $bottomPadding: number }>`
-  padding: 0px ${SCREEN_GUTTER}px ${({ $bottomPadding }) => $bottomPadding}px;
+  padding: 4px ${SCREEN_GUTTER}px ${({ $bottomPadding }) => $bottomPadding}px;
   border-bottom-left-radius: ${radii.header}px;
   border-bottom-right-radius: ${radii.header}px;
 `;
@@ -86,21 +86,21 @@ const OverscrollFill = styled.View`
   background-color: ${colors.primary};
 `;
 
-const Circle = styled.View`
+const DecorativeCircle = styled.View`
   position: absolute;
   border-radius: ${radii.round}px;
   background-color: ${colors.overlayFaint};
 `;
 
 /** Drawn in the bar and again in the hero, `$offset` higher, so that the two parts join. */
-const LargeCircle = styled(Circle)<{ $offset: number }>`
+const LargeCircle = styled(DecorativeCircle)<{ $offset: number }>`
   top: ${({ $offset }) => -70 - $offset}px;
   right: -80px;
   width: 240px;
   height: 240px;
 `;
 
-const SmallCircle = styled(Circle)`
+const SmallCircle = styled(DecorativeCircle)`
   bottom: -96px;
   left: -60px;
   width: 160px;

@@ -1,7 +1,8 @@
-import styled from 'styled-components/native';
+import { StyleSheet } from 'react-native';
 
-import { colors, MIN_TOUCH_SIZE, radii } from '../theme';
+import { colors, MIN_TOUCH_SIZE } from '../theme';
 import { Icon, type IconName } from './Icon';
+import { Circle } from './layout';
 import { Touchable } from './Touchable';
 
 type IconButtonProps = {
@@ -27,25 +28,18 @@ export function IconButton({
   isRepeatable,
 }: IconButtonProps) {
   return (
-    <Container
+    <Touchable
       aria-label={label}
       disabled={isDisabled}
       isRepeatable={isRepeatable}
       onPress={onPress}
-      $fill={fill}
-      $size={size}
+      style={isDisabled && styles.disabled}
     >
-      <Icon name={icon} size={24} color={color} />
-    </Container>
+      <Circle $size={size} $fill={fill}>
+        <Icon name={icon} size={24} color={color} />
+      </Circle>
+    </Touchable>
   );
 }
 
-const Container = styled(Touchable)<{ $fill: string; $size: number }>`
-  width: ${({ $size }) => $size}px;
-  height: ${({ $size }) => $size}px;
-  align-items: center;
-  justify-content: center;
-  border-radius: ${radii.round}px;
-  background-color: ${({ $fill }) => $fill};
-  opacity: ${({ disabled }) => (disabled ? 0.35 : 1)};
-`;
+const styles = StyleSheet.create({ disabled: { opacity: 0.35 } });

@@ -1,22 +1,9 @@
 import styled from 'styled-components/native';
 
-import type { ChapterStatus, Difficulty } from '../store/api';
 import { radii, tones, type Tone } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Row } from './layout';
-
-export const difficultyDetails = {
-  easy: { label: 'Easy', tone: tones.success },
-  medium: { label: 'Medium', tone: tones.warning },
-  hard: { label: 'Hard', tone: tones.danger },
-} satisfies Record<Difficulty, PillProps>;
-
-export const statusDetails = {
-  not_started: { label: 'Not started', tone: tones.neutral },
-  in_progress: { label: 'In progress', tone: tones.warning },
-  ready: { label: 'Ready', tone: tones.success },
-} satisfies Record<ChapterStatus, PillProps>;
 
 type PillProps = {
   label: string;

@@ -2,7 +2,7 @@ import { useAppSelector } from '../store/hooks';
 import { selectIsOnline } from '../store/selectors';
 import { describeError } from '../utils/errors';
 import { EmptyState } from './EmptyState';
-import type { Action } from './SectionHeader';
+import type { Action } from './Touchable';
 import { ListSkeleton } from './Skeleton';
 
 export type QueryStatus = {

@@ -47,7 +47,7 @@ export function ScrollContent(
   );
 }
 
-/** The white bar that keeps a screen's main action under the thumb. */
+/** The fixed bottom bar that holds a screen's main action, above the bottom inset. */
 export function Footer({ children }: { children: ReactNode }) {
   const { bottom } = useSafeAreaInsets();
   return (

@@ -14,11 +14,11 @@ import { Screen, useContentStyle } from './Screen';
 import { GroupLabel } from './SectionHeader';
 import { TopBar } from './TopBar';
 
-export type SearchFilter = { query: string; subject: Subject | null };
+type SearchFilter = { query: string; subject: Subject | null };
 
 export const EMPTY_FILTER: SearchFilter = { query: '', subject: null };
 
-export type SearchGroup = { title: string; rows: ReactElement[] };
+type SearchGroup = { title: string; rows: ReactElement[] };
 
 type SearchModalProps = {
   title: string;

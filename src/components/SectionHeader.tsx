@@ -1,11 +1,10 @@
 import styled from 'styled-components/native';
 
-import { colors, MIN_TOUCH_SIZE } from '../theme';
+import { colors } from '../theme';
 import { AppText } from './AppText';
 import { Row } from './layout';
-import { Touchable } from './Touchable';
-
-export type Action = { label: string; onPress: () => void };
+import { TextLink } from './TextLink';
+import type { Action } from './Touchable';
 
 export function SectionHeader({
   title,
@@ -35,25 +34,6 @@ export function GroupLabel({ title }: { title: string }) {
   );
 }
 
-/** A text-only action whose touch area is taller than the line it sits in. */
-export function TextLink({ label, onPress }: Action) {
-  return (
-    <LinkArea onPress={onPress}>
-      <AppText isBold color={colors.primaryText}>
-        {label}
-      </AppText>
-    </LinkArea>
-  );
-}
-
 const Container = styled(Row)`
   margin: 4px 4px -2px;
-`;
-
-const LinkArea = styled(Touchable)`
-  min-width: ${MIN_TOUCH_SIZE}px;
-  min-height: ${MIN_TOUCH_SIZE}px;
-  margin: -10px 0px;
-  align-items: center;
-  justify-content: center;
 `;

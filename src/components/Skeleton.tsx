@@ -1,26 +1,15 @@
-import { useEffect } from 'react';
 import type { DimensionValue } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
+import { usePulseStyle } from '../hooks/usePulseStyle';
 import { CARD_GAP, colors, radii } from '../theme';
 import { Card } from './Card';
 import { Column, Row } from './layout';
 
-const PULSE_MS = 800;
-
 type SkeletonProps = { width?: DimensionValue; height?: number };
 
 export function Skeleton({ width = '100%', height = 16 }: SkeletonProps) {
-  const opacity = useSharedValue(1);
-  useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.55, { duration: PULSE_MS }), -1, true));
-  }, [opacity]);
-  const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  const pulse = usePulseStyle(0.55);
   const shape = {
     width,
     height,

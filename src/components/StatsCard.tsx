@@ -4,7 +4,7 @@ import { Card } from './Card';
 import { Icon } from './Icon';
 import { Column, Row } from './layout';
 
-export type Stat = { label: string; value: string; hasFlame?: boolean };
+type Stat = { label: string; value: string; hasFlame?: boolean };
 
 export function StatsCard({ stats }: { stats: Stat[] }) {
   return (

@@ -15,6 +15,7 @@ export function SyncBanner({ query }: { query?: QueryStatus }) {
   const hasStorageFailed = useAppSelector(
     state => state.device.hasStorageFailed,
   );
+  const isDateRejected = useAppSelector(state => state.device.isDateRejected);
   const answerCount = useAppSelector(selectUnsyncedAnswerCount);
   const isSyncDelayed = useHasElapsed(SYNC_GRACE_MS, answerCount > 0);
   const waitingMessage = `${formatCount(answerCount, 'answer')} waiting to sync.`;
@@ -34,6 +35,15 @@ export function SyncBanner({ query }: { query?: QueryStatus }) {
         tone="warning"
         icon="wifi-off"
         message={`You're offline. ${answerCount > 0 ? waitingMessage : 'Notes and revision still work.'}`}
+      />
+    );
+  }
+  if (isDateRejected && answerCount > 0) {
+    return (
+      <Banner
+        tone="warning"
+        icon="calendar-alert"
+        message={`This phone's date looks wrong. ${waitingMessage}`}
       />
     );
   }

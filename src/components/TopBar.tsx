@@ -19,7 +19,7 @@ type TopBarProps = {
   /** Defaults to going back. */
   onLeadingPress?: () => void;
   isInverse?: boolean;
-  /** Takes the title's place. */
+  /** Content for the middle of the bar, for screens without a `title`. */
   center?: ReactNode;
   trailing?: ReactNode;
 };

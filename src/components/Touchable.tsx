@@ -6,8 +6,14 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import styled from 'styled-components/native';
+
+import { MIN_TOUCH_SIZE, type Spacing } from '../theme';
 
 const DOUBLE_TAP_WINDOW_MS = 350;
+
+/** A labelled thing to do, which the receiving component draws as a button or a link. */
+export type Action = { label: string; onPress: () => void };
 
 export type TouchableProps = Omit<
   PressableProps,
@@ -49,6 +55,14 @@ export function Touchable({
     />
   );
 }
+
+/** A row of content that is one control. */
+export const TouchableRow = styled(Touchable)<{ $gap: Spacing }>`
+  flex-direction: row;
+  align-items: center;
+  gap: ${({ $gap }) => $gap}px;
+  min-height: ${MIN_TOUCH_SIZE}px;
+`;
 
 const styles = StyleSheet.create({
   pressed: { opacity: 0.75, transform: [{ scale: 0.985 }] },

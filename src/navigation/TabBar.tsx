@@ -20,11 +20,11 @@ const TAB_ICONS: Record<keyof TabParams, IconName> = {
 type TabProps = {
   name: keyof TabParams;
   isFocused: boolean;
-  hasNews: boolean;
+  hasIndicator: boolean;
   onPress: () => void;
 };
 
-function Tab({ name, isFocused, hasNews, onPress }: TabProps) {
+function Tab({ name, isFocused, hasIndicator, onPress }: TabProps) {
   const color = isFocused ? colors.primaryText : colors.textSecondary;
   const iconScale = useAnimatedStyle(() => ({
     transform: [
@@ -40,7 +40,7 @@ function Tab({ name, isFocused, hasNews, onPress }: TabProps) {
     <TabButton
       role="tab"
       aria-selected={isFocused}
-      aria-label={hasNews ? `${name}, new report` : name}
+      aria-label={hasIndicator ? `${name}, new report` : name}
       isRepeatable
       onPress={onPress}
     >
@@ -48,7 +48,7 @@ function Tab({ name, isFocused, hasNews, onPress }: TabProps) {
         <Animated.View style={iconScale}>
           <Icon name={TAB_ICONS[name]} color={color} />
         </Animated.View>
-        {hasNews && <NewsDot />}
+        {hasIndicator && <UnreadIndicator />}
       </IconPill>
       <AppText
         variant="caption"
@@ -71,7 +71,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           key={key}
           name={name as keyof TabParams}
           isFocused={index === state.index}
-          hasNews={name === 'Reports' && hasUnreadReport}
+          hasIndicator={name === 'Reports' && hasUnreadReport}
           onPress={() => navigation.navigate(name, params)}
         />
       ))}
@@ -98,7 +98,7 @@ const IconPill = styled.View<{ $isFocused: boolean }>`
   background-color: ${({ $isFocused }) => ($isFocused ? colors.primaryTint : colors.transparent)};
 `;
 
-const NewsDot = styled.View`
+const UnreadIndicator = styled.View`
   position: absolute;
   top: 2px;
   right: 10px;

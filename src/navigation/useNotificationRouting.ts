@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { useServices } from '../hooks/useServices';
+import type { NotificationId } from '../services/types';
 import { addDays, getWeekStart, toLocalDate } from '../utils/dates';
 
 /** Opens last week's report for the weekly notification, and Home for the daily reminder. */
@@ -14,7 +15,7 @@ export function useNotificationRouting() {
       notifications.subscribeToPress(notificationId => {
         const week = addDays(getWeekStart(toLocalDate(clock.now())), -7);
         const tab =
-          notificationId === 'weekly-report'
+          notificationId === ('weekly-report' satisfies NotificationId)
             ? ({ screen: 'Reports', params: { week } } as const)
             : ({ screen: 'Home' } as const);
         navigation.navigate('Tabs', tab, { pop: true });

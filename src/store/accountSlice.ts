@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { ReminderSettings } from '../utils/notificationSchedule';
 import type { Account } from './api';
-import { signedIn, signedOut } from './authEvents';
+import { signedIn, signedOut } from './accountEvents';
 
 type AccountState = {
   parent: Account | null;

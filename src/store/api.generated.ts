@@ -1,6 +1,6 @@
-import { baseApi as api } from "./baseApi";
+import { baseApi as api } from './baseApi';
 const injectedRtkApi = api.injectEndpoints({
-  endpoints: (build) => ({
+  endpoints: build => ({
     getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
       query: () => ({ url: `/health` }),
     }),
@@ -11,9 +11,9 @@ const injectedRtkApi = api.injectEndpoints({
       RequestSignInCodeApiResponse,
       RequestSignInCodeApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/auth/code`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.signInCodeRequest,
       }),
     }),
@@ -21,9 +21,9 @@ const injectedRtkApi = api.injectEndpoints({
       VerifySignInCodeApiResponse,
       VerifySignInCodeApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/auth/verify`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.signInCodeVerification,
       }),
     }),
@@ -31,62 +31,62 @@ const injectedRtkApi = api.injectEndpoints({
       SignInWithGoogleApiResponse,
       SignInWithGoogleApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/auth/google`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.googleSignInRequest,
       }),
     }),
     signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
-      query: () => ({ url: `/auth/sign-out`, method: "POST" }),
+      query: () => ({ url: `/auth/sign-out`, method: 'POST' }),
     }),
     deleteAccountData: build.mutation<
       DeleteAccountDataApiResponse,
       DeleteAccountDataApiArg
     >({
-      query: () => ({ url: `/account/data`, method: "DELETE" }),
+      query: () => ({ url: `/account/data`, method: 'DELETE' }),
     }),
     listChildren: build.query<ListChildrenApiResponse, ListChildrenApiArg>({
       query: () => ({ url: `/children` }),
     }),
     createChild: build.mutation<CreateChildApiResponse, CreateChildApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/children`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.newChild,
       }),
     }),
     updateChild: build.mutation<UpdateChildApiResponse, UpdateChildApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/children/${queryArg.id}`,
-        method: "PATCH",
+        method: 'PATCH',
         body: queryArg.childUpdate,
       }),
     }),
     deleteChild: build.mutation<DeleteChildApiResponse, DeleteChildApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/children/${queryArg.id}`,
-        method: "DELETE",
+        method: 'DELETE',
       }),
     }),
     getChapterNotes: build.query<
       GetChapterNotesApiResponse,
       GetChapterNotesApiArg
     >({
-      query: (queryArg) => ({ url: `/chapters/${queryArg.id}` }),
+      query: queryArg => ({ url: `/chapters/${queryArg.id}` }),
     }),
     createSession: build.mutation<
       CreateSessionApiResponse,
       CreateSessionApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/sessions`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.newSession,
       }),
     }),
     listSessions: build.query<ListSessionsApiResponse, ListSessionsApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/sessions`,
         params: {
           childId: queryArg.childId,
@@ -94,15 +94,15 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     getSession: build.query<GetSessionApiResponse, GetSessionApiArg>({
-      query: (queryArg) => ({ url: `/sessions/${queryArg.id}` }),
+      query: queryArg => ({ url: `/sessions/${queryArg.id}` }),
     }),
     recordAttempts: build.mutation<
       RecordAttemptsApiResponse,
       RecordAttemptsApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/sessions/${queryArg.id}/attempts`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.attemptBatch,
       }),
     }),
@@ -110,9 +110,9 @@ const injectedRtkApi = api.injectEndpoints({
       SubmitSessionApiResponse,
       SubmitSessionApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/sessions/${queryArg.id}/submit`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.submission,
       }),
     }),
@@ -120,9 +120,9 @@ const injectedRtkApi = api.injectEndpoints({
       GenerateQuestionsApiResponse,
       GenerateQuestionsApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/questions/generate`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.generationRequest,
       }),
     }),
@@ -130,9 +130,9 @@ const injectedRtkApi = api.injectEndpoints({
       OpenTutorThreadApiResponse,
       OpenTutorThreadApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/tutor/threads`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.tutorThreadRequest,
       }),
     }),
@@ -140,9 +140,9 @@ const injectedRtkApi = api.injectEndpoints({
       SendTutorMessageApiResponse,
       SendTutorMessageApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/tutor`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.tutorMessage,
       }),
     }),
@@ -150,14 +150,14 @@ const injectedRtkApi = api.injectEndpoints({
       ReportContentApiResponse,
       ReportContentApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/content-reports`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.contentReport,
       }),
     }),
     getProgress: build.query<GetProgressApiResponse, GetProgressApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/progress`,
         params: {
           childId: queryArg.childId,
@@ -168,14 +168,14 @@ const injectedRtkApi = api.injectEndpoints({
       MarkNotesReadApiResponse,
       MarkNotesReadApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/chapters/${queryArg.id}/read`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.notesRead,
       }),
     }),
     listActivity: build.query<ListActivityApiResponse, ListActivityApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/activity`,
         params: {
           childId: queryArg.childId,
@@ -187,14 +187,14 @@ const injectedRtkApi = api.injectEndpoints({
       RecordActivityApiResponse,
       RecordActivityApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/activity`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.activityVisit,
       }),
     }),
     getRevision: build.query<GetRevisionApiResponse, GetRevisionApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/revision`,
         params: {
           childId: queryArg.childId,
@@ -205,7 +205,7 @@ const injectedRtkApi = api.injectEndpoints({
       GetWeeklyReportApiResponse,
       GetWeeklyReportApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/reports`,
         params: {
           childId: queryArg.childId,
@@ -223,9 +223,9 @@ const injectedRtkApi = api.injectEndpoints({
       MarkNotificationReadApiResponse,
       MarkNotificationReadApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/notifications/${queryArg.id}/read`,
-        method: "POST",
+        method: 'POST',
       }),
     }),
   }),
@@ -363,28 +363,28 @@ export type MarkNotificationReadApiArg = {
   id: string;
 };
 export type Health = {
-  status: "ok";
+  status: 'ok';
 };
 export type ErrorCode =
-  | "invalid_request"
-  | "payload_too_large"
-  | "unauthorized"
-  | "not_found"
-  | "internal_error"
-  | "service_unavailable"
-  | "invalid_code"
-  | "code_expired"
-  | "too_many_code_attempts"
-  | "rate_limited"
-  | "mail_unavailable"
-  | "invalid_google_token"
-  | "email_code_required"
-  | "child_limit_reached"
-  | "generation_failed"
-  | "generation_limit_reached"
-  | "model_unavailable"
-  | "tutor_turn_limit_reached"
-  | "tutor_daily_limit_reached";
+  | 'invalid_request'
+  | 'payload_too_large'
+  | 'unauthorized'
+  | 'not_found'
+  | 'internal_error'
+  | 'service_unavailable'
+  | 'invalid_code'
+  | 'code_expired'
+  | 'too_many_code_attempts'
+  | 'rate_limited'
+  | 'mail_unavailable'
+  | 'invalid_google_token'
+  | 'email_code_required'
+  | 'child_limit_reached'
+  | 'generation_failed'
+  | 'generation_limit_reached'
+  | 'model_unavailable'
+  | 'tutor_turn_limit_reached'
+  | 'tutor_daily_limit_reached';
 export type ApiError = {
   error: {
     code: ErrorCode;
@@ -441,18 +441,18 @@ export type ChapterNotes = {
   chapterId: string;
   markdownBlocks: string[];
 };
-export type SessionKind = "practice" | "test" | "revision";
-export type Difficulty = "easy" | "medium" | "hard";
+export type SessionKind = 'practice' | 'test' | 'revision';
+export type Difficulty = 'easy' | 'medium' | 'hard';
 export type QuestionFormat =
-  | "direct"
-  | "word_problem"
-  | "statements"
-  | "assertion_reason"
-  | "matching"
-  | "fill_in_blank"
-  | "odd_one_out"
-  | "passage"
-  | "data_table";
+  | 'direct'
+  | 'word_problem'
+  | 'statements'
+  | 'assertion_reason'
+  | 'matching'
+  | 'fill_in_blank'
+  | 'odd_one_out'
+  | 'passage'
+  | 'data_table';
 export type Question = {
   id: string;
   chapterId: string;
@@ -484,7 +484,7 @@ export type Session = {
   chapterIds: string[];
   count: number;
   timed: boolean;
-  status: "generating" | "active" | "submitted" | "abandoned";
+  status: 'generating' | 'active' | 'submitted' | 'abandoned';
   styleOlympiadId: string | null;
   startedAt: string;
   submittedAt: string | null;
@@ -503,14 +503,14 @@ export type NewSession =
       id: string;
       childId: string;
       startedAt: string;
-      kind: "practice";
+      kind: 'practice';
       chapterId: string;
     }
   | {
       id: string;
       childId: string;
       startedAt: string;
-      kind: "test";
+      kind: 'test';
       chapterIds: string[];
       count: number;
       mix: Mix;
@@ -520,7 +520,7 @@ export type NewSession =
       id: string;
       childId: string;
       startedAt: string;
-      kind: "revision";
+      kind: 'revision';
       questionIds: string[];
     };
 export type SessionSummary = {
@@ -549,7 +549,7 @@ export type GenerationRequest = {
 };
 export type TutorTurn = {
   id: string;
-  role: "student" | "tutor";
+  role: 'student' | 'tutor';
   text: string;
   at: string;
 };
@@ -575,7 +575,7 @@ export type TutorMessage = {
   isLeftBlank?: boolean;
 };
 export type ReportReason =
-  "wrong_answer" | "unclear" | "off_syllabus" | "inappropriate";
+  'wrong_answer' | 'unclear' | 'off_syllabus' | 'inappropriate';
 export type ContentReport = {
   id: string;
   childId: string;
@@ -596,7 +596,7 @@ export type DailyActivity = {
   questionCount: number;
   countsForStreak: boolean;
 };
-export type ChapterStatus = "not_started" | "in_progress" | "ready";
+export type ChapterStatus = 'not_started' | 'in_progress' | 'ready';
 export type ChapterProgress = {
   chapterId: string;
   notesRead: boolean;
@@ -609,18 +609,18 @@ export type ChapterProgress = {
   lastAttemptAt: string | null;
 };
 export type BadgeCode =
-  | "first_practice"
-  | "first_test"
-  | "streak_3"
-  | "streak_7"
-  | "streak_30"
-  | "first_chapter_ready"
-  | "chapters_ready_5"
-  | "correct_100"
-  | "correct_500"
-  | "perfect_test"
-  | "revised_50"
-  | "subjects_5";
+  | 'first_practice'
+  | 'first_test'
+  | 'streak_3'
+  | 'streak_7'
+  | 'streak_30'
+  | 'first_chapter_ready'
+  | 'chapters_ready_5'
+  | 'correct_100'
+  | 'correct_500'
+  | 'perfect_test'
+  | 'revised_50'
+  | 'subjects_5';
 export type Badge = {
   code: BadgeCode;
   earnedAt: string | null;
@@ -642,7 +642,7 @@ export type NotesRead = {
 export type ActivityVisit = {
   id: string;
   childId: string;
-  kind: "notes" | "tutor";
+  kind: 'notes' | 'tutor';
   seconds: number;
   localDate: string;
 };
@@ -652,7 +652,7 @@ export type RevisionItem = {
   question: Question;
 };
 export type Subject =
-  "math" | "science" | "english" | "hindi" | "sst" | "gk" | "reasoning";
+  'math' | 'science' | 'english' | 'hindi' | 'sst' | 'gk' | 'reasoning';
 export type Revision = {
   items: RevisionItem[];
   dueCounts: {
@@ -687,7 +687,7 @@ export type WeeklyReport = {
 };
 export type Notification = {
   id: string;
-  kind: "weekly_report";
+  kind: 'weekly_report';
   weekStart: string;
   createdAt: string;
   readAt: string | null;

@@ -1,4 +1,5 @@
-import { generatedApi } from './api.generated';
+import { badgeDetails } from '../catalog/badges';
+import { generatedApi, type Progress } from './api.generated';
 
 export * from './api.generated';
 
@@ -7,7 +8,14 @@ export const api = generatedApi.enhanceEndpoints({
   addTagTypes: ['Children', 'Learning', 'Notifications'],
   endpoints: {
     listChildren: { providesTags: ['Children'] },
-    getProgress: { providesTags: ['Learning'] },
+    getProgress: {
+      providesTags: ['Learning'],
+      // A newer server may award badges that this version cannot draw.
+      transformResponse: (progress: Progress) => ({
+        ...progress,
+        badges: progress.badges.filter(({ code }) => code in badgeDetails),
+      }),
+    },
     getRevision: { providesTags: ['Learning'] },
     getWeeklyReport: { providesTags: ['Learning'] },
     listActivity: { providesTags: ['Learning'] },

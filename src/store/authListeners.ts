@@ -1,12 +1,12 @@
 import { REMEMBER_REHYDRATED } from 'redux-remember';
 
-import { tokenRejected } from './authEvents';
+import { tokenRejected } from './accountEvents';
 import { authRestored } from './authSlice';
 import { clearAccount } from './authThunks';
 import { clockTicked } from './deviceSlice';
 import { restoreResponses } from './responseCache';
 import type { StartListening } from './rootReducer';
-import { settleSessions } from './sessions/answerThunks';
+import { closeExpiredSessions } from './sessions/expiryThunks';
 import { expiredEntriesDropped } from './sync/syncQueueSlice';
 
 export function listenForAuthChanges(startListening: StartListening) {
@@ -21,7 +21,7 @@ export function listenForAuthChanges(startListening: StartListening) {
       }
       const now = extra.clock.now();
       dispatch(clockTicked({ now }));
-      dispatch(settleSessions());
+      dispatch(closeExpiredSessions());
       dispatch(
         expiredEntriesDropped({
           now,

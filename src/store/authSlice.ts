@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { signedIn, signedOut, type SignOutReason } from './authEvents';
+import { signedIn, signedOut, type SignOutReason } from './accountEvents';
 
 type AuthState = {
   /** False until the stored token and cached responses have been read. */

@@ -8,7 +8,7 @@ import {
 
 import type { Services } from '../services/types';
 import { SECOND_MS } from '../utils/dates';
-import { tokenRejected } from './authEvents';
+import { tokenRejected } from './accountEvents';
 
 /** After this long, a call fails or offers Retry. */
 export const SLOW_CALL_MS = 15 * SECOND_MS;

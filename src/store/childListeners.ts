@@ -1,7 +1,7 @@
 import { childActivated } from './accountSlice';
 import { api, type Child } from './api';
-import { childRemoved } from './authEvents';
-import { removeResponses } from './responseCache';
+import { childRemoved } from './accountEvents';
+import { removeChildResponses } from './responseCache';
 import type { AppThunk, StartListening } from './rootReducer';
 import { selectChildren } from './selectors';
 
@@ -66,7 +66,7 @@ export function listenForChildChanges(startListening: StartListening) {
         : [];
       for (const { id: childId } of removedChildren) {
         dispatch(childRemoved({ childId }));
-        await removeResponses(extra.storage, childId);
+        await removeChildResponses(extra.storage, childId);
       }
     },
   });

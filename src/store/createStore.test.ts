@@ -3,7 +3,7 @@ import { launchApp, pressControls } from '../../test/appDriver';
 import { ATTEMPTS_ROUTE } from '../../test/fakeServer';
 import { createFakeServices } from '../../test/fakeServices';
 import storedValues from '../../test/fixtures/storage-format-1.json';
-import { launchStore } from '../../test/storeDriver';
+import { advanceTime, launchStore } from '../../test/storeDriver';
 
 test('a network status reported while storage is being read is kept', async () => {
   const services = createFakeServices();
@@ -27,6 +27,16 @@ describe('storage format 1', () => {
   test('every stored slice is restored', async () => {
     services.network.setOnline(false);
     expect((await launchStore(services)).getState()).toMatchObject(storedState);
+  });
+
+  test('a read that fails at launch is repeated, and nothing is overwritten', async () => {
+    services.network.setOnline(false);
+    jest
+      .spyOn(services.storage, 'getItem')
+      .mockRejectedValueOnce(new Error('Database locked'));
+    const store = await launchStore(services);
+    await advanceTime(3000);
+    expect(store.getState()).toMatchObject(storedState);
   });
 
   test('the stored queue is sent', async () => {

@@ -9,15 +9,16 @@ import type { Services } from '../services/types';
 import { api } from './api';
 import { listenForAuthChanges } from './authListeners';
 import { listenForChildChanges } from './childListeners';
-import { storageFailed } from './deviceSlice';
+import { storageStatusChanged } from './deviceSlice';
 import { listenForReminderChanges } from './reminderListeners';
 import { listenForResponses } from './responseCache';
+import { createRetryingDriver } from './retryingDriver';
 import { rootReducer, type AppDispatch, type RootState } from './rootReducer';
 import { listenForSyncWork } from './sync/syncListeners';
 
 const PERSISTED_SLICES: (keyof RootState)[] = [
   'account',
-  'childMemory',
+  'childLocalState',
   'sessions',
   'syncQueue',
 ];
@@ -49,6 +50,10 @@ export function createStore(services: Services) {
   listenForResponses(listeners.startListening);
   listenForSyncWork(listeners.startListening);
 
+  const driver = createRetryingDriver(services.storage, hasFailed => {
+    store.dispatch(storageStatusChanged({ hasFailed }));
+  });
+
   const store = configureStore({
     reducer: reduceWithRehydration,
     middleware: getDefaultMiddleware =>
@@ -62,12 +67,12 @@ export function createStore(services: Services) {
         .concat(api.middleware),
     enhancers: getDefaultEnhancers =>
       getDefaultEnhancers().prepend(
-        rememberEnhancer(services.storage, PERSISTED_SLICES, {
+        rememberEnhancer(driver, PERSISTED_SLICES, {
           prefix: PERSISTED_STATE_PREFIX,
           // One value, so that an answer and its sync entry are written atomically.
           persistWholeStore: true,
           errorHandler: () => {
-            store.dispatch(storageFailed());
+            store.dispatch(storageStatusChanged({ hasFailed: true }));
           },
         }),
       ),

@@ -1,11 +1,15 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { entryRedated, entryRemoved } from './sync/syncQueueSlice';
+
 const initialState = {
   isOnline: true,
   isForeground: true,
   /** Epoch milliseconds, updated each minute and on return to the foreground. */
   now: 0,
   hasStorageFailed: false,
+  /** True while the server refuses queued writes because of their dates. */
+  isDateRejected: false,
 };
 
 export const deviceSlice = createSlice({
@@ -24,11 +28,22 @@ export const deviceSlice = createSlice({
     clockTicked(state, { payload }: PayloadAction<{ now: number }>) {
       state.now = payload.now;
     },
-    storageFailed(state) {
-      state.hasStorageFailed = true;
+    storageStatusChanged(
+      state,
+      { payload }: PayloadAction<{ hasFailed: boolean }>,
+    ) {
+      state.hasStorageFailed = payload.hasFailed;
     },
   },
+  extraReducers: builder =>
+    builder
+      .addCase(entryRedated, state => ({ ...state, isDateRejected: true }))
+      .addCase(entryRemoved, state => ({ ...state, isDateRejected: false })),
 });
 
-export const { networkChanged, foregroundChanged, clockTicked, storageFailed } =
-  deviceSlice.actions;
+export const {
+  networkChanged,
+  foregroundChanged,
+  clockTicked,
+  storageStatusChanged,
+} = deviceSlice.actions;

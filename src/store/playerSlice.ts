@@ -1,34 +1,28 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { signedOut } from './authEvents';
+import { signedOut } from './accountEvents';
 
-/** The state of fetching one session's questions. */
-export type Delivery =
-  { status: 'loading' } | { status: 'failed'; error: unknown };
+/** The state of fetching one session's questions. `runId` identifies the one loop that may continue. */
+type Delivery =
+  { status: 'loading'; runId: string } | { status: 'failed'; error: unknown };
 
 type PlayerState = {
   isOpen: boolean;
   deliveryBySessionId: Record<string, Delivery>;
-  tutorDraftByThreadKey: Record<string, string>;
 };
 
-const initialState: PlayerState = {
-  isOpen: false,
-  deliveryBySessionId: {},
-  tutorDraftByThreadKey: {},
-};
+const initialState: PlayerState = { isOpen: false, deliveryBySessionId: {} };
 
-/** Player and Tutor state that outlives a screen but not the process. */
+/** Player state that is not persisted. */
 export const playerSlice = createSlice({
   name: 'player',
   initialState,
   reducers: {
-    playerVisibilityChanged(
-      state,
-      { payload }: PayloadAction<{ isOpen: boolean }>,
-    ) {
-      state.isOpen = payload.isOpen;
+    playerOpened(state) {
+      state.isOpen = true;
     },
+    /** Also ends the delivery loops, which resume when their session next opens. */
+    playerClosed: () => initialState,
     deliveryChanged(
       state,
       {
@@ -41,26 +35,9 @@ export const playerSlice = createSlice({
         delete state.deliveryBySessionId[payload.sessionId];
       }
     },
-    tutorDraftSaved(
-      state,
-      { payload }: PayloadAction<{ threadKey: string; draft: string }>,
-    ) {
-      state.tutorDraftByThreadKey[payload.threadKey] = payload.draft;
-    },
-    /** Returns an unsent message to the input, unless the child has typed something else since. */
-    tutorDraftRestored(
-      state,
-      { payload }: PayloadAction<{ threadKey: string; draft: string }>,
-    ) {
-      state.tutorDraftByThreadKey[payload.threadKey] ||= payload.draft;
-    },
   },
   extraReducers: builder => builder.addCase(signedOut, () => initialState),
 });
 
-export const {
-  playerVisibilityChanged,
-  deliveryChanged,
-  tutorDraftSaved,
-  tutorDraftRestored,
-} = playerSlice.actions;
+export const { playerOpened, playerClosed, deliveryChanged } =
+  playerSlice.actions;

@@ -2,7 +2,7 @@ import { isAnyOf } from '@reduxjs/toolkit';
 
 import { buildNotificationSchedule } from '../utils/notificationSchedule';
 import { remindersChanged } from './accountSlice';
-import { signedOut } from './authEvents';
+import { signedOut } from './accountEvents';
 import { authRestored } from './authSlice';
 import type { StartListening } from './rootReducer';
 

@@ -2,24 +2,55 @@ import { isAnyOf } from '@reduxjs/toolkit';
 
 import type { KeyValueStorage } from '../services/types';
 import { api } from './api';
-import type { AppThunk, StartListening } from './rootReducer';
+import type { AppThunk, RootState, StartListening } from './rootReducer';
 
 const KEY_PREFIX = 'response:1:';
+const NOTES_KEY_PREFIX = 'notes:1:';
 
 type CacheEntry = Parameters<typeof api.util.upsertQueryEntries>[0][number];
 
 /** The reads behind the tabs. Each response has its own storage key, which keeps values small. */
+const CACHED_ENDPOINTS = [
+  api.endpoints.listChildren,
+  api.endpoints.getProgress,
+  api.endpoints.getRevision,
+  api.endpoints.getWeeklyReport,
+  api.endpoints.listActivity,
+  api.endpoints.listSessions,
+];
+
 const isCacheableResponse = isAnyOf(
-  api.endpoints.listChildren.matchFulfilled,
-  api.endpoints.getProgress.matchFulfilled,
-  api.endpoints.getRevision.matchFulfilled,
-  api.endpoints.getWeeklyReport.matchFulfilled,
-  api.endpoints.listActivity.matchFulfilled,
-  api.endpoints.listSessions.matchFulfilled,
+  ...CACHED_ENDPOINTS.map(endpoint => endpoint.matchFulfilled),
 );
 
-async function listCacheKeys(storage: KeyValueStorage): Promise<string[]> {
-  return (await storage.getAllKeys()).filter(key => key.startsWith(KEY_PREFIX));
+/** The cached endpoints' responses that `previousState` holds and `state` does not. */
+function listEvictedEntries(
+  state: RootState,
+  previousState: RootState,
+): CacheEntry[] {
+  return Object.entries(previousState.api.queries).flatMap(([key, query]) => {
+    const isCached = CACHED_ENDPOINTS.some(
+      ({ name }) => name === query?.endpointName,
+    );
+    if (!isCached || query?.data === undefined || key in state.api.queries) {
+      return [];
+    }
+    return [
+      {
+        endpointName: query.endpointName,
+        arg: query.originalArgs,
+        value: query.data as unknown,
+      } as CacheEntry,
+    ];
+  });
+}
+
+async function listKeys(
+  storage: KeyValueStorage,
+  ...prefixes: string[]
+): Promise<string[]> {
+  const keys = await storage.getAllKeys();
+  return keys.filter(key => prefixes.some(prefix => key.startsWith(prefix)));
 }
 
 /** An unreadable entry is a cache miss: the response is fetched again. */
@@ -50,12 +81,25 @@ export function listenForResponses(startListening: StartListening) {
       );
     },
   });
+
+  // RTK Query evicts a stale response that no screen shows, such as a sibling's. Offline, it is the only copy.
+  startListening({
+    predicate: (_action, state, previousState) =>
+      state.auth.token !== null &&
+      state.api.queries !== previousState.api.queries,
+    effect: (_action, { dispatch, getState, getOriginalState }) => {
+      const evictedEntries = listEvictedEntries(getState(), getOriginalState());
+      if (evictedEntries.length > 0) {
+        dispatch(api.util.upsertQueryEntries(evictedEntries));
+      }
+    },
+  });
 }
 
 /** Fills the API cache from storage, so that screens draw before the network answers. */
 export function restoreResponses(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { storage }) => {
-    const keys = await listCacheKeys(storage);
+    const keys = await listKeys(storage, KEY_PREFIX).catch(() => []);
     const entries = await Promise.all(keys.map(key => readEntry(storage, key)));
     dispatch(
       api.util.upsertQueryEntries(entries.filter(entry => entry !== null)),
@@ -63,8 +107,21 @@ export function restoreResponses(): AppThunk<Promise<void>> {
   };
 }
 
-/** Removes the stored responses of one child, or all of them when `childId` is omitted. */
-export async function removeResponses(storage: KeyValueStorage, childId = '') {
-  const keys = await listCacheKeys(storage);
+/** Stored with the responses, so that sign-out removes it, but read only when its chapter opens. */
+export function getNotesStorageKey(chapterId: string): string {
+  return `${NOTES_KEY_PREFIX}${chapterId}`;
+}
+
+export async function removeChildResponses(
+  storage: KeyValueStorage,
+  childId: string,
+) {
+  const keys = await listKeys(storage, KEY_PREFIX);
   await storage.removeMany(keys.filter(key => key.includes(childId)));
+}
+
+export async function removeAllResponses(storage: KeyValueStorage) {
+  await storage.removeMany(
+    await listKeys(storage, KEY_PREFIX, NOTES_KEY_PREFIX),
+  );
 }

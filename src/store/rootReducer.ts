@@ -10,21 +10,23 @@ import type { Services } from '../services/types';
 import { accountSlice } from './accountSlice';
 import { api } from './api';
 import { authSlice } from './authSlice';
-import { childMemorySlice } from './childMemorySlice';
+import { childLocalStateSlice } from './childLocalStateSlice';
 import { deviceSlice } from './deviceSlice';
 import { playerSlice } from './playerSlice';
 import { sessionsSlice } from './sessions/sessionsSlice';
 import { syncQueueSlice } from './sync/syncQueueSlice';
+import { tutorDraftsSlice } from './tutorDraftsSlice';
 
 export const rootReducer = combineSlices(
   api,
   accountSlice,
   authSlice,
-  childMemorySlice,
+  childLocalStateSlice,
   deviceSlice,
   playerSlice,
   sessionsSlice,
   syncQueueSlice,
+  tutorDraftsSlice,
 );
 
 export type RootState = ReturnType<typeof rootReducer>;

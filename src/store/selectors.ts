@@ -23,7 +23,7 @@ export function selectActiveChild(state: RootState): Child | undefined {
 }
 
 export function selectReportedIds(state: RootState, childId: string): string[] {
-  return state.childMemory[childId]?.reportedIds ?? NO_IDS;
+  return state.childLocalState[childId]?.reportedIds ?? NO_IDS;
 }
 
 export type AppPhase =

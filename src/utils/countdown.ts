@@ -9,7 +9,7 @@ import {
 
 export const EXAM_PASSED_MESSAGE = 'Exam passed – set new date';
 
-export type Countdown =
+type Countdown =
   | { phase: 'passed' }
   | { phase: 'today' }
   | { phase: 'upcoming'; days: number; hours: number; minutes: number };
@@ -37,5 +37,8 @@ export function formatDaysUntil(date: LocalDate, today: LocalDate): string {
   if (days < 0) {
     return 'Passed';
   }
-  return ['Today', 'Tomorrow'][days] ?? `${days} days`;
+  if (days === 0) {
+    return 'Today';
+  }
+  return days === 1 ? 'Tomorrow' : `${days} days`;
 }

@@ -3,6 +3,10 @@ import { formatCount } from './text';
 
 export const OFFLINE_MESSAGE = "You're offline – reconnect for new questions.";
 
+export const GOOGLE_FAILURE_MESSAGE =
+  "Google sign-in didn't work. Try again, or use your email.";
+export const INVALID_EMAIL_MESSAGE = "That email address doesn't look right.";
+
 const UNREACHABLE_MESSAGE =
   "We couldn't reach Padak. Check your internet and try again.";
 const GENERIC_MESSAGE = 'Something went wrong at our end. Please try again.';
@@ -12,8 +16,7 @@ const MESSAGES: Partial<Record<ErrorCode, string>> = {
   code_expired: 'That code has expired. Send a new one.',
   too_many_code_attempts: 'Too many wrong tries. Send a new code.',
   mail_unavailable: "We couldn't send the email. Please try again.",
-  invalid_google_token:
-    "Google sign-in didn't work. Try again, or use your email.",
+  invalid_google_token: GOOGLE_FAILURE_MESSAGE,
   email_code_required: 'Please sign in to this account with an emailed code.',
   child_limit_reached:
     'This account already has as many children as it can hold.',
@@ -21,14 +24,14 @@ const MESSAGES: Partial<Record<ErrorCode, string>> = {
   generation_limit_reached:
     "That's all the new questions here for today. Try another chapter, or come back tomorrow.",
   model_unavailable: "The tutor couldn't reply just now.",
-  tutor_busy: 'The tutor is still answering. Try again in a moment.',
+
   tutor_turn_limit_reached: "You've used all your messages for this question.",
   tutor_daily_limit_reached:
     'The tutor is resting for today. Come back tomorrow.',
   not_found: "We couldn't find that. It may have been deleted.",
 };
 
-const DATE_FIELD_PATTERN = /localDate|startedAt/;
+const DEVICE_DATE_FIELD_PATTERN = /localDate|startedAt|answeredAt|submittedAt/;
 
 /** The HTTP status of a failed request, or undefined when no response arrived. */
 export function getHttpStatus(error: unknown): number | undefined {
@@ -42,6 +45,11 @@ export function getApiError(error: unknown): ApiError['error'] | undefined {
   return typeof body?.code === 'string' ? body : undefined;
 }
 
+/** True when the server refused a date that came from the device's clock. */
+export function isDeviceDateError(error: unknown): boolean {
+  return DEVICE_DATE_FIELD_PATTERN.test(getApiError(error)?.field ?? '');
+}
+
 /** Translates a failed request into the user's words. */
 export function describeError(error: unknown): string {
   const apiError = getApiError(error);
@@ -52,9 +60,9 @@ export function describeError(error: unknown): string {
     return `Too many tries. Please wait ${formatWait(apiError.retryAfterSec ?? 60)}.`;
   }
   if (apiError.field === 'email') {
-    return "That email address doesn't look right.";
+    return INVALID_EMAIL_MESSAGE;
   }
-  if (DATE_FIELD_PATTERN.test(apiError.field ?? '')) {
+  if (isDeviceDateError(error)) {
     return "This phone's date looks wrong. Correct it and try again.";
   }
   if (apiError.code === 'invalid_request') {

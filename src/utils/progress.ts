@@ -1,7 +1,9 @@
+import type { Chapter } from '../catalog/chapters';
 import { rules } from '../catalog/rules';
 import type {
   Badge,
   ChapterProgress,
+  ChapterStatus,
   DailyActivity,
   Progress,
   Streak,
@@ -90,4 +92,14 @@ export function listWonBadges(badges: Badge[]): Badge[] {
   return badges
     .filter(({ earnedAt }) => earnedAt !== null)
     .sort((a, b) => (b.earnedAt ?? '').localeCompare(a.earnedAt ?? ''));
+}
+
+export function countChaptersByStatus(
+  chapters: Chapter[],
+  progress: Progress | undefined,
+  status: ChapterStatus,
+): number {
+  return chapters.filter(
+    ({ id }) => findChapterProgress(progress, id)?.status === status,
+  ).length;
 }

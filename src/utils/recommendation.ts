@@ -10,7 +10,7 @@ export type Recommendation = {
   action: 'read' | 'practise';
 };
 
-type Candidate = { chapter: Chapter; stats: ChapterProgress };
+type Candidate = { chapter: Chapter; chapterProgress: ChapterProgress };
 
 /**
  * Picks the most useful of `chapters`: the one nearest to Ready, else one whose notes were read,
@@ -20,54 +20,60 @@ export function recommendChapter(
   chapters: Chapter[],
   progress: Progress | undefined,
 ): Recommendation | undefined {
-  const opened = chapters.flatMap((chapter): Candidate[] => {
-    const stats = findChapterProgress(progress, chapter.id);
-    return stats ? [{ chapter, stats }] : [];
+  const openedChapters = chapters.flatMap((chapter): Candidate[] => {
+    const chapterProgress = findChapterProgress(progress, chapter.id);
+    return chapterProgress ? [{ chapter, chapterProgress }] : [];
   });
 
-  const [nearest] = opened
-    .filter(({ stats }) => stats.status === 'in_progress')
+  const [nearestToReady] = openedChapters
+    .filter(({ chapterProgress }) => chapterProgress.status === 'in_progress')
     .sort(
-      (a, b) => a.stats.correctAnswersToReady - b.stats.correctAnswersToReady,
+      (a, b) =>
+        a.chapterProgress.correctAnswersToReady -
+        b.chapterProgress.correctAnswersToReady,
     );
-  if (nearest) {
+  if (nearestToReady) {
     const remaining = formatCount(
-      nearest.stats.correctAnswersToReady,
+      nearestToReady.chapterProgress.correctAnswersToReady,
       'more right answer',
     );
     return {
-      chapter: nearest.chapter,
+      chapter: nearestToReady.chapter,
       reason: `${remaining} to be Ready`,
       action: 'practise',
     };
   }
 
-  const read = opened.find(({ stats }) => stats.status === 'not_started');
-  if (read) {
+  const readChapter = openedChapters.find(
+    ({ chapterProgress }) => chapterProgress.status === 'not_started',
+  );
+  if (readChapter) {
     return {
-      chapter: read.chapter,
+      chapter: readChapter.chapter,
       reason: "You've read the notes. Now try it.",
       action: 'practise',
     };
   }
 
-  const unopened = chapters.find(
+  const unopenedChapter = chapters.find(
     ({ id }) => !findChapterProgress(progress, id),
   );
-  if (unopened) {
+  if (unopenedChapter) {
     const reason =
-      opened.length === 0
+      openedChapters.length === 0
         ? 'A good place to start'
         : 'The next chapter for your exam';
-    return { chapter: unopened, reason, action: 'read' };
+    return { chapter: unopenedChapter, reason, action: 'read' };
   }
 
-  const [oldest] = opened.sort((a, b) =>
-    (a.stats.lastAttemptAt ?? '').localeCompare(b.stats.lastAttemptAt ?? ''),
+  const [leastRecent] = openedChapters.sort((a, b) =>
+    (a.chapterProgress.lastAttemptAt ?? '').localeCompare(
+      b.chapterProgress.lastAttemptAt ?? '',
+    ),
   );
   return (
-    oldest && {
-      chapter: oldest.chapter,
+    leastRecent && {
+      chapter: leastRecent.chapter,
       reason: "It's been the longest since this one",
       action: 'practise',
     }

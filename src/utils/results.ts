@@ -10,7 +10,7 @@ export type ReviewItem = {
   outcome: Outcome;
 };
 
-export type ChapterScore = {
+type ChapterScore = {
   chapterId: string;
   attempted: number;
   correct: number;

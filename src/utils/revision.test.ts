@@ -1,16 +1,16 @@
 import fc from 'fast-check';
 import { buildAttempt, buildRevision } from '../../test/builders';
 import { addDays } from './dates';
-import { buildRevisionAgenda } from './revision';
+import { buildRevisionSchedule } from './revision';
 
 const TODAY = '2027-01-10';
 
-function buildAgenda(revision, { attempts = [], reportedIds = [] } = {}) {
-  return buildRevisionAgenda(revision, { attempts, reportedIds }, TODAY);
+function buildSchedule(revision, { attempts = [], reportedIds = [] } = {}) {
+  return buildRevisionSchedule(revision, { attempts, reportedIds }, TODAY);
 }
 
 test('overdue items are due, and later ones are upcoming', () => {
-  const agenda = buildAgenda(
+  const schedule = buildSchedule(
     buildRevision([
       '2027-01-02',
       TODAY,
@@ -19,8 +19,8 @@ test('overdue items are due, and later ones are upcoming', () => {
       '2027-01-18',
     ]),
   );
-  expect(agenda.dueCount).toBe(2);
-  expect(agenda.upcomingDays.map(({ count }) => count)).toEqual([
+  expect(schedule.dueCount).toBe(2);
+  expect(schedule.upcomingDays.map(({ count }) => count)).toEqual([
     1, 0, 0, 0, 0, 0, 1,
   ]);
 });
@@ -36,7 +36,7 @@ test.each([
 ])(
   'an item that was %s leaves the right number due',
   (_case, localChanges, expectedCount) => {
-    expect(buildAgenda(buildRevision([TODAY]), localChanges).dueCount).toBe(
+    expect(buildSchedule(buildRevision([TODAY]), localChanges).dueCount).toBe(
       expectedCount,
     );
   },
@@ -47,7 +47,7 @@ test('the due count includes items that the server did not send', () => {
     ...buildRevision([TODAY]),
     dueCounts: [{ dueDate: TODAY, subject: 'math', count: 45 }],
   };
-  expect(buildAgenda(revision, { attempts: [buildAttempt()] }).dueCount).toBe(
+  expect(buildSchedule(revision, { attempts: [buildAttempt()] }).dueCount).toBe(
     44,
   );
 });
@@ -64,7 +64,7 @@ test('with every item cached, the due count equals the due list', () => {
       fc.array(dueDateArbitrary),
       fc.array(attemptArbitrary),
       (dueDates, attempts) => {
-        const { dueItems, dueCount } = buildAgenda(buildRevision(dueDates), {
+        const { dueItems, dueCount } = buildSchedule(buildRevision(dueDates), {
           attempts,
         });
         expect(dueItems).toHaveLength(dueCount);

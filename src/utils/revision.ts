@@ -2,7 +2,7 @@ import { getChapter } from '../catalog/chapters';
 import type { Attempt, Revision, RevisionItem, Subject } from '../store/api';
 import { addDays, listDates, type LocalDate } from './dates';
 
-export type RevisionAgenda = {
+export type RevisionSchedule = {
   /** The due items that are on the device, the longest overdue first. */
   dueItems: RevisionItem[];
   /** All due items, including any beyond those that the server sent. */
@@ -12,13 +12,13 @@ export type RevisionAgenda = {
 };
 
 /** What happened on this device, which the cached `Revision` may not reflect yet. */
-export type LocalChanges = { attempts: Attempt[]; reportedIds: string[] };
+type LocalChanges = { attempts: Attempt[]; reportedIds: string[] };
 
 function sumCounts(dueCounts: Revision['dueCounts']): number {
   return dueCounts.reduce((total, { count }) => total + count, 0);
 }
 
-function isSettled(
+function isAnsweredOrReported(
   { question, dueDate }: RevisionItem,
   { attempts, reportedIds }: LocalChanges,
 ): boolean {
@@ -31,23 +31,23 @@ function isSettled(
   );
 }
 
-export function buildRevisionAgenda(
+export function buildRevisionSchedule(
   revision: Revision,
   localChanges: LocalChanges,
   today: LocalDate,
-): RevisionAgenda {
+): RevisionSchedule {
   const cachedDueItems = revision.items.filter(
     ({ dueDate }) => dueDate <= today,
   );
   const dueItems = cachedDueItems.filter(
-    item => !isSettled(item, localChanges),
+    item => !isAnsweredOrReported(item, localChanges),
   );
-  const settledCount = cachedDueItems.length - dueItems.length;
+  const excludedCount = cachedDueItems.length - dueItems.length;
   return {
     dueItems,
     dueCount:
       sumCounts(revision.dueCounts.filter(({ dueDate }) => dueDate <= today)) -
-      settledCount,
+      excludedCount,
     upcomingDays: listDates(addDays(today, 1), 7).map(date => ({
       date,
       count: sumCounts(

@@ -72,3 +72,7 @@ test.each([
 ])('the preview of %j is "%s"', (markdown, expectedText) => {
   expect(toPlainPreview(markdown)).toBe(expectedText);
 });
+
+test('a Devanagari vowel sign is not counted as a character', () => {
+  expect(countCharacters('रिया')).toBe(2);
+});

@@ -15,24 +15,30 @@ export function formatNumber(value: number): string {
   return value.toLocaleString('en-IN');
 }
 
-export function formatPercent(part: number, total: number): string {
-  return `${total === 0 ? 0 : Math.round((100 * part) / total)}%`;
+export function toPercent(part: number, total: number): number {
+  return total === 0 ? 0 : Math.round((100 * part) / total);
 }
 
-/** Counts code points, as the server does, so that an emoji is one character. */
+export function formatPercent(part: number, total: number): string {
+  return `${toPercent(part, total)}%`;
+}
+
+/** Counts as the server counts a name: a combining mark, such as a vowel sign, belongs to its letter. */
 export function countCharacters(text: string): number {
-  return [...text].length;
+  return text.match(/\P{M}/gu)?.length ?? 0;
 }
 
 export function getInitial(name: string): string {
   return ([...name.trim()][0] ?? '').toUpperCase();
 }
 
+export function toAsciiDigits(text: string): string {
+  return text.replace(/[०-९]/g, digit => String('०१२३४५६७८९'.indexOf(digit)));
+}
+
 /** Keeps the digits of `text`, converting Devanagari digits to ASCII. */
 export function extractDigits(text: string): string {
-  return text
-    .replace(/[०-९]/g, digit => String('०१२३४५६७८९'.indexOf(digit)))
-    .replace(/\D/g, '');
+  return toAsciiDigits(text).replace(/\D/g, '');
 }
 
 function splitSearchWords(text: string): string[] {

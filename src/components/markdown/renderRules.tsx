@@ -56,7 +56,7 @@ const CALLOUTS: Record<string, CalloutDetails> = {
   },
 };
 
-export type MarkdownAppearance = {
+type MarkdownAppearance = {
   paragraphVariant: TextVariant;
   /** For lists, passages, and paragraphs that open with a bold label such as "Statement I:". */
   detailVariant: TextVariant;
@@ -104,6 +104,11 @@ function getTextProps(
     isBold: ancestors[0]?.type === 'th',
     isDevanagari: containsDevanagari(getNodeText(textGroup)),
   };
+}
+
+/** A line break inside "3 2/5" would read as two numbers, so its space becomes a no-break space. */
+function joinMixedNumbers(text: string): string {
+  return text.replace(/(\d) (?=\d+\/\d)/g, '$1\u00A0');
 }
 
 const renderChildren: RenderFunction = (node, children) => (
@@ -191,7 +196,7 @@ export function createRenderRules(appearance: MarkdownAppearance): RenderRules {
         {children}
       </AppText>
     ),
-    text: node => node.content,
+    text: node => joinMixedNumbers(node.content),
     bold: (node, _children, [textGroup = node, ...ancestors]) => (
       <AppText
         key={node.key}

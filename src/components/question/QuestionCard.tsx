@@ -1,13 +1,14 @@
 import styled from 'styled-components/native';
 
 import { getChapterTopic } from '../../catalog/chapters';
+import { difficultyDetails } from '../../catalog/labels';
 import type { Question } from '../../store/api';
 import { CARD_GAP } from '../../theme';
 import { Caption } from '../AppText';
 import { Card } from '../Card';
 import { Column, Row } from '../layout';
 import { RichText } from '../markdown/RichText';
-import { difficultyDetails, Pill } from '../Pill';
+import { Pill } from '../Pill';
 import { OptionButton, type OptionState } from './OptionButton';
 
 /** A longer stem is set smaller, so that its options stay in view. */

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
 import { formatChapterNumber, getChapter } from '../../catalog/chapters';
+import { statusDetails } from '../../catalog/labels';
 import { subjectDetails } from '../../catalog/subjects';
 import {
   AppText,
@@ -13,7 +14,6 @@ import {
   HeroText,
   Pill,
   RichText,
-  statusDetails,
   TopBar,
 } from '../../components';
 import { useActiveChild } from '../../hooks/useActiveChild';
@@ -34,11 +34,11 @@ const WORDS_PER_MINUTE = 130;
 
 function describeReading(
   markdown: string,
-  stats: ChapterProgress | undefined,
+  chapterProgress: ChapterProgress | undefined,
 ): string {
   const readingTime = `${Math.ceil(markdown.split(/\s+/).length / WORDS_PER_MINUTE)} min read`;
-  return stats && stats.attempted > 0
-    ? `${readingTime} · ${stats.attempted} answered · ${formatPercent(stats.correct, stats.attempted)} correct`
+  return chapterProgress && chapterProgress.attempted > 0
+    ? `${readingTime} · ${chapterProgress.attempted} answered · ${formatPercent(chapterProgress.correct, chapterProgress.attempted)} correct`
     : readingTime;
 }
 
@@ -55,7 +55,10 @@ export function ChapterScreen({ route }: ScreenProps<'Chapter'>) {
   const dispatch = useAppDispatch();
   const child = useActiveChild();
   const markdown = useChapterNotes(chapter);
-  const stats = findChapterProgress(useProgress().currentData, chapter.id);
+  const chapterProgress = findChapterProgress(
+    useProgress().currentData,
+    chapter.id,
+  );
   const isResuming = useAppSelector(
     state =>
       selectOpenPractice(state, child.id, chapter.id)?.status === 'active',
@@ -81,7 +84,7 @@ export function ChapterScreen({ route }: ScreenProps<'Chapter'>) {
         </AppText>
       )}
       <Caption color={colors.textInverseSecondary}>
-        {describeReading(markdown, stats)}
+        {describeReading(markdown, chapterProgress)}
       </Caption>
     </Column>
   );
@@ -91,7 +94,11 @@ export function ChapterScreen({ route }: ScreenProps<'Chapter'>) {
       bar={
         <TopBar
           isInverse
-          trailing={<Pill {...statusDetails[stats?.status ?? 'not_started']} />}
+          trailing={
+            <Pill
+              {...statusDetails[chapterProgress?.status ?? 'not_started']}
+            />
+          }
         />
       }
       hero={hero}
@@ -105,8 +112,8 @@ export function ChapterScreen({ route }: ScreenProps<'Chapter'>) {
         </Footer>
       }
     >
-      {stats?.status === 'in_progress' && (
-        <Banner icon="flag-outline" message={describeGoal(stats)} />
+      {chapterProgress?.status === 'in_progress' && (
+        <Banner icon="flag-outline" message={describeGoal(chapterProgress)} />
       )}
       <RichText kind="notes" markdown={markdown} />
     </HeroScreen>

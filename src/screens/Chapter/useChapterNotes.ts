@@ -4,11 +4,12 @@ import type { Chapter } from '../../catalog/chapters';
 import { loadBundledNotes } from '../../catalog/notes';
 import { useServices } from '../../hooks/useServices';
 import { useGetChapterNotesQuery } from '../../store/api';
+import { getNotesStorageKey } from '../../store/responseCache';
 
 /** The chapter's Markdown: the server's latest, else the copy last fetched, else the bundled one. */
 export function useChapterNotes(chapter: Chapter): string {
   const { storage } = useServices();
-  const storageKey = `notes:1:${chapter.id}`;
+  const storageKey = getNotesStorageKey(chapter.id);
   const [storedMarkdown, setStoredMarkdown] = useState<string | null>(null);
   const fetchedMarkdown = useGetChapterNotesQuery({
     id: chapter.id,

@@ -17,6 +17,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useDeleteChildMutation } from '../../store/api';
 import { useAppSelector } from '../../store/hooks';
 import { selectChildren } from '../../store/selectors';
+import { describeRefusal } from '../../utils/createFormikValidator';
 import { describeError } from '../../utils/errors';
 import { ChildFields } from './ChildFields';
 import { useChildForm } from './useChildForm';
@@ -36,12 +37,10 @@ export function ChildFormScreen({ route }: ScreenProps<'ChildForm'>) {
   const leaveGuard = useLeaveGuard(form.dirty && !isDone && !isFirstChild);
 
   useEffect(() => {
-    if (isDone && savedChild) {
-      navigation.goBack();
-    } else if (isDone) {
+    if (isDone) {
       navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
     }
-  }, [isDone, savedChild, navigation]);
+  }, [isDone, navigation]);
 
   return (
     <Screen>
@@ -71,7 +70,11 @@ export function ChildFormScreen({ route }: ScreenProps<'ChildForm'>) {
       </ScrollContent>
       <Footer>
         <Column $grow $gap={8}>
-          <InlineError message={save.error && describeError(save.error)} />
+          <InlineError
+            message={
+              describeRefusal(form) ?? (save.error && describeError(save.error))
+            }
+          />
           <Button
             label={savedChild ? 'Save changes' : 'Save and start'}
             isLoading={save.isLoading}

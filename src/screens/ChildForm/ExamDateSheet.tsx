@@ -50,7 +50,7 @@ export function ExamDateSheet({
   );
 }
 
-/** As tall as the longest month, so that the month arrows stay under the thumb. */
+/** The height of a six-week month, so that the pager does not move between months. */
 const SixWeekArea = styled.View`
   min-height: 354px;
 `;

@@ -4,14 +4,16 @@ import { localDateArbitrary } from '../../../test/arbitraries';
 import { buildChild } from '../../../test/builders';
 import { rules } from '../../catalog/rules';
 import { addDays } from '../../utils/dates';
-import { validateWith } from '../../utils/validateWith';
+import { createFormikValidator } from '../../utils/createFormikValidator';
 import { createChildSchema } from './childSchema';
 
 const TODAY = '2027-01-10';
 
 function listInvalidFields(fields, { today = TODAY, savedExamDate } = {}) {
   return Object.keys(
-    validateWith(createChildSchema(today, savedExamDate))(buildChild(fields)),
+    createFormikValidator(createChildSchema(today, savedExamDate))(
+      buildChild(fields),
+    ),
   );
 }
 

@@ -12,7 +12,7 @@ import {
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/selectors';
 import type { LocalDate } from '../../utils/dates';
-import { validateWith } from '../../utils/validateWith';
+import { createFormikValidator } from '../../utils/createFormikValidator';
 import { createChildSchema } from './childSchema';
 
 type ChildValues = {
@@ -40,7 +40,7 @@ export function useChildForm(savedChild: Child | undefined) {
 
   const form = useFormik<ChildValues>({
     initialValues: savedChild ?? EMPTY_VALUES,
-    validate: validateWith(schema),
+    validate: createFormikValidator(schema),
     onSubmit(values) {
       const fields = { ...v.parse(schema, values), localDate: today };
       return savedChild

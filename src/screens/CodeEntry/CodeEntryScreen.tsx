@@ -28,6 +28,9 @@ import { CodeInput } from './CodeInput';
 
 const { codeLength, codeLifetimeMinutes } = rules.signIn;
 
+const SAVE_FAILURE_MESSAGE =
+  "Your sign-in couldn't be saved on this phone. Send a new code and try again.";
+
 export function CodeEntryScreen({ route }: ScreenProps<'CodeEntry'>) {
   const { email } = route.params;
   const dispatch = useAppDispatch();
@@ -37,6 +40,7 @@ export function CodeEntryScreen({ route }: ScreenProps<'CodeEntry'>) {
   const resendWaitSec = useSecondsUntil(resendAt);
   const [verifyCode, verification] = useVerifySignInCodeMutation();
   const [requestCode, resend] = useRequestSignInCodeMutation();
+  const [hasSaveFailed, setHasSaveFailed] = useState(false);
   const error = verification.error ?? resend.error;
 
   async function submitCode(completeCode: string) {
@@ -47,7 +51,10 @@ export function CodeEntryScreen({ route }: ScreenProps<'CodeEntry'>) {
     };
     const { data } = await verifyCode({ signInCodeVerification });
     if (data) {
-      await dispatch(completeSignIn(data));
+      await dispatch(completeSignIn(data)).catch(() => {
+        verification.reset();
+        setHasSaveFailed(true);
+      });
     }
   }
 
@@ -56,6 +63,7 @@ export function CodeEntryScreen({ route }: ScreenProps<'CodeEntry'>) {
       return;
     }
     setCode(nextCode);
+    setHasSaveFailed(false);
     verification.reset();
     if (nextCode.length === codeLength) {
       submitCode(nextCode);
@@ -93,7 +101,11 @@ export function CodeEntryScreen({ route }: ScreenProps<'CodeEntry'>) {
           hasError={getApiError(verification.error) !== undefined}
           onChange={changeCode}
         />
-        <InlineError message={error && describeError(error)} />
+        <InlineError
+          message={
+            hasSaveFailed ? SAVE_FAILURE_MESSAGE : error && describeError(error)
+          }
+        />
         <Button
           label="Sign in"
           isDisabled={code.length < codeLength}

@@ -4,7 +4,7 @@ import styled from 'styled-components/native';
 import { rules } from '../../catalog/rules';
 import { AppText, Row } from '../../components';
 import { colors, radii, tones } from '../../theme';
-import { extractDigits } from '../../utils/text';
+import { readCode } from './readCode';
 
 const { codeLength } = rules.signIn;
 
@@ -41,18 +41,11 @@ export function CodeInput({ code, hasError, onChange }: CodeInputProps) {
         inputMode="numeric"
         autoComplete="one-time-code"
         value={code}
-        onChangeText={text => onChange(keepLatestCode(extractDigits(text)))}
+        onChangeText={text => onChange(readCode(code, text))}
         style={styles.input}
       />
     </View>
   );
-}
-
-/** Typing or pasting after a complete code starts a new one. */
-function keepLatestCode(digits: string): string {
-  return digits.length > codeLength
-    ? digits.slice(codeLength, 2 * codeLength)
-    : digits;
 }
 
 const DigitBox = styled.View<{ $border: string }>`

@@ -12,7 +12,7 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
       <EmptyState
         icon="emoticon-confused-outline"
         title="Something went wrong"
-        message="Your answers are saved on this phone."
+        message="Your answers are saved on this phone. If this keeps happening, update Padak."
         action={{ label: 'Start again', onPress: () => resetErrorBoundary() }}
       />
     </Page>

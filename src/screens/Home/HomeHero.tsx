@@ -9,13 +9,13 @@ import {
   HeroText,
   NextOlympiadButton,
   ProgressBar,
-  Touchable,
+  TouchableRow,
 } from '../../components';
 import { useActiveChild } from '../../hooks/useActiveChild';
 import type { Progress } from '../../store/api';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/selectors';
-import { colors, MIN_TOUCH_SIZE } from '../../theme';
+import { colors } from '../../theme';
 import { EXAM_PASSED_MESSAGE } from '../../utils/countdown';
 import { countDaysBetween } from '../../utils/dates';
 import { getXpWithinLevel } from '../../utils/progress';
@@ -24,10 +24,12 @@ function getHeadline(dayCount: number, examName: string): string {
   if (dayCount < 0) {
     return EXAM_PASSED_MESSAGE;
   }
-  return (
-    [`Exam day: ${examName}`, `${examName} is tomorrow`][dayCount] ??
-    `${dayCount} days to ${examName}`
-  );
+  if (dayCount === 0) {
+    return `Exam day: ${examName}`;
+  }
+  return dayCount === 1
+    ? `${examName} is tomorrow`
+    : `${dayCount} days to ${examName}`;
 }
 
 export function HomeHero({ progress }: { progress: Progress | undefined }) {
@@ -47,7 +49,7 @@ export function HomeHero({ progress }: { progress: Progress | undefined }) {
         )}
       />
       {dayCount < 0 && <NextOlympiadButton />}
-      <LevelRow onPress={() => navigation.navigate('Achievements')}>
+      <LevelRow $gap={12} onPress={() => navigation.navigate('Achievements')}>
         <Caption color={colors.textInverseSecondary}>
           Level {progress?.level ?? '–'}
         </Caption>
@@ -67,10 +69,6 @@ export function HomeHero({ progress }: { progress: Progress | undefined }) {
   );
 }
 
-const LevelRow = styled(Touchable)`
-  flex-direction: row;
-  align-items: center;
-  gap: 12px;
-  min-height: ${MIN_TOUCH_SIZE}px;
+const LevelRow = styled(TouchableRow)`
   margin: -14px 0px;
 `;

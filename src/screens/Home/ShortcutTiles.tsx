@@ -11,7 +11,7 @@ import {
   Touchable,
   type IconName,
 } from '../../components';
-import { useRevisionAgenda } from '../../hooks/useRevisionAgenda';
+import { useRevisionSchedule } from '../../hooks/useRevisionSchedule';
 import { CARD_GAP, cardShadow, colors, radii, tones } from '../../theme';
 
 const APPEARANCES = {
@@ -64,13 +64,13 @@ function describeRevision(dueCount: number | undefined) {
 
 export function ShortcutTiles() {
   const navigation = useNavigation();
-  const { agenda } = useRevisionAgenda();
+  const { schedule } = useRevisionSchedule();
   return (
     <Row $gap={CARD_GAP} $align="stretch">
       <Tile
         appearance="light"
         icon="autorenew"
-        {...describeRevision(agenda?.dueCount)}
+        {...describeRevision(schedule?.dueCount)}
         onPress={() => navigation.navigate('Tabs', { screen: 'Revision' })}
       />
       <Tile

@@ -1,15 +1,25 @@
 import { StatusBar } from 'react-native';
 import styled from 'styled-components/native';
 
-import { Medal } from '../../components';
+import { AppText, Medal } from '../../components';
+import { useAppSelector } from '../../store/hooks';
 import { colors } from '../../theme';
 
 /** Continues the native launch screen while stored data is read. */
 export function LaunchScreen() {
+  const hasStorageFailed = useAppSelector(
+    state => state.device.hasStorageFailed,
+  );
   return (
     <Backdrop accessible role="progressbar" aria-label="Opening Padak">
       <StatusBar barStyle="light-content" />
       <Medal size={96} />
+      {hasStorageFailed && (
+        <AppText isCentered color={colors.textInverse}>
+          Padak can't read its saved data. Free some space or restart your
+          phone.
+        </AppText>
+      )}
     </Backdrop>
   );
 }
@@ -18,5 +28,7 @@ const Backdrop = styled.View`
   flex: 1;
   align-items: center;
   justify-content: center;
+  gap: 16px;
+  padding: 32px;
   background-color: ${colors.primary};
 `;

@@ -17,12 +17,7 @@ import {
   useContentStyle,
   type Choice,
 } from '../../components';
-import { useActiveChild } from '../../hooks/useActiveChild';
-import {
-  useListSessionsQuery,
-  type SessionKind,
-  type SessionSummary,
-} from '../../store/api';
+import type { SessionKind, SessionSummary } from '../../store/api';
 import { tones } from '../../theme';
 import { formatDate } from '../../utils/dates';
 import { getAccuracyTone } from '../../utils/progress';
@@ -30,6 +25,7 @@ import {
   formatSessionChapters,
   formatSessionKind,
 } from '../../utils/sessionLabels';
+import { useSessionSummaries } from './useSessionSummaries';
 
 const KIND_ICONS = {
   practice: 'pencil-outline',
@@ -67,9 +63,8 @@ function ResultCard({ summary }: { summary: SessionSummary }) {
 
 export function PastResultsScreen() {
   const navigation = useNavigation();
-  const query = useListSessionsQuery({ childId: useActiveChild().id });
+  const { query, summaries } = useSessionSummaries();
   const [kind, setKind] = useState<SessionKind | null>(null);
-  const summaries = query.currentData;
 
   const header = summaries && (
     <Column $gap={12}>

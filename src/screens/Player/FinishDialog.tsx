@@ -1,16 +1,14 @@
 import { ConfirmDialog } from '../../components';
 import {
   countAnswered,
-  getDraft,
+  countMarked,
   type LocalSession,
 } from '../../store/sessions/localSession';
 import { formatCount } from '../../utils/text';
 
 function describeRemainder(session: LocalSession): string {
   const unansweredCount = session.questions.length - countAnswered(session);
-  const markedCount = session.questions.filter(
-    ({ id }) => getDraft(session, id).isMarked,
-  ).length;
+  const markedCount = countMarked(session);
   const consequence =
     session.kind === 'test' ? 'and will count as wrong' : "and won't be scored";
   const unanswered =

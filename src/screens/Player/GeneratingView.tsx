@@ -1,4 +1,3 @@
-import { useCallback, useEffect } from 'react';
 import styled from 'styled-components/native';
 
 import { getOlympiad } from '../../catalog/olympiads';
@@ -12,30 +11,8 @@ import {
   Skeleton,
   SlowCallRetry,
 } from '../../components';
-import { useForegroundStopwatch } from '../../hooks/useForegroundStopwatch';
-import { useAppDispatch } from '../../store/hooks';
 import type { LocalSession } from '../../store/sessions/localSession';
-import { waitRefunded } from '../../store/sessions/sessionsSlice';
 import { colors, radii } from '../../theme';
-
-const REFUND_INTERVAL_MS = 500;
-
-/** Gives a timed test back the time for which the child watches this view. */
-function useWaitRefund(sessionId: string) {
-  const dispatch = useAppDispatch();
-  const refundWait = useForegroundStopwatch(
-    useCallback(
-      waitedMs => {
-        dispatch(waitRefunded({ sessionId, waitedMs }));
-      },
-      [dispatch, sessionId],
-    ),
-  );
-  useEffect(() => {
-    const timer = setInterval(refundWait, REFUND_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [refundWait]);
-}
 
 export function GeneratingView({
   session,
@@ -44,7 +21,6 @@ export function GeneratingView({
   session: LocalSession;
   onRetry: () => void;
 }) {
-  useWaitRefund(session.id);
   const style =
     session.styleOlympiadId && getOlympiad(session.styleOlympiadId).shortName;
   return (
@@ -54,6 +30,12 @@ export function GeneratingView({
         <Skeleton />
         <Skeleton width="55%" />
       </Card>
+      {(['55%', '40%', '65%', '45%'] as const).map(width => (
+        <OptionSkeleton key={width} $gap={12}>
+          <Skeleton width={32} height={32} />
+          <Skeleton width={width} />
+        </OptionSkeleton>
+      ))}
       <Column $gap={4} $align="center" role="status" aria-live="polite">
         <Row $gap={4}>
           <Icon name="creation" color={colors.primary} />
@@ -68,12 +50,6 @@ export function GeneratingView({
         </Caption>
       </Column>
       <SlowCallRetry onRetry={onRetry} />
-      {(['55%', '40%', '65%', '45%'] as const).map(width => (
-        <OptionSkeleton key={width} $gap={12}>
-          <Skeleton width={32} height={32} />
-          <Skeleton width={width} />
-        </OptionSkeleton>
-      ))}
     </>
   );
 }

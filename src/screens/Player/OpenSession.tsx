@@ -66,7 +66,7 @@ export function OpenSession({ session }: { session: LocalSession }) {
     }
   }
 
-  function finishNow() {
+  function submitSession() {
     recordTime();
     dispatch(finishSession(sessionId));
   }
@@ -78,13 +78,17 @@ export function OpenSession({ session }: { session: LocalSession }) {
     ) {
       setIsConfirmingFinish(true);
     } else {
-      finishNow();
+      submitSession();
     }
   }
 
   return (
     <>
-      <PlayerBar session={session} question={question} onTimeUp={finishNow} />
+      <PlayerBar
+        session={session}
+        question={question}
+        onTimeUp={submitSession}
+      />
       {question ? (
         <>
           <QuestionView
@@ -105,7 +109,7 @@ export function OpenSession({ session }: { session: LocalSession }) {
       {isConfirmingFinish && (
         <FinishDialog
           session={session}
-          onConfirm={finishNow}
+          onConfirm={submitSession}
           onCancel={() => setIsConfirmingFinish(false)}
         />
       )}

@@ -5,7 +5,7 @@ import { rules } from '../../catalog/rules';
 import { EmptyState, Screen, ScrollContent, TopBar } from '../../components';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { playerVisibilityChanged } from '../../store/playerSlice';
+import { playerClosed, playerOpened } from '../../store/playerSlice';
 import { selectSession } from '../../store/sessions/sessionSelectors';
 import { expiryAcknowledged } from '../../store/sessions/sessionsSlice';
 import { OpenSession } from './OpenSession';
@@ -18,9 +18,9 @@ export function PlayerScreen({ route }: ScreenProps<'Player'>) {
   const status = session?.status;
 
   useEffect(() => {
-    dispatch(playerVisibilityChanged({ isOpen: true }));
+    dispatch(playerOpened());
     return () => {
-      dispatch(playerVisibilityChanged({ isOpen: false }));
+      dispatch(playerClosed());
     };
   }, [dispatch]);
 

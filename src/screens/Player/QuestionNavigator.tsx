@@ -11,6 +11,7 @@ import {
 } from '../../components';
 import {
   countAnswered,
+  countMarked,
   getDraft,
   isAnswered,
   type LocalSession,
@@ -31,9 +32,7 @@ export function QuestionNavigator({
   onClose,
 }: QuestionNavigatorProps) {
   const answeredCount = countAnswered(session);
-  const markedCount = session.questions.filter(
-    ({ id }) => getDraft(session, id).isMarked,
-  ).length;
+  const markedCount = countMarked(session);
   const undeliveredCount = session.count - session.questions.length;
 
   function renderCell(questionId: string, index: number) {

@@ -15,7 +15,8 @@ import {
 } from '../../components';
 import { useServices } from '../../hooks/useServices';
 import type { Question } from '../../store/api';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectReportedIds } from '../../store/selectors';
 import { getDraft, type LocalSession } from '../../store/sessions/localSession';
 import { choiceChanged, markToggled } from '../../store/sessions/sessionsSlice';
 import { findAttempt } from '../../utils/results';
@@ -23,14 +24,17 @@ import { findAttempt } from '../../utils/results';
 /** How much of the options stays visible above the feedback, in points. */
 const FEEDBACK_SCROLL_MARGIN = 220;
 
-const CORRECT_FOOTNOTE: Footnote = {
-  icon: 'star-four-points',
-  text: `+${rules.xp.correctAnswer} XP`,
-};
-const WRONG_FOOTNOTE: Footnote = {
-  icon: 'autorenew',
-  text: 'Back in your revision tomorrow',
-};
+function getFootnote(isCorrect: boolean, isReported: boolean): Footnote {
+  if (isCorrect) {
+    return { icon: 'star-four-points', text: `+${rules.xp.correctAnswer} XP` };
+  }
+  return isReported
+    ? {
+        icon: 'flag-outline',
+        text: 'Reported, so it stays out of your revision',
+      }
+    : { icon: 'autorenew', text: 'Back in your revision tomorrow' };
+}
 
 type QuestionViewProps = { session: LocalSession; question: Question };
 
@@ -43,6 +47,9 @@ export function QuestionView({ session, question }: QuestionViewProps) {
   const ids = { sessionId: session.id, questionId: question.id };
   const { chosenIndex, isMarked } = getDraft(session, question.id);
   const isChecked = findAttempt(session, question.id) !== undefined;
+  const isReported = useAppSelector(state =>
+    selectReportedIds(state, session.childId).includes(question.id),
+  );
   const [wasCheckedOnMount] = useState(isChecked);
 
   function chooseOption(index: number | null) {
@@ -71,11 +78,10 @@ export function QuestionView({ session, question }: QuestionViewProps) {
           <Feedback
             question={question}
             chosenIndex={chosenIndex}
-            footnote={
-              chosenIndex === question.correctIndex
-                ? CORRECT_FOOTNOTE
-                : WRONG_FOOTNOTE
-            }
+            footnote={getFootnote(
+              chosenIndex === question.correctIndex,
+              isReported,
+            )}
           />
         </View>
       )}

@@ -27,7 +27,7 @@ export function TestTimer({ deadlineAt, onTimeUp }: TestTimerProps) {
   }, [isTimeUp]);
 
   return (
-    <Capsule
+    <TimerContainer
       accessible
       role="timer"
       aria-label={`Time left ${formatMinutesAndSeconds(remainingSec)}`}
@@ -42,11 +42,11 @@ export function TestTimer({ deadlineAt, onTimeUp }: TestTimerProps) {
       <AppText isBold color={colors.textInverse} style={styles.digits}>
         {formatMinutesAndSeconds(remainingSec)}
       </AppText>
-    </Capsule>
+    </TimerContainer>
   );
 }
 
-const Capsule = styled(Row)<{ $isWarning: boolean }>`
+const TimerContainer = styled(Row)<{ $isWarning: boolean }>`
   min-height: 40px;
   margin-left: 8px;
   padding: 0px 14px 0px 12px;

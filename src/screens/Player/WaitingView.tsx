@@ -18,6 +18,7 @@ import {
 import { describeError, OFFLINE_MESSAGE } from '../../utils/errors';
 import { formatCount } from '../../utils/text';
 import { GeneratingView } from './GeneratingView';
+import { useDeadlineExtension } from './useDeadlineExtension';
 
 type WaitingViewProps = { session: LocalSession; onFinish: () => void };
 
@@ -30,6 +31,7 @@ export function WaitingView({ session, onFinish }: WaitingViewProps) {
   const delivery = useAppSelector(
     state => state.player.deliveryBySessionId[sessionId],
   );
+  useDeadlineExtension(session);
   const hasStarted = session.status === 'active';
   const retryAction = {
     label: 'Try again',

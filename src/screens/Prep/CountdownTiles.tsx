@@ -16,7 +16,11 @@ function MessageTile({ title, detail }: { title: string; detail: string }) {
   return (
     <Row>
       <Tile $grow $align="center">
-        <AppText variant="title" isCentered color={colors.textInverse}>
+        <AppText
+          variant={title === EXAM_PASSED_MESSAGE ? 'heading' : 'title'}
+          isCentered
+          color={colors.textInverse}
+        >
           {title}
         </AppText>
         <Caption isCentered color={colors.textInverseSecondary}>

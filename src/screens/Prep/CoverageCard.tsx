@@ -11,9 +11,9 @@ import {
   ProgressRing,
   Row,
 } from '../../components';
-import type { ChapterStatus, Progress } from '../../store/api';
+import type { Progress } from '../../store/api';
 import { tones } from '../../theme';
-import { findChapterProgress } from '../../utils/progress';
+import { countChaptersByStatus } from '../../utils/progress';
 
 export function CoverageCard({
   chapters,
@@ -23,11 +23,7 @@ export function CoverageCard({
   progress: Progress;
 }) {
   const navigation = useNavigation();
-  const countByStatus = (status: ChapterStatus) =>
-    chapters.filter(
-      ({ id }) => findChapterProgress(progress, id)?.status === status,
-    ).length;
-  const readyCount = countByStatus('ready');
+  const readyCount = countChaptersByStatus(chapters, progress, 'ready');
   return (
     <Card>
       <Row $gap={12} $wrap>
@@ -45,7 +41,10 @@ export function CoverageCard({
           <AppText variant="label">
             {readyCount} of {chapters.length} ready
           </AppText>
-          <Caption>{countByStatus('in_progress')} in progress</Caption>
+          <Caption>
+            {countChaptersByStatus(chapters, progress, 'in_progress')} in
+            progress
+          </Caption>
         </Summary>
         <ButtonSlot>
           <Button

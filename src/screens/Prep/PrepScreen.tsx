@@ -8,7 +8,6 @@ import {
   Button,
   ChapterRow,
   ChildBar,
-  Column,
   HeroScreen,
   HeroText,
   ListCard,
@@ -37,13 +36,11 @@ export function PrepScreen() {
 
   const hero = (
     <>
-      <Row $gap={8}>
-        <Column $grow>
-          <HeroText
-            title={olympiad.shortName}
-            subtitle={formatDate(child.examDate, 'full')}
-          />
-        </Column>
+      <Row $gap={8} $wrap $justify="space-between">
+        <HeroText
+          title={olympiad.shortName}
+          subtitle={formatDate(child.examDate, 'full')}
+        />
         <Button
           variant="inverse"
           isCompact
@@ -76,7 +73,7 @@ export function PrepScreen() {
                   <ChapterRow
                     key={chapter.id}
                     chapter={chapter}
-                    stats={findChapterProgress(progress, chapter.id)}
+                    chapterProgress={findChapterProgress(progress, chapter.id)}
                   />
                 ))}
               </ListCard>

@@ -1,3 +1,4 @@
+import { rules } from '../../catalog/rules';
 import type { IconName } from '../../components';
 
 /** A change of meaning here needs a new `privacyNoticeVersion` in content/rules.json. */
@@ -13,7 +14,7 @@ export const PRIVACY_SECTIONS: {
       'Your email address, your Google account ID if you sign in with Google, and when you accepted this notice.',
       "Each child's name, class, Olympiad and exam date.",
       'Their answers, practice time, badges, tutor chats and any questions they report. We use these for revision, progress and your weekly report.',
-      'For about an hour, a scrambled form of your internet address, to stop misuse of sign-in codes.',
+      `For about ${rules.signIn.codeRetentionHours} hours after you ask for a code, a scrambled form of your email and internet address, to stop misuse.`,
     ],
   },
   {
@@ -39,7 +40,7 @@ export const PRIVACY_SECTIONS: {
     points: [
       'To erase one child, open Settings, choose the child and tap Delete child.',
       'To erase everything, tap Delete my data in Settings. You are signed out at once, and all records are removed within 30 days.',
-      'Signing out clears this phone. Answers that have not synced wait here for 30 days, for your next sign-in.',
+      `Signing out clears this phone. Answers that have not synced wait here for ${rules.unsyncedRetentionDays} days, for your next sign-in.`,
     ],
   },
 ];

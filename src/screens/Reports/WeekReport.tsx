@@ -13,15 +13,15 @@ import {
   Icon,
   Row,
   StatsCard,
-  Touchable,
+  TouchableRow,
 } from '../../components';
 import type { WeeklyReport } from '../../store/api';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/selectors';
-import { colors, MIN_TOUCH_SIZE } from '../../theme';
+import { colors } from '../../theme';
 import { formatHoursAndMinutes, toMinutes } from '../../utils/durations';
 import { getCurrentStreak } from '../../utils/progress';
-import { formatCount, formatPercent } from '../../utils/text';
+import { formatCount, formatPercent, toPercent } from '../../utils/text';
 import { ChangePill } from './ChangePill';
 import { MinutesChart } from './MinutesChart';
 
@@ -61,6 +61,7 @@ function WeakChaptersCard({ report }: ReportProps) {
       </AppText>
       {report.weakChapters.map(({ chapterId, correct, attempted }) => (
         <ChapterButton
+          $gap={4}
           key={chapterId}
           aria-label={`${getChapterTopic(chapterId)}, ${formatPercent(correct, attempted)} correct`}
           onPress={() => navigation.navigate('Chapter', { chapterId })}
@@ -89,8 +90,8 @@ function WeakChaptersCard({ report }: ReportProps) {
 function SubjectsCard({ report }: ReportProps) {
   const { previousWeek } = report;
   const pointChange =
-    Math.round((100 * report.correct) / report.attempted) -
-    Math.round((100 * previousWeek.correct) / previousWeek.attempted);
+    toPercent(report.correct, report.attempted) -
+    toPercent(previousWeek.correct, previousWeek.attempted);
   return (
     <Card>
       <Row $gap={8}>
@@ -156,10 +157,6 @@ export function WeekReport({ report }: ReportProps) {
   );
 }
 
-const ChapterButton = styled(Touchable)`
-  flex-direction: row;
-  align-items: center;
-  gap: 4px;
-  min-height: ${MIN_TOUCH_SIZE}px;
+const ChapterButton = styled(TouchableRow)`
   padding: 4px 0px;
 `;

@@ -21,17 +21,17 @@ import { useActiveChild } from '../../hooks/useActiveChild';
 import type { RevisionItem, Subject } from '../../store/api';
 import { useAppDispatch } from '../../store/hooks';
 import { startRevision } from '../../store/sessions/startThunks';
-import { getItemSubject, type RevisionAgenda } from '../../utils/revision';
+import { getItemSubject, type RevisionSchedule } from '../../utils/revision';
 import { formatCount, toPlainPreview } from '../../utils/text';
 import { UpcomingCard } from './UpcomingCard';
 
 const COLLAPSED_ROW_COUNT = 3;
 
 export function DueRevision({
-  agenda,
+  schedule,
   query,
 }: {
-  agenda: RevisionAgenda;
+  schedule: RevisionSchedule;
   query: QueryStatus;
 }) {
   const dispatch = useAppDispatch();
@@ -41,11 +41,11 @@ export function DueRevision({
   const [isExpanded, setIsExpanded] = useState(false);
 
   const dueSubjects = SUBJECTS.filter(subject =>
-    agenda.dueItems.some(item => getItemSubject(item) === subject),
+    schedule.dueItems.some(item => getItemSubject(item) === subject),
   );
   const subject =
     dueSubjects.find(dueSubject => dueSubject === chosenSubject) ?? null;
-  const matchingItems = agenda.dueItems.filter(
+  const matchingItems = schedule.dueItems.filter(
     item => subject === null || getItemSubject(item) === subject,
   );
   const sessionItems = matchingItems.slice(
@@ -67,7 +67,7 @@ export function DueRevision({
   const hero = (
     <>
       <HeroText
-        title={`${formatCount(agenda.dueCount, 'question')} to revise`}
+        title={`${formatCount(schedule.dueCount, 'question')} to revise`}
         subtitle="They come back just before you'd forget them."
       />
       <Button
@@ -121,7 +121,7 @@ export function DueRevision({
           />
         )}
       </ListCard>
-      <UpcomingCard days={agenda.upcomingDays} />
+      <UpcomingCard days={schedule.upcomingDays} />
     </HeroScreen>
   );
 }

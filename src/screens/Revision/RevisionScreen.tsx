@@ -7,23 +7,27 @@ import {
   QueryFallback,
   SyncBanner,
 } from '../../components';
-import { useRevisionAgenda } from '../../hooks/useRevisionAgenda';
+import { useRevisionSchedule } from '../../hooks/useRevisionSchedule';
 import { formatDate } from '../../utils/dates';
-import type { RevisionAgenda } from '../../utils/revision';
+import type { RevisionSchedule } from '../../utils/revision';
 import { formatCount } from '../../utils/text';
 import { DueRevision } from './DueRevision';
 import { UpcomingCard } from './UpcomingCard';
 
-function NothingDue({ agenda }: { agenda: RevisionAgenda }) {
-  const navigation = useNavigation();
-  const nextDay = agenda.upcomingDays.find(({ count }) => count > 0);
-  const when =
-    nextDay === agenda.upcomingDays[0]
+function describeUpcoming({ upcomingDays }: RevisionSchedule): string {
+  const nextDay = upcomingDays.find(({ count }) => count > 0);
+  if (!nextDay) {
+    return 'Questions you get wrong come back here.';
+  }
+  const dueLabel =
+    nextDay === upcomingDays[0]
       ? 'tomorrow'
-      : `on ${formatDate(nextDay?.date ?? '', 'long')}`;
-  const outlook = nextDay
-    ? `${formatCount(nextDay.count, 'question comes', 'questions come')} back ${when}.`
-    : 'Questions you get wrong come back here.';
+      : `on ${formatDate(nextDay.date, 'long')}`;
+  return `${formatCount(nextDay.count, 'question comes', 'questions come')} back ${dueLabel}.`;
+}
+
+function NothingDue({ schedule }: { schedule: RevisionSchedule }) {
+  const navigation = useNavigation();
   return (
     <>
       <EmptyState
@@ -31,31 +35,33 @@ function NothingDue({ agenda }: { agenda: RevisionAgenda }) {
         tone="success"
         title="All caught up"
         message={
-          agenda.dueCount > 0
+          schedule.dueCount > 0
             ? 'More questions arrive once your answers have synced.'
-            : `Nothing to revise today. ${outlook}`
+            : `Nothing to revise today. ${describeUpcoming(schedule)}`
         }
         action={{
           label: 'Practise a chapter',
           onPress: () => navigation.navigate('Tabs', { screen: 'Prep' }),
         }}
       />
-      {nextDay && <UpcomingCard days={agenda.upcomingDays} />}
+      {schedule.upcomingDays.some(({ count }) => count > 0) && (
+        <UpcomingCard days={schedule.upcomingDays} />
+      )}
     </>
   );
 }
 
 export function RevisionScreen() {
-  const { agenda, query } = useRevisionAgenda();
-  if (agenda && agenda.dueItems.length > 0) {
-    return <DueRevision agenda={agenda} query={query} />;
+  const { schedule, query } = useRevisionSchedule();
+  if (schedule && schedule.dueItems.length > 0) {
+    return <DueRevision schedule={schedule} query={query} />;
   }
   return (
     <HeroScreen bar={<ChildBar />}>
-      {agenda ? (
+      {schedule ? (
         <>
           <SyncBanner query={query} />
-          <NothingDue agenda={agenda} />
+          <NothingDue schedule={schedule} />
         </>
       ) : (
         <QueryFallback query={query} />

@@ -10,13 +10,13 @@ import {
 } from '../../components';
 import { colors, radii } from '../../theme';
 import { formatDate } from '../../utils/dates';
-import type { RevisionAgenda } from '../../utils/revision';
+import type { RevisionSchedule } from '../../utils/revision';
 import { formatCount } from '../../utils/text';
 
 export function UpcomingCard({
   days,
 }: {
-  days: RevisionAgenda['upcomingDays'];
+  days: RevisionSchedule['upcomingDays'];
 }) {
   return (
     <>

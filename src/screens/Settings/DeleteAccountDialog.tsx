@@ -2,15 +2,20 @@ import { useState } from 'react';
 
 import { ConfirmDialog, TextBox } from '../../components';
 import { useDeleteAccountDataMutation } from '../../store/api';
-import { clearAccount } from '../../store/authThunks';
+import { clearDeletedAccount } from '../../store/authThunks';
 import { useAppDispatch } from '../../store/hooks';
 import { describeError } from '../../utils/errors';
 
 const CONFIRMATION_WORD = 'DELETE';
 
-type DeleteAccountDialogProps = { childNames: string[]; onCancel: () => void };
+type DeleteAccountDialogProps = {
+  accountId: string;
+  childNames: string[];
+  onCancel: () => void;
+};
 
 export function DeleteAccountDialog({
+  accountId,
   childNames,
   onCancel,
 }: DeleteAccountDialogProps) {
@@ -25,7 +30,7 @@ export function DeleteAccountDialog({
   async function confirmDeletion() {
     const { error } = await deleteAccountData();
     if (!error) {
-      await dispatch(clearAccount('deleted'));
+      await dispatch(clearDeletedAccount(accountId));
     }
   }
 

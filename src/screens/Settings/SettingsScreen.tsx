@@ -25,7 +25,7 @@ import { SignOutDialog } from './SignOutDialog';
 export function SettingsScreen() {
   const navigation = useNavigation();
   const { config } = useServices();
-  const email = useAppSelector(state => state.account.parent?.email);
+  const parent = useAppSelector(state => state.account.parent);
   const children = useAppSelector(selectChildren) ?? [];
   const [openDialog, setOpenDialog] = useState<
     'signOut' | 'deleteAccount' | null
@@ -40,7 +40,7 @@ export function SettingsScreen() {
           <ListRow
             leading={<IconTile icon="account-outline" />}
             title="Parent account"
-            subtitle={email}
+            subtitle={parent?.email}
           />
         </ListCard>
         <GroupLabel title="Children" />
@@ -92,8 +92,9 @@ export function SettingsScreen() {
         </Caption>
       </ScrollContent>
       {openDialog === 'signOut' && <SignOutDialog onCancel={closeDialog} />}
-      {openDialog === 'deleteAccount' && (
+      {openDialog === 'deleteAccount' && parent && (
         <DeleteAccountDialog
+          accountId={parent.id}
           childNames={children.map(({ name }) => name)}
           onCancel={closeDialog}
         />

@@ -9,7 +9,7 @@ import type { RootParams } from '../../navigation/routes';
 import { useRequestSignInCodeMutation } from '../../store/api';
 import { SECOND_MS } from '../../utils/dates';
 import { describeError } from '../../utils/errors';
-import { validateWith } from '../../utils/validateWith';
+import { createFormikValidator } from '../../utils/createFormikValidator';
 import { signInSchema } from './signInSchema';
 
 export function EmailForm() {
@@ -20,7 +20,7 @@ export function EmailForm() {
 
   const form = useFormik({
     initialValues: { email: '' },
-    validate: validateWith(signInSchema),
+    validate: createFormikValidator(signInSchema),
     async onSubmit(values) {
       const { email } = v.parse(signInSchema, values);
       // A parent who went back from the code screen returns to the code that was just sent.

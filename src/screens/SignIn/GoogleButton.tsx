@@ -6,7 +6,7 @@ import { useServices } from '../../hooks/useServices';
 import { useSignInWithGoogleMutation } from '../../store/api';
 import { completeSignIn } from '../../store/authThunks';
 import { useAppDispatch } from '../../store/hooks';
-import { describeError } from '../../utils/errors';
+import { describeError, GOOGLE_FAILURE_MESSAGE } from '../../utils/errors';
 
 export function GoogleButton() {
   const dispatch = useAppDispatch();
@@ -33,9 +33,7 @@ export function GoogleButton() {
       }
     } catch (error) {
       setErrorMessage(
-        error instanceof Error
-          ? "Google sign-in didn't work. Try again, or use your email."
-          : describeError(error),
+        error instanceof Error ? GOOGLE_FAILURE_MESSAGE : describeError(error),
       );
     } finally {
       setIsBusy(false);

@@ -15,7 +15,7 @@ import {
   Row,
   Touchable,
 } from '../../components';
-import type { SignOutReason } from '../../store/authEvents';
+import type { SignOutReason } from '../../store/accountEvents';
 import { useAppSelector } from '../../store/hooks';
 import { colors } from '../../theme';
 import { EmailForm } from './EmailForm';

@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 import openApi from '../../../server/openapi.json';
-import { validateWith } from '../../utils/validateWith';
+import { createFormikValidator } from '../../utils/createFormikValidator';
 import { signInSchema } from './signInSchema';
 
-const validateForm = validateWith(signInSchema);
+const validateForm = createFormikValidator(signInSchema);
 
 test.each([' Parent@Example.COM ', "o'neil+padak@school.co.in"])(
   '"%s" is accepted, trimmed and in lower case',

@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 
+import { INVALID_EMAIL_MESSAGE } from '../../utils/errors';
+
 export const signInSchema = v.object({
   email: v.pipe(
     v.string(),
@@ -7,7 +9,7 @@ export const signInSchema = v.object({
     v.toLowerCase(),
     v.nonEmpty('Enter your email address.'),
     v.maxLength(254, 'That email address is too long.'),
-    v.rfcEmail("That email address doesn't look right."),
-    v.regex(/@.+\..+/, "That email address doesn't look right."),
+    v.rfcEmail(INVALID_EMAIL_MESSAGE),
+    v.regex(/@.+\..+/, INVALID_EMAIL_MESSAGE),
   ),
 });

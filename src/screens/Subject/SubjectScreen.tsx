@@ -18,7 +18,10 @@ import {
 import { useActiveChild } from '../../hooks/useActiveChild';
 import { useProgress } from '../../hooks/useProgress';
 import type { ScreenProps } from '../../navigation/routes';
-import { findChapterProgress } from '../../utils/progress';
+import {
+  countChaptersByStatus,
+  findChapterProgress,
+} from '../../utils/progress';
 
 export function SubjectScreen({ route }: ScreenProps<'Subject'>) {
   const { subject } = route.params;
@@ -30,9 +33,11 @@ export function SubjectScreen({ route }: ScreenProps<'Subject'>) {
     label: `Class ${value}`,
   }));
   const chapters = listChapters(classLevel, subject);
-  const readyCount = chapters.filter(
-    ({ id }) => findChapterProgress(query.currentData, id)?.status === 'ready',
-  ).length;
+  const readyCount = countChaptersByStatus(
+    chapters,
+    query.currentData,
+    'ready',
+  );
 
   const hero = (
     <>
@@ -70,7 +75,7 @@ export function SubjectScreen({ route }: ScreenProps<'Subject'>) {
           <ChapterRow
             key={chapter.id}
             chapter={chapter}
-            stats={findChapterProgress(query.currentData, chapter.id)}
+            chapterProgress={findChapterProgress(query.currentData, chapter.id)}
           />
         ))}
       </ListCard>

@@ -6,6 +6,7 @@ import {
   listOfferedClasses,
   type Chapter,
 } from '../../catalog/chapters';
+import { statusDetails } from '../../catalog/labels';
 import { getOlympiad } from '../../catalog/olympiads';
 import { subjectDetails, SUBJECTS } from '../../catalog/subjects';
 import {
@@ -15,7 +16,6 @@ import {
   Icon,
   ListRow,
   SearchModal,
-  statusDetails,
 } from '../../components';
 import { useActiveChild } from '../../hooks/useActiveChild';
 import { useProgress } from '../../hooks/useProgress';

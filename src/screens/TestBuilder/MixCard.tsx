@@ -1,11 +1,11 @@
 import styled from 'styled-components/native';
 
+import { difficultyDetails } from '../../catalog/labels';
 import { DIFFICULTIES } from '../../catalog/rules';
 import {
   AppText,
   Card,
   Column,
-  difficultyDetails,
   Icon,
   IconButton,
   InlineError,

@@ -6,7 +6,9 @@ import {
   Banner,
   Button,
   Card,
+  Column,
   Footer,
+  InlineError,
   ListCard,
   Screen,
   ScrollContent,
@@ -15,14 +17,17 @@ import {
   TopBar,
 } from '../../components';
 import { useActiveChild } from '../../hooks/useActiveChild';
-import type { TestChoices } from '../../store/childMemorySlice';
+import type { TestChoices } from '../../store/childLocalStateSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsOnline } from '../../store/selectors';
 import { getTimeLimitSec } from '../../store/sessions/localSession';
 import { startTest } from '../../store/sessions/startThunks';
 import { toMinutes } from '../../utils/durations';
 import { OFFLINE_MESSAGE } from '../../utils/errors';
-import { validateWith } from '../../utils/validateWith';
+import {
+  createFormikValidator,
+  describeRefusal,
+} from '../../utils/createFormikValidator';
 import { ChaptersCard } from './ChaptersCard';
 import { MixCard } from './MixCard';
 import { testSchema } from './testSchema';
@@ -47,19 +52,19 @@ export function TestBuilderScreen() {
   const child = useActiveChild();
   const isOnline = useAppSelector(selectIsOnline);
   const lastChoices = useAppSelector(
-    state => state.childMemory[child.id]?.testChoices,
+    state => state.childLocalState[child.id]?.testChoices,
   );
 
   const form = useFormik({
     initialValues: lastChoices ?? DEFAULT_CHOICES,
-    validate: validateWith(testSchema),
+    validate: createFormikValidator(testSchema),
     onSubmit(choices) {
       const sessionId = dispatch(startTest(child.id, choices));
       navigation.dispatch(StackActions.replace('Player', { sessionId }));
     },
   });
   const { chapterIds, count, mix, timed } = form.values;
-  // `validateWith` reports one message per top-level field, where Formik's type expects nested errors.
+  // `createFormikValidator` reports one message per top-level field, where Formik's type expects nested errors.
   const errors = form.errors as Partial<Record<keyof TestChoices, string>>;
 
   return (
@@ -106,13 +111,15 @@ export function TestBuilderScreen() {
         </ListCard>
       </ScrollContent>
       <Footer>
-        <Button
-          isFlexible
-          label="Start test"
-          isDisabled={!isOnline}
-          isLoading={form.isSubmitting}
-          onPress={form.submitForm}
-        />
+        <Column $grow $gap={8}>
+          <InlineError message={describeRefusal(form)} />
+          <Button
+            label="Start test"
+            isDisabled={!isOnline}
+            isLoading={form.isSubmitting}
+            onPress={form.submitForm}
+          />
+        </Column>
       </Footer>
     </Screen>
   );

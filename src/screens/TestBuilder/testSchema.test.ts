@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { buildTestChoices } from '../../../test/builders';
-import { validateWith } from '../../utils/validateWith';
+import { createFormikValidator } from '../../utils/createFormikValidator';
 import { testSchema } from './testSchema';
 
 const validateChoices = fields =>
-  validateWith(testSchema)(buildTestChoices(fields));
+  createFormikValidator(testSchema)(buildTestChoices(fields));
 const buildChapterIds = length =>
   Array.from({ length }, (_, index) => `chapter-${index}`);
 

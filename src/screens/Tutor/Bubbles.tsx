@@ -1,12 +1,6 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withDelay,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import styled from 'styled-components/native';
 
 import {
@@ -17,9 +11,8 @@ import {
   RichText,
   Row,
 } from '../../components';
+import { usePulseStyle } from '../../hooks/usePulseStyle';
 import { cardShadow, colors, radii } from '../../theme';
-
-const DOT_PULSE_MS = 450;
 
 function TutorFrame({
   children,
@@ -76,16 +69,7 @@ export function StudentBubble({ text }: { text: string }) {
 }
 
 function TypingDot({ delayMs }: { delayMs: number }) {
-  const opacity = useSharedValue(1);
-  useEffect(() => {
-    opacity.set(
-      withDelay(
-        delayMs,
-        withRepeat(withTiming(0.25, { duration: DOT_PULSE_MS }), -1, true),
-      ),
-    );
-  }, [opacity, delayMs]);
-  const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  const pulse = usePulseStyle(0.25, delayMs);
   return <Animated.View style={[styles.dot, pulse]} />;
 }
 

@@ -12,7 +12,6 @@ import {
   TextBox,
 } from '../../components';
 import { colors, SCREEN_GUTTER } from '../../theme';
-import { countCharacters } from '../../utils/text';
 
 const { maxMessageLength } = rules.tutor;
 
@@ -32,7 +31,7 @@ export function Composer({
   onSend,
 }: ComposerProps) {
   const message = draft.trim();
-  const excessLength = countCharacters(message) - maxMessageLength;
+  const excessLength = message.length - maxMessageLength;
   const isSendable = canSend && message !== '' && excessLength <= 0;
   return (
     <>

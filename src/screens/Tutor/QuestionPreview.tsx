@@ -24,7 +24,7 @@ export function QuestionPreview({
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Strip
+      <PreviewButton
         aria-label="Show the whole question"
         onPress={() => setIsOpen(true)}
       >
@@ -38,7 +38,7 @@ export function QuestionPreview({
           </AppText>
         </Column>
         <Icon name="chevron-down" />
-      </Strip>
+      </PreviewButton>
       {isOpen && (
         <BottomSheet title="The question" onClose={() => setIsOpen(false)}>
           <QuestionCard
@@ -52,7 +52,7 @@ export function QuestionPreview({
   );
 }
 
-const Strip = styled(Touchable)`
+const PreviewButton = styled(Touchable)`
   flex-direction: row;
   align-items: center;
   gap: 8px;

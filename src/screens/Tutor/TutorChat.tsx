@@ -18,8 +18,11 @@ import {
 import { useActiveChild } from '../../hooks/useActiveChild';
 import type { Attempt, Question } from '../../store/api';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { tutorDraftRestored, tutorDraftSaved } from '../../store/playerSlice';
 import { selectIsOnline } from '../../store/selectors';
+import {
+  tutorDraftRestored,
+  tutorDraftSaved,
+} from '../../store/tutorDraftsSlice';
 import { colors } from '../../theme';
 import {
   describeError,
@@ -35,6 +38,16 @@ import { useTutorThread } from './useTutorThread';
 
 const COUNTER_TONE = { text: colors.primaryText, tint: colors.surface };
 
+function getErrorMessage(
+  isOnline: boolean,
+  error: unknown,
+): string | undefined {
+  if (!isOnline) {
+    return OFFLINE_MESSAGE;
+  }
+  return error === undefined ? undefined : describeError(error);
+}
+
 export function TutorChat({
   question,
   attempt,
@@ -48,7 +61,7 @@ export function TutorChat({
   const isOnline = useAppSelector(selectIsOnline);
   const scrollView = useRef<ScrollView>(null);
   const [reportedTurnId, setReportedTurnId] = useState<string>();
-  const chosenIndex = attempt?.chosenIndex ?? null;
+
   const {
     thread,
     outgoingMessage,
@@ -56,22 +69,25 @@ export function TutorChat({
     error,
     loadThread,
     sendFollowUp,
-  } = useTutorThread({ childId, questionId: question.id, chosenIndex });
+  } = useTutorThread({
+    childId,
+    questionId: question.id,
+    chosenIndex: attempt?.chosenIndex ?? null,
+    isLeftBlank: attempt?.chosenIndex === null,
+  });
 
   const threadKey = `${childId}/${question.id}`;
-  const draft = useAppSelector(
-    state => state.player.tutorDraftByThreadKey[threadKey] ?? '',
-  );
+  const draft = useAppSelector(state => state.tutorDrafts[threadKey] ?? '');
   const saveDraft = (text: string) =>
     dispatch(tutorDraftSaved({ threadKey, draft: text }));
 
-  async function sendMessage(message: string) {
+  function sendMessage(message: string) {
     if (draft.trim() === message) {
       saveDraft('');
     }
-    if (!(await sendFollowUp(message))) {
-      dispatch(tutorDraftRestored({ threadKey, draft: message }));
-    }
+    sendFollowUp(message, () =>
+      dispatch(tutorDraftRestored({ threadKey, draft: message })),
+    );
   }
 
   /** The first reply is read from its top; after it the newest message stays in view. */
@@ -86,19 +102,17 @@ export function TutorChat({
   const isFinished =
     thread?.remainingMessageCount === 0 ||
     getApiError(error)?.code === 'tutor_turn_limit_reached';
-  const problem = isOnline
-    ? error !== undefined && describeError(error)
-    : OFFLINE_MESSAGE;
-  const problemIcon = isOnline ? 'cloud-alert-outline' : 'wifi-off';
+  const errorMessage = getErrorMessage(isOnline, error);
+  const errorIcon = isOnline ? 'cloud-alert-outline' : 'wifi-off';
 
-  if (!thread && problem) {
+  if (!thread && errorMessage) {
     return (
       <>
         <TopBar title="AI Tutor" />
         <ScrollContent>
           <EmptyState
-            icon={problemIcon}
-            title={problem}
+            icon={errorIcon}
+            title={errorMessage}
             message="The solution to each question is saved on this phone."
             action={{ label: 'Try again', onPress: loadThread }}
             secondaryAction={{
@@ -119,7 +133,7 @@ export function TutorChat({
           thread && (
             <Pill
               tone={COUNTER_TONE}
-              label={`${formatCount(thread.remainingMessageCount, 'message')} left`}
+              label={`${formatCount(isFinished ? 0 : thread.remainingMessageCount, 'message')} left`}
             />
           )
         }
@@ -150,11 +164,11 @@ export function TutorChat({
             <SlowCallRetry onRetry={retryRequest} />
           </>
         )}
-        {problem && !isFinished && (
+        {errorMessage && !isFinished && (
           <Banner
             tone="warning"
-            icon={problemIcon}
-            message={problem}
+            icon={errorIcon}
+            message={errorMessage}
             action={
               isOnline ? { label: 'Retry', onPress: retryRequest } : undefined
             }
@@ -174,7 +188,7 @@ export function TutorChat({
       ) : (
         <Composer
           draft={draft}
-          suggestions={listSuggestions(question, chosenIndex)}
+          suggestions={listSuggestions(question, attempt)}
           canSend={thread !== undefined && isOnline && !isWaiting}
           onDraftChange={saveDraft}
           onSend={sendMessage}

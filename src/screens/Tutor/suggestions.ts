@@ -1,9 +1,9 @@
-import type { Question } from '../../store/api';
+import type { Attempt, Question } from '../../store/api';
 import { getOutcome, type Outcome } from '../../utils/results';
 import { containsDevanagari } from '../../utils/text';
 
 const ENGLISH_SUGGESTIONS: Record<Outcome, string[]> = {
-  unanswered: ['Give me another hint', 'Explain it more simply'],
+  unanswered: ['Explain it more simply', 'Show another way'],
   wrong: [
     'Where did I go wrong?',
     'Explain it more simply',
@@ -16,6 +16,8 @@ const ENGLISH_SUGGESTIONS: Record<Outcome, string[]> = {
   ],
 };
 
+const HINT_SUGGESTIONS = ['Give me another hint', 'Explain it more simply'];
+
 const HINDI_SUGGESTIONS = [
   'Explain in English',
   'और आसान भाषा में समझाइए',
@@ -24,9 +26,12 @@ const HINDI_SUGGESTIONS = [
 
 export function listSuggestions(
   question: Question,
-  chosenIndex: number | null,
+  attempt: Attempt | undefined,
 ): string[] {
-  return containsDevanagari(question.stem)
-    ? HINDI_SUGGESTIONS
-    : ENGLISH_SUGGESTIONS[getOutcome(question, chosenIndex)];
+  if (containsDevanagari(question.stem)) {
+    return HINDI_SUGGESTIONS;
+  }
+  return attempt
+    ? ENGLISH_SUGGESTIONS[getOutcome(question, attempt.chosenIndex)]
+    : HINT_SUGGESTIONS;
 }

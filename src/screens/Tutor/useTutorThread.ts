@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 
 import {
@@ -17,6 +17,7 @@ export function useTutorThread({
   childId,
   questionId,
   chosenIndex,
+  isLeftBlank,
 }: TutorThreadRequest) {
   const isOnline = useAppSelector(selectIsOnline);
   const [openThread, opening] = useOpenTutorThreadMutation();
@@ -24,15 +25,16 @@ export function useTutorThread({
   const [thread, setThread] = useState<TutorThread>();
   // Kept until the server accepts it, so that a retry reuses its id and costs no second turn.
   const [outgoing, setOutgoing] = useState<OutgoingMessage>();
+  const sendCount = useRef(0);
 
   const loadThread = useCallback(async () => {
     const { data } = await openThread({
-      tutorThreadRequest: { childId, questionId, chosenIndex },
+      tutorThreadRequest: { childId, questionId, chosenIndex, isLeftBlank },
     });
     if (data) {
       setThread(data);
     }
-  }, [openThread, childId, questionId, chosenIndex]);
+  }, [openThread, childId, questionId, chosenIndex, isLeftBlank]);
 
   const shouldLoad = isOnline && thread === undefined;
   useEffect(() => {
@@ -41,34 +43,45 @@ export function useTutorThread({
     }
   }, [shouldLoad, loadThread]);
 
-  /** Resolves to true once the tutor has replied. */
-  async function sendFollowUp(message: string): Promise<boolean> {
+  /** Calls `onFailure` if the message was not accepted and no retry has replaced this request. */
+  async function sendFollowUp(message: string, onFailure: () => void) {
     if (!thread) {
-      return false;
+      return;
     }
+    const sendNumber = ++sendCount.current;
     const nextOutgoing =
       outgoing?.message === message ? outgoing : { id: createUuid(), message };
     setOutgoing(nextOutgoing);
     const { data } = await sendMessage({
-      tutorMessage: { ...nextOutgoing, threadId: thread.id, chosenIndex },
+      tutorMessage: {
+        ...nextOutgoing,
+        threadId: thread.id,
+        chosenIndex,
+        isLeftBlank,
+      },
     });
     if (data) {
-      setThread(data);
+      setThread(current =>
+        current && current.turns.length > data.turns.length ? current : data,
+      );
       setOutgoing(current =>
         current?.id === nextOutgoing.id ? undefined : current,
       );
+    } else if (sendNumber === sendCount.current) {
+      onFailure();
     }
-    return data !== undefined;
   }
 
-  const request = thread ? sending : opening;
+  const status = thread
+    ? {
+        isWaiting: outgoing !== undefined && sending.isLoading,
+        error: outgoing && sending.error,
+      }
+    : { isWaiting: opening.isLoading, error: opening.error };
   return {
+    ...status,
     thread,
     outgoingMessage: outgoing?.message,
-    isWaiting: thread
-      ? sending.isLoading && outgoing !== undefined
-      : opening.isLoading,
-    error: thread && !outgoing ? undefined : request.error,
     loadThread,
     sendFollowUp,
   };

@@ -1,12 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 
 import { rules } from '../../catalog/rules';
-import {
-  HOUR_MS,
-  SECOND_MS,
-  toIsoInstant,
-  toLocalDate,
-} from '../../utils/dates';
+import { SECOND_MS, toIsoInstant, toLocalDate } from '../../utils/dates';
 import { findAttempt } from '../../utils/results';
 import type { Attempt } from '../api';
 import type { AppThunk } from '../rootReducer';
@@ -20,7 +15,6 @@ import {
 import { selectSession } from './sessionSelectors';
 import {
   attemptRecorded,
-  sessionAbandoned,
   sessionsRemoved,
   sessionSubmitted,
 } from './sessionsSlice';
@@ -141,34 +135,12 @@ export function finishSession(sessionId: string): AppThunk {
         sessionId,
       ),
     );
-    dispatch(sessionSubmitted({ sessionId, ...submission }));
-  };
-}
-
-/** Submits each timed test whose deadline has passed, and abandons other sessions that are too old. */
-export function settleSessions(): AppThunk {
-  return (dispatch, getState, { clock }) => {
-    const now = clock.now();
-    for (const { id, deadlineAt, startedAt } of getState().sessions.filter(
-      isSessionOpen,
-    )) {
-      if (deadlineAt !== null && now >= deadlineAt) {
-        dispatch(finishSession(id));
-      } else if (
-        deadlineAt === null &&
-        now - Date.parse(startedAt) > rules.session.abandonAfterHours * HOUR_MS
-      ) {
-        dispatch(sessionAbandoned({ sessionId: id }));
-      }
-    }
-  };
-}
-
-/** A timed test's choices exist only on the device, so they are queued before a sign-out erases them. */
-export function submitRunningTests(): AppThunk {
-  return (dispatch, getState) => {
-    getState()
-      .sessions.filter(({ deadlineAt }) => deadlineAt !== null)
-      .forEach(({ id }) => dispatch(finishSession(id)));
+    dispatch(
+      sessionSubmitted({
+        sessionId,
+        ...submission,
+        isTimedOut: submittedAt === session.deadlineAt,
+      }),
+    );
   };
 }

@@ -12,6 +12,7 @@ import {
   launchSignedInStore,
   openPractice,
 } from '../../../test/storeDriver';
+import { playerClosed } from '../playerSlice';
 import { fetchSessionQuestions } from './deliveryThunks';
 import { questionOpened, questionsDelivered } from './sessionsSlice';
 
@@ -139,5 +140,26 @@ test('a later batch moves no question that the child has reached', async () => {
   );
   expect(getSession(store, sessionId).questions).toEqual(
     [1, 2, 3, 6, 7, 4, 5].map(number => buildQuestion(number)),
+  );
+});
+
+test('closing the Player stops the requests for a batch that stays pending', async () => {
+  server.handlers['POST /sessions'] = () => buildDelivery(5, [EASY_BATCH]);
+  server.handlers[GENERATE_ROUTE] = () => {
+    store.dispatch(playerClosed());
+    return buildDelivery(5, [EASY_BATCH]);
+  };
+  await openPractice(store);
+  expect(server.listRequests(GENERATE_ROUTE)).toHaveLength(1);
+});
+
+test('a session requested with a wrong clock is dated anew on retry', async () => {
+  store.services.clock.setTime('2028-01-10 16:00');
+  server.handlers['POST /sessions'] = failConnection;
+  const sessionId = await openPractice(store);
+  store.services.clock.setTime('2027-01-10 16:00');
+  await store.dispatch(fetchSessionQuestions(sessionId));
+  expect(server.listRequests('POST /sessions').at(-1).body.startedAt).toMatch(
+    /^2027-01-10/,
   );
 });

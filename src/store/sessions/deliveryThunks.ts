@@ -1,3 +1,6 @@
+import { v4 as createUuid } from 'uuid';
+
+import { toIsoInstant } from '../../utils/dates';
 import { getApiError } from '../../utils/errors';
 import { api, type PendingBatch } from '../api';
 import { deliveryChanged } from '../playerSlice';
@@ -13,9 +16,11 @@ function getBatchKey({ chapterId, difficulty }: PendingBatch): string {
 }
 
 function createRemoteSession(sessionId: string): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    const newSession = selectSession(getState(), sessionId)?.unsentRequest;
-    if (newSession) {
+  return async (dispatch, getState, { clock }) => {
+    const request = selectSession(getState(), sessionId)?.unsentRequest;
+    if (request) {
+      // Dated anew, so that a retry succeeds after a wrong clock has been corrected.
+      const newSession = { ...request, startedAt: toIsoInstant(clock.now()) };
       const delivered = await dispatch(
         api.endpoints.createSession.initiate({ newSession }, UNTRACKED),
       ).unwrap();
@@ -25,13 +30,18 @@ function createRemoteSession(sessionId: string): AppThunk<Promise<void>> {
 }
 
 /** Requests batches until none is pending. One that the server cannot fill does not stop the others. */
-function fetchPendingBatches(sessionId: string): AppThunk<Promise<void>> {
+function fetchPendingBatches(
+  sessionId: string,
+  isCurrentRun: () => boolean,
+): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const errorByBatchKey = new Map<string, unknown>();
 
     function listPendingBatches(): PendingBatch[] {
       const session = selectSession(getState(), sessionId);
-      return session && isSessionOpen(session) ? session.pendingBatches : [];
+      return session && isSessionOpen(session) && isCurrentRun()
+        ? session.pendingBatches
+        : [];
     }
     const findNextBatch = () =>
       listPendingBatches().find(
@@ -62,20 +72,28 @@ function fetchPendingBatches(sessionId: string): AppThunk<Promise<void>> {
   };
 }
 
-/** Fetches whatever the session still lacks. Safe to repeat: both requests are idempotent. */
+/** Fetches whatever the session still lacks. A repeated call takes over from the previous one. */
 export function fetchSessionQuestions(
   sessionId: string,
 ): AppThunk<Promise<void>> {
-  return async dispatch => {
-    dispatch(deliveryChanged({ sessionId, delivery: { status: 'loading' } }));
-    try {
-      await dispatch(createRemoteSession(sessionId));
-      await dispatch(fetchPendingBatches(sessionId));
-      dispatch(deliveryChanged({ sessionId, delivery: null }));
-    } catch (error) {
-      dispatch(
-        deliveryChanged({ sessionId, delivery: { status: 'failed', error } }),
+  return async (dispatch, getState) => {
+    const runId = createUuid();
+    function isCurrentRun() {
+      const delivery = getState().player.deliveryBySessionId[sessionId];
+      return delivery?.status === 'loading' && delivery.runId === runId;
+    }
+
+    dispatch(
+      deliveryChanged({ sessionId, delivery: { status: 'loading', runId } }),
+    );
+    const delivery = await dispatch(createRemoteSession(sessionId))
+      .then(() => dispatch(fetchPendingBatches(sessionId, isCurrentRun)))
+      .then(
+        () => null,
+        (error: unknown) => ({ status: 'failed' as const, error }),
       );
+    if (isCurrentRun()) {
+      dispatch(deliveryChanged({ sessionId, delivery }));
     }
   };
 }

@@ -10,7 +10,7 @@ export type Draft = {
   isMarked: boolean;
 };
 
-export const EMPTY_DRAFT: Draft = {
+const EMPTY_DRAFT: Draft = {
   chosenIndex: null,
   chosenAt: null,
   foregroundMs: 0,
@@ -27,7 +27,7 @@ export type LocalSession = Session & {
   draftByQuestionId: Record<string, Draft>;
   /** Epoch milliseconds; set when a timed test's first question is shown. */
   deadlineAt: number | null;
-  /** True from the moment that time closes the session until the child has been told. */
+  /** True after `deadlineAt` or the age limit closed the session, until a screen has shown that. */
   isExpiryUnseen: boolean;
 };
 
@@ -89,6 +89,10 @@ export function isSessionOpen({ status }: LocalSession): boolean {
   return status === 'generating' || status === 'active';
 }
 
+export function isTimerRunning(session: LocalSession): boolean {
+  return isSessionOpen(session) && session.deadlineAt !== null;
+}
+
 export function hasUndeliveredQuestions(session: LocalSession): boolean {
   return session.unsentRequest !== null || session.pendingBatches.length > 0;
 }
@@ -106,6 +110,11 @@ export function isAnswered(session: LocalSession, questionId: string): boolean {
 
 export function countAnswered(session: LocalSession): number {
   return session.questions.filter(({ id }) => isAnswered(session, id)).length;
+}
+
+export function countMarked(session: LocalSession): number {
+  return session.questions.filter(({ id }) => getDraft(session, id).isMarked)
+    .length;
 }
 
 export function getTimeLimitSec({ count }: Pick<Session, 'count'>): number {

@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { rules } from '../../catalog/rules';
 import { SECOND_MS } from '../../utils/dates';
 import type { Attempt, Session } from '../api';
-import { childRemoved, signedOut } from '../authEvents';
+import { childRemoved, signedOut } from '../accountEvents';
 import {
   getDraft,
   getTimeLimitSec,
@@ -77,7 +77,7 @@ export const sessionsSlice = createSlice({
     timerStarted: updateOpenSession<{ now: number }>((session, { now }) => {
       session.deadlineAt ??= now + getTimeLimitSec(session) * SECOND_MS;
     }),
-    waitRefunded: updateOpenSession<{ waitedMs: number }>(
+    deadlineExtended: updateOpenSession<{ waitedMs: number }>(
       (session, { waitedMs }) => {
         if (session.deadlineAt !== null) {
           session.deadlineAt += waitedMs;
@@ -125,12 +125,13 @@ export const sessionsSlice = createSlice({
       attempts: Attempt[];
       submittedAt: string;
       durationSec: number;
-    }>((session, { attempts, submittedAt, durationSec }) => {
+      isTimedOut: boolean;
+    }>((session, { attempts, submittedAt, durationSec, isTimedOut }) => {
       session.attempts.push(...attempts);
       session.status = 'submitted';
       session.submittedAt = submittedAt;
       session.durationSec = durationSec;
-      session.isExpiryUnseen = Date.parse(submittedAt) === session.deadlineAt;
+      session.isExpiryUnseen = isTimedOut;
     }),
     sessionAbandoned: updateOpenSession<object>(session => {
       session.isExpiryUnseen = session.status === 'active';
@@ -160,7 +161,7 @@ export const {
   questionsDelivered,
   startedWithFewerQuestions,
   timerStarted,
-  waitRefunded,
+  deadlineExtended,
   questionOpened,
   choiceChanged,
   markToggled,

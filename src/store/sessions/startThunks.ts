@@ -3,7 +3,7 @@ import { v4 as createUuid } from 'uuid';
 import { rules } from '../../catalog/rules';
 import { toIsoInstant } from '../../utils/dates';
 import type { NewSession, Question } from '../api';
-import { testChoicesSaved, type TestChoices } from '../childMemorySlice';
+import { testChoicesSaved, type TestChoices } from '../childLocalStateSlice';
 import type { AppThunk, RootState } from '../rootReducer';
 import { queueRequest } from '../sync/syncThunks';
 import { finishSession } from './answerThunks';
@@ -25,7 +25,7 @@ function selectDisposableSessionIds(state: RootState): string[] {
     .map(({ id }) => id);
 }
 
-function createIdentity(childId: string, now: number) {
+function createSessionFields(childId: string, now: number) {
   return { id: createUuid(), childId, startedAt: toIsoInstant(now) };
 }
 
@@ -51,7 +51,7 @@ export function startPractice(
     selectOpenPractice(getState(), childId, chapterId)?.id ??
     dispatch(
       addSession({
-        ...createIdentity(childId, clock.now()),
+        ...createSessionFields(childId, clock.now()),
         kind: 'practice',
         chapterId,
       }),
@@ -67,7 +67,7 @@ export function startTest(
     dispatch(testChoicesSaved({ childId, testChoices }));
     return dispatch(
       addSession({
-        ...createIdentity(childId, clock.now()),
+        ...createSessionFields(childId, clock.now()),
         kind: 'test',
         ...testChoices,
       }),
@@ -93,7 +93,7 @@ export function startRevision(
       rules.session.maxRevisionQuestionCount,
     );
     const newSession: NewSession = {
-      ...createIdentity(childId, clock.now()),
+      ...createSessionFields(childId, clock.now()),
       kind: 'revision',
       questionIds: questions.map(({ id }) => id),
     };

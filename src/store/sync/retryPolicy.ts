@@ -1,5 +1,9 @@
 import { MINUTE_MS, SECOND_MS } from '../../utils/dates';
-import { getApiError, getHttpStatus } from '../../utils/errors';
+import {
+  getApiError,
+  getHttpStatus,
+  isDeviceDateError,
+} from '../../utils/errors';
 
 /**
  * True when Padak's server refused a request for a reason that resending cannot change.
@@ -10,7 +14,12 @@ export function isPermanentFailure(error: unknown): boolean {
   if (status === undefined || getApiError(error) === undefined) {
     return false;
   }
-  return status < 500 && status !== 401 && status !== 429;
+  return (
+    status < 500 &&
+    status !== 401 &&
+    status !== 429 &&
+    !isDeviceDateError(error)
+  );
 }
 
 /** Exponential backoff from 1 second to 1 minute, with jitter. */

@@ -21,7 +21,7 @@ import {
   relaunchStore,
 } from '../../../test/storeDriver';
 import { api } from '../api';
-import { playerVisibilityChanged } from '../playerSlice';
+import { playerClosed, playerOpened } from '../playerSlice';
 import { finishSession } from '../sessions/answerThunks';
 import { startRevision } from '../sessions/startThunks';
 import { markNotesRead } from './syncThunks';
@@ -135,14 +135,14 @@ describe('sending', () => {
     await store.dispatch(
       api.endpoints.getProgress.initiate({ childId: ASHA.id }),
     );
-    store.dispatch(playerVisibilityChanged({ isOpen: true }));
+    store.dispatch(playerOpened());
     for (const questionNumber of [1, 2, 3]) {
       answerQuestion(store, sessionId, questionNumber);
       await advanceTime();
     }
     expect(server.listRequests('GET /progress')).toHaveLength(1);
 
-    store.dispatch(playerVisibilityChanged({ isOpen: false }));
+    store.dispatch(playerClosed());
     await advanceTime();
     expect(server.listRequests('GET /progress')).toHaveLength(2);
   });
@@ -229,4 +229,24 @@ describe('failures', () => {
       expect(store.getState().syncQueue).toEqual([]);
     },
   );
+});
+
+test('an answer dated by a wrong clock is kept, and accepted once the clock is corrected', async () => {
+  const error = {
+    code: 'invalid_request',
+    message: 'out of range',
+    field: 'attempts.0.answeredAt',
+  };
+  server.handlers[ATTEMPTS_ROUTE] = ({ body }) =>
+    body.attempts[0].localDate === '2027-01-10'
+      ? acceptAttempts()
+      : Response.json({ error }, { status: 400 });
+  services.clock.setTime('2027-01-20 16:00');
+  answerQuestion(store, sessionId, 1);
+  await advanceTime(5000);
+  expect(store.getState().syncQueue).toHaveLength(1);
+
+  services.clock.setTime('2027-01-10 16:05');
+  await advanceTime(20_000);
+  expect(store.getState().syncQueue).toEqual([]);
 });

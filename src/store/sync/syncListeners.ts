@@ -2,21 +2,22 @@ import { isAnyOf, type ListenerEffectAPI } from '@reduxjs/toolkit';
 import { REMEMBER_PERSISTED } from 'redux-remember';
 
 import type { Services } from '../../services/types';
+import { isDeviceDateError } from '../../utils/errors';
 import { api } from '../api';
-import { signedIn } from '../authEvents';
+import { signedIn } from '../accountEvents';
 import { authRestored } from '../authSlice';
 import { foregroundChanged, networkChanged } from '../deviceSlice';
 import type { AppDispatch, RootState, StartListening } from '../rootReducer';
 import { getRetryDelayMs, isPermanentFailure } from './retryPolicy';
-import { entryRemoved, type SyncEntry } from './syncQueueSlice';
+import { sendRequest } from './sendRequest';
+import { entryRedated, entryRemoved, type SyncEntry } from './syncQueueSlice';
 import { selectOwnEntries } from './syncSelectors';
-import { sendRequest } from './syncThunks';
 
 type ListenerApi = ListenerEffectAPI<RootState, AppDispatch, Services>;
 
 const REFRESH_DEBOUNCE_MS = 200;
 
-const isReasonToResend = isAnyOf(
+const isResendTrigger = isAnyOf(
   authRestored,
   signedIn,
   networkChanged,
@@ -43,7 +44,7 @@ export function listenForSyncWork(startListening: StartListening) {
 
   async function drainEntries(
     orderingKey: string,
-    { dispatch, getState, condition }: ListenerApi,
+    { dispatch, getState, condition, extra }: ListenerApi,
   ) {
     const findNextEntry = () =>
       selectSendableEntries(getState()).find(
@@ -57,15 +58,18 @@ export function listenForSyncWork(startListening: StartListening) {
         failureCount = 0;
         dispatch(entryRemoved({ entryId: entry.id }));
       } else {
-        await condition(isReasonToResend, getRetryDelayMs(failureCount));
+        await condition(isResendTrigger, getRetryDelayMs(failureCount));
         failureCount += 1;
+        if (isDeviceDateError(error)) {
+          dispatch(entryRedated({ entryId: entry.id, now: extra.clock.now() }));
+        }
       }
     }
     drainingKeys.delete(orderingKey);
   }
 
   startListening({
-    predicate: action => isPersistedAction(action) || isReasonToResend(action),
+    predicate: action => isPersistedAction(action) || isResendTrigger(action),
     effect: async (action, listenerApi) => {
       if (isPersistedAction(action)) {
         persistedEntryIds = new Set(

@@ -1,4 +1,10 @@
-import { ASHA, FRACTIONS, KABIR, OTHER_PARENT } from '../../../test/builders';
+import {
+  ASHA,
+  FRACTIONS,
+  KABIR,
+  OTHER_PARENT,
+  PARENT,
+} from '../../../test/builders';
 import {
   ATTEMPTS_ROUTE,
   createErrorResponse,
@@ -14,7 +20,7 @@ import {
   signIn,
 } from '../../../test/storeDriver';
 import { api } from '../api';
-import { clearAccount, signOut } from '../authThunks';
+import { clearDeletedAccount, signOut } from '../authThunks';
 import { selectUnsyncedAnswerCount } from './syncSelectors';
 import { markNotesRead } from './syncThunks';
 
@@ -97,7 +103,7 @@ describe('ownership', () => {
 
   test("deleting the account drops the account's entries", async () => {
     await answerOffline();
-    await store.dispatch(clearAccount('deleted'));
+    await store.dispatch(clearDeletedAccount(PARENT.id));
     expect(store.getState().syncQueue).toEqual([]);
   });
 

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { rules } from '../../catalog/rules';
 import { HOUR_MS } from '../../utils/dates';
 import type {
   CreateSessionApiArg,
@@ -9,10 +10,11 @@ import type {
   ReportContentApiArg,
   SubmitSessionApiArg,
 } from '../api';
-import { childRemoved } from '../authEvents';
+import { childRemoved } from '../accountEvents';
+import { redateRequest } from './redateRequest';
 
 /** How long the entries of a signed-out account are kept. */
-const RETENTION_MS = 30 * 24 * HOUR_MS;
+const RETENTION_MS = rules.unsyncedRetentionDays * 24 * HOUR_MS;
 
 /** An idempotent write of learning data. */
 export type SyncRequest =
@@ -46,6 +48,16 @@ export const syncQueueSlice = createSlice({
     ],
     entryRemoved: (entries, { payload }: PayloadAction<{ entryId: string }>) =>
       entries.filter(({ id }) => id !== payload.entryId),
+    /** Replaces dates from a wrong clock, so that the entry succeeds once the clock is corrected. */
+    entryRedated: (
+      entries,
+      { payload }: PayloadAction<{ entryId: string; now: number }>,
+    ) =>
+      entries.map(entry =>
+        entry.id === payload.entryId
+          ? { ...entry, request: redateRequest(entry.request, payload.now) }
+          : entry,
+      ),
     accountEntriesDropped: (
       entries,
       { payload }: PayloadAction<{ accountId: string }>,
@@ -80,6 +92,7 @@ export const syncQueueSlice = createSlice({
 export const {
   entryQueued,
   entryRemoved,
+  entryRedated,
   accountEntriesDropped,
   retentionRestarted,
   expiredEntriesDropped,

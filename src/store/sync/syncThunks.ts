@@ -1,8 +1,8 @@
 import { v4 as createUuid } from 'uuid';
 
 import { toLocalDate } from '../../utils/dates';
-import { api, type ActivityVisit, type ContentReport } from '../api';
-import { contentReported } from '../childMemorySlice';
+import type { ActivityVisit, ContentReport } from '../api';
+import { contentReported } from '../childLocalStateSlice';
 import type { AppThunk } from '../rootReducer';
 import { entryQueued, type SyncRequest } from './syncQueueSlice';
 
@@ -70,40 +70,5 @@ export function reportContent(report: Omit<ContentReport, 'id'>): AppThunk {
     dispatch(
       contentReported({ childId, reportedId: tutorTurnId ?? questionId }),
     );
-  };
-}
-
-/** Sends one queued request, and resolves to its error if it failed. */
-export function sendRequest(
-  request: SyncRequest,
-): AppThunk<Promise<{ error?: unknown }>> {
-  const options = { track: false };
-  return dispatch => {
-    switch (request.endpoint) {
-      case 'createSession':
-        return dispatch(
-          api.endpoints.createSession.initiate(request.args, options),
-        );
-      case 'recordAttempts':
-        return dispatch(
-          api.endpoints.recordAttempts.initiate(request.args, options),
-        );
-      case 'submitSession':
-        return dispatch(
-          api.endpoints.submitSession.initiate(request.args, options),
-        );
-      case 'markNotesRead':
-        return dispatch(
-          api.endpoints.markNotesRead.initiate(request.args, options),
-        );
-      case 'recordActivity':
-        return dispatch(
-          api.endpoints.recordActivity.initiate(request.args, options),
-        );
-      case 'reportContent':
-        return dispatch(
-          api.endpoints.reportContent.initiate(request.args, options),
-        );
-    }
   };
 }

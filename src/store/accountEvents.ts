@@ -2,19 +2,19 @@ import { createAction } from '@reduxjs/toolkit';
 
 import type { SignIn } from './api.generated';
 
-export const signedIn = createAction<SignIn>('auth/signedIn');
+export const signedIn = createAction<SignIn>('account/signedIn');
 
 /** The server refused the current token. */
-export const tokenRejected = createAction('auth/tokenRejected');
+export const tokenRejected = createAction('account/tokenRejected');
 
 export type SignOutReason = 'requested' | 'expired' | 'deleted';
 
 /** Resets every slice that holds an account's data, except the sync queue. */
 export const signedOut = createAction<{ reason: SignOutReason }>(
-  'auth/signedOut',
+  'account/signedOut',
 );
 
 /** Erases what the device holds about one child. */
 export const childRemoved = createAction<{ childId: string }>(
-  'auth/childRemoved',
+  'account/childRemoved',
 );

@@ -4,10 +4,10 @@ import { useGetRevisionQuery } from '../store/api';
 import { useAppSelector } from '../store/hooks';
 import { selectReportedIds, selectToday } from '../store/selectors';
 import { selectChildSessions } from '../store/sessions/sessionSelectors';
-import { buildRevisionAgenda } from '../utils/revision';
+import { buildRevisionSchedule } from '../utils/revision';
 import { useActiveChild } from './useActiveChild';
 
-export function useRevisionAgenda() {
+export function useRevisionSchedule() {
   const { id: childId } = useActiveChild();
   const query = useGetRevisionQuery({ childId });
   const today = useAppSelector(selectToday);
@@ -17,13 +17,13 @@ export function useRevisionAgenda() {
   );
   const revision = query.currentData;
 
-  const agenda = useMemo(() => {
+  const schedule = useMemo(() => {
     const attempts = sessions.flatMap(session => session.attempts);
     return (
       revision &&
-      buildRevisionAgenda(revision, { attempts, reportedIds }, today)
+      buildRevisionSchedule(revision, { attempts, reportedIds }, today)
     );
   }, [revision, sessions, reportedIds, today]);
 
-  return { agenda, query };
+  return { schedule, query };
 }

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { api, type BadgeCode, type Mix } from './api';
-import { childRemoved, signedOut } from './authEvents';
+import { childRemoved, signedOut } from './accountEvents';
 
 export type TestChoices = {
   chapterIds: string[];
@@ -13,43 +13,49 @@ export type TestChoices = {
 export type Celebrated = { level: number; badgeCodes: BadgeCode[] };
 
 /** What only this device knows about a child. */
-type ChildMemory = {
+type ChildLocalState = {
   testChoices?: TestChoices;
   celebrated?: Celebrated;
   /** Ids of reported questions and tutor turns. */
   reportedIds?: string[];
 };
 
-type ChildMemoryState = Record<string, ChildMemory>;
+type LocalStateByChildId = Record<string, ChildLocalState>;
 
 type ChildAction<Fields> = PayloadAction<{ childId: string } & Fields>;
 
-const initialState: ChildMemoryState = {};
+const initialState: LocalStateByChildId = {};
 
-function getMemory(state: ChildMemoryState, childId: string): ChildMemory {
+function getLocalState(
+  state: LocalStateByChildId,
+  childId: string,
+): ChildLocalState {
   state[childId] ??= {};
   return state[childId];
 }
 
-export const childMemorySlice = createSlice({
-  name: 'childMemory',
+export const childLocalStateSlice = createSlice({
+  name: 'childLocalState',
   initialState,
   reducers: {
     testChoicesSaved(
       state,
       { payload }: ChildAction<{ testChoices: TestChoices }>,
     ) {
-      getMemory(state, payload.childId).testChoices = payload.testChoices;
+      getLocalState(state, payload.childId).testChoices = payload.testChoices;
     },
     celebrationShown(
       state,
       { payload }: ChildAction<{ celebrated: Celebrated }>,
     ) {
-      getMemory(state, payload.childId).celebrated = payload.celebrated;
+      getLocalState(state, payload.childId).celebrated = payload.celebrated;
     },
     contentReported(state, { payload }: ChildAction<{ reportedId: string }>) {
-      const memory = getMemory(state, payload.childId);
-      memory.reportedIds = [...(memory.reportedIds ?? []), payload.reportedId];
+      const localState = getLocalState(state, payload.childId);
+      localState.reportedIds = [
+        ...(localState.reportedIds ?? []),
+        payload.reportedId,
+      ];
     },
   },
   extraReducers: builder =>
@@ -62,7 +68,7 @@ export const childMemorySlice = createSlice({
       .addMatcher(
         api.endpoints.getProgress.matchFulfilled,
         (state, { meta, payload }) => {
-          getMemory(state, meta.arg.originalArgs.childId).celebrated ??= {
+          getLocalState(state, meta.arg.originalArgs.childId).celebrated ??= {
             level: payload.level,
             badgeCodes: payload.badges
               .filter(({ earnedAt }) => earnedAt !== null)
@@ -73,4 +79,4 @@ export const childMemorySlice = createSlice({
 });
 
 export const { testChoicesSaved, celebrationShown, contentReported } =
-  childMemorySlice.actions;
+  childLocalStateSlice.actions;

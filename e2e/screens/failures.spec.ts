@@ -1,0 +1,33 @@
+import { API_URL } from '../support/addresses';
+import { createFamily } from '../support/server';
+import { test } from '../support/test';
+import { captureScreen } from './capture';
+
+test.use({ allowedLog: /Unknown olympiadId/ });
+
+test('crash fallback', async ({ phone, page }) => {
+  const family = await createFamily({});
+  await page.route(`${API_URL}/children`, route =>
+    route.fulfill({
+      headers: { 'Access-Control-Allow-Origin': '*' },
+      json: [{ ...family.child, targetOlympiadId: 'unknown' }],
+    }),
+  );
+  await phone.launchApp(family);
+  await phone.expectText('Something went wrong');
+  await captureScreen(phone, 'crash');
+});
+
+test('launch with unreadable storage', async ({ phone, page }) => {
+  await page.addInitScript(() => {
+    localStorage.getItem = key => {
+      if (key.startsWith('padak:')) {
+        throw new Error('Injected read failure');
+      }
+      return null;
+    };
+  });
+  await phone.launchApp();
+  await phone.expectText("Padak can't read its saved data");
+  await captureScreen(phone, 'launch-storage-failure');
+});

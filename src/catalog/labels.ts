@@ -1,0 +1,16 @@
+import type { ChapterStatus, Difficulty } from '../store/api';
+import { tones, type Tone } from '../theme';
+
+type Label = { label: string; tone: Tone };
+
+export const difficultyDetails = {
+  easy: { label: 'Easy', tone: tones.success },
+  medium: { label: 'Medium', tone: tones.warning },
+  hard: { label: 'Hard', tone: tones.danger },
+} satisfies Record<Difficulty, Label>;
+
+export const statusDetails = {
+  not_started: { label: 'Not started', tone: tones.neutral },
+  in_progress: { label: 'In progress', tone: tones.warning },
+  ready: { label: 'Ready', tone: tones.success },
+} satisfies Record<ChapterStatus, Label>;
