@@ -98,6 +98,8 @@ CREATE TABLE children (
   class_level class_level NOT NULL,
   target_olympiad_id text NOT NULL REFERENCES olympiads,
   exam_date date NOT NULL,
+  -- Counts the writes of the child's attempts, so that a write can detect that its read is stale.
+  attempts_version bigint NOT NULL DEFAULT 0,
   created_at timestamptz NOT NULL
 );
 CREATE INDEX ON children (account_id);
