@@ -7,12 +7,15 @@ export interface GradedAttempt extends Omit<Attempt, 'answeredAt'> {
   answeredAt: Date;
 }
 
-/** Sorts by `answeredAt`. The id breaks ties, so the order of arrival never matters. */
-export function sortAttempts(attempts: GradedAttempt[]): GradedAttempt[] {
-  return attempts.toSorted(
-    (a, b) =>
-      a.answeredAt.getTime() - b.answeredAt.getTime() || (a.id < b.id ? -1 : 1),
+/** Orders by `answeredAt`. The id breaks ties, so the order of arrival never matters. */
+function compareAttempts(a: GradedAttempt, b: GradedAttempt): number {
+  return (
+    a.answeredAt.getTime() - b.answeredAt.getTime() || (a.id < b.id ? -1 : 1)
   );
+}
+
+export function sortAttempts(attempts: GradedAttempt[]): GradedAttempt[] {
+  return attempts.toSorted(compareAttempts);
 }
 
 function isSameSlot(a: GradedAttempt, b: GradedAttempt): boolean {
@@ -30,12 +33,12 @@ export function mergeAttempts(
 ) {
   const added: GradedAttempt[] = [];
   for (const attempt of sortAttempts(incoming)) {
-    const isRepeat = [...stored, ...added].some(
+    const isDuplicate = [...stored, ...added].some(
       other =>
         other.id === attempt.id ||
-        (isSameSlot(other, attempt) && other.answeredAt <= attempt.answeredAt),
+        (isSameSlot(other, attempt) && compareAttempts(other, attempt) < 0),
     );
-    if (!isRepeat) {
+    if (!isDuplicate) {
       added.push(attempt);
     }
   }

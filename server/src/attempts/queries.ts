@@ -1,4 +1,3 @@
-import type { PoolClient } from 'pg';
 import { execute, queryRows, type Queryable } from '../db/query.js';
 import type { ChapterState } from '../progress/chapter-status.js';
 import type { Schedule } from '../revision/scheduler.js';
@@ -22,21 +21,6 @@ export interface VersionedSession {
 export interface AttemptEffects {
   chapterStates: (ChapterState & { chapterId: string })[];
   schedules: (Schedule & { questionId: string })[];
-}
-
-/** Takes the lock of `lockOwnedChild` on the session's child, if the account owns it. */
-export async function lockSessionChild(
-  client: PoolClient,
-  accountId: string,
-  sessionId: string,
-): Promise<void> {
-  await execute(
-    client,
-    `SELECT FROM children
-     WHERE id = (SELECT child_id FROM sessions WHERE id = $1) AND account_id = $2
-     FOR NO KEY UPDATE`,
-    [sessionId, accountId],
-  );
 }
 
 export function listSessionAttempts(

@@ -1,4 +1,5 @@
 import type { PoolClient } from 'pg';
+import { lockSessionChild } from '../children/access.js';
 import { withTransaction, type Queryable } from '../db/query.js';
 import type { AppDependencies } from '../dependencies.js';
 import { DeviceDateRange } from '../http/device-dates.js';
@@ -14,7 +15,6 @@ import {
   deleteAttempt,
   insertAttempts,
   listChapterAttempts,
-  lockSessionChild,
 } from './queries.js';
 import type { Attempt } from './schemas.js';
 import { findSnapshot, type Snapshot } from './snapshot.js';

@@ -2,11 +2,22 @@ import { createTransport } from 'nodemailer';
 import { rules } from '../rules.js';
 
 export interface Mailer {
-  /** Rejects if the message was not accepted for delivery. The error must not contain `email`. */
+  /** Rejects if the message was not accepted for delivery. The error must not contain `email` or `code`. */
   sendSignInCode(email: string, code: string): Promise<void>;
 }
 
 const SMTP_TIMEOUT_MS = 8000;
+
+/** Omits the server's response text, which can quote the recipient or the subject. */
+function describeSmtpError(error: unknown): string {
+  const { command, responseCode } = error as {
+    command?: string;
+    responseCode?: number;
+  };
+  return responseCode === undefined
+    ? String(error)
+    : `${String(command)} was refused with status ${responseCode}`;
+}
 
 export function createSmtpMailer(smtpUrl: string, fromAddress: string): Mailer {
   const transport = createTransport({
@@ -29,10 +40,7 @@ export function createSmtpMailer(smtpUrl: string, fromAddress: string): Mailer {
           ].join('\n\n'),
         })
         .catch((error: unknown) => {
-          // An SMTP refusal usually quotes the recipient, and this error is logged.
-          throw new Error(
-            `SMTP delivery failed: ${String(error).replaceAll(email, '[recipient]')}`,
-          );
+          throw new Error(`SMTP delivery failed: ${describeSmtpError(error)}`);
         });
     },
   };

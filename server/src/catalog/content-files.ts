@@ -91,10 +91,16 @@ export interface ChapterContent extends Chapter, Notes {
   seeds: Item[];
 }
 
-/** Joins each chapter that has notes to those notes and its seed questions. */
+/**
+ * Joins each chapter to its notes and its seed questions.
+ * @throws StartupError that names a chapter without notes or with a malformed seed.
+ */
 export function listChapterContents(content: Content): ChapterContent[] {
-  return content.chapters.flatMap(chapter => {
+  return content.chapters.map(chapter => {
     const notes = content.notesByChapterId.get(chapter.id);
+    if (!notes) {
+      throw new StartupError(`Chapter ${chapter.id} has no notes`);
+    }
     const seeds = z
       .array(itemSchema)
       .safeParse(content.seedsByChapterId.get(chapter.id) ?? []);
@@ -103,6 +109,6 @@ export function listChapterContents(content: Content): ChapterContent[] {
         `Invalid seed questions of ${chapter.id}:\n${z.prettifyError(seeds.error)}`,
       );
     }
-    return notes ? [{ ...chapter, ...notes, seeds: seeds.data }] : [];
+    return { ...chapter, ...notes, seeds: seeds.data };
   });
 }

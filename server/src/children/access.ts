@@ -1,5 +1,5 @@
 import type { PoolClient } from 'pg';
-import { queryOptionalRow, type Queryable } from '../db/query.js';
+import { execute, queryOptionalRow, type Queryable } from '../db/query.js';
 import { createNotFoundError } from '../http/errors.js';
 import { CHILD_COLUMNS, type ChildRow } from './queries.js';
 
@@ -40,5 +40,20 @@ export async function lockOwnedChild(
       accountId,
     ]),
     childId,
+  );
+}
+
+/** Takes the lock of `lockOwnedChild` on the session's child, if the account owns it. */
+export async function lockSessionChild(
+  client: PoolClient,
+  accountId: string,
+  sessionId: string,
+): Promise<void> {
+  await execute(
+    client,
+    `SELECT FROM children
+     WHERE id = (SELECT child_id FROM sessions WHERE id = $1) AND account_id = $2
+     FOR NO KEY UPDATE`,
+    [sessionId, accountId],
   );
 }

@@ -26,13 +26,18 @@ function describeNetworkError(error: unknown): string {
   return String(error instanceof Error ? (error.cause ?? error.name) : error);
 }
 
+/** Resolves early if `signal` aborts. The next request then fails as a timeout. */
+function sleepUnlessAborted(delayMs: number, signal: AbortSignal) {
+  return sleep(delayMs, undefined, { signal }).catch(() => undefined);
+}
+
 /**
  * A client for the OpenAI-compatible chat completions protocol. It retries
  * transient failures, and `request.timeoutMs` bounds all attempts together.
  */
 export function createHttpModel(
   config: ModelConfig,
-  wait: (delayMs: number) => Promise<unknown> = sleep,
+  waitForRetry = sleepUnlessAborted,
 ): LanguageModel {
   const url = `${config.LLM_BASE_URL.replace(/\/+$/, '')}/chat/completions`;
 
@@ -80,7 +85,7 @@ export function createHttpModel(
         if (Date.now() + delayMs >= deadline) {
           throw error;
         }
-        await wait(delayMs);
+        await waitForRetry(delayMs, signal);
       }
     }
   }
@@ -93,9 +98,11 @@ export function createHttpModel(
       const timer = setTimeout(() => {
         timeout.abort();
       }, request.timeoutMs);
-      const signals = [timeout.signal, callerSignal ?? []].flat();
+      const signal = callerSignal
+        ? AbortSignal.any([timeout.signal, callerSignal])
+        : timeout.signal;
       try {
-        return await sendWithRetries(request, AbortSignal.any(signals));
+        return await sendWithRetries(request, signal);
       } finally {
         clearTimeout(timer);
       }

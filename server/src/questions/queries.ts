@@ -9,18 +9,16 @@ import {
   type Queryable,
 } from '../db/query.js';
 import { createNotFoundError } from '../http/errors.js';
+import type { Slot } from '../sessions/planning.js';
 
-export interface Learner {
+export interface ChildContext {
   childId: string;
   accountId: string;
   targetOlympiadId: string;
 }
 
-export interface Slot {
+export interface StoredSlot extends Slot {
   position: number;
-  chapterId: string;
-  difficulty: Difficulty;
-  questionId: string | null;
 }
 
 /** A number of questions that a child needs of one chapter, style and difficulty. */
@@ -43,7 +41,7 @@ export interface Shortfall {
   targetCount: number;
 }
 
-const LEARNER_COLUMNS = `children.id AS "childId", account_id AS "accountId",
+const CHILD_CONTEXT_COLUMNS = `children.id AS "childId", account_id AS "accountId",
   target_olympiad_id AS "targetOlympiadId"`;
 
 // The LIMIT only corrects the planner's guess of 100 rows, at which a large pool
@@ -61,32 +59,39 @@ const UNSEEN_QUESTIONS = `questions WHERE chapter_id = demand."chapterId"
   AND (SELECT true FROM seen_questions seen
        WHERE seen.child_id = $1 AND seen.stem_hash = questions.stem_hash) IS NOT TRUE`;
 
-export function getLearner(db: Queryable, childId: string): Promise<Learner> {
-  return queryRow(db, `SELECT ${LEARNER_COLUMNS} FROM children WHERE id = $1`, [
-    childId,
-  ]);
+export function getChildContext(
+  db: Queryable,
+  childId: string,
+): Promise<ChildContext> {
+  return queryRow(
+    db,
+    `SELECT ${CHILD_CONTEXT_COLUMNS} FROM children WHERE id = $1`,
+    [childId],
+  );
 }
 
-/** Locks the session's child, so that two sessions cannot take the same question. */
-export async function lockSessionLearner(
-  client: PoolClient,
+/** @throws ApiError `not_found` if the session does not exist. */
+export async function getSessionChild(
+  db: Queryable,
   sessionId: string,
-): Promise<Learner & { isSubmitted: boolean }> {
-  const learner = await queryOptionalRow<Learner & { isSubmitted: boolean }>(
-    client,
-    `SELECT ${LEARNER_COLUMNS}, submitted_at IS NOT NULL AS "isSubmitted"
+): Promise<ChildContext & { isSubmitted: boolean }> {
+  const child = await queryOptionalRow<ChildContext & { isSubmitted: boolean }>(
+    db,
+    `SELECT ${CHILD_CONTEXT_COLUMNS}, submitted_at IS NOT NULL AS "isSubmitted"
      FROM sessions JOIN children ON children.id = child_id
-     WHERE sessions.id = $1
-     FOR NO KEY UPDATE OF children`,
+     WHERE sessions.id = $1`,
     [sessionId],
   );
-  if (!learner) {
+  if (!child) {
     throw createNotFoundError('Session', sessionId);
   }
-  return learner;
+  return child;
 }
 
-export function listSlots(db: Queryable, sessionId: string): Promise<Slot[]> {
+export function listStoredSlots(
+  db: Queryable,
+  sessionId: string,
+): Promise<StoredSlot[]> {
   return queryRows(
     db,
     `SELECT position, chapter_id AS "chapterId", difficulty, question_id AS "questionId"

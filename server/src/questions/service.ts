@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { Pool } from 'pg';
+import type { Pool, PoolClient } from 'pg';
+import { lockSessionChild } from '../children/access.js';
 import { withTransaction } from '../db/query.js';
 import type { WorkerDependencies } from '../dependencies.js';
 import {
@@ -23,7 +24,7 @@ import {
   isInGroup,
   listDemands,
   listPendingSlots,
-  lockSession,
+  loadLockedSession,
   type LockedSession,
   type SlotGroup,
 } from './serving.js';
@@ -37,24 +38,35 @@ export interface GenerationRequest extends SlotGroup {
 }
 
 /** What a request waits for: until at most `remainingCount` slots of `group` are pending. */
-interface Goal {
+interface DeliveryTarget {
   group: SlotGroup;
   initialCount: number;
   remainingCount: number;
 }
 
-type Step =
+type DeliveryResult =
   | { status: 'delivered' | 'limit_reached' | 'retry' }
   | { status: 'waiting'; batch: BatchProgress };
 
-function defineGoal(
-  session: LockedSession,
+/** @throws ApiError `not_found` unless the account owns the session. */
+async function lockOwnedSession(
+  client: PoolClient,
   accountId: string,
-  request: GenerationRequest,
-): Goal {
+  sessionId: string,
+  now: Date,
+): Promise<LockedSession> {
+  await lockSessionChild(client, accountId, sessionId);
+  const session = await loadLockedSession(client, { sessionId, now });
   if (session.accountId !== accountId) {
-    throw createNotFoundError('Session', request.sessionId);
+    throw createNotFoundError('Session', sessionId);
   }
+  return session;
+}
+
+function getDeliveryTarget(
+  session: LockedSession,
+  request: GenerationRequest,
+): DeliveryTarget {
   if (!session.slots.some(slot => slot.chapterId === request.chapterId)) {
     throw createFieldError('chapterId', 'is not a chapter of the session');
   }
@@ -64,10 +76,10 @@ function defineGoal(
 }
 
 /** Takes what the pool has, and joins or starts a batch if that is not enough. */
-async function advance(
+async function attemptDelivery(
   lockedSession: LockedSession,
-  { group, remainingCount }: Goal,
-): Promise<Step> {
+  { group, remainingCount }: DeliveryTarget,
+): Promise<DeliveryResult> {
   if (lockedSession.isSubmitted) {
     return { status: 'delivered' };
   }
@@ -96,11 +108,14 @@ async function advance(
   return { status: isLimited ? 'limit_reached' : 'retry' };
 }
 
-/** Returns whether the request has gained any question since it began. */
+/** Returns false if the session still needs questions and the request has gained none. */
 async function fillFromAnyStyle(
   lockedSession: LockedSession,
-  { group, initialCount }: Goal,
+  { group, initialCount }: DeliveryTarget,
 ): Promise<boolean> {
+  if (lockedSession.isSubmitted) {
+    return true;
+  }
   const session = await fillSlots(
     await fillSlots(lockedSession, { source: 'own_style' }),
     { source: 'any_style', group },
@@ -142,23 +157,32 @@ export async function deliverPendingBatch(
     callback: (session: LockedSession) => Result | Promise<Result>,
   ) =>
     withTransaction(pool, async client =>
-      callback(await lockSession(client, { ...request, now: clock.now() })),
+      callback(
+        await lockOwnedSession(
+          client,
+          accountId,
+          request.sessionId,
+          clock.now(),
+        ),
+      ),
     );
-  const goal = await withSession(session =>
-    defineGoal(session, accountId, request),
+  const target = await withSession(session =>
+    getDeliveryTarget(session, request),
   );
   const fallBackOrThrow = async (error: ApiError) => {
-    if (!(await withSession(session => fillFromAnyStyle(session, goal)))) {
+    if (!(await withSession(session => fillFromAnyStyle(session, target)))) {
       throw error;
     }
   };
 
   while (performance.now() + POLL_INTERVAL_MS < deadline) {
-    const step = await withSession(session => advance(session, goal));
-    if (step.status === 'delivered') {
+    const result = await withSession(session =>
+      attemptDelivery(session, target),
+    );
+    if (result.status === 'delivered') {
       return;
     }
-    if (step.status === 'limit_reached') {
+    if (result.status === 'limit_reached') {
       return fallBackOrThrow(
         new ApiError(
           'generation_limit_reached',
@@ -166,8 +190,8 @@ export async function deliverPendingBatch(
         ),
       );
     }
-    if (step.status === 'waiting') {
-      const { status } = await waitForProgress(pool, step.batch, deadline);
+    if (result.status === 'waiting') {
+      const { status } = await waitForProgress(pool, result.batch, deadline);
       if (status === 'failed') {
         return fallBackOrThrow(
           new ApiError(

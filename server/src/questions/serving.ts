@@ -4,43 +4,44 @@ import { difficultySchema, type Difficulty } from '../catalog/schemas.js';
 import { rules } from '../rules.js';
 import { enqueueBatches } from './generation/scheduling.js';
 import {
-  getLearner,
+  getChildContext,
   insertAssignments,
   listAnyStyleCandidates,
   listShortfalls,
-  listSlots,
+  listStoredSlots,
   listStyleCandidates,
-  lockSessionLearner,
+  getSessionChild,
   type Candidate,
   type Demand,
-  type Learner,
-  type Slot,
+  type ChildContext,
+  type StoredSlot,
 } from './queries.js';
 
-export type SlotGroup = Pick<Slot, 'chapterId' | 'difficulty'>;
+export type SlotGroup = Pick<StoredSlot, 'chapterId' | 'difficulty'>;
 
 /** A session whose child is locked by the transaction of `client`. */
-export interface LockedSession extends Learner {
+export interface LockedSession extends ChildContext {
   client: PoolClient;
   sessionId: string;
   now: Date;
   isSubmitted: boolean;
   styles: ChapterStyle[];
-  slots: Slot[];
+  slots: StoredSlot[];
 }
 
-export async function lockSession(
+/** The caller holds the child's lock, so that two sessions cannot take the same question. */
+export async function loadLockedSession(
   client: PoolClient,
   { sessionId, now }: { sessionId: string; now: Date },
 ): Promise<LockedSession> {
-  const learner = await lockSessionLearner(client, sessionId);
-  const slots = await listSlots(client, sessionId);
+  const child = await getSessionChild(client, sessionId);
+  const slots = await listStoredSlots(client, sessionId);
   const styles = await resolveStyles(
     client,
-    learner.targetOlympiadId,
+    child.targetOlympiadId,
     slots.map(slot => slot.chapterId),
   );
-  return { ...learner, client, sessionId, now, styles, slots };
+  return { ...child, client, sessionId, now, styles, slots };
 }
 
 export function isInGroup(member: SlotGroup, group: SlotGroup): boolean {
@@ -50,7 +51,10 @@ export function isInGroup(member: SlotGroup, group: SlotGroup): boolean {
   );
 }
 
-export function listPendingSlots(slots: Slot[], group?: SlotGroup): Slot[] {
+export function listPendingSlots(
+  slots: StoredSlot[],
+  group?: SlotGroup,
+): StoredSlot[] {
   return slots.filter(
     slot => slot.questionId === null && isInGroup(slot, group ?? slot),
   );
@@ -77,7 +81,7 @@ function getPracticeCount(difficulty: Difficulty): number {
 }
 
 /** Gives each slot the best remaining candidate. Two chapters can share a stem. */
-function matchCandidates(slots: Slot[], candidates: Candidate[]) {
+function matchCandidates(slots: StoredSlot[], candidates: Candidate[]) {
   const usedStemHashes = new Set<string>();
   return slots.flatMap(slot => {
     const match = candidates.find(
@@ -144,12 +148,13 @@ async function fillFirstBatch(session: LockedSession): Promise<LockedSession> {
 /**
  * Fills a new session's slots with questions that its child has not seen. Enqueues
  * generation for the slots left pending, and for the child's next practice.
+ * The caller holds the child's lock.
  */
 export async function assignQuestions(
   client: PoolClient,
   request: { sessionId: string; now: Date },
 ): Promise<void> {
-  const newSession = await lockSession(client, request);
+  const newSession = await loadLockedSession(client, request);
   const session = await fillFirstBatch(
     await fillSlots(newSession, { source: 'own_style' }),
   );
@@ -183,7 +188,10 @@ export async function enqueueReplenishment(
     now,
   }: { childId: string; chapterId: string; now: Date },
 ): Promise<void> {
-  const { accountId, targetOlympiadId } = await getLearner(client, childId);
+  const { accountId, targetOlympiadId } = await getChildContext(
+    client,
+    childId,
+  );
   const styles = await resolveStyles(client, targetOlympiadId, [chapterId]);
   const shortfalls = await listShortfalls(
     client,

@@ -77,6 +77,12 @@ test('a malformed seed stops the load and names its chapter', async () => {
   await expect(storeFirstSeed({ correctIndex: 4 })).rejects.toThrow(CHAPTER_ID);
 });
 
+test('a chapter without notes stops the load, instead of withdrawing its seeds', async () => {
+  const { content } = buildContent();
+  content.notesByChapterId.clear();
+  await expect(storeContent(app.pool, content)).rejects.toThrow(CHAPTER_ID);
+});
+
 test('GET /chapters/{id} returns corrected notes as written', async () => {
   const { content, notes } = buildContent();
   notes.markdownBlocks = ['(c), (r), 2*3*4, _____, x < 5 and <b>'];

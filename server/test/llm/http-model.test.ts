@@ -53,7 +53,7 @@ async function startStub(handlers, settings = {}) {
     ...settings,
   });
   const model = createHttpModel(config, async delayMs => delays.push(delayMs));
-  return { model, requests, delays };
+  return { config, model, requests, delays };
 }
 
 describe('the request', () => {
@@ -234,6 +234,18 @@ describe('timeouts', () => {
     const { model } = await startStub([handler]);
     await expect(
       model.complete({ ...REQUEST, timeoutMs: 100 }),
+    ).rejects.toMatchObject({ kind: 'timeout' });
+  });
+
+  test("the caller's signal ends the wait for a retry", async () => {
+    const { config } = await startStub([
+      respondWith(429, {}, { 'retry-after': '600' }),
+    ]);
+    await expect(
+      createHttpModel(config).complete(
+        { ...REQUEST, timeoutMs: 3_600_000 },
+        AbortSignal.timeout(500),
+      ),
     ).rejects.toMatchObject({ kind: 'timeout' });
   });
 

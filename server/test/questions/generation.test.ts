@@ -127,6 +127,20 @@ describe('the generation job', () => {
     expect(listRequestedCounts()).toEqual([5, 1]);
   });
 
+  test('a duplicate run that fails leaves a succeeded batch as it is', async () => {
+    await startWaitingSession();
+    model.script('generation', async () => {
+      await app.pool.query(
+        "UPDATE generation_batches SET status = 'succeeded', finished_at = now()",
+      );
+      return new ModelError('timeout', 'No reply');
+    });
+    await app.runJobs();
+    expect(
+      (await app.pool.query('SELECT status FROM generation_batches')).rows,
+    ).toEqual([{ status: 'succeeded' }]);
+  });
+
   test('no prompt has anything of the user', async () => {
     const { family, session } = await startWaitingSession({ name: 'Zubeida' });
     await app.runJobs();
@@ -144,6 +158,13 @@ describe('the generation job', () => {
     );
   });
 });
+
+async function countAwaitedBatches() {
+  const { rowCount } = await app.pool.query(
+    'SELECT FROM generation_batches WHERE is_awaited',
+  );
+  return rowCount;
+}
 
 describe('POST /questions/generate', () => {
   test('delivers every pending batch in the style of the child', async () => {
@@ -226,6 +247,28 @@ describe('POST /questions/generate', () => {
     await submitSession(family, session, []);
     await app.runJobs();
     expect((await requestBatch(family, session)).body.questions).toEqual([]);
+  });
+
+  test('a session submitted during the wait gets no questions of another style', async () => {
+    const { family, session, chapterId } = await startWaitingSession();
+    await addQuestions(
+      app,
+      chapterId,
+      { easy: 5 },
+      { olympiadId: 'crest-cmo' },
+    );
+    await app.pool.query('UPDATE generation_batches SET is_awaited = false');
+    model.fault = 'unavailable';
+    const response = requestBatch(family, session);
+    await expect.poll(countAwaitedBatches).toBe(1);
+
+    await submitSession(family, session, []);
+    await app.runJobs();
+
+    expect(await response).toMatchObject({
+      status: 200,
+      body: { status: 'submitted', questions: [] },
+    });
   });
 
   test("another account's session does not exist", async () => {

@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { readContent } from '../../src/catalog/content-files.js';
 import { resolveStyles } from '../../src/catalog/queries.js';
 import { createFamily } from '../support/accounts.js';
 import {
@@ -194,3 +195,13 @@ test.each([
     ]);
   },
 );
+
+test('every target Olympiad has a style for every chapter', async () => {
+  const { olympiads, chapters } = await readContent();
+  const chapterIds = chapters.map(chapter => chapter.id);
+  for (const { id } of olympiads) {
+    expect(await resolveStyles(app.pool, id, chapterIds), id).toHaveLength(
+      chapterIds.length,
+    );
+  }
+});

@@ -80,6 +80,28 @@ test.each([
   },
 );
 
+test.each([
+  ['first', [0, 1]],
+  ['last', [1, 0]],
+])(
+  'of two answers to one question at one instant the lower id is final when it arrives %s',
+  async (_name, order) => {
+    const family = await createFamily(app);
+    const session = await startPractice(family);
+    const ids = [randomUUID(), randomUUID()].sort();
+    const answers = ['correct', 'wrong'].map((result, index) => ({
+      ...buildAttempt(session.questions[0], { result }),
+      id: ids[index],
+    }));
+
+    for (const index of order) {
+      await recordAttempts(family, session, [answers[index]]);
+    }
+
+    expect((await readChildData(family, '/progress')).xp).toBe(10);
+  },
+);
+
 test("the server grades by its own key, and ignores the device's verdict", async () => {
   const family = await createFamily(app);
   const session = await startPractice(family);

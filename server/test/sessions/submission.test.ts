@@ -8,6 +8,7 @@ import {
   readChildData,
   recordAttempts,
   startPractice,
+  startRevision,
   startTest,
   submitSession,
 } from '../support/sessions.js';
@@ -122,5 +123,31 @@ test('the list holds submitted sessions with an attempt, latest first', async ()
   expect(await readChildData(family, '/sessions')).toMatchObject([
     { id: later.id },
     { id: earlier.id },
+  ]);
+});
+
+test('the list keeps the latest 50 sessions of each kind', async () => {
+  const family = await createFamily(app);
+  const practice = await completePractice(family, CHAPTER_ID, {
+    wrong: 1,
+    at: '2027-01-08T10:00',
+  });
+  const revisionIds = [];
+  for (let minute = 0; minute <= 50; minute++) {
+    const revision = await startRevision(family, practice.questions);
+    const at = `2027-01-09T10:${String(minute).padStart(2, '0')}`;
+    await submitSession(
+      family,
+      revision,
+      buildAttempts(revision, { correct: 1, at }),
+    );
+    revisionIds.unshift(revision.id);
+  }
+
+  const summaries = await readChildData(family, '/sessions');
+
+  expect(summaries.map(({ id }) => id)).toEqual([
+    ...revisionIds.slice(0, 50),
+    practice.id,
   ]);
 });

@@ -31,7 +31,7 @@ export async function startSmtpServer() {
     onRcptTo({ address }, _session, callback) {
       callback(
         inbox.isRefusing
-          ? new Error(`Mailbox ${address} is unavailable`)
+          ? new Error(`Mailbox ${address.toUpperCase()} is unavailable`)
           : null,
       );
     },

@@ -140,6 +140,7 @@ export async function insertBatchItems(
   );
 }
 
+/** A job can run twice, and only the first run to end sets the status. */
 export async function finishBatch(
   db: Queryable,
   batchId: string,
@@ -148,7 +149,8 @@ export async function finishBatch(
 ): Promise<void> {
   await execute(
     db,
-    'UPDATE generation_batches SET status = $2, finished_at = $3 WHERE id = $1',
+    `UPDATE generation_batches SET status = $2, finished_at = $3
+     WHERE id = $1 AND status = 'pending'`,
     [batchId, status, now],
   );
 }
