@@ -11,7 +11,7 @@ import {
   readConfig,
   workerConfigSchema,
 } from '../src/config.js';
-import { createPool } from '../src/db/pool.js';
+import { connectPool } from '../src/db/pool.js';
 import { prepareDatabase } from '../src/db/prepare.js';
 import { startHttpServer } from '../src/http/server.js';
 import { startWorker } from '../src/jobs/runner.js';
@@ -60,11 +60,7 @@ await runEntry(async () => {
   await createDatabase(config.DATABASE_URL);
   await prepareDatabase(config.DATABASE_URL, logger);
 
-  const pool = createPool(
-    config.DATABASE_URL,
-    config.DATABASE_POOL_SIZE,
-    logger,
-  );
+  const pool = await connectPool(config, logger);
   const { languageModel, fakeModel } = await createDevModel(
     process.env,
     logger,
@@ -90,7 +86,7 @@ await runEntry(async () => {
     languageModel: new FakeModel({ writeQuestion: fakeModel.writeQuestion }),
     logger: logger.child({}, { level: 'error' }),
   });
-  await demoAccount.refresh();
+  await demoAccount.ensureAccount();
 
   const api = createApp(dependencies).route(
     '/',

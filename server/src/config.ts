@@ -1,14 +1,14 @@
 import { z } from 'zod';
 import { modelConfigSchema } from './llm/config.js';
 
-function integerSetting(min: number, max: number, defaultValue: number) {
+function createIntegerSchema(min: number, max: number, defaultValue: number) {
   return z.coerce.number().int().min(min).max(max).default(defaultValue);
 }
 
 /** The settings of every process, and all that `migrate` needs. */
 export const baseConfigSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
-  DATABASE_POOL_SIZE: integerSetting(2, 100, 10),
+  DATABASE_POOL_SIZE: createIntegerSchema(2, 100, 10),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
     .default('info'),
@@ -17,8 +17,8 @@ export const baseConfigSchema = z.object({
 export const apiConfigSchema = baseConfigSchema.extend({
   ...modelConfigSchema.shape,
   HOST: z.string().default('0.0.0.0'),
-  PORT: integerSetting(0, 65_535, 3000),
-  TRUSTED_PROXY_COUNT: integerSetting(0, 10, 0),
+  PORT: createIntegerSchema(0, 65_535, 3000),
+  TRUSTED_PROXY_COUNT: createIntegerSchema(0, 10, 0),
   SIGN_IN_CODE_SECRET: z.string().min(32),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.email(),
@@ -30,8 +30,8 @@ export const apiConfigSchema = baseConfigSchema.extend({
 
 export const workerConfigSchema = baseConfigSchema.extend({
   ...modelConfigSchema.shape,
-  WORKER_CONCURRENCY: integerSetting(1, 100, 8),
-  JOB_TIMEOUT_SEC: integerSetting(1, 3600, 240),
+  WORKER_CONCURRENCY: createIntegerSchema(1, 100, 8),
+  JOB_TIMEOUT_SEC: createIntegerSchema(1, 3600, 240),
 });
 
 /** A start-up failure that the operator can correct; printed without a stack trace. */

@@ -3,7 +3,7 @@ import { createApp } from './app.js';
 import { createSmtpMailer } from './auth/mailer.js';
 import { systemClock } from './clock.js';
 import { apiConfigSchema, readConfig } from './config.js';
-import { checkConnection, createPool } from './db/pool.js';
+import { connectPool } from './db/pool.js';
 import { startHttpServer } from './http/server.js';
 import { runEntry, waitForShutdownSignal } from './lifecycle.js';
 import { createHttpModel } from './llm/http-model.js';
@@ -16,12 +16,7 @@ const GOOGLE_KEY_SET_URL = new URL(
 await runEntry(async () => {
   const config = readConfig(apiConfigSchema, process.env);
   const logger = createLogger(config.LOG_LEVEL);
-  const pool = createPool(
-    config.DATABASE_URL,
-    config.DATABASE_POOL_SIZE,
-    logger,
-  );
-  await checkConnection(pool);
+  const pool = await connectPool(config, logger);
 
   const app = createApp({
     pool,

@@ -1,38 +1,51 @@
 import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 
-const count = z.int().positive();
+const countSchema = z.int().positive();
 
 const rulesSchema = z.object({
   child: z.object({
-    maxCount: count,
-    maxNameLength: count,
-    maxExamDaysAhead: count,
+    maxCount: countSchema,
+    maxNameLength: countSchema,
+    maxExamDaysAhead: countSchema,
   }),
   signIn: z.object({
-    codeLength: count,
-    codeLifetimeMinutes: count,
-    codeRetentionHours: count,
+    codeLength: countSchema,
+    codeLifetimeMinutes: countSchema,
+    codeRetentionHours: countSchema,
   }),
-  privacyNoticeVersion: count,
+  privacyNoticeVersion: countSchema,
   session: z.object({
-    practiceQuestionCount: count,
-    testQuestionCounts: z.array(count),
-    maxRevisionQuestionCount: count,
-    batchSize: count,
-    defaultMix: z.object({ easy: count, medium: count, hard: count }),
-    secondsPerTimedQuestion: count,
-    maxSecondsPerVisit: count,
-    abandonAfterHours: count,
+    practiceQuestionCount: countSchema,
+    testQuestionCounts: z.array(countSchema),
+    maxRevisionQuestionCount: countSchema,
+    batchSize: countSchema,
+    defaultMix: z.object({
+      easy: countSchema,
+      medium: countSchema,
+      hard: countSchema,
+    }),
+    maxSecondsPerVisit: countSchema,
+    abandonAfterHours: countSchema,
   }),
-  xp: z.object({ correctAnswer: count, wrongAnswer: count, perLevel: count }),
-  streakDay: z.object({ minSeconds: count, minQuestionCount: count }),
+  xp: z.object({
+    correctAnswer: countSchema,
+    wrongAnswer: countSchema,
+    perLevel: countSchema,
+  }),
+  streakDay: z.object({
+    minSeconds: countSchema,
+    minQuestionCount: countSchema,
+  }),
   chapterReady: z.object({
-    minAttemptCount: count,
+    minAttemptCount: countSchema,
     minAccuracy: z.number().positive().lt(1),
   }),
-  weakChapter: z.object({ minAttemptCount: count }),
-  tutor: z.object({ maxMessageCount: count, maxMessageLength: count }),
+  weakChapter: z.object({ minAttemptCount: countSchema }),
+  tutor: z.object({
+    maxMessageCount: countSchema,
+    maxMessageLength: countSchema,
+  }),
 });
 
 const rulesUrl = new URL('../../content/rules.json', import.meta.url);

@@ -1,6 +1,6 @@
 import { systemClock } from './clock.js';
 import { readConfig, workerConfigSchema } from './config.js';
-import { checkConnection, createPool } from './db/pool.js';
+import { connectPool } from './db/pool.js';
 import { startWorker } from './jobs/runner.js';
 import { runEntry, waitForShutdownSignal } from './lifecycle.js';
 import { createHttpModel } from './llm/http-model.js';
@@ -9,12 +9,7 @@ import { createLogger } from './logger.js';
 await runEntry(async () => {
   const config = readConfig(workerConfigSchema, process.env);
   const logger = createLogger(config.LOG_LEVEL);
-  const pool = createPool(
-    config.DATABASE_URL,
-    config.DATABASE_POOL_SIZE,
-    logger,
-  );
-  await checkConnection(pool);
+  const pool = await connectPool(config, logger);
 
   const worker = await startWorker(
     {

@@ -11,7 +11,7 @@ import {
   type CalendarDate,
 } from '../../src/dates.js';
 import {
-  execute,
+  executeStatement,
   queryOptionalRow,
   withTransaction,
 } from '../../src/db/query.js';
@@ -85,7 +85,7 @@ async function simulateHistory(
       studiedChapterIds.push(chapterId);
       await student.readNotes(chapterId);
     }
-    await student.practise(chapterId);
+    await student.takePractice(chapterId);
   }
 
   // Today has only begun: some reading, and no questions yet.
@@ -121,25 +121,25 @@ async function createDemoAccount(
 
 /** Keeps an account whose history ends today. `dependencies` should hold the fake model. */
 export class DemoAccount {
-  private pendingRefresh?: Promise<Account>;
+  private pendingAccount?: Promise<Account>;
 
   constructor(private readonly dependencies: AppDependencies) {}
 
   /** Builds the account if it is missing or was built on an earlier day. */
-  refresh(): Promise<Account> {
-    this.pendingRefresh ??= this.findOrCreate().finally(() => {
-      this.pendingRefresh = undefined;
+  ensureAccount(): Promise<Account> {
+    this.pendingAccount ??= this.findOrCreateAccount().finally(() => {
+      this.pendingAccount = undefined;
     });
-    return this.pendingRefresh;
+    return this.pendingAccount;
   }
 
   async signIn(): Promise<SignIn> {
     const { pool, clock } = this.dependencies;
-    const account = await this.refresh();
+    const account = await this.ensureAccount();
     return { token: await issueToken(pool, account.id, clock.now()), account };
   }
 
-  private async findOrCreate(): Promise<Account> {
+  private async findOrCreateAccount(): Promise<Account> {
     const { pool, clock } = this.dependencies;
     const createdAt = getIndiaMidnight(
       addDays(getIndiaDate(clock.now()), -HISTORY_DAY_COUNT),
@@ -155,7 +155,9 @@ export class DemoAccount {
     if (account) {
       return account;
     }
-    await execute(pool, 'DELETE FROM accounts WHERE email = $1', [DEMO_EMAIL]);
+    await executeStatement(pool, 'DELETE FROM accounts WHERE email = $1', [
+      DEMO_EMAIL,
+    ]);
     return createDemoAccount(this.dependencies, createdAt);
   }
 }

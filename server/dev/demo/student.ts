@@ -43,7 +43,7 @@ export class SimulatedStudent {
     dependencies.clock.advance(seconds, 'second');
   }
 
-  async practise(chapterId: string): Promise<void> {
+  async takePractice(chapterId: string): Promise<void> {
     await runDueJobs(this.dependencies);
     await this.completeSession(
       await createSession(this.dependencies, this.accountId, {

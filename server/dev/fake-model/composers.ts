@@ -1,7 +1,7 @@
 import type { Difficulty } from '../../src/catalog/schemas.js';
 import type { Item } from '../../src/questions/item.js';
 import { shuffleArray, type Random } from '../../src/questions/shuffle.js';
-import { stateAnswer, type Fact } from './facts.js';
+import { formatClaim, type Fact } from './facts.js';
 import type { WrittenQuestion } from './inputs.js';
 import { numberSteps } from './steps.js';
 import type { Wording } from './wording.js';
@@ -10,7 +10,7 @@ const NUMERALS = ['I', 'II', 'III'];
 const ROW_LABELS = ['P', 'Q', 'R', 'S'];
 const MAX_CELL_LENGTHS = { question: 100, answer: 24 };
 
-export interface Material {
+export interface ComposerInput {
   /** In the order in which they should be used. */
   facts: Fact[];
   difficulty: Difficulty;
@@ -18,7 +18,7 @@ export interface Material {
   random: Random;
 }
 
-function pickOne<T>(values: T[], random: Random): T {
+function pickRandomValue<T>(values: T[], random: Random): T {
   return values[Math.floor(random() * values.length)] as T;
 }
 
@@ -64,26 +64,28 @@ function listSubsetOptions(count: number, wording: Wording): string[] {
   });
 }
 
-export function composeStatements(material: Material): WrittenQuestion {
-  const { facts, difficulty, wording, random } = material;
+export function composeStatements(
+  composerInput: ComposerInput,
+): WrittenQuestion {
+  const { facts, difficulty, wording, random } = composerInput;
   const claims = facts
     .slice(0, difficulty === 'hard' ? 3 : 2)
     .map((fact, index) => ({
       fact,
       numeral: String(NUMERALS[index]),
-      isRight: random() < 0.5,
-      distractor: pickOne(fact.distractors, random),
+      isCorrect: random() < 0.5,
+      distractor: pickRandomValue(fact.distractors, random),
     }));
   const subsetOptions = listSubsetOptions(claims.length, wording);
-  const rightSubset = claims.reduce(
-    (subset, claim, bit) => subset | (Number(claim.isRight) << bit),
+  const correctSubset = claims.reduce(
+    (subset, claim, bit) => subset | (Number(claim.isCorrect) << bit),
     0,
   );
-  const key = subsetOptions.splice(rightSubset, 1);
-  const lines = claims.map(({ fact, numeral, isRight, distractor }) => {
-    const claim = stateAnswer(
+  const key = subsetOptions.splice(correctSubset, 1);
+  const lines = claims.map(({ fact, numeral, isCorrect, distractor }) => {
+    const claim = formatClaim(
       fact,
-      isRight ? fact.answer : distractor,
+      isCorrect ? fact.answer : distractor,
       `${wording.answer}:`,
     );
     return `**${wording.statement} ${numeral}:** ${claim}`;
@@ -91,12 +93,12 @@ export function composeStatements(material: Material): WrittenQuestion {
   return buildQuestion(
     {
       format: 'statements',
-      stem: `${wording.statementsLead(pickOne(wording.names, random))}\n\n${lines.join('\n')}`,
+      stem: `${wording.statementsLead(pickRandomValue(wording.names, random))}\n\n${lines.join('\n')}`,
       options: [...key, ...shuffleArray(subsetOptions, random).slice(0, 3)],
     },
     claims.map(
-      ({ fact, numeral, isRight }) =>
-        `${fact.working} ${isRight ? wording.rightClaim(numeral) : wording.wrongClaim(numeral, fact.answer)}`,
+      ({ fact, numeral, isCorrect }) =>
+        `${fact.working} ${isCorrect ? wording.describeCorrectClaim(numeral) : wording.describeWrongClaim(numeral, fact.answer)}`,
     ),
     claims.map(
       ({ fact, numeral, distractor }) =>
@@ -112,9 +114,11 @@ function swapEntries<T>(values: T[], first: number, second: number): T[] {
 }
 
 /** Returns null unless four facts fit in table cells and have different answers. */
-export function composeMatching(material: Material): WrittenQuestion | null {
-  const { wording, random } = material;
-  const shortFacts = material.facts.filter(
+export function composeMatching(
+  composerInput: ComposerInput,
+): WrittenQuestion | null {
+  const { wording, random } = composerInput;
+  const shortFacts = composerInput.facts.filter(
     fact =>
       fact.question.length <= MAX_CELL_LENGTHS.question &&
       fact.answer.length <= MAX_CELL_LENGTHS.answer,
@@ -166,9 +170,11 @@ export function composeMatching(material: Material): WrittenQuestion | null {
 }
 
 /** Returns null unless two facts have options that fit in table cells. */
-export function composeAnswerTable(material: Material): WrittenQuestion | null {
-  const { wording, random } = material;
-  const columns = material.facts
+export function composeAnswerTable(
+  composerInput: ComposerInput,
+): WrittenQuestion | null {
+  const { wording, random } = composerInput;
+  const columns = composerInput.facts
     .filter(fact =>
       [fact.answer, ...fact.distractors].every(
         option => option.length <= MAX_CELL_LENGTHS.answer,
@@ -178,7 +184,7 @@ export function composeAnswerTable(material: Material): WrittenQuestion | null {
     .map((fact, index) => ({
       fact,
       label: `${wording.question} ${index + 1}`,
-      distractor: pickOne(fact.distractors, random),
+      distractor: pickRandomValue(fact.distractors, random),
     }));
   if (columns.length < 2) {
     return null;

@@ -56,7 +56,7 @@ export function extractFacts(seeds: Item[]): Fact[] {
 }
 
 /** States `answer` as the answer to the fact's question, in its blank if it has just one. */
-export function stateAnswer(fact: Fact, answer: string, label: string): string {
+export function formatClaim(fact: Fact, answer: string, label: string): string {
   return fact.question.match(BLANK_PATTERN)?.length === 1
     ? fact.question.replace(BLANK_PATTERN, () => `**${answer}**`)
     : `${fact.question} ${label} **${answer}**`;

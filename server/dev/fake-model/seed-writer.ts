@@ -53,12 +53,12 @@ export function createSeedWriter(
   );
   return ({ chapter, language, difficulty }, format) => {
     const facts = factsBySummary.get(chapter.summary) ?? [];
-    const material = {
+    const composerInput = {
       facts: orderFacts(facts, difficulty.level, random),
       difficulty: difficulty.level,
       wording: WORDING[language],
       random,
     };
-    return COMPOSERS[format](material) ?? composeStatements(material);
+    return COMPOSERS[format](composerInput) ?? composeStatements(composerInput);
   };
 }

@@ -24,8 +24,8 @@ const PHRASES = {
       'Try it backwards: take each option in turn and see if it fits everything in the question.',
       'Say your first step aloud, as if to a friend. Where do you get stuck?',
     ],
-    rightChoice: 'Yes, you got it. Here is why it works.',
-    wrongChoice: (option: string) =>
+    correctChoice: 'Yes, you got it. Here is why it works.',
+    describeWrongChoice: (option: string) =>
       `You chose **${option}**. Let’s see where that goes wrong.`,
     noChoice: 'Let’s go through it step by step.',
     repetition: 'Let’s take it once more, slowly.',
@@ -44,8 +44,9 @@ const PHRASES = {
       'विकल्प ढककर पहले स्वयं सोचिए। प्रश्न का कौन-सा भाग अभी छूट रहा है?',
       'हर विकल्प को बारी-बारी से रखकर पढ़िए। कौन-सा पूरी तरह बैठता है?',
     ],
-    rightChoice: 'बिलकुल सही। अब इसका कारण देखिए।',
-    wrongChoice: (option: string) => `आपने **${option}** चुना। देखिए, चूक कहाँ हुई।`,
+    correctChoice: 'बिलकुल सही। अब इसका कारण देखिए।',
+    describeWrongChoice: (option: string) =>
+      `आपने **${option}** चुना। देखिए, चूक कहाँ हुई।`,
     noChoice: 'आइए, इसे एक-एक चरण में समझें।',
     repetition: 'एक बार फिर, धीरे-धीरे समझते हैं।',
     conclusion: (option: string) => `इसलिए उत्तर है: **${option}**`,
@@ -102,8 +103,8 @@ function writeOpening(input: TutorInput, phrases: Phrases): string {
     return phrases.noChoice;
   }
   return childChoice === answerKey.correctOption
-    ? phrases.rightChoice
-    : phrases.wrongChoice(question.options[childChoice]);
+    ? phrases.correctChoice
+    : phrases.describeWrongChoice(question.options[childChoice]);
 }
 
 function writeExplanation(input: TutorInput, phrases: Phrases): string[] {

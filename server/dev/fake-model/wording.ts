@@ -25,8 +25,8 @@ export const WORDING = {
     all: (count: number) => (count === 2 ? 'Both I and II' : 'I, II and III'),
     none: (count: number) =>
       count === 2 ? 'Neither I nor II' : 'None of these',
-    rightClaim: (numeral: string) => `So ${numeral} is correct.`,
-    wrongClaim: (numeral: string, answer: string) =>
+    describeCorrectClaim: (numeral: string) => `So ${numeral} is correct.`,
+    describeWrongClaim: (numeral: string, answer: string) =>
       `So ${numeral} is wrong; it should be ‘${answer}’.`,
     matchingLead: 'Match each question with its answer.',
     tableLead: 'Four friends compare their answers to two questions.',
@@ -56,8 +56,8 @@ export const WORDING = {
     only: (numerals: string[]) => `केवल ${numerals.join(' और ')}`,
     all: (count: number) => (count === 2 ? 'I और II दोनों' : 'I, II और III'),
     none: (count: number) => (count === 2 ? 'न I, न II' : 'इनमें से कोई नहीं'),
-    rightClaim: (numeral: string) => `इसलिए ${numeral} सही है।`,
-    wrongClaim: (numeral: string, answer: string) =>
+    describeCorrectClaim: (numeral: string) => `इसलिए ${numeral} सही है।`,
+    describeWrongClaim: (numeral: string, answer: string) =>
       `इसलिए ${numeral} गलत है; उत्तर ‘${answer}’ होगा।`,
     matchingLead: 'हर प्रश्न का उसके उत्तर से मिलान कीजिए।',
     tableLead: 'चार मित्र दो प्रश्नों के अपने उत्तर मिला रहे हैं।',

@@ -1,6 +1,6 @@
 import type { PoolClient } from 'pg';
 import {
-  execute,
+  executeStatement,
   queryOptionalRow,
   queryRow,
   type Queryable,
@@ -59,10 +59,11 @@ export async function setGoogleSubject(
   accountId: string,
   googleSubject: string,
 ): Promise<void> {
-  await execute(db, 'UPDATE accounts SET google_subject = $2 WHERE id = $1', [
-    accountId,
-    googleSubject,
-  ]);
+  await executeStatement(
+    db,
+    'UPDATE accounts SET google_subject = $2 WHERE id = $1',
+    [accountId, googleSubject],
+  );
 }
 
 /** Releases the email address and the Google id for a new account. */
@@ -71,7 +72,7 @@ export async function markAccountDeleted(
   accountId: string,
   now: Date,
 ): Promise<void> {
-  await execute(
+  await executeStatement(
     db,
     'UPDATE accounts SET email = NULL, google_subject = NULL, deletion_requested_at = $2 WHERE id = $1',
     [accountId, now],

@@ -1,4 +1,4 @@
-import { execute, queryRows, type Queryable } from '../db/query.js';
+import { executeStatement, queryRows, type Queryable } from '../db/query.js';
 import type { ChapterState } from '../progress/chapter-status.js';
 import type { Schedule } from '../revision/scheduler.js';
 import type { SessionKind } from '../sessions/schemas.js';
@@ -131,7 +131,7 @@ export async function deleteAttempt(
   db: Queryable,
   attempt: GradedAttempt,
 ): Promise<void> {
-  await execute(
+  await executeStatement(
     db,
     `WITH deleted AS (
        DELETE FROM attempts WHERE session_id = $1 AND question_id = $2 RETURNING *

@@ -26,7 +26,7 @@ interface AttemptRequest {
   now: Date;
 }
 
-interface Change {
+interface ChangeSet {
   snapshot: Snapshot;
   added: GradedAttempt[];
   superseded: GradedAttempt[];
@@ -69,10 +69,10 @@ function gradeAttempts(
   });
 }
 
-async function planChange(
+async function planChangeSet(
   db: Queryable,
   { accountId, sessionId, attempts, now }: AttemptRequest,
-): Promise<Change> {
+): Promise<ChangeSet> {
   const snapshot = await findSnapshot(db, accountId, sessionId, attempts);
   if (!snapshot) {
     throw createNotFoundError('Session', sessionId);
@@ -89,11 +89,13 @@ async function planChange(
 /** Advances the stored state if the added attempts follow it in time, and otherwise replays the chapter. */
 async function computeChapterState(
   db: Queryable,
-  change: Change,
+  changeSet: ChangeSet,
   chapterId: string,
 ): Promise<ChapterState> {
-  const { session, chapterStates } = change.snapshot;
-  const added = change.added.filter(attempt => attempt.chapterId === chapterId);
+  const { session, chapterStates } = changeSet.snapshot;
+  const added = changeSet.added.filter(
+    attempt => attempt.chapterId === chapterId,
+  );
   const state =
     chapterStates.find(stored => stored.chapterId === chapterId) ??
     INITIAL_CHAPTER_STATE;
@@ -111,7 +113,7 @@ async function computeChapterState(
   );
 }
 
-function computeSchedules({ snapshot, added, superseded }: Change) {
+function computeSchedules({ snapshot, added, superseded }: ChangeSet) {
   const kept = snapshot.relatedAttempts.filter(
     attempt => !superseded.includes(attempt),
   );
@@ -127,22 +129,22 @@ function computeSchedules({ snapshot, added, superseded }: Change) {
 /** Returns false, and writes nothing, if the child has gained attempts since the snapshot. */
 async function saveAddedAttempts(
   db: Queryable,
-  change: Change,
+  changeSet: ChangeSet,
 ): Promise<boolean> {
-  const { snapshot, added } = change;
+  const { snapshot, added } = changeSet;
   if (added.length === 0) {
     return true;
   }
   const chapterStates = [];
   for (const chapterId of new Set(added.map(attempt => attempt.chapterId))) {
     chapterStates.push({
-      ...(await computeChapterState(db, change, chapterId)),
+      ...(await computeChapterState(db, changeSet, chapterId)),
       chapterId,
     });
   }
   return insertAttempts(db, snapshot.session, added, {
     chapterStates,
-    schedules: computeSchedules(change),
+    schedules: computeSchedules(changeSet),
   });
 }
 
@@ -152,11 +154,11 @@ export async function applyAttempts(
   request: AttemptRequest,
 ): Promise<void> {
   await lockSessionChild(client, request.accountId, request.sessionId);
-  const change = await planChange(client, request);
-  for (const attempt of change.superseded) {
+  const changeSet = await planChangeSet(client, request);
+  for (const attempt of changeSet.superseded) {
     await deleteAttempt(client, attempt);
   }
-  if (!(await saveAddedAttempts(client, change))) {
+  if (!(await saveAddedAttempts(client, changeSet))) {
     throw new Error('attempts_version changed while the child was locked');
   }
 }
@@ -172,9 +174,10 @@ export async function recordAttempts(
   attempts: Attempt[],
 ): Promise<void> {
   const request = { accountId, sessionId, attempts, now: clock.now() };
-  const change = await planChange(pool, request);
+  const changeSet = await planChangeSet(pool, request);
   const isSaved =
-    change.superseded.length === 0 && (await saveAddedAttempts(pool, change));
+    changeSet.superseded.length === 0 &&
+    (await saveAddedAttempts(pool, changeSet));
   if (!isSaved) {
     await withTransaction(pool, client => applyAttempts(client, request));
   }

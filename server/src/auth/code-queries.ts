@@ -1,5 +1,10 @@
 import type { PoolClient } from 'pg';
-import { execute, queryRow, queryRows, type Queryable } from '../db/query.js';
+import {
+  executeStatement,
+  queryRow,
+  queryRows,
+  type Queryable,
+} from '../db/query.js';
 
 export interface Requester {
   emailHmac: Buffer;
@@ -19,7 +24,7 @@ export async function lockHmac(
   client: PoolClient,
   hmac: Buffer,
 ): Promise<void> {
-  await execute(client, 'SELECT pg_advisory_xact_lock($1)', [
+  await executeStatement(client, 'SELECT pg_advisory_xact_lock($1)', [
     hmac.readBigInt64BE(),
   ]);
 }
@@ -74,7 +79,7 @@ export async function countFailedAttempt(
   db: Queryable,
   codeId: number,
 ): Promise<void> {
-  await execute(
+  await executeStatement(
     db,
     'UPDATE sign_in_codes SET failed_attempt_count = failed_attempt_count + 1 WHERE id = $1',
     [codeId],
@@ -86,30 +91,37 @@ export async function markCodeUsed(
   codeId: number,
   now: Date,
 ): Promise<void> {
-  await execute(db, 'UPDATE sign_in_codes SET used_at = $2 WHERE id = $1', [
-    codeId,
-    now,
-  ]);
+  await executeStatement(
+    db,
+    'UPDATE sign_in_codes SET used_at = $2 WHERE id = $1',
+    [codeId, now],
+  );
 }
 
 export async function deleteCode(db: Queryable, codeId: number): Promise<void> {
-  await execute(db, 'DELETE FROM sign_in_codes WHERE id = $1', [codeId]);
+  await executeStatement(db, 'DELETE FROM sign_in_codes WHERE id = $1', [
+    codeId,
+  ]);
 }
 
 export async function deleteCodesByEmailHmac(
   db: Queryable,
   emailHmac: Buffer,
 ): Promise<void> {
-  await execute(db, 'DELETE FROM sign_in_codes WHERE email_hmac = $1', [
-    emailHmac,
-  ]);
+  await executeStatement(
+    db,
+    'DELETE FROM sign_in_codes WHERE email_hmac = $1',
+    [emailHmac],
+  );
 }
 
 export async function deleteCodesUntil(
   db: Queryable,
   until: Date,
 ): Promise<void> {
-  await execute(db, 'DELETE FROM sign_in_codes WHERE created_at <= $1', [
-    until,
-  ]);
+  await executeStatement(
+    db,
+    'DELETE FROM sign_in_codes WHERE created_at <= $1',
+    [until],
+  );
 }

@@ -1,9 +1,13 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { addTime } from '../dates.js';
-import { execute, queryOptionalRow, type Queryable } from '../db/query.js';
+import {
+  executeStatement,
+  queryOptionalRow,
+  type Queryable,
+} from '../db/query.js';
 
 const TOKEN_BYTE_COUNT = 32;
-const MAX_IDLE_DAYS = 90;
+const IDLE_TIMEOUT_DAYS = 90;
 /** Limits writes to last_used_at, so that most requests only read the token. */
 const USAGE_UPDATE_INTERVAL_HOURS = 1;
 
@@ -17,7 +21,7 @@ export async function issueToken(
   now: Date,
 ): Promise<string> {
   const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
-  await execute(
+  await executeStatement(
     db,
     'INSERT INTO auth_tokens (token_hash, account_id, last_used_at) VALUES ($1, $2, $3)',
     [hashToken(token), accountId, now],
@@ -38,11 +42,11 @@ export async function authenticateToken(
      FROM auth_tokens WHERE token_hash = $1`,
     [tokenHash],
   );
-  if (!row || addTime(row.lastUsedAt, MAX_IDLE_DAYS, 'day') <= now) {
+  if (!row || addTime(row.lastUsedAt, IDLE_TIMEOUT_DAYS, 'day') <= now) {
     return undefined;
   }
   if (addTime(row.lastUsedAt, USAGE_UPDATE_INTERVAL_HOURS, 'hour') <= now) {
-    await execute(
+    await executeStatement(
       db,
       'UPDATE auth_tokens SET last_used_at = $2 WHERE token_hash = $1',
       [tokenHash, now],
@@ -52,7 +56,7 @@ export async function authenticateToken(
 }
 
 export async function revokeToken(db: Queryable, token: string): Promise<void> {
-  await execute(db, 'DELETE FROM auth_tokens WHERE token_hash = $1', [
+  await executeStatement(db, 'DELETE FROM auth_tokens WHERE token_hash = $1', [
     hashToken(token),
   ]);
 }
@@ -61,7 +65,7 @@ export async function revokeAccountTokens(
   db: Queryable,
   accountId: string,
 ): Promise<void> {
-  await execute(db, 'DELETE FROM auth_tokens WHERE account_id = $1', [
+  await executeStatement(db, 'DELETE FROM auth_tokens WHERE account_id = $1', [
     accountId,
   ]);
 }
@@ -70,7 +74,9 @@ export async function deleteExpiredTokens(
   db: Queryable,
   now: Date,
 ): Promise<void> {
-  await execute(db, 'DELETE FROM auth_tokens WHERE last_used_at <= $1', [
-    addTime(now, -MAX_IDLE_DAYS, 'day'),
-  ]);
+  await executeStatement(
+    db,
+    'DELETE FROM auth_tokens WHERE last_used_at <= $1',
+    [addTime(now, -IDLE_TIMEOUT_DAYS, 'day')],
+  );
 }

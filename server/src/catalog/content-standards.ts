@@ -1,3 +1,4 @@
+import { findDuplicates } from '../find-duplicates.js';
 import { computeHashes } from '../questions/hashing.js';
 import {
   getCorrectOption,
@@ -20,10 +21,6 @@ const MAX_LONGEST_KEY_PERCENT = 35;
 /** Returns the problem of each check whose condition is false. */
 function listFailures(checks: [isMet: boolean, problem: string][]): string[] {
   return checks.filter(([isMet]) => !isMet).map(([, problem]) => problem);
-}
-
-function findRepeats(values: string[]): string[] {
-  return values.filter((value, index) => values.indexOf(value) !== index);
 }
 
 /** Validates every seed question as the generation pipeline would. */
@@ -166,9 +163,9 @@ function checkIdentifiers(content: Content): string[] {
   const chapterIds = content.chapters.map(chapter => chapter.id);
   return [
     ...[
-      ...findRepeats(chapterIds),
-      ...findRepeats(content.olympiads.map(olympiad => olympiad.id)),
-      ...findRepeats(content.olympiads.map(olympiad => olympiad.shortName)),
+      ...findDuplicates(chapterIds),
+      ...findDuplicates(content.olympiads.map(olympiad => olympiad.id)),
+      ...findDuplicates(content.olympiads.map(olympiad => olympiad.shortName)),
     ].map(value => `${value}: is listed twice`),
     ...[...content.notesByChapterId.keys()]
       .filter(id => !chapterIds.includes(id))
@@ -176,7 +173,7 @@ function checkIdentifiers(content: Content): string[] {
   ];
 }
 
-/** Returns one line for each way in which `content` falls short of the standards. */
+/** Returns one line for each violation of the standards in `content`. */
 export function checkContent(content: Content): string[] {
   return [
     ...checkIdentifiers(content),

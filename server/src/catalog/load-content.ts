@@ -1,5 +1,5 @@
 import type { Pool, PoolClient } from 'pg';
-import { execute, withTransaction } from '../db/query.js';
+import { executeStatement, withTransaction } from '../db/query.js';
 import { computeHashes } from '../questions/hashing.js';
 import {
   listChapterContents,
@@ -10,7 +10,7 @@ import {
 import type { Olympiad } from './schemas.js';
 
 async function upsertOlympiads(client: PoolClient, olympiads: Olympiad[]) {
-  await execute(
+  await executeStatement(
     client,
     `INSERT INTO olympiads (id, body_id, name, subject, covered_subjects, classes, style_profile)
      SELECT id, body ->> 'id', "shortName", subject, "coveredSubjects", classes, "styleProfile"
@@ -24,7 +24,7 @@ async function upsertOlympiads(client: PoolClient, olympiads: Olympiad[]) {
 }
 
 async function upsertChapters(client: PoolClient, chapters: ChapterContent[]) {
-  await execute(
+  await executeStatement(
     client,
     `INSERT INTO chapters (id, subject, class_level, title, skill_focus, topics,
        notes_summary, notes_markdown_blocks)
@@ -50,7 +50,7 @@ async function upsertSeeds(client: PoolClient, chapters: ChapterContent[]) {
       chapterId: chapter.id,
     })),
   );
-  await execute(
+  await executeStatement(
     client,
     `WITH seeds AS (
        SELECT * FROM jsonb_to_recordset($1) AS entry ("chapterId" text, difficulty text,

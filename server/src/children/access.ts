@@ -1,5 +1,9 @@
 import type { PoolClient } from 'pg';
-import { execute, queryOptionalRow, type Queryable } from '../db/query.js';
+import {
+  executeStatement,
+  queryOptionalRow,
+  type Queryable,
+} from '../db/query.js';
 import { createNotFoundError } from '../http/errors.js';
 import { CHILD_COLUMNS, type ChildRow } from './queries.js';
 
@@ -49,7 +53,7 @@ export async function lockSessionChild(
   accountId: string,
   sessionId: string,
 ): Promise<void> {
-  await execute(
+  await executeStatement(
     client,
     `SELECT FROM children
      WHERE id = (SELECT child_id FROM sessions WHERE id = $1) AND account_id = $2

@@ -1,6 +1,6 @@
 import type { CalendarDate } from '../dates.js';
 import {
-  execute,
+  executeStatement,
   queryOptionalRow,
   queryRow,
   queryRows,
@@ -82,7 +82,7 @@ export async function deleteChildRow(
   db: Queryable,
   childId: string,
 ): Promise<void> {
-  await execute(db, 'DELETE FROM children WHERE id = $1', [childId]);
+  await executeStatement(db, 'DELETE FROM children WHERE id = $1', [childId]);
 }
 
 export async function findOlympiadClasses(

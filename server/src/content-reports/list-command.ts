@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { baseConfigSchema, readConfig, StartupError } from '../config.js';
 import { addTime } from '../dates.js';
-import { checkConnection, createPool } from '../db/pool.js';
+import { connectPool } from '../db/pool.js';
 import { runEntry } from '../lifecycle.js';
 import { createLogger } from '../logger.js';
 import { formatReportGroup } from './format-report.js';
@@ -15,12 +15,7 @@ await runEntry(async () => {
     throw new StartupError('Usage: content:reports [DAYS], from 1 to 3650');
   }
   const config = readConfig(baseConfigSchema, process.env);
-  const pool = createPool(
-    config.DATABASE_URL,
-    1,
-    createLogger(config.LOG_LEVEL),
-  );
-  await checkConnection(pool);
+  const pool = await connectPool(config, createLogger(config.LOG_LEVEL));
   const groups = await listReportGroups(
     pool,
     addTime(new Date(), -dayCount, 'day'),

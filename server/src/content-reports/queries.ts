@@ -1,6 +1,6 @@
 import type { PoolClient } from 'pg';
 import {
-  execute,
+  executeStatement,
   queryOptionalRow,
   queryRows,
   type Queryable,
@@ -46,7 +46,7 @@ export async function findThreadIdOfReply(
 
 /** Makes simultaneous reports of one question see each other. */
 export async function lockQuestion(client: PoolClient, questionId: string) {
-  await execute(
+  await executeStatement(
     client,
     'SELECT FROM questions WHERE id = $1 FOR NO KEY UPDATE',
     [questionId],
@@ -59,7 +59,7 @@ export async function insertReport(
   tutorThreadId: string | null,
   now: Date,
 ): Promise<void> {
-  await execute(
+  await executeStatement(
     client,
     `INSERT INTO content_reports (child_id, id, question_id, question_revision_number,
        tutor_thread_id, tutor_turn_id, reason, created_at)
@@ -84,7 +84,7 @@ export async function disableReportedQuestion(
   minAccountCount: number,
   now: Date,
 ): Promise<void> {
-  await execute(
+  await executeStatement(
     client,
     `UPDATE questions SET disabled_at = $3, disabled_reason = 'reported'
      WHERE id = $1 AND disabled_at IS NULL AND $2 <= (

@@ -35,6 +35,20 @@ export function createPool(
   return pool;
 }
 
+/** Creates the pool of a process, and checks it with `checkConnection`. */
+export async function connectPool(
+  config: { DATABASE_URL: string; DATABASE_POOL_SIZE: number },
+  logger: Logger,
+): Promise<pg.Pool> {
+  const pool = createPool(
+    config.DATABASE_URL,
+    config.DATABASE_POOL_SIZE,
+    logger,
+  );
+  await checkConnection(pool);
+  return pool;
+}
+
 /** @throws StartupError that names the address, without credentials, if `pool` cannot connect. */
 export async function checkConnection(pool: pg.Pool): Promise<void> {
   try {

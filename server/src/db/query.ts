@@ -69,7 +69,7 @@ export async function queryRow<Row extends pg.QueryResultRow>(
 }
 
 /** Like `queryRows`, for a statement whose result is not needed. */
-export async function execute(
+export async function executeStatement(
   db: Queryable,
   text: string,
   values: unknown[] = [],

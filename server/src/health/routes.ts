@@ -1,5 +1,5 @@
 import { createRoute, z } from '@hono/zod-openapi';
-import { execute } from '../db/query.js';
+import { executeStatement } from '../db/query.js';
 import {
   createRouter,
   describeJsonResponse,
@@ -34,7 +34,7 @@ healthRoutes.openapi(
     },
   }),
   async context => {
-    await execute(context.var.dependencies.pool, 'SELECT 1');
+    await executeStatement(context.var.dependencies.pool, 'SELECT 1');
     return context.json({ status: 'ok' } as const, 200);
   },
 );

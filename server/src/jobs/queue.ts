@@ -1,5 +1,5 @@
 import type { TaskSpec } from 'graphile-worker';
-import { execute, type Queryable } from '../db/query.js';
+import { executeStatement, type Queryable } from '../db/query.js';
 
 export type TaskName =
   | 'delete_expired_credentials'
@@ -7,10 +7,7 @@ export type TaskName =
   | 'generate_questions'
   | 'build_weekly_reports';
 
-type JobOptions = Pick<
-  TaskSpec,
-  'jobKey' | 'jobKeyMode' | 'priority' | 'maxAttempts'
->;
+type JobOptions = Pick<TaskSpec, 'jobKey' | 'priority'>;
 
 /** Adds a job. Given a transaction's client, the job exists only if that transaction commits. */
 export async function enqueueJob(
@@ -19,18 +16,10 @@ export async function enqueueJob(
   payload: object = {},
   options: JobOptions = {},
 ): Promise<void> {
-  await execute(
+  await executeStatement(
     db,
-    `SELECT 1 FROM graphile_worker.add_job(
-       $1, $2, job_key => $3, job_key_mode => $4, priority => $5, max_attempts => $6)`,
-    [
-      taskName,
-      JSON.stringify(payload),
-      options.jobKey,
-      options.jobKeyMode ?? 'replace',
-      options.priority,
-      options.maxAttempts,
-    ],
+    'SELECT 1 FROM graphile_worker.add_job($1, $2, job_key => $3, priority => $4)',
+    [taskName, JSON.stringify(payload), options.jobKey, options.priority],
   );
 }
 
@@ -42,7 +31,7 @@ export async function unlockStaleJobs(
   db: Queryable,
   maxLockAgeSec: number,
 ): Promise<void> {
-  await execute(
+  await executeStatement(
     db,
     `SELECT graphile_worker.force_unlock_workers(array_agg(DISTINCT locked_by))
      FROM graphile_worker.jobs

@@ -3,7 +3,7 @@ import { parseCronItems, run, type Task, type TaskList } from 'graphile-worker';
 import type { WorkerDependencies } from '../dependencies.js';
 import { createJobLogger } from './logger.js';
 import { unlockStaleJobs } from './queue.js';
-import { createTasks, schedule } from './tasks.js';
+import { createTasks, cronItems } from './tasks.js';
 
 /** How often stale locks are looked for, and the time allowed for recording a timeout. */
 const UNLOCK_INTERVAL_SEC = 5;
@@ -61,7 +61,7 @@ export async function startWorker(
     logger: createJobLogger(logger),
     concurrency,
     taskList,
-    parsedCronItems: parseCronItems(schedule),
+    parsedCronItems: parseCronItems(cronItems),
     noHandleSignals: true,
   });
   const unlockTimer = setInterval(() => {

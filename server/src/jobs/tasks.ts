@@ -30,7 +30,7 @@ export function createTasks(
 }
 
 /** Times are UTC. Each tick adds one job, however many workers run. */
-export const schedule: (CronItem & { task: TaskName })[] = [
+export const cronItems: (CronItem & { task: TaskName })[] = [
   // Includes 08:00 on Monday in India. The other ticks catch up after downtime.
   { task: 'build_weekly_reports', match: '*/15 * * * *' },
   { task: 'delete_expired_credentials', match: '10 * * * *' },

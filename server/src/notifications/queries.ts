@@ -1,6 +1,6 @@
 import type { CalendarDate } from '../dates.js';
 import {
-  execute,
+  executeStatement,
   queryOptionalRow,
   queryRows,
   type Queryable,
@@ -36,7 +36,7 @@ export async function insertReportNotification(
   weekStart: CalendarDate,
   now: Date,
 ): Promise<void> {
-  await execute(
+  await executeStatement(
     db,
     `INSERT INTO notifications (account_id, kind, week_start, created_at)
      VALUES ($1, 'weekly_report', $2, $3)

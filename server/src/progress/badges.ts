@@ -2,6 +2,7 @@ import { getIndiaMidnight, type CalendarDate } from '../dates.js';
 import { sumBy } from '../sum-by.js';
 import type { ChapterState } from './chapter-status.js';
 import type { Badge, BadgeCode } from './schemas.js';
+import { getStreak } from './streak.js';
 
 export const BADGE_TARGETS = {
   first_practice: 1,
@@ -59,17 +60,15 @@ function createStreakBadge(code: BadgeCode, runs: CalendarDate[][]): Badge {
   return createBadge(
     code,
     earnedOn ? getIndiaMidnight(earnedOn) : null,
-    Math.max(0, ...runs.map(run => run.length)),
+    getStreak(runs).best,
   );
 }
 
 function getFirstAnswerTimesBySubject(chapters: SubjectChapterState[]): Date[] {
   const times = new Map<string, Date>();
   for (const { subject, firstAnsweredAt } of chapters) {
-    if (
-      firstAnsweredAt &&
-      firstAnsweredAt <= (times.get(subject) ?? firstAnsweredAt)
-    ) {
+    const earliest = times.get(subject);
+    if (firstAnsweredAt && (!earliest || firstAnsweredAt < earliest)) {
       times.set(subject, firstAnsweredAt);
     }
   }

@@ -1,6 +1,6 @@
 import type { CalendarDate } from '../dates.js';
 import {
-  execute,
+  executeStatement,
   queryOptionalRow,
   queryRow,
   queryRows,
@@ -75,7 +75,7 @@ export async function insertVisit(
   db: Queryable,
   visit: ActivityVisit,
 ): Promise<void> {
-  await execute(
+  await executeStatement(
     db,
     `WITH visit AS (
        INSERT INTO activity_visits (child_id, id, kind, seconds, local_date)

@@ -59,7 +59,11 @@ export function getLanguage(subject: string): Language {
   return subject === 'hindi' ? 'Hindi' : 'English';
 }
 
-export function getOption(item: Pick<Item, 'options'>, index: number): string {
+export function containsDevanagari(text: string): boolean {
+  return /\p{Script=Devanagari}/u.test(text);
+}
+
+function getOption(item: Pick<Item, 'options'>, index: number): string {
   const option = item.options[index];
   if (option === undefined) {
     throw new RangeError(`Option index ${index} is out of range`);

@@ -2,7 +2,7 @@ import type { PoolClient } from 'pg';
 import type { ChapterStyle } from '../catalog/queries.js';
 import type { Difficulty } from '../catalog/schemas.js';
 import {
-  execute,
+  executeStatement,
   queryOptionalRow,
   queryRow,
   queryRows,
@@ -149,7 +149,7 @@ export async function insertAssignments(
   session: { sessionId: string; childId: string; now: Date },
   assignments: (Candidate & { position: number })[],
 ): Promise<void> {
-  await execute(
+  await executeStatement(
     client,
     `WITH assignments AS (
        SELECT * FROM jsonb_to_recordset($4)

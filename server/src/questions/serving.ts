@@ -56,7 +56,7 @@ export function listPendingSlots(
   group?: SlotGroup,
 ): StoredSlot[] {
   return slots.filter(
-    slot => slot.questionId === null && isInGroup(slot, group ?? slot),
+    slot => slot.questionId === null && (!group || isInGroup(slot, group)),
   );
 }
 

@@ -1,6 +1,11 @@
 import type { PoolClient } from 'pg';
 import { DAYS_PER_WEEK, type CalendarDate } from '../dates.js';
-import { execute, queryRow, queryRows, type Queryable } from '../db/query.js';
+import {
+  executeStatement,
+  queryRow,
+  queryRows,
+  type Queryable,
+} from '../db/query.js';
 import type { ChapterScore, WeekSummary } from './summary.js';
 
 const ACCOUNT_PAGE_SIZE = 200;
@@ -28,7 +33,7 @@ export async function insertWeeklyReport(
   summary: WeekSummary,
   streakLength: number,
 ): Promise<void> {
-  await execute(
+  await executeStatement(
     db,
     `INSERT INTO weekly_reports (
        child_id, week_start, total_seconds, attempt_count, correct_count, weak_chapter_ids, streak_length)
@@ -91,7 +96,7 @@ export async function markWeekReported(
   db: Queryable,
   weekStart: CalendarDate,
 ): Promise<void> {
-  await execute(
+  await executeStatement(
     db,
     'INSERT INTO weekly_report_runs (week_start) VALUES ($1) ON CONFLICT DO NOTHING',
     [weekStart],

@@ -1,4 +1,4 @@
-import { execute, queryRow, type Queryable } from '../db/query.js';
+import { executeStatement, queryRow, type Queryable } from '../db/query.js';
 import { QUESTION_JSON } from '../sessions/queries.js';
 import type { Revision } from './schemas.js';
 
@@ -38,7 +38,7 @@ export async function excludeFromRevision(
   childId: string,
   questionId: string,
 ): Promise<void> {
-  await execute(
+  await executeStatement(
     db,
     'INSERT INTO revision_exclusions (child_id, question_id) VALUES ($1, $2) ON CONFLICT DO NOTHING',
     [childId, questionId],

@@ -1,5 +1,5 @@
 import {
-  execute,
+  executeStatement,
   queryOptionalRow,
   queryRows,
   type Queryable,
@@ -154,7 +154,7 @@ export async function markSessionSubmitted(
   submittedAt: Date,
   durationSec: number,
 ): Promise<void> {
-  await execute(
+  await executeStatement(
     db,
     `UPDATE sessions SET submitted_at = $2, duration_sec = $3
      WHERE id = $1 AND (submitted_at IS NULL OR submitted_at > $2)`,

@@ -50,11 +50,11 @@ function namesCorrectLetter(hint: string, question: Question): boolean {
 
 function statesAnswer(hint: string, question: Question): boolean {
   const phrase = getAnswerPhrase(question);
-  const isUnremarkable =
+  const isAmbiguous =
     containsPhrase(question.stem, phrase) ||
     COMMON_WORD_PATTERN.test(phrase) ||
     question.options.every(option => containsPhrase(hint, option));
-  if (!isUnremarkable) {
+  if (!isAmbiguous) {
     return containsPhrase(hint, phrase);
   }
   return hint

@@ -1,6 +1,10 @@
 import { ModelError, type LanguageModel } from '../llm/language-model.js';
 import { parseReply } from '../llm/parse-reply.js';
-import { getLanguage, type Language } from '../questions/item.js';
+import {
+  containsDevanagari,
+  getLanguage,
+  type Language,
+} from '../questions/item.js';
 import { findUnreadableText } from '../questions/validation/markup.js';
 import { leaksAnswer } from './answer-leak.js';
 import { DISTRESS_REPLIES, FALLBACK_HINTS } from './fixed-replies.js';
@@ -24,7 +28,7 @@ function getReplyLanguage({ chapter, message }: TutorContext): Language {
   if (message === null) {
     return getLanguage(chapter.subject);
   }
-  return /\p{Script=Devanagari}/u.test(message) ? 'Hindi' : 'English';
+  return containsDevanagari(message) ? 'Hindi' : 'English';
 }
 
 export function getDistressReply(context: TutorContext): string {

@@ -1,7 +1,7 @@
 import type { PoolClient } from 'pg';
 import type { CalendarDate } from '../dates.js';
 import {
-  execute,
+  executeStatement,
   queryOptionalRow,
   queryRow,
   queryRows,
@@ -9,12 +9,12 @@ import {
 } from '../db/query.js';
 import type { TutorContext } from './tutor-prompt.js';
 
-export interface Topic {
+export interface ThreadKey {
   childId: string;
   questionId: string;
 }
 
-export interface ThreadRow extends Topic {
+export interface ThreadRow extends ThreadKey {
   id: string;
   isExplained: boolean;
 }
@@ -26,14 +26,14 @@ export interface TurnRow {
   at: Date;
 }
 
-interface QuestionContext extends Pick<TutorContext, 'chapter' | 'question'> {}
+type QuestionContext = Pick<TutorContext, 'chapter' | 'question'>;
 
 const THREAD_COLUMNS = `tutor_threads.id, child_id AS "childId", question_id AS "questionId",
   is_explained AS "isExplained"`;
 
-export function findThreadByTopic(
+export function findThreadByKey(
   db: Queryable,
-  { childId, questionId }: Topic,
+  { childId, questionId }: ThreadKey,
 ): Promise<ThreadRow | undefined> {
   return queryOptionalRow(
     db,
@@ -57,7 +57,7 @@ export function findOwnedThread(
 
 export function upsertThread(
   client: PoolClient,
-  { childId, questionId }: Topic,
+  { childId, questionId }: ThreadKey,
   isExplained: boolean,
 ): Promise<ThreadRow> {
   return queryRow(
@@ -84,7 +84,7 @@ export async function insertTurn(
   threadId: string,
   turn: TurnRow,
 ): Promise<void> {
-  await execute(
+  await executeStatement(
     client,
     'INSERT INTO tutor_turns (thread_id, id, role, text, created_at) VALUES ($1, $2, $3, $4, $5)',
     [threadId, turn.id, turn.role, turn.text, turn.at],
@@ -130,7 +130,7 @@ export async function decrementDailyUsage(
   accountId: string,
   date: CalendarDate,
 ): Promise<void> {
-  await execute(
+  await executeStatement(
     db,
     `UPDATE tutor_daily_usage SET message_count = message_count - 1
      WHERE account_id = $1 AND date = $2`,

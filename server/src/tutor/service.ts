@@ -8,13 +8,13 @@ import { requireServedQuestion } from '../questions/queries.js';
 import { rules } from '../rules.js';
 import {
   findOwnedThread,
-  findThreadByTopic,
+  findThreadByKey,
   getQuestionContext,
   insertTurn,
   listTurns,
   upsertThread,
   type ThreadRow,
-  type Topic,
+  type ThreadKey,
   type TurnRow,
 } from './queries.js';
 import { requestReply } from './request-reply.js';
@@ -62,18 +62,18 @@ async function loadQuestionState(
 
 async function appendTurns(
   client: PoolClient,
-  topic: Topic,
+  threadKey: ThreadKey,
   isAnswered: boolean,
   turns: TurnRow[],
 ): Promise<Thread> {
-  const row = await upsertThread(client, topic, isAnswered);
+  const row = await upsertThread(client, threadKey, isAnswered);
   for (const turn of turns) {
     await insertTurn(client, row.id, turn);
   }
   return loadThread(client, row);
 }
 
-/** A thread that has only had hints owes the child an explanation once they have answered. */
+/** False if the thread holds only hints although the child has answered. */
 function isUpToDate(row: ThreadRow, isAnswered: boolean): boolean {
   return row.isExplained || !isAnswered;
 }
@@ -82,13 +82,13 @@ function isUpToDate(row: ThreadRow, isAnswered: boolean): boolean {
 export async function openThread(
   dependencies: WorkerDependencies,
   accountId: string,
-  request: Topic & AnswerState,
+  request: ThreadKey & AnswerState,
 ): Promise<Thread> {
   const { pool, clock } = dependencies;
   await getOwnedChild(pool, accountId, request.childId);
   await requireServedQuestion(pool, request.childId, request.questionId);
   const state = await loadQuestionState(pool, request.questionId, request);
-  const row = await findThreadByTopic(pool, request);
+  const row = await findThreadByKey(pool, request);
   if (row && isUpToDate(row, state.isAnswered)) {
     return loadThread(pool, row);
   }
@@ -111,7 +111,7 @@ export async function openThread(
 
   return withTransaction(pool, async client => {
     await lockOwnedChild(client, accountId, request.childId);
-    const latestRow = await findThreadByTopic(client, request);
+    const latestRow = await findThreadByKey(client, request);
     return latestRow && isUpToDate(latestRow, state.isAnswered)
       ? loadThread(client, latestRow)
       : appendTurns(client, request, state.isAnswered, [
@@ -124,7 +124,7 @@ export async function openThread(
  * Returns false for a message that the thread already has.
  * @throws ApiError `tutor_turn_limit_reached` for a new message beyond the limit.
  */
-function acceptsMessage(thread: Thread, messageId: string): boolean {
+function checkIsNewMessage(thread: Thread, messageId: string): boolean {
   if (thread.turns.some(turn => turn.id === messageId)) {
     return false;
   }
@@ -152,7 +152,7 @@ export async function sendMessage(
     throw createNotFoundError('Thread', threadId);
   }
   const thread = await loadThread(pool, row);
-  if (!acceptsMessage(thread, id)) {
+  if (!checkIsNewMessage(thread, id)) {
     return thread;
   }
 
@@ -167,7 +167,7 @@ export async function sendMessage(
   return withTransaction(pool, async client => {
     await lockOwnedChild(client, accountId, row.childId);
     const latestThread = await loadThread(client, row);
-    return acceptsMessage(latestThread, id)
+    return checkIsNewMessage(latestThread, id)
       ? appendTurns(client, row, state.isAnswered, [
           { id, role: 'student', text: message, at: sentAt },
           { id: randomUUID(), role: 'tutor', text, at: clock.now() },

@@ -73,7 +73,7 @@ describe.each(operations.filter(({ requestBody }) => requestBody))(
     }
 
     test('is refused when it is missing or malformed', async () => {
-      const send = await prepareSender();
+      const sendVariant = await prepareSender();
 
       for (const body of [
         undefined,
@@ -86,7 +86,7 @@ describe.each(operations.filter(({ requestBody }) => requestBody))(
         '{}',
         '['.repeat(100_000),
       ]) {
-        expect(await send({ body }), body?.slice(0, 10)).toMatchObject(
+        expect(await sendVariant({ body }), body?.slice(0, 10)).toMatchObject(
           describeError(400, 'invalid_request', {
             message: expect.stringMatching(/JSON|Content-Type|^\w+: /),
           }),
@@ -95,10 +95,10 @@ describe.each(operations.filter(({ requestBody }) => requestBody))(
     });
 
     test('is refused when it is not declared as JSON', async () => {
-      const send = await prepareSender();
+      const sendVariant = await prepareSender();
 
       expect(
-        await send({ headers: { 'Content-Type': 'text/plain' } }),
+        await sendVariant({ headers: { 'Content-Type': 'text/plain' } }),
       ).toMatchObject(
         describeError(400, 'invalid_request', {
           message: expect.stringContaining('Content-Type'),
@@ -107,10 +107,10 @@ describe.each(operations.filter(({ requestBody }) => requestBody))(
     });
 
     test('is refused above 256 KB', async () => {
-      const send = await prepareSender();
+      const sendVariant = await prepareSender();
 
       expect(
-        await send({ body: { padding: 'x'.repeat(256 * 1024) } }),
+        await sendVariant({ body: { padding: 'x'.repeat(256 * 1024) } }),
       ).toMatchObject(describeError(413, 'payload_too_large'));
     });
   },

@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { createEmail, signIn } from '../support/accounts.js';
 import { createAppClient, createTestApp, START_TIME } from '../support/app.js';
+import { countStatus } from '../support/client.js';
 import { findTablesContaining } from '../support/database.js';
 import { describeError, describeFieldError } from '../support/errors.js';
 
@@ -24,10 +25,6 @@ function verifyCode(email, code) {
 
 function getWrongCode(code) {
   return code === '000000' ? '000001' : '000000';
-}
-
-function countStatus(responses, status) {
-  return responses.filter(response => response.status === status).length;
 }
 
 describe('verification', () => {

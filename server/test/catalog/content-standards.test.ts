@@ -51,9 +51,9 @@ test.each([
       olympiad.coveredSubjects = ['english'];
     },
   ],
-])('the check reports "%s"', (problem, alter) => {
+])('the check reports "%s"', (problem, mutateContent) => {
   const parts = buildContent();
-  alter(parts);
+  mutateContent(parts);
   expect(checkContent(parts.content)).toEqual([
     expect.stringContaining(problem),
   ]);

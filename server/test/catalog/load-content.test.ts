@@ -2,13 +2,13 @@ import { beforeEach, expect, test } from 'vitest';
 import { storeContent } from '../../src/catalog/load-content.js';
 import { signIn } from '../support/accounts.js';
 import { createTestApp } from '../support/app.js';
-import { buildContent, CHAPTER_ID } from '../support/content.js';
+import { buildContent, SAMPLE_CHAPTER_ID } from '../support/content.js';
 
 const app = await createTestApp();
 
 beforeEach(async () => {
   await app.pool.query('DELETE FROM questions WHERE chapter_id = $1', [
-    CHAPTER_ID,
+    SAMPLE_CHAPTER_ID,
   ]);
   await storeContent(app.pool, buildContent().content);
 });
@@ -17,7 +17,7 @@ beforeEach(async () => {
 async function listVersions() {
   const { rows } = await app.pool.query(
     'SELECT * FROM questions WHERE chapter_id = $1 AND stem = $2 ORDER BY created_at',
-    [CHAPTER_ID, buildContent().seeds[0].stem],
+    [SAMPLE_CHAPTER_ID, buildContent().seeds[0].stem],
   );
   return rows;
 }
@@ -31,7 +31,7 @@ async function storeFirstSeed(changes) {
 const disableAsReported = () =>
   app.pool.query(
     "UPDATE questions SET disabled_at = now(), disabled_reason = 'reported' WHERE chapter_id = $1",
-    [CHAPTER_ID],
+    [SAMPLE_CHAPTER_ID],
   );
 
 test('loading again changes nothing, and leaves a reported seed disabled', async () => {
@@ -74,13 +74,17 @@ test('a withdrawn seed that returns is served again', async () => {
 });
 
 test('a malformed seed stops the load and names its chapter', async () => {
-  await expect(storeFirstSeed({ correctIndex: 4 })).rejects.toThrow(CHAPTER_ID);
+  await expect(storeFirstSeed({ correctIndex: 4 })).rejects.toThrow(
+    SAMPLE_CHAPTER_ID,
+  );
 });
 
 test('a chapter without notes stops the load, instead of withdrawing its seeds', async () => {
   const { content } = buildContent();
   content.notesByChapterId.clear();
-  await expect(storeContent(app.pool, content)).rejects.toThrow(CHAPTER_ID);
+  await expect(storeContent(app.pool, content)).rejects.toThrow(
+    SAMPLE_CHAPTER_ID,
+  );
 });
 
 test('GET /chapters/{id} returns corrected notes as written', async () => {
@@ -88,8 +92,8 @@ test('GET /chapters/{id} returns corrected notes as written', async () => {
   notes.markdownBlocks = ['(c), (r), 2*3*4, _____, x < 5 and <b>'];
   await storeContent(app.pool, content);
   const parent = await signIn(app);
-  expect((await parent.get(`/chapters/${CHAPTER_ID}`)).body).toEqual({
-    chapterId: CHAPTER_ID,
+  expect((await parent.get(`/chapters/${SAMPLE_CHAPTER_ID}`)).body).toEqual({
+    chapterId: SAMPLE_CHAPTER_ID,
     markdownBlocks: notes.markdownBlocks,
   });
 });

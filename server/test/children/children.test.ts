@@ -153,18 +153,18 @@ describe('editing', () => {
   test('an exam date that has passed may stay, but cannot be newly chosen', async () => {
     const { parent, child } = await createFamily(app, { examDate: TODAY });
     app.clock.advance(5, 'day');
-    const editWith = examDate =>
+    const updateExamDate = examDate =>
       parent.patch(`/children/${child.id}`, {
         name: 'Ria',
         examDate,
         localDate: '2027-01-15',
       });
 
-    expect((await editWith(TODAY)).body).toMatchObject({
+    expect((await updateExamDate(TODAY)).body).toMatchObject({
       name: 'Ria',
       examDate: TODAY,
     });
-    expect(await editWith('2027-01-14')).toMatchObject(
+    expect(await updateExamDate('2027-01-14')).toMatchObject(
       describeFieldError('examDate'),
     );
   });

@@ -7,7 +7,7 @@ import {
   addEmptyChapter,
   addQuestions,
   createPoolTestApp,
-} from '../support/pool.js';
+} from '../support/question-pool.js';
 import {
   buildAttempts,
   recordAttempts,
@@ -27,7 +27,7 @@ async function serveQuestion({ chapterId, questionId }, existingFamily?) {
   const family = existingFamily ?? (await createFamily(app));
   const { parent, child } = family;
   const session = await startPractice(family, { chapterId });
-  const report = (fields = {}) =>
+  const sendReport = (fields = {}) =>
     parent.post('/content-reports', {
       id: randomUUID(),
       childId: child.id,
@@ -42,10 +42,10 @@ async function serveQuestion({ chapterId, questionId }, existingFamily?) {
       questionId,
       chosenIndex: 0,
     });
-    await report({ tutorTurnId: body.turns[0].id, reason: 'unclear' });
+    await sendReport({ tutorTurnId: body.turns[0].id, reason: 'unclear' });
     return body.turns[0].text;
   };
-  return { family, session, report, reportTutorReply };
+  return { family, session, sendReport, reportTutorReply };
 }
 
 const serveToAccounts = (chapter, count) =>
@@ -61,24 +61,26 @@ async function listGroups({ questionId }) {
 }
 
 test("a reported question leaves the child's revision", async () => {
-  const { family, session, report } = await serveQuestion(await addChapter());
+  const { family, session, sendReport } = await serveQuestion(
+    await addChapter(),
+  );
   const listRevisionItems = async () =>
     (await family.parent.get(`/revision?childId=${family.child.id}`)).body
       .items;
   await recordAttempts(family, session, buildAttempts(session, { wrong: 1 }));
   expect(await listRevisionItems()).toHaveLength(1);
-  await report();
+  await sendReport();
   expect(await listRevisionItems()).toEqual([]);
 });
 
 test('three accounts disable a question, also when they report at once', async () => {
   const chapter = await addChapter();
   const reporters = await serveToAccounts(chapter, 3);
-  await Promise.all(reporters.map(({ report }) => report()));
+  await Promise.all(reporters.map(({ sendReport }) => sendReport()));
   expect(await isServed(chapter)).toBe(false);
 });
 
-test('three children of two accounts do not', async () => {
+test('three children of two accounts do not disable a question', async () => {
   const chapter = await addChapter();
   const reporters = await serveToAccounts(chapter, 2);
   const { parent } = reporters[0].family;
@@ -88,7 +90,7 @@ test('three children of two accounts do not', async () => {
       child: await addChild(app, parent),
     }),
   );
-  await Promise.all(reporters.map(({ report }) => report()));
+  await Promise.all(reporters.map(({ sendReport }) => sendReport()));
   expect(await isServed(chapter)).toBe(true);
 });
 
@@ -96,26 +98,26 @@ test('reports of tutor replies do not disable the question', async () => {
   const chapter = await addChapter();
   const [first, ...others] = await serveToAccounts(chapter, 3);
   await Promise.all(others.map(({ reportTutorReply }) => reportTutorReply()));
-  await first.report();
+  await first.sendReport();
   expect(await isServed(chapter)).toBe(true);
 });
 
 test('reports from before a correction do not count', async () => {
   const chapter = await addChapter();
   const [first, ...others] = await serveToAccounts(chapter, 3);
-  await Promise.all(others.map(({ report }) => report()));
+  await Promise.all(others.map(({ sendReport }) => sendReport()));
   await app.pool.query(
     'UPDATE questions SET revision_number = 1 WHERE id = $1',
     [chapter.questionId],
   );
-  await first.report();
+  await first.sendReport();
   expect(await isServed(chapter)).toBe(true);
 });
 
 test('a repeated report is accepted and stored once', async () => {
-  const { report } = await serveQuestion(await addChapter());
+  const { sendReport } = await serveQuestion(await addChapter());
   const id = randomUUID();
-  const responses = await Promise.all([report({ id }), report({ id })]);
+  const responses = await Promise.all([sendReport({ id }), sendReport({ id })]);
   expect(responses.map(({ status }) => status)).toEqual([204, 204]);
   const { rowCount } = await app.pool.query(
     'SELECT FROM content_reports WHERE id = $1',
@@ -127,16 +129,16 @@ test('a repeated report is accepted and stored once', async () => {
 test.each(['childId', 'questionId', 'tutorTurnId'])(
   'an unknown %s gets 404',
   async field => {
-    const { report } = await serveQuestion(await addChapter());
-    expect((await report({ [field]: randomUUID() })).status).toBe(404);
+    const { sendReport } = await serveQuestion(await addChapter());
+    expect((await sendReport({ [field]: randomUUID() })).status).toBe(404);
   },
 );
 
 test('the operator reads the question, its key, the reasons and a reported reply', async () => {
   const chapter = await addChapter();
   const [first, second] = await serveToAccounts(chapter, 2);
-  await first.report();
-  await second.report({ reason: 'off_syllabus' });
+  await first.sendReport();
+  await second.sendReport({ reason: 'off_syllabus' });
   const reply = await first.reportTutorReply();
 
   const [questionText, replyText] = (await listGroups(chapter)).map(

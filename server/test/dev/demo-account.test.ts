@@ -43,11 +43,15 @@ test('the demo account fills every screen for both children', async () => {
   }
 });
 
-test('the demo account is reused on the same day, and rebuilt after its deletion', async () => {
+test('the demo account is reused on the same day', async () => {
   const first = await signInToDemo();
   expect((await signInToDemo()).account).toEqual(first.account);
+});
 
-  await first.delete('/account/data');
+test('the demo account is rebuilt after its deletion', async () => {
+  const parent = await signInToDemo();
+
+  await parent.delete('/account/data');
 
   expect((await (await signInToDemo()).get('/children')).body).toHaveLength(2);
 });

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expect } from 'vitest';
 import { createFamily } from '../support/accounts.js';
-import { completeSession } from '../support/pool.js';
+import { completeSession } from '../support/question-pool.js';
 import {
   buildAttempt,
   readChildData,

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { createFamily } from '../support/accounts.js';
 import { findTablesContaining } from '../support/database.js';
 import { describeError } from '../support/errors.js';
-import { completeSession } from '../support/pool.js';
+import { completeSession } from '../support/question-pool.js';
 import {
   buildAttempt,
   CHAPTER_ID,

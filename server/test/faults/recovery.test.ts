@@ -5,7 +5,7 @@ import {
   addEmptyChapter,
   completeSession,
   requestBatch,
-} from '../support/pool.js';
+} from '../support/question-pool.js';
 import { createCluster } from './cluster.js';
 import {
   createDevice,

@@ -29,12 +29,12 @@ test('a job enqueued in a transaction that rolls back does not exist', async () 
 });
 
 test('a job that outlasts the timeout fails and is scheduled again', async () => {
-  const blocker = await app.pool.connect();
+  const lockingClient = await app.pool.connect();
   await app.startWorker({ jobTimeoutSec: 1 });
-  await blocker.query('BEGIN; LOCK TABLE weekly_report_runs');
+  await lockingClient.query('BEGIN; LOCK TABLE weekly_report_runs');
   onTestFinished(async () => {
-    await blocker.query('ROLLBACK');
-    blocker.release();
+    await lockingClient.query('ROLLBACK');
+    lockingClient.release();
   });
 
   await enqueueJob(app.pool, 'build_weekly_reports', {}, { jobKey: 'blocked' });

@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { addDays } from '../../src/dates.js';
 import { createFamily } from '../support/accounts.js';
+import { sendVisit } from '../support/activity.js';
 import { createTestApp } from '../support/app.js';
 import {
   buildAttempts,
@@ -66,14 +66,7 @@ test.each([
 test('streak badges are dated at the deciding day, and outlast the streak', async () => {
   const family = await createFamily(app);
   for (const offset of [0, 1, 2, 3, 4, 5, 6, 7, 20]) {
-    const localDate = addDays('2026-12-01', offset);
-    await family.parent.post('/activity', {
-      id: randomUUID(),
-      childId: family.child.id,
-      kind: 'notes',
-      seconds: 300,
-      localDate,
-    });
+    await sendVisit(family, { localDate: addDays('2026-12-01', offset) });
   }
 
   expect(await readBadges(family)).toMatchObject({

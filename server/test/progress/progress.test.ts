@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { createFamily } from '../support/accounts.js';
+import { sendVisit } from '../support/activity.js';
 import { createTestApp, TODAY } from '../support/app.js';
 import { describeError, describeFieldError } from '../support/errors.js';
 import {
@@ -14,17 +15,6 @@ import {
 } from '../support/sessions.js';
 
 const app = await createTestApp();
-
-function sendVisit({ parent, child }, overrides) {
-  return parent.post('/activity', {
-    id: randomUUID(),
-    childId: child.id,
-    kind: 'notes',
-    seconds: 300,
-    localDate: TODAY,
-    ...overrides,
-  });
-}
 
 describe('XP and streak', () => {
   test('a new child has no progress', async () => {

@@ -18,7 +18,7 @@ const chapter = {
   ],
 };
 
-const evaluate = model =>
+const runEvaluation = model =>
   evaluateModel(
     model,
     { chapters: [chapter], olympiads: content.olympiads },
@@ -45,7 +45,7 @@ test('it reports agreement with the seed keys, drops by reason, and tokens', asy
     complete: async request => ({ ...(await model.complete(request)), usage }),
   };
 
-  const report = formatEvaluation(await evaluate(meteredModel));
+  const report = formatEvaluation(await runEvaluation(meteredModel));
 
   expect(report).toContain('verified: 1 (50%)');
   expect(report).toContain('math-7-1-8, key_disputed: What is 10% of 80?');
@@ -58,7 +58,7 @@ test('it reports agreement with the seed keys, drops by reason, and tokens', asy
 test('it counts failed calls and goes on', async () => {
   const model = new ScriptedModel();
   model.fault = 'unavailable';
-  expect(formatEvaluation(await evaluate(model))).toContain(
+  expect(formatEvaluation(await runEvaluation(model))).toContain(
     'unavailable: 2 (100%)',
   );
 });
@@ -66,6 +66,6 @@ test('it counts failed calls and goes on', async () => {
 test('it stops when the settings are wrong', async () => {
   const error = new ModelError('request_rejected', 'HTTP 401');
   await expect(
-    evaluate(new ScriptedModel().script('generation', error)),
+    runEvaluation(new ScriptedModel().script('generation', error)),
   ).rejects.toBe(error);
 });

@@ -7,7 +7,7 @@ import {
   completeSession,
   createPoolTestApp,
   requestBatch,
-} from '../support/pool.js';
+} from '../support/question-pool.js';
 import { startPractice, startTest } from '../support/sessions.js';
 
 const { app, model } = await createPoolTestApp();
@@ -68,25 +68,28 @@ test('tests that list the same chapters in different orders start at once', asyn
 /** A third of its items are repeats, rewordings, malformed or wrongly keyed. */
 function createUnreliableWriter(random) {
   let nextIndex = 0;
-  const repeat = () =>
+  const buildDuplicate = () =>
     buildArithmeticQuestion(Math.floor(random() * nextIndex));
-  const alter = ({ item, answer }, changes) => ({
+  const overrideItem = ({ item, answer }, changes) => ({
     answer,
     item: { ...item, ...changes },
   });
   const faults = [
-    repeat,
+    buildDuplicate,
     () => {
-      const question = repeat();
-      return alter(question, {
+      const question = buildDuplicate();
+      return overrideItem(question, {
         stem: question.item.stem.replace('What is', 'How much is'),
       });
     },
-    () => alter(buildArithmeticQuestion(nextIndex++), { correctIndex: 2 }),
-    () => alter(buildArithmeticQuestion(nextIndex++), { correctIndex: 0 }),
-    () => alter(buildArithmeticQuestion(nextIndex++), { correctIndex: 4 }),
     () =>
-      alter(buildArithmeticQuestion(nextIndex++), {
+      overrideItem(buildArithmeticQuestion(nextIndex++), { correctIndex: 2 }),
+    () =>
+      overrideItem(buildArithmeticQuestion(nextIndex++), { correctIndex: 0 }),
+    () =>
+      overrideItem(buildArithmeticQuestion(nextIndex++), { correctIndex: 4 }),
+    () =>
+      overrideItem(buildArithmeticQuestion(nextIndex++), {
         options: ['1', '1', '2', '3'],
       }),
   ];

@@ -27,7 +27,7 @@ const CHAPTER = {
   summary: 'Percentages of whole numbers.',
 };
 
-function generate(model, context = {}, options = {}) {
+function runPipeline(model, context = {}, options = {}) {
   return generateItems(
     model,
     {
@@ -80,7 +80,7 @@ describe('verification', () => {
     '15%% of 80 with correctIndex %j is dropped as %s',
     async (correctIndex, reason) => {
       const model = createModelWriting(buildItem({ correctIndex }));
-      expect(await generate(model, {}, { count: 1 })).toEqual({
+      expect(await runPipeline(model, {}, { count: 1 })).toEqual({
         items: [],
         dropReasons: [reason],
       });
@@ -88,7 +88,7 @@ describe('verification', () => {
   );
 
   test('an item that the solver agrees with keeps its answer', async () => {
-    const { items } = await generate(
+    const { items } = await runPipeline(
       createModelReviewing({}),
       {},
       { count: 1 },
@@ -104,13 +104,13 @@ describe('verification', () => {
     [{ number: 2 }, 'not_reviewed'],
   ])('a review with %j drops the item as %s', async (review, reason) => {
     expect(
-      await generate(createModelReviewing(review), {}, { count: 1 }),
+      await runPipeline(createModelReviewing(review), {}, { count: 1 }),
     ).toEqual({ items: [], dropReasons: [reason] });
   });
 
   test('the solver sees neither the key nor the solution', async () => {
     const model = createModelWriting(buildItem());
-    await generate(model, {}, { count: 1 });
+    await runPipeline(model, {}, { count: 1 });
     const [input] = model.listInputs('verification');
     expect(Object.keys(input.questions[0])).toEqual([
       'number',
@@ -124,7 +124,7 @@ describe('verification', () => {
     'nothing is returned when it fails with %s',
     async output => {
       const model = new ScriptedModel().script('verification', output);
-      await expect(generate(model)).rejects.toThrow(ModelError);
+      await expect(runPipeline(model)).rejects.toThrow(ModelError);
     },
   );
 });
@@ -143,7 +143,7 @@ describe('validation', () => {
           latex,
         ),
       );
-      const { items, dropReasons } = await generate(model, {}, { count: 2 });
+      const { items, dropReasons } = await runPipeline(model, {}, { count: 2 });
       expect(items).toHaveLength(1);
       expect(dropReasons).toEqual(['unsupported_markup']);
     },
@@ -153,7 +153,7 @@ describe('validation', () => {
     const model = new ScriptedModel().script('generation', {
       items: [null, 'text', 7],
     });
-    expect((await generate(model)).dropReasons).toEqual(
+    expect((await runPipeline(model)).dropReasons).toEqual(
       Array(3).fill('malformed'),
     );
     expect(model.listInputs('verification')).toEqual([]);
@@ -166,7 +166,7 @@ describe('validation', () => {
       buildItem(),
       buildItem({ stem: 'Of 80, find 15%.' }),
     );
-    const { items, dropReasons } = await generate(
+    const { items, dropReasons } = await runPipeline(
       model,
       {},
       { count: 3, findPooledHashes: async () => [computeHashes(pooled)] },
@@ -179,7 +179,11 @@ describe('validation', () => {
 describe('shuffling', () => {
   test('200 items keyed at index 1 end with about a quarter of the keys at each index', async () => {
     expect(buildArithmeticQuestion(0).item.correctIndex).toBe(1);
-    const { items } = await generate(new ScriptedModel(), {}, { count: 200 });
+    const { items } = await runPipeline(
+      new ScriptedModel(),
+      {},
+      { count: 200 },
+    );
     for (const index of [0, 1, 2, 3]) {
       const count = items.filter(item => item.correctIndex === index).length;
       expect(Math.abs(count - 50)).toBeLessThan(18);
@@ -217,7 +221,7 @@ describe('shuffling', () => {
 describe('the generation prompt', () => {
   async function captureRequest(context, options?) {
     const model = new ScriptedModel();
-    await generate(model, context, options);
+    await runPipeline(model, context, options);
     return model.requests[0];
   }
 

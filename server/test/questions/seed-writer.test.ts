@@ -11,7 +11,7 @@ import { createRandom } from '../support/items.js';
 const content = await readContent();
 const chapters = listChapterContents(content);
 
-async function generate(chapter, difficulty, count) {
+async function runPipeline(chapter, difficulty, count) {
   const random = createRandom();
   const model = new FakeModel({
     writeQuestion: createSeedWriter([chapter], random),
@@ -35,7 +35,7 @@ async function generate(chapter, difficulty, count) {
 test('the development model composes valid items for every chapter', async () => {
   const failures = [];
   for (const chapter of chapters) {
-    const { items, dropReasons } = await generate(chapter, 'hard', 5);
+    const { items, dropReasons } = await runPipeline(chapter, 'hard', 5);
     if (items.length < 3) {
       failures.push({ chapterId: chapter.id, dropReasons });
     }
@@ -45,7 +45,7 @@ test('the development model composes valid items for every chapter', async () =>
 
 test('it composes hundreds of different items for one chapter', async () => {
   const chapter = chapters.find(({ id }) => id === 'math-7-1-8');
-  expect((await generate(chapter, 'easy', 300)).items.length).toBeGreaterThan(
-    250,
-  );
+  expect(
+    (await runPipeline(chapter, 'easy', 300)).items.length,
+  ).toBeGreaterThan(250);
 });

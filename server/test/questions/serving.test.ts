@@ -10,12 +10,12 @@ import {
   listIds,
   ONE_PRACTICE,
   startEasyTest,
-} from '../support/pool.js';
+} from '../support/question-pool.js';
 import { startPractice } from '../support/sessions.js';
 
 const { app, model } = await createPoolTestApp();
 
-async function setUp(childOverrides = {}) {
+async function createFamilyAndChapter(childOverrides = {}) {
   return {
     family: await createFamily(app, childOverrides),
     chapterId: await addEmptyChapter(app),
@@ -44,7 +44,7 @@ describe('selection', () => {
   });
 
   test('the formats of the style come first, then the oldest questions', async () => {
-    const { family, chapterId } = await setUp();
+    const { family, chapterId } = await createFamilyAndChapter();
     await addQuestions(app, chapterId, { easy: 2 }, { format: 'passage' });
     const generatedIds = await addQuestions(
       app,
@@ -62,7 +62,7 @@ describe('selection', () => {
   });
 
   test('other styles fill a session up to five questions, and no further', async () => {
-    const { family, chapterId } = await setUp();
+    const { family, chapterId } = await createFamilyAndChapter();
     const ownIds = await addQuestions(
       app,
       chapterId,
@@ -78,7 +78,7 @@ describe('selection', () => {
   });
 
   test('a disabled question is not served', async () => {
-    const { family, chapterId } = await setUp();
+    const { family, chapterId } = await createFamilyAndChapter();
     const [disabledId, otherId] = await addQuestions(app, chapterId, {
       easy: 2,
     });
@@ -92,7 +92,7 @@ describe('selection', () => {
   });
 
   test('children share the pool', async () => {
-    const { family, chapterId } = await setUp();
+    const { family, chapterId } = await createFamilyAndChapter();
     await addQuestions(app, chapterId, ONE_PRACTICE, { olympiadId: 'sof-imo' });
     const first = await startPractice(family, { chapterId });
     const second = await startPractice(await createFamily(app), { chapterId });
@@ -102,7 +102,7 @@ describe('selection', () => {
 
 describe('no repeats', () => {
   test('sessions started at once for one child have no question in common', async () => {
-    const { family, chapterId } = await setUp();
+    const { family, chapterId } = await createFamilyAndChapter();
     await addQuestions(app, chapterId, { easy: 16, medium: 16, hard: 8 });
     const sessions = await Promise.all(
       [1, 2, 3, 4].map(() => startPractice(family, { chapterId })),
@@ -111,7 +111,7 @@ describe('no repeats', () => {
   });
 
   test('a stem that two chapters share is served once', async () => {
-    const { family, chapterId } = await setUp();
+    const { family, chapterId } = await createFamilyAndChapter();
     const chapterIds = [chapterId, await addEmptyChapter(app)];
     for (const id of chapterIds) {
       await addQuestions(app, id, { easy: 1 }, { stem: 'What is a factor?' });
@@ -123,7 +123,7 @@ describe('no repeats', () => {
 
 describe('replenishment', () => {
   test('a child who reads the notes and then practises does not wait', async () => {
-    const { family, chapterId } = await setUp();
+    const { family, chapterId } = await createFamilyAndChapter();
     await markNotesRead(family, chapterId);
     await app.runJobs();
     expect((await startPractice(family, { chapterId })).questions).toHaveLength(
@@ -143,7 +143,7 @@ describe('replenishment', () => {
   });
 
   test('nothing is generated while the child has a practice left', async () => {
-    const { family, chapterId } = await setUp();
+    const { family, chapterId } = await createFamilyAndChapter();
     await addQuestions(app, chapterId, ONE_PRACTICE);
     await markNotesRead(family, chapterId);
     await app.runJobs();
@@ -151,22 +151,22 @@ describe('replenishment', () => {
   });
 
   test('it pauses after a failure, and resumes later', async () => {
-    const { family, chapterId } = await setUp();
-    const replenish = async () => {
+    const { family, chapterId } = await createFamilyAndChapter();
+    const runReplenishment = async () => {
       await markNotesRead(family, chapterId);
       await app.runJobs();
       return (await listGeneratedQuestions(app, chapterId)).length;
     };
     model.fault = 'unavailable';
-    await replenish();
+    await runReplenishment();
     model.fault = 'none';
-    expect(await replenish()).toBe(0);
+    expect(await runReplenishment()).toBe(0);
     app.clock.advance(6, 'minute');
-    expect(await replenish()).toBe(15);
+    expect(await runReplenishment()).toBe(15);
   });
 
   test('a batch that a child waits for runs before earlier replenishment', async () => {
-    const { family, chapterId } = await setUp();
+    const { family, chapterId } = await createFamilyAndChapter();
     await markNotesRead(family, await addEmptyChapter(app, 'science'));
     await markNotesRead(family, chapterId);
     await startPractice(family, { chapterId });

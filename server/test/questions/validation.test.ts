@@ -8,14 +8,14 @@ function getReason(overrides, language = 'English') {
   return validateItem(buildItem(overrides), language).reason;
 }
 
-const withStep = step => ({ solution: `1. Work it out.\n2. ${step}` });
-const withOption = option => ({ options: ['8', '12', '15', option] });
+const overrideLastStep = step => ({ solution: `1. Work it out.\n2. ${step}` });
+const overrideLastOption = option => ({ options: ['8', '12', '15', option] });
 
 const ASSERTION_REASON = {
   format: 'assertion_reason',
   stem: '**Assertion (A):** Ice floats.\n**Reason (R):** Ice is less dense than water.',
   options: ASSERTION_REASON_OPTIONS.English,
-  ...withStep('Both (A) and (R) are true, and R explains A.'),
+  ...overrideLastStep('Both (A) and (R) are true, and R explains A.'),
 };
 
 describe('options', () => {
@@ -43,7 +43,7 @@ test.each([
   { correctIndex: 1.5 },
   { options: ['8', '12', '15'] },
   { options: [8, 12, 15, 20] },
-  withOption(' '),
+  overrideLastOption(' '),
   { commonMistakes: [] },
   { commonMistakes: ['a', 'b', 'c', 'd'] },
   { format: 'essay' },
@@ -68,9 +68,9 @@ test.each([
   { stem: '## Percentages\n\nWhat is 15% of 80?' },
   { stem: 'Which is *not* a prime?' },
   { stem: 'Read it.\n\n| a | b |\n| 1 | 2 |' },
-  withStep('See https://example.com.'),
-  withOption('**20**'),
-  withOption('20\n21'),
+  overrideLastStep('See https://example.com.'),
+  overrideLastOption('**20**'),
+  overrideLastOption('20\n21'),
 ])('%j has unsupported markup', overrides => {
   expect(getReason(overrides)).toBe('unsupported_markup');
 });
@@ -88,15 +88,15 @@ test.each([
 });
 
 test.each([
-  withOption('Both (A) and (B)'),
-  withOption('Both A and C'),
-  withOption('(a) and (b)'),
-  withOption('Both of the above'),
-  withStep('So option B is correct.'),
-  withStep('Hence, choice (c).'),
-  withStep('The answer is B.'),
-  withStep('The second option matches.'),
-  withStep('अतः विकल्प (ख) सही है।'),
+  overrideLastOption('Both (A) and (B)'),
+  overrideLastOption('Both A and C'),
+  overrideLastOption('(a) and (b)'),
+  overrideLastOption('Both of the above'),
+  overrideLastStep('So option B is correct.'),
+  overrideLastStep('Hence, choice (c).'),
+  overrideLastStep('The answer is B.'),
+  overrideLastStep('The second option matches.'),
+  overrideLastStep('अतः विकल्प (ख) सही है।'),
   { commonMistakes: ['Finding only 10% gives Option A.'] },
   { options: ['A) 8', 'B) 12', 'C) 15', 'D) 20'] },
 ])('%j refers to an option by its position', overrides => {
@@ -106,13 +106,16 @@ test.each([
 test.each([
   {
     stem: 'Points A and B are 6 cm apart. Which lie on AB?',
-    ...withOption('Both A and B'),
+    ...overrideLastOption('Both A and B'),
   },
-  { stem: 'Which vitamins does a papaya give?', ...withOption('Both A and C') },
+  {
+    stem: 'Which vitamins does a papaya give?',
+    ...overrideLastOption('Both A and C'),
+  },
   {
     stem: 'Who is tallest?',
     options: ['A', 'B', 'C', 'D'],
-    ...withStep('The answer is B.'),
+    ...overrideLastStep('The answer is B.'),
   },
   {
     options: [

@@ -1,7 +1,7 @@
 import { parseCronItems } from 'graphile-worker';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { enqueueJob } from '../../src/jobs/queue.js';
-import { schedule } from '../../src/jobs/tasks.js';
+import { cronItems } from '../../src/jobs/tasks.js';
 import { buildWeeklyReports } from '../../src/reports/job.js';
 import { addChild, createFamily, signIn } from '../support/accounts.js';
 import { createTestApp } from '../support/app.js';
@@ -49,7 +49,7 @@ function insertFamilies(count) {
 }
 
 test('the schedule includes Monday at 08:00 in India', () => {
-  const item = parseCronItems(schedule).find(
+  const item = parseCronItems(cronItems).find(
     ({ task }) => task === 'build_weekly_reports',
   );
 

@@ -35,7 +35,7 @@ const histories = fc.array(fc.tuple(answers, fc.option(answers, { freq: 2 })), {
 });
 
 /** Gives a new child a test and two revisions of it. The seeds make these the same for every child. */
-async function createLearner() {
+async function createFixture() {
   const family = await createFamily(app);
   const testSession = await startTest(family);
   const revised = testSession.questions.slice(0, REVISED_QUESTION_COUNT);
@@ -76,7 +76,7 @@ function buildDeliveries({ slots }, history) {
   });
 }
 
-async function readOutcome({ family }) {
+async function readDerivedState({ family }) {
   return {
     progress: await readChildData(family, '/progress'),
     revision: await readChildData(family, '/revision'),
@@ -86,21 +86,21 @@ async function readOutcome({ family }) {
 }
 
 async function deliverInTimeOrder(history) {
-  const learner = await createLearner();
+  const fixture = await createFixture();
   const getSortKey = ({ attempt }) => `${attempt.answeredAt} ${attempt.id}`;
-  const deliveries = buildDeliveries(learner, history).sort((a, b) =>
+  const deliveries = buildDeliveries(fixture, history).sort((a, b) =>
     getSortKey(a) < getSortKey(b) ? -1 : 1,
   );
   for (const { session, attempt } of deliveries) {
-    await recordAttempts(learner.family, session, [attempt]);
+    await recordAttempts(fixture.family, session, [attempt]);
   }
-  return readOutcome(learner);
+  return readDerivedState(fixture);
 }
 
 /** Shuffles the attempts with some duplicates, and sends them as concurrent requests of mixed size. */
 async function deliverInRandomOrder(history, draw) {
-  const learner = await createLearner();
-  const deliveries = buildDeliveries(learner, history);
+  const fixture = await createFixture();
+  const deliveries = buildDeliveries(fixture, history);
   const repeated = [
     ...deliveries,
     ...draw(fc.subarray, deliveries, { maxLength: 20 }),
@@ -114,7 +114,7 @@ async function deliverInRandomOrder(history, draw) {
     await Promise.all(
       sessions.map(session =>
         recordAttempts(
-          learner.family,
+          fixture.family,
           session,
           group
             .filter(delivery => delivery.session === session)
@@ -123,7 +123,7 @@ async function deliverInRandomOrder(history, draw) {
       ),
     );
   }
-  return readOutcome(learner);
+  return readDerivedState(fixture);
 }
 
 test('attempts delivered in any order, with duplicates, end in the same XP, streak, chapter status and revision dates', async () => {

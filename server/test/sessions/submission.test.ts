@@ -90,13 +90,19 @@ test('leaving a practice early records nothing for the remaining questions', asy
   expect((await readChildData(family, '/revision')).items).toEqual([]);
 });
 
-test('a session older than 24 hours is abandoned, and still accepts a late sync', async () => {
+test('a session older than 24 hours is abandoned', async () => {
   const family = await createFamily(app);
   const session = await startPractice(family);
   app.clock.advance(24, 'hour');
   expect((await readSession(family, session)).status).toBe('active');
   app.clock.advance(1, 'second');
   expect((await readSession(family, session)).status).toBe('abandoned');
+});
+
+test('an abandoned session still accepts a late sync', async () => {
+  const family = await createFamily(app);
+  const session = await startPractice(family);
+  app.clock.advance(2, 'day');
 
   await submitSession(family, session, buildAttempts(session, { correct: 10 }));
 

@@ -30,3 +30,7 @@ export function createClient(send, token?) {
     withToken: newToken => createClient(send, newToken),
   };
 }
+
+export function countStatus(responses, status) {
+  return responses.filter(response => response.status === status).length;
+}

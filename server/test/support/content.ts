@@ -3,7 +3,7 @@ import { readContent } from '../../src/catalog/content-files.js';
 
 const { olympiads } = await readContent();
 
-export const CHAPTER_ID = 'math-7-sample';
+export const SAMPLE_CHAPTER_ID = 'math-7-sample';
 
 const STEMS_BY_FORMAT = {
   direct: stem => stem,
@@ -22,7 +22,7 @@ function buildSeed(index) {
 /** One chapter that meets every standard. Its parts are returned too, for a test to alter. */
 export function buildContent() {
   const chapter = {
-    id: CHAPTER_ID,
+    id: SAMPLE_CHAPTER_ID,
     subject: 'math',
     classLevel: 7,
     bookTitle: 'Sample',
@@ -47,8 +47,8 @@ export function buildContent() {
   const content = {
     olympiads: [olympiad],
     chapters: [chapter],
-    notesByChapterId: new Map([[CHAPTER_ID, notes]]),
-    seedsByChapterId: new Map([[CHAPTER_ID, seeds]]),
+    notesByChapterId: new Map([[SAMPLE_CHAPTER_ID, notes]]),
+    seedsByChapterId: new Map([[SAMPLE_CHAPTER_ID, seeds]]),
   };
   return { content, olympiad, chapter, notes, seeds };
 }

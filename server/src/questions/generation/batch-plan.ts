@@ -8,7 +8,7 @@ import {
 } from '../../catalog/schemas.js';
 import type { Random } from '../shuffle.js';
 
-/** What a batch is about. It has nothing of any user, so neither has a prompt. */
+/** The input of a batch's prompts. It holds no user data. */
 export interface BatchContext {
   chapter: Pick<
     Chapter,

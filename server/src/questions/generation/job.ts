@@ -13,7 +13,7 @@ import {
   listMatchingHashes,
   listRecentStems,
   lockChapterPool,
-  type PendingBatch,
+  type GenerationBatch,
 } from './queries.js';
 
 export const MAX_TRY_COUNT = 3;
@@ -21,7 +21,7 @@ export const MAX_TRY_COUNT = 3;
 const payloadSchema = z.object({ batchId: z.string() });
 
 /** Checks for duplicates again: another batch may have stored one during verification. */
-function storeItems(pool: Pool, batch: PendingBatch, items: Item[]) {
+function storeItems(pool: Pool, batch: GenerationBatch, items: Item[]) {
   return withTransaction(pool, async client => {
     await lockChapterPool(client, batch.chapter.id);
     const newItems = await removeDuplicates(items, hashes =>
@@ -33,9 +33,9 @@ function storeItems(pool: Pool, batch: PendingBatch, items: Item[]) {
 }
 
 /** Returns the number of questions that it stored. */
-async function runTry(
+async function generateAndStoreItems(
   { pool, languageModel, logger }: WorkerDependencies,
-  batch: PendingBatch,
+  batch: GenerationBatch,
   count: number,
   topicOffset: number,
 ): Promise<number> {
@@ -58,7 +58,7 @@ async function runTry(
  */
 async function fillBatch(
   dependencies: WorkerDependencies,
-  batch: PendingBatch,
+  batch: GenerationBatch,
 ): Promise<boolean> {
   const { batchSize } = rules.session;
   const requiredCount = Math.min(
@@ -74,7 +74,12 @@ async function fillBatch(
     const count = Math.min(maxCount, batchSize - storedCount);
     const topicOffset = batch.generatedCount + tryIndex * batchSize;
     try {
-      storedCount += await runTry(dependencies, batch, count, topicOffset);
+      storedCount += await generateAndStoreItems(
+        dependencies,
+        batch,
+        count,
+        topicOffset,
+      );
     } catch (error) {
       if (!(error instanceof ModelError)) {
         throw error;

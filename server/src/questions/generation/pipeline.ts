@@ -67,7 +67,7 @@ async function requestCandidates(
 
 /**
  * One try: ask, validate, drop duplicates, shuffle and verify. It rejects with a
- * `ModelError` if either model call fails, so no item leaves here unverified.
+ * `ModelError` if either model call fails, so it returns no unverified item.
  */
 export async function generateItems(
   model: LanguageModel,

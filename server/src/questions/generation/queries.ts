@@ -1,6 +1,6 @@
 import type { PoolClient } from 'pg';
 import {
-  execute,
+  executeStatement,
   queryOptionalRow,
   queryRow,
   queryRows,
@@ -19,7 +19,7 @@ export interface BatchProgress {
   storedCount: number;
 }
 
-export interface PendingBatch extends BatchContext {
+export interface GenerationBatch extends BatchContext {
   id: string;
   targetCount: number;
   /** Of this chapter, style and difficulty, disabled ones included. */
@@ -54,7 +54,7 @@ export function getBatchProgress(
 export function findPendingBatch(
   db: Queryable,
   batchId: string,
-): Promise<PendingBatch | undefined> {
+): Promise<GenerationBatch | undefined> {
   return queryOptionalRow(
     db,
     `SELECT batch.id, difficulty, target_count AS "targetCount",
@@ -106,7 +106,7 @@ export function listMatchingHashes(
 
 /** Serialises the additions to a chapter's pool. It does not block serving. */
 export async function lockChapterPool(client: PoolClient, chapterId: string) {
-  await execute(
+  await executeStatement(
     client,
     'SELECT FROM chapters WHERE id = $1 FOR NO KEY UPDATE',
     [chapterId],
@@ -115,10 +115,10 @@ export async function lockChapterPool(client: PoolClient, chapterId: string) {
 
 export async function insertBatchItems(
   client: PoolClient,
-  batch: PendingBatch,
+  batch: GenerationBatch,
   items: Item[],
 ): Promise<void> {
-  await execute(
+  await executeStatement(
     client,
     `WITH inserted AS (
        INSERT INTO questions (chapter_id, olympiad_id, difficulty, format, stem, options,
@@ -147,7 +147,7 @@ export async function finishBatch(
   status: 'succeeded' | 'failed',
   now: Date,
 ): Promise<void> {
-  await execute(
+  await executeStatement(
     db,
     `UPDATE generation_batches SET status = $2, finished_at = $3
      WHERE id = $1 AND status = 'pending'`,

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { PoolClient } from 'pg';
 import { addTime } from '../../dates.js';
 import {
-  execute,
+  executeStatement,
   queryRow,
   queryRows,
   type Queryable,
@@ -78,7 +78,7 @@ function upsertBatches(
 
 /** Has no effect on a job that is already running. */
 async function prioritizeJob(client: PoolClient, batchId: string) {
-  await execute(
+  await executeStatement(
     client,
     `SELECT 1 FROM graphile_worker.reschedule_jobs(
        ARRAY(SELECT id FROM graphile_worker.jobs WHERE key = $1), priority => $2)`,
@@ -86,7 +86,7 @@ async function prioritizeJob(client: PoolClient, batchId: string) {
   );
 }
 
-/** Sees to it that a batch is pending for each shortfall, unless the account is past its limit. */
+/** Ensures that a batch is pending for each shortfall, unless the account is past its limit. */
 export async function enqueueBatches(
   client: PoolClient,
   requester: Requester,

@@ -18,7 +18,7 @@ export type Verdict =
   | 'not_self_contained'
   | 'unfit_for_class';
 
-function judgeItem(item: Item, reviews: Review[]): Verdict {
+function getVerdict(item: Item, reviews: Review[]): Verdict {
   const [review, ...extraReviews] = reviews;
   if (!review || extraReviews.length > 0) {
     return 'not_reviewed';
@@ -48,7 +48,7 @@ export async function verifyItems(
   const { reviews } = parseReply(reply.text, verificationReplySchema);
   return items.map((item, index) => ({
     item,
-    verdict: judgeItem(
+    verdict: getVerdict(
       item,
       reviews.filter(review => review.number === index + 1),
     ),

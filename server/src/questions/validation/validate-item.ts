@@ -1,5 +1,11 @@
+import { findDuplicates } from '../../find-duplicates.js';
 import { normalizeText } from '../hashing.js';
-import { itemSchema, type Item, type Language } from '../item.js';
+import {
+  containsDevanagari,
+  itemSchema,
+  type Item,
+  type Language,
+} from '../item.js';
 import { findLayoutProblem } from './layout.js';
 import { findMarkupProblem, type TextKind } from './markup.js';
 import { findFigureReference, findOptionReference } from './references.js';
@@ -23,16 +29,11 @@ function findUnsupportedMarkup(item: Item): string | null {
 }
 
 function findRepeatedOption(item: Item): string | null {
-  const options = item.options.map(normalizeText);
-  return (
-    options.find((option, index) => options.indexOf(option) !== index) ?? null
-  );
+  return findDuplicates(item.options.map(normalizeText))[0] ?? null;
 }
 
 function findLanguageProblem(item: Item, language: Language): string | null {
-  const isInHindi = [item.stem, item.solution].every(text =>
-    /\p{Script=Devanagari}/u.test(text),
-  );
+  const isInHindi = [item.stem, item.solution].every(containsDevanagari);
   return language === 'Hindi' && !isInHindi
     ? 'the stem and the solution must be in Devanagari'
     : null;

@@ -1,6 +1,4 @@
 import { describe, expect, test } from 'vitest';
-import { buildArithmeticQuestion } from '../../dev/fake-model/arithmetic-writer.js';
-import { ModelError } from '../../src/llm/language-model.js';
 import { MAX_DAILY_QUESTION_COUNT } from '../../src/questions/generation/scheduling.js';
 import { createFamily } from '../support/accounts.js';
 import { describeError, describeFieldError } from '../support/errors.js';
@@ -11,153 +9,14 @@ import {
   createPoolTestApp,
   listGeneratedQuestions,
   listIds,
+  listRequestedCounts,
   ONE_PRACTICE,
   requestBatch,
-  startEasyTest,
-} from '../support/pool.js';
+  startWaitingSession,
+} from '../support/question-pool.js';
 import { startPractice, submitSession } from '../support/sessions.js';
 
 const { app, model } = await createPoolTestApp();
-
-/** A child whose test waits for easy questions, the only kind that the chapter lacks. */
-async function startWaitingSession(childOverrides = {}) {
-  const family = await createFamily(app, childOverrides);
-  const chapterId = await addEmptyChapter(app);
-  await addQuestions(app, chapterId, { medium: 4, hard: 2 });
-  return {
-    family,
-    chapterId,
-    session: await startEasyTest(family, [chapterId]),
-  };
-}
-
-const listRequestedCounts = () =>
-  model.listInputs('generation').map(input => input.count);
-
-function writeMalformedAt(isMalformed) {
-  let index = 0;
-  model.writeQuestion = () => {
-    const { item, answer } = buildArithmeticQuestion(index);
-    return {
-      answer,
-      item: isMalformed(index++) ? { ...item, options: [] } : item,
-    };
-  };
-}
-
-describe('the generation job', () => {
-  test('of a batch with one malformed item, 4 are kept and 1 is requested again', async () => {
-    writeMalformedAt(index => index === 2);
-    const { chapterId } = await startWaitingSession();
-    await app.runJobs();
-    expect(listRequestedCounts()).toEqual([5, 1]);
-    expect(await listGeneratedQuestions(app, chapterId)).toHaveLength(5);
-  });
-
-  test('a dropped item is not requested again when the rest meet the demand', async () => {
-    writeMalformedAt(index => index === 2);
-    const chapterId = await addEmptyChapter(app);
-    await addQuestions(app, chapterId, { easy: 6, medium: 8, hard: 4 });
-    await startPractice(await createFamily(app), { chapterId });
-    await app.runJobs();
-    expect(listRequestedCounts()).toEqual([5]);
-  });
-
-  test('it stops after 3 tries', async () => {
-    writeMalformedAt(() => true);
-    await startWaitingSession();
-    await app.runJobs();
-    expect(listRequestedCounts()).toEqual([5, 5, 5]);
-  });
-
-  test('it asks for fewer items after a truncated reply', async () => {
-    model.script('generation', new ModelError('truncated', 'Too long'));
-    await startWaitingSession();
-    await app.runJobs();
-    expect(listRequestedCounts()).toEqual([5, 3, 2]);
-  });
-
-  test('it asks for other topics after a refusal', async () => {
-    model.script('generation', new ModelError('refused', 'Refused'));
-    await startWaitingSession();
-    await app.runJobs();
-    const [first, second] = model.listInputs('generation');
-    expect(second.plan[0].topic).not.toBe(first.plan[0].topic);
-  });
-
-  test('it does not ask again when the quota is exhausted', async () => {
-    model.script('generation', new ModelError('quota_exhausted', 'No credit'));
-    await startWaitingSession();
-    await app.runJobs();
-    expect(model.requests).toHaveLength(1);
-  });
-
-  test('it stores nothing when verification fails to run', async () => {
-    model.script('verification', new ModelError('timeout', 'No reply'));
-    const { chapterId } = await startWaitingSession();
-    await app.runJobs();
-    expect(await listGeneratedQuestions(app, chapterId)).toEqual([]);
-  });
-
-  test('it avoids the stems of the pool, and drops a rewording of one', async () => {
-    const { chapterId } = await startWaitingSession();
-    const { item } = buildArithmeticQuestion(0);
-    await addQuestions(
-      app,
-      chapterId,
-      { hard: 1 },
-      { ...item, stem: 'Multiply 101 by 7.' },
-    );
-    await app.runJobs();
-    expect(model.listInputs('generation')[0].recentStems).toContain(
-      'Multiply 101 by 7.',
-    );
-    const questions = await listGeneratedQuestions(app, chapterId);
-    expect(questions).toHaveLength(5);
-    expect(questions.map(question => question.stem)).not.toContain(item.stem);
-  });
-
-  test('it drops an item that another batch stored during verification', async () => {
-    const { chapterId } = await startWaitingSession();
-    const { item } = buildArithmeticQuestion(0);
-    model.script('verification', async () => {
-      await addQuestions(app, chapterId, { hard: 1 }, { stem: item.stem });
-    });
-    await app.runJobs();
-    expect(listRequestedCounts()).toEqual([5, 1]);
-  });
-
-  test('a duplicate run that fails leaves a succeeded batch as it is', async () => {
-    await startWaitingSession();
-    model.script('generation', async () => {
-      await app.pool.query(
-        "UPDATE generation_batches SET status = 'succeeded', finished_at = now()",
-      );
-      return new ModelError('timeout', 'No reply');
-    });
-    await app.runJobs();
-    expect(
-      (await app.pool.query('SELECT status FROM generation_batches')).rows,
-    ).toEqual([{ status: 'succeeded' }]);
-  });
-
-  test('no prompt has anything of the user', async () => {
-    const { family, session } = await startWaitingSession({ name: 'Zubeida' });
-    await app.runJobs();
-    const { account } = family.parent;
-    expect(JSON.stringify(model.requests)).not.toMatch(
-      new RegExp(
-        [
-          'Zubeida',
-          family.child.id,
-          account.id,
-          account.email,
-          session.id,
-        ].join('|'),
-      ),
-    );
-  });
-});
 
 async function countAwaitedBatches() {
   const { rowCount } = await app.pool.query(
@@ -169,7 +28,7 @@ async function countAwaitedBatches() {
 describe('POST /questions/generate', () => {
   test('delivers every pending batch in the style of the child', async () => {
     await app.startWorker();
-    const { family, session, chapterId } = await startWaitingSession({
+    const { family, session, chapterId } = await startWaitingSession(app, {
       targetOlympiadId: 'crest-cso',
     });
     expect(session.status).toBe('generating');
@@ -197,7 +56,7 @@ describe('POST /questions/generate', () => {
   });
 
   test('returns the batch as pending when the wait is over, and cancels nothing', async () => {
-    const { family, session } = await startWaitingSession();
+    const { family, session } = await startWaitingSession(app);
     const response = await requestBatch(family, session);
     expect(response).toMatchObject({
       status: 200,
@@ -207,7 +66,7 @@ describe('POST /questions/generate', () => {
     expect((await requestBatch(family, session)).body.questions).toHaveLength(
       5,
     );
-    expect(listRequestedCounts()).toEqual([5]);
+    expect(listRequestedCounts(model)).toEqual([5]);
   });
 
   test('with the model down it serves other styles, then fails, and never repeats', async () => {
@@ -234,7 +93,7 @@ describe('POST /questions/generate', () => {
   test('a call after a failure tries afresh', async () => {
     model.fault = 'unavailable';
     await app.startWorker();
-    const { family, session } = await startWaitingSession();
+    const { family, session } = await startWaitingSession(app);
     expect((await requestBatch(family, session)).status).toBe(503);
     model.fault = 'none';
     expect((await requestBatch(family, session)).body.questions).toHaveLength(
@@ -243,14 +102,14 @@ describe('POST /questions/generate', () => {
   });
 
   test('a submitted session gets no more questions', async () => {
-    const { family, session } = await startWaitingSession();
+    const { family, session } = await startWaitingSession(app);
     await submitSession(family, session, []);
     await app.runJobs();
     expect((await requestBatch(family, session)).body.questions).toEqual([]);
   });
 
   test('a session submitted during the wait gets no questions of another style', async () => {
-    const { family, session, chapterId } = await startWaitingSession();
+    const { family, session, chapterId } = await startWaitingSession(app);
     await addQuestions(
       app,
       chapterId,
@@ -272,7 +131,7 @@ describe('POST /questions/generate', () => {
   });
 
   test("another account's session does not exist", async () => {
-    const { session } = await startWaitingSession();
+    const { session } = await startWaitingSession(app);
     expect((await requestBatch(await createFamily(app), session)).status).toBe(
       404,
     );
@@ -284,7 +143,7 @@ describe('POST /questions/generate', () => {
     ['difficulty', 'expert'],
     ['chapterId', 'math-7-1-1'],
   ])('refuses %s %j', async (field, value) => {
-    const { family, session } = await startWaitingSession();
+    const { family, session } = await startWaitingSession(app);
     const batch = { ...session.pendingBatches[0], [field]: value };
     expect(await requestBatch(family, session, batch)).toMatchObject(
       describeFieldError(field),
@@ -294,7 +153,7 @@ describe('POST /questions/generate', () => {
 
 describe('past the daily limit', () => {
   async function createLimitedFamily() {
-    const { family } = await startWaitingSession();
+    const { family } = await startWaitingSession(app);
     await app.runJobs();
     await app.pool.query('UPDATE generation_batches SET stored_count = $1', [
       MAX_DAILY_QUESTION_COUNT,

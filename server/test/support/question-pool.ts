@@ -1,14 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect } from 'vitest';
 import { computeHashes } from '../../src/questions/hashing.js';
+import { createFamily } from './accounts.js';
 import { createTestApp } from './app.js';
 import { buildItem, ScriptedModel } from './items.js';
 import { startTest } from './sessions.js';
 
 /** A test app with a scripted model, and no generation left over from the previous test. */
-export async function createPoolTestApp() {
+export async function createPoolTestApp(overrides = {}) {
   const model = new ScriptedModel();
-  const app = await createTestApp({ languageModel: model });
+  const app = await createTestApp({ languageModel: model, ...overrides });
   beforeEach(async () => {
     model.reset();
     await app.pool.query('DELETE FROM generation_batches');
@@ -114,4 +115,20 @@ export async function listGeneratedQuestions(app, chapterId) {
 
 export function listIds(session) {
   return session.questions.map(question => question.id);
+}
+
+/** A child whose test waits for easy questions, the only kind that the chapter lacks. */
+export async function startWaitingSession(app, childOverrides = {}) {
+  const family = await createFamily(app, childOverrides);
+  const chapterId = await addEmptyChapter(app);
+  await addQuestions(app, chapterId, { medium: 4, hard: 2 });
+  return {
+    family,
+    chapterId,
+    session: await startEasyTest(family, [chapterId]),
+  };
+}
+
+export function listRequestedCounts(model) {
+  return model.listInputs('generation').map(input => input.count);
 }
