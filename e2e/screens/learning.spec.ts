@@ -122,11 +122,13 @@ test('a slow batch', async ({ phone, page }) => {
 test('timed test', async ({ phone, page }) => {
   await page.clock.install();
   await phone.launchApp(await createFamily({}));
+  await phone.tapControl('Build a test');
+  await phone.tapControl('Start test');
+  await captureScreen(phone, 'test-builder-invalid');
+  await phone.tapControl('Back');
   await chooseTestChapters(phone);
   await captureScreen(phone, 'test-builder');
-  await phone.tapControl('More hard questions');
-  await captureScreen(phone, 'test-builder-invalid');
-  await phone.tapControl('Fewer hard questions');
+
   await phone.tapControl('Change');
   await captureScreen(phone, 'chapter-picker');
   await phone.tapControl(/^Done/);

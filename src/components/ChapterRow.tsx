@@ -5,7 +5,7 @@ import { formatChapterNumber, type Chapter } from '../catalog/chapters';
 import { statusDetails } from '../catalog/labels';
 import type { ChapterProgress } from '../store/api';
 import { colors, tones } from '../theme';
-import { getReadyFraction } from '../utils/progress';
+import { describeReadyGoal, getReadyFraction } from '../utils/progress';
 import { formatPercent } from '../utils/text';
 import { Icon } from './Icon';
 import { Circle } from './layout';
@@ -32,7 +32,7 @@ function describeProgress(
   const accuracy = `${formatPercent(chapterProgress.recentCorrect, chapterProgress.recentAttempted)} correct`;
   return chapterProgress.status === 'ready'
     ? accuracy
-    : `${accuracy} · ${chapterProgress.correctAnswersToReady} more right to be Ready`;
+    : `${accuracy}\n${describeReadyGoal(chapterProgress)}`;
 }
 
 function CoverageMark({

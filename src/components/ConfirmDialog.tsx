@@ -97,14 +97,13 @@ export function ConfirmDialog({
         statusBarTranslucent: true,
         navigationBarTranslucent: true,
       }}
-      alertContainerStyle={
-        input
-          ? [
-              styles.topAligned,
-              { paddingTop: top + Math.max(8, (height - 640) / 3) },
-            ]
-          : undefined
-      }
+      alertContainerStyle={[
+        styles.backdrop,
+        input && [
+          styles.topAligned,
+          { paddingTop: top + Math.max(8, (height - 640) / 3) },
+        ],
+      ]}
       overlayStyle={styles.overlay}
       contentContainerStyle={styles.card}
       contentStyle={styles.content}
@@ -113,12 +112,13 @@ export function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
+  backdrop: { backgroundColor: colors.scrim },
   topAligned: { justifyContent: 'flex-start' },
   overlay: {
     top: 0,
     width: '100%',
-    height: '120%',
-    backgroundColor: colors.scrim,
+    height: '100%',
+    backgroundColor: colors.transparent,
   },
   card: {
     width: '88%',

@@ -43,12 +43,14 @@ type TextBoxProps = TextInputProps & {
   icon?: IconName;
   hasError?: boolean;
   fill?: string;
+  isRound?: boolean;
 };
 
 export function TextBox({
   icon,
   hasError = false,
   fill = colors.background,
+  isRound = false,
   ...inputProps
 }: TextBoxProps) {
   const [isFocused, setIsFocused] = useState(false);
@@ -60,6 +62,7 @@ export function TextBox({
     <Box
       $gap={8}
       $fill={fill}
+      $isRound={isRound}
       $border={hasError ? tones.danger.fill : idleBorder}
     >
       {icon && <Icon name={icon} color={colors.textSecondary} />}
@@ -75,10 +78,10 @@ export function TextBox({
   );
 }
 
-const Box = styled(Row)<{ $fill: string; $border: string }>`
+const Box = styled(Row)<{ $fill: string; $border: string; $isRound: boolean }>`
   padding: 0px 12px;
   border: 2px solid ${({ $border }) => $border};
-  border-radius: ${radii.tile}px;
+  border-radius: ${({ $isRound }) => ($isRound ? radii.round : radii.tile)}px;
   background-color: ${({ $fill }) => $fill};
 `;
 
@@ -87,7 +90,7 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: 48,
-    maxHeight: 120,
+
     paddingHorizontal: 0,
     paddingVertical: 12,
     color: colors.text,

@@ -1,5 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedScrollHandler,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
 import styled from 'styled-components/native';
 
 import { colors, radii, SCREEN_GUTTER } from '../theme';
@@ -28,15 +33,25 @@ export function HeroScreen({
 }: HeroScreenProps) {
   const [barHeight, setBarHeight] = useState(0);
   const contentStyle = useContentStyle();
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler(event =>
+    scrollOffset.set(event.contentOffset.y),
+  );
+  const circleMotion = useAnimatedStyle(() => ({
+    transform: [{ translateY: -scrollOffset.get() }],
+  }));
   return (
     <Screen hasDarkTop>
       <IndigoArea
         onLayout={event => setBarHeight(event.nativeEvent.layout.height)}
       >
-        <LargeCircle $offset={0} />
+        <Animated.View style={circleMotion}>
+          <LargeCircle $offset={0} />
+        </Animated.View>
         {bar}
       </IndigoArea>
-      <ScrollView
+      <Animated.ScrollView
+        onScroll={handleScroll}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.scrollContent}
@@ -60,7 +75,7 @@ export function HeroScreen({
         >
           {children}
         </View>
-      </ScrollView>
+      </Animated.ScrollView>
       {footer}
     </Screen>
   );

@@ -56,6 +56,7 @@ const Segment = styled(Touchable)<{ $isSelected: boolean }>`
   flex: 1;
   min-height: ${MIN_TOUCH_SIZE}px;
   justify-content: center;
+  padding: 4px 6px;
   border-radius: 11px;
   background-color: ${({ $isSelected }) => ($isSelected ? colors.primary : colors.transparent)};
 `;

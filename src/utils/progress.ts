@@ -11,7 +11,7 @@ import type {
 import type { ToneName } from '../theme';
 import type { LocalDate } from './dates';
 import { toMinutes } from './durations';
-import { formatCount } from './text';
+import { formatCount, formatPercent } from './text';
 
 export function getCurrentStreak(streak: Streak, today: LocalDate): number {
   return streak.expiresOn !== null && today < streak.expiresOn
@@ -102,4 +102,14 @@ export function countChaptersByStatus(
   return chapters.filter(
     ({ id }) => findChapterProgress(progress, id)?.status === status,
   ).length;
+}
+
+/** What an in-progress chapter still needs. A long way from Ready, the count of answers would only discourage. */
+export function describeReadyGoal({
+  correctAnswersToReady,
+}: ChapterProgress): string {
+  const { minAttemptCount, minAccuracy } = rules.chapterReady;
+  return correctAnswersToReady > minAttemptCount
+    ? `Reach ${formatPercent(minAccuracy, 1)} to be Ready`
+    : `${formatCount(correctAnswersToReady, 'more right answer')} to be Ready`;
 }

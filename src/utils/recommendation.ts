@@ -1,7 +1,6 @@
 import type { Chapter } from '../catalog/chapters';
 import type { ChapterProgress, Progress } from '../store/api';
-import { findChapterProgress } from './progress';
-import { formatCount } from './text';
+import { describeReadyGoal, findChapterProgress } from './progress';
 
 export type Recommendation = {
   chapter: Chapter;
@@ -33,13 +32,9 @@ export function recommendChapter(
         b.chapterProgress.correctAnswersToReady,
     );
   if (nearestToReady) {
-    const remaining = formatCount(
-      nearestToReady.chapterProgress.correctAnswersToReady,
-      'more right answer',
-    );
     return {
       chapter: nearestToReady.chapter,
-      reason: `${remaining} to be Ready`,
+      reason: describeReadyGoal(nearestToReady.chapterProgress),
       action: 'practise',
     };
   }

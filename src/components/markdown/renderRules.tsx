@@ -106,10 +106,35 @@ function getTextProps(
   };
 }
 
-/** A line break inside "3 2/5" would read as two numbers, so its space becomes a no-break space. */
-function joinMixedNumbers(text: string): string {
-  return text.replace(/(\d) (?=\d+\/\d)/g, '$1\u00A0');
+/** The "P." or "1." that opens a cell of a matching table. */
+const ROW_LABEL_PATTERN = /^[P-S1-4]\.(?= )/;
+
+/** Uses no-break spaces inside "3 2/5" and "5 × 30", which a line break would make hard to read. */
+function joinExpressions(text: string): string {
+  return text
+    .replace(/(\d) (?=\d+\/\d)/g, '$1\u00A0')
+    .replace(/ ([×÷]) /g, '\u00A0$1\u00A0');
 }
+
+/** A row label is set apart, so that "2. 18" does not read as a decimal. */
+const renderText: RenderFunction = (node, _children, ancestors) => {
+  const text = joinExpressions(node.content);
+  const isCellStart = node.index === 0 && ancestors[1]?.type === 'td';
+  const label = isCellStart ? ROW_LABEL_PATTERN.exec(text)?.[0] : undefined;
+  if (label === undefined) {
+    return text;
+  }
+  return (
+    <Fragment key={node.key}>
+      <AppText
+        isBold
+        color={colors.primaryText}
+        isDevanagari={containsDevanagari(text)}
+      >{`${label}\u00A0`}</AppText>
+      {text.slice(label.length)}
+    </Fragment>
+  );
+};
 
 const renderChildren: RenderFunction = (node, children) => (
   <Fragment key={node.key}>{children}</Fragment>
@@ -196,7 +221,7 @@ export function createRenderRules(appearance: MarkdownAppearance): RenderRules {
         {children}
       </AppText>
     ),
-    text: node => joinMixedNumbers(node.content),
+    text: renderText,
     bold: (node, _children, [textGroup = node, ...ancestors]) => (
       <AppText
         key={node.key}

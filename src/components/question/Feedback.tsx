@@ -28,9 +28,12 @@ function getVerdict(question: Question, chosenIndex: number | null): string {
   }
   const answer = question.options[question.correctIndex] ?? '';
   const opening = outcome === 'wrong' ? 'Not quite.' : 'Not answered.';
-  return answer.length > MAX_QUOTED_ANSWER_LENGTH
-    ? `${opening} Here's why.`
-    : `${opening} It's ${answer.replace(/[.।]$/, '')}.`;
+  if (answer.length > MAX_QUOTED_ANSWER_LENGTH) {
+    return `${opening} Here's why.`;
+  }
+  const answerText = answer.replace(/[.।]$/, '');
+  const isQuantity = /^[\d₹−-]/.test(answerText);
+  return `${opening} It's ${isQuantity ? answerText : `‘${answerText}’`}.`;
 }
 
 /** The verdict, the solution and the common mistakes of an answered question. */

@@ -12,7 +12,6 @@ import {
   ListCard,
   ListRow,
   MonthGrid,
-  Pill,
   QueryFallback,
   Row,
   SyncBanner,
@@ -23,7 +22,7 @@ import { useProgress } from '../../hooks/useProgress';
 import { useListActivityQuery, type DailyActivity } from '../../store/api';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/selectors';
-import { activityTones, colors, tones } from '../../theme';
+import { activityTones, colors } from '../../theme';
 import { formatDate, toLocalDate, toMonth } from '../../utils/dates';
 import { toMinutes } from '../../utils/durations';
 import {
@@ -84,12 +83,7 @@ function DayCard({ activity }: { activity: DailyActivity }) {
           />
         }
         title={formatDate(activity.date, 'long')}
-        subtitle={describeDailyActivity(activity)}
-        trailing={
-          activity.countsForStreak && (
-            <Pill icon="fire" tone={tones.warning} label="Counts" />
-          )
-        }
+        subtitle={`${describeDailyActivity(activity)}${activity.countsForStreak ? '\nCounts for the streak' : ''}`}
       />
     </ListCard>
   );

@@ -26,8 +26,8 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectOpenPractice } from '../../store/sessions/sessionSelectors';
 import { markNotesRead } from '../../store/sync/syncThunks';
 import { colors } from '../../theme';
-import { findChapterProgress } from '../../utils/progress';
-import { formatCount, formatPercent } from '../../utils/text';
+import { describeReadyGoal, findChapterProgress } from '../../utils/progress';
+import { formatPercent } from '../../utils/text';
 import { useChapterNotes } from './useChapterNotes';
 
 const WORDS_PER_MINUTE = 130;
@@ -42,12 +42,9 @@ function describeReading(
     : readingTime;
 }
 
-function describeGoal({
-  recentCorrect,
-  recentAttempted,
-  correctAnswersToReady,
-}: ChapterProgress): string {
-  return `${recentCorrect} of your last ${recentAttempted} were right. ${formatCount(correctAnswersToReady, 'more right answer')} will make this chapter Ready.`;
+function describeGoal(chapterProgress: ChapterProgress): string {
+  const { recentCorrect, recentAttempted } = chapterProgress;
+  return `${recentCorrect} of your last ${recentAttempted} were right. ${describeReadyGoal(chapterProgress)}.`;
 }
 
 export function ChapterScreen({ route }: ScreenProps<'Chapter'>) {

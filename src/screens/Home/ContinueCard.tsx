@@ -74,7 +74,9 @@ function ResumeCard({ session }: { session: LocalSession }) {
         )
       }
       title={
-        isPractice ? formatSessionChapters(session) : formatSessionKind(session)
+        isPractice
+          ? formatSessionChapters(session)
+          : `${formatSessionKind(session)}: ${formatSessionChapters(session)}`
       }
       detail={`${countAnswered(session)} of ${session.count} done${session.deadlineAt === null ? '' : ' · the timer is running'}`}
       button={{

@@ -6,6 +6,7 @@ import { useActiveChild } from '../../hooks/useActiveChild';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectChildSessions } from '../../store/sessions/sessionSelectors';
 import { expiryAcknowledged } from '../../store/sessions/sessionsSlice';
+import { formatSessionChapters } from '../../utils/sessionLabels';
 
 /** Tells the child about a session that closed while they were away. */
 export function ExpiredSessionBanner() {
@@ -33,7 +34,7 @@ export function ExpiredSessionBanner() {
   ) : (
     <Banner
       icon="clock-alert-outline"
-      message={`Your unfinished ${session.kind} closed after ${rules.session.abandonAfterHours} hours. The answers you gave still count.`}
+      message={`Your unfinished ${session.kind} closed after ${rules.session.abandonAfterHours} hours: ${formatSessionChapters(session)}.${session.attempts.length > 0 ? ' Your answers still count.' : ''}`}
       action={{
         label: 'OK',
         onPress: () => dispatch(expiryAcknowledged({ sessionId })),

@@ -1,4 +1,5 @@
 import { ChildBar, HeroScreen, SyncBanner } from '../../components';
+import { useActiveChild } from '../../hooks/useActiveChild';
 import { useProgress } from '../../hooks/useProgress';
 import { ContinueCard } from './ContinueCard';
 import { ExpiredSessionBanner } from './ExpiredSessionBanner';
@@ -9,10 +10,12 @@ import { SubjectShortcuts } from './SubjectShortcuts';
 import { TodayCard } from './TodayCard';
 
 export function HomeScreen() {
+  const child = useActiveChild();
   const query = useProgress();
   const progress = query.currentData;
   return (
     <HeroScreen
+      key={child.id}
       bar={<ChildBar />}
       hero={<HomeHero progress={progress} />}
       isOverlapping

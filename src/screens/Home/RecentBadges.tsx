@@ -26,7 +26,9 @@ export function RecentBadges({ badges }: { badges: Badge[] }) {
   return (
     <>
       <SectionHeader
-        title={wonBadges.length > 0 ? 'Recent badges' : 'Badges to win'}
+        title={
+          wonBadges.length >= SHOWN_BADGE_COUNT ? 'Recent badges' : 'Badges'
+        }
         action={{
           label: 'See all',
           onPress: () => navigation.navigate('Achievements'),

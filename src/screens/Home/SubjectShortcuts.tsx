@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 
 import { subjectDetails, SUBJECTS } from '../../catalog/subjects';
@@ -10,7 +11,13 @@ import {
   Touchable,
 } from '../../components';
 
+const MIN_COLUMN_WIDTH = 70;
+
 export function SubjectShortcuts() {
+  const { width, fontScale } = useWindowDimensions();
+  // Half a column shows at the edge, as a hint that the row scrolls.
+  const columnWidth =
+    width / (Math.floor(width / (MIN_COLUMN_WIDTH * fontScale)) + 0.5);
   const navigation = useNavigation();
   return (
     <>
@@ -19,6 +26,7 @@ export function SubjectShortcuts() {
         {SUBJECTS.map(subject => (
           <Shortcut
             key={subject}
+            $width={columnWidth}
             aria-label={subjectDetails[subject].name}
             onPress={() => navigation.navigate('Subject', { subject })}
           >
@@ -33,8 +41,9 @@ export function SubjectShortcuts() {
   );
 }
 
-const Shortcut = styled(Touchable)`
-  min-width: 58px;
+const Shortcut = styled(Touchable)<{ $width: number }>`
+  width: ${({ $width }) => $width}px;
+  margin: 0px -4px;
   align-items: center;
   gap: 4px;
 `;

@@ -28,7 +28,11 @@ import { MinutesChart } from './MinutesChart';
 type ReportProps = { report: WeeklyReport };
 
 function TimeCard({ report }: ReportProps) {
-  const minutes = toMinutes(report.totalSeconds);
+  // The sum of the bars, each of which is rounded down.
+  const minutes = report.days.reduce(
+    (total, { seconds }) => total + toMinutes(seconds),
+    0,
+  );
   return (
     <Card gap={4}>
       <Row $gap={8}>
@@ -42,7 +46,10 @@ function TimeCard({ report }: ReportProps) {
         </Column>
         {report.previousWeek.totalSeconds > 0 && (
           <ChangePill
-            change={minutes - toMinutes(report.previousWeek.totalSeconds)}
+            change={
+              toMinutes(report.totalSeconds) -
+              toMinutes(report.previousWeek.totalSeconds)
+            }
             formatAmount={formatHoursAndMinutes}
           />
         )}
@@ -115,7 +122,7 @@ function SubjectsCard({ report }: ReportProps) {
         <AccuracyBar
           key={subject}
           title={subjectDetails[subject].name}
-          value={`${formatPercent(correct, attempted)} of ${attempted}`}
+          value={`${correct} of ${attempted} · ${formatPercent(correct, attempted)}`}
           correct={correct}
           attempted={attempted}
         />

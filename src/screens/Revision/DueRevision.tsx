@@ -25,6 +25,8 @@ import { getItemSubject, type RevisionSchedule } from '../../utils/revision';
 import { formatCount, toPlainPreview } from '../../utils/text';
 import { UpcomingCard } from './UpcomingCard';
 
+const { maxRevisionQuestionCount } = rules.session;
+
 const COLLAPSED_ROW_COUNT = 3;
 
 export function DueRevision({
@@ -48,10 +50,7 @@ export function DueRevision({
   const matchingItems = schedule.dueItems.filter(
     item => subject === null || getItemSubject(item) === subject,
   );
-  const sessionItems = matchingItems.slice(
-    0,
-    rules.session.maxRevisionQuestionCount,
-  );
+  const sessionItems = matchingItems.slice(0, maxRevisionQuestionCount);
   const subjectChoices = dueSubjects.map(value => ({
     value,
     label: subjectDetails[value].shortName,
@@ -68,7 +67,11 @@ export function DueRevision({
     <>
       <HeroText
         title={`${formatCount(schedule.dueCount, 'question')} to revise`}
-        subtitle="They come back just before you'd forget them."
+        subtitle={
+          schedule.dueCount > maxRevisionQuestionCount
+            ? `${maxRevisionQuestionCount} at a time, the longest waiting first.`
+            : "They come back just before you'd forget them."
+        }
       />
       <Button
         variant="accent"

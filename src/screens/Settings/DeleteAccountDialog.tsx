@@ -43,6 +43,7 @@ export function DeleteAccountDialog({
       input={
         <TextBox
           aria-label={`Type ${CONFIRMATION_WORD} to confirm`}
+          placeholder="Type here"
           autoCapitalize="characters"
           autoCorrect={false}
           value={typedText}

@@ -2,32 +2,20 @@ import styled from 'styled-components/native';
 
 import { difficultyDetails } from '../../catalog/labels';
 import { DIFFICULTIES } from '../../catalog/rules';
-import {
-  AppText,
-  Card,
-  Column,
-  Icon,
-  IconButton,
-  InlineError,
-  Row,
-} from '../../components';
+import { AppText, Card, Column, Icon, IconButton, Row } from '../../components';
 import type { Difficulty, Mix } from '../../store/api';
 import { colors, radii } from '../../theme';
-import { sumMix } from './testSchema';
-
-const STEP_PERCENT = 5;
+import { stepMix } from './stepMix';
 
 type MixCardProps = {
   mix: Mix;
-  error: string | undefined;
+
   onChange: (mix: Mix) => void;
 };
 
-export function MixCard({ mix, error, onChange }: MixCardProps) {
-  const unassignedPercent = 100 - sumMix(mix);
-
+export function MixCard({ mix, onChange }: MixCardProps) {
   function renderStepButton(difficulty: Difficulty, direction: -1 | 1) {
-    const nextPercent = mix[difficulty] + direction * STEP_PERCENT;
+    const nextMix = stepMix(mix, difficulty, direction);
     return (
       <IconButton
         icon={direction === 1 ? 'plus' : 'minus'}
@@ -35,8 +23,8 @@ export function MixCard({ mix, error, onChange }: MixCardProps) {
         color={colors.primaryText}
         fill={colors.primarySurface}
         isRepeatable
-        isDisabled={nextPercent < 0 || nextPercent > 100}
-        onPress={() => onChange({ ...mix, [difficulty]: nextPercent })}
+        isDisabled={nextMix === null}
+        onPress={() => nextMix && onChange(nextMix)}
       />
     );
   }
@@ -56,9 +44,6 @@ export function MixCard({ mix, error, onChange }: MixCardProps) {
             />
           ),
         )}
-        {unassignedPercent > 0 && (
-          <Segment $percent={unassignedPercent} $fill={colors.border} />
-        )}
       </Row>
       {DIFFICULTIES.map(difficulty => (
         <Row key={difficulty} $gap={8}>
@@ -77,7 +62,6 @@ export function MixCard({ mix, error, onChange }: MixCardProps) {
           {renderStepButton(difficulty, 1)}
         </Row>
       ))}
-      <InlineError message={error} />
     </Card>
   );
 }

@@ -93,7 +93,7 @@ export function TestBuilderScreen() {
         </Card>
         <MixCard
           mix={mix}
-          error={errors.mix}
+
           onChange={value => form.setFieldValue('mix', value)}
         />
         <ListCard>

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { rules } from '../../catalog/rules';
 import type { Mix } from '../../store/api';
 
-export function sumMix({ easy, medium, hard }: Mix): number {
+function sumMix({ easy, medium, hard }: Mix): number {
   return easy + medium + hard;
 }
 

@@ -36,7 +36,7 @@ export function Composer({
   return (
     <>
       {canSend && draft === '' && (
-        <Suggestions>
+        <AccessoryArea>
           <EdgeToEdgeRow>
             {suggestions.map(suggestion => (
               <Chip
@@ -50,18 +50,19 @@ export function Composer({
               </Chip>
             ))}
           </EdgeToEdgeRow>
-        </Suggestions>
+        </AccessoryArea>
+      )}
+      {excessLength > 0 && (
+        <AccessoryArea>
+          <InlineError
+            message={`Too long. Please use ${maxMessageLength} characters or fewer.`}
+          />
+        </AccessoryArea>
       )}
       <Footer>
-        <Column $grow $gap={8}>
-          <InlineError
-            message={
-              excessLength > 0
-                ? `Too long. Please use ${maxMessageLength} characters or fewer.`
-                : undefined
-            }
-          />
+        <Column $grow>
           <TextBox
+            isRound
             aria-label="Ask about this question"
             placeholder="Ask about this question"
             returnKeyType="send"
@@ -86,6 +87,6 @@ export function Composer({
   );
 }
 
-const Suggestions = styled.View`
+const AccessoryArea = styled.View`
   padding: 8px ${SCREEN_GUTTER}px;
 `;

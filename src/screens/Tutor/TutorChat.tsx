@@ -113,7 +113,11 @@ export function TutorChat({
           <EmptyState
             icon={errorIcon}
             title={errorMessage}
-            message="The solution to each question is saved on this phone."
+            message={
+              isOnline
+                ? "Each question's solution is saved on this phone."
+                : "The tutor needs a connection. Each question's solution is saved on this phone."
+            }
             action={{ label: 'Try again', onPress: loadThread }}
             secondaryAction={{
               label: 'Back to the question',

@@ -20,13 +20,14 @@ export const selectChildSessions = createSelector(
     sessions.filter(session => session.childId === childId).reverse(),
 );
 
-/** The session that Home offers to continue: a running timed test, else the newest one with questions. */
+/** The session that Home offers to continue: a running timed test, else the newest one that has answers or was started last. */
 export function selectResumableSession(
   state: RootState,
   childId: string,
 ): LocalSession | undefined {
   const activeSessions = selectChildSessions(state, childId).filter(
-    ({ status }) => status === 'active',
+    ({ status, timed, attempts }, index) =>
+      status === 'active' && (timed || attempts.length > 0 || index === 0),
   );
   return activeSessions.find(({ timed }) => timed) ?? activeSessions[0];
 }
