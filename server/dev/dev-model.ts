@@ -24,8 +24,10 @@ export async function createDevModel(
   environment: NodeJS.ProcessEnv,
   logger: Logger,
 ): Promise<DevModel> {
+  const chapters = listChapterContents(await readContent());
   const fakeModel = new FakeModel({
-    writeQuestion: createSeedWriter(listChapterContents(await readContent())),
+    writeQuestion: createSeedWriter(chapters),
+    chapters,
     latencyMs: FAKE_LATENCY_MS,
   });
   if (!environment.LLM_BASE_URL) {

@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import type { ChapterContent } from '../../src/catalog/content-files.js';
 import {
   ModelError,
   type LanguageModel,
@@ -14,7 +15,8 @@ import {
   verificationInputSchema,
   type QuestionWriter,
 } from './inputs.js';
-import { writeTutorReply } from './tutor-replies.js';
+import { parseNotes } from './notes.js';
+import { writeTutorReply } from './tutor/replies.js';
 
 export const MODEL_FAULTS = ['none', 'slow', 'timeout', 'unavailable'] as const;
 
@@ -30,6 +32,8 @@ const FAULT_DELAYS_MS: Record<ModelFault, number> = {
 interface FakeModelOptions {
   /** By default, a fixed series of multiplication questions. */
   writeQuestion?: QuestionWriter;
+  /** The tutor quotes their notes. Without them it has only the stored solution. */
+  chapters?: ChapterContent[];
   latencyMs?: number;
 }
 
@@ -39,10 +43,12 @@ export class FakeModel implements LanguageModel {
   callCount = 0;
   writeQuestion: QuestionWriter;
   latencyMs: number;
+  private readonly chapters: ChapterContent[];
   private readonly answersByStem = new Map<string, string>();
 
   constructor(options: FakeModelOptions = {}) {
     this.writeQuestion = options.writeQuestion ?? createArithmeticWriter();
+    this.chapters = options.chapters ?? [];
     this.latencyMs = options.latencyMs ?? 0;
   }
 
@@ -77,10 +83,19 @@ export class FakeModel implements LanguageModel {
       case 'verification':
         return { reviews: this.solveItems(input) };
       case 'tutor':
-        return writeTutorReply(tutorInputSchema.parse(input));
+        return this.writeReply(input);
       case 'hint_review':
         return { revealsAnswer: false };
     }
+  }
+
+  private writeReply(rawInput: unknown) {
+    const input = tutorInputSchema.parse(rawInput);
+    const chapter = this.chapters.find(
+      ({ classLevel, title }) =>
+        classLevel === input.classLevel && title === input.chapter,
+    );
+    return writeTutorReply(input, parseNotes(chapter?.markdownBlocks ?? []));
   }
 
   private writeItems(rawInput: unknown) {

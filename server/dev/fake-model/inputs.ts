@@ -26,6 +26,8 @@ export const verificationInputSchema = z.object({
 });
 
 export const tutorInputSchema = z.object({
+  classLevel: z.number(),
+  chapter: z.string(),
   language: languageSchema,
   question: z.object({ stem: z.string(), options: optionsSchema }),
   answerKey: z.object({
@@ -35,7 +37,7 @@ export const tutorInputSchema = z.object({
   }),
   isAnswered: z.boolean(),
   childChoice: letterSchema.nullable(),
-  history: z.array(z.unknown()),
+  history: z.array(z.object({ text: z.string() })),
   childMessage: z.string().nullable(),
 });
 

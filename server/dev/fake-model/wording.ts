@@ -1,69 +1,55 @@
-/** The sentences that join facts into a composed question. */
-export const WORDING = {
-  English: {
-    names: [
-      'Meera',
-      'Arjun',
-      'Zoya',
-      'Tenzin',
-      'Kavya',
-      'Ishaan',
-      'Nandini',
-      'Farhan',
-      'Gurleen',
-      'Joseph',
-      'Lakshmi',
-      'Rohan',
-    ],
-    statement: 'Statement',
-    question: 'Question',
-    answer: 'Answer',
-    pupil: 'Pupil',
-    statementsLead: (name: string) =>
-      `${name} wrote these answers while revising. Which of them are correct?`,
-    only: (numerals: string[]) => `Only ${numerals.join(' and ')}`,
-    all: (count: number) => (count === 2 ? 'Both I and II' : 'I, II and III'),
-    none: (count: number) =>
-      count === 2 ? 'Neither I nor II' : 'None of these',
-    describeCorrectClaim: (numeral: string) => `So ${numeral} is correct.`,
-    describeWrongClaim: (numeral: string, answer: string) =>
-      `So ${numeral} is wrong; it should be ‘${answer}’.`,
-    matchingLead: 'Match each question with its answer.',
-    tableLead: 'Four friends compare their answers to two questions.',
-    tableQuestion: 'Who has both answers right?',
-    tableConclusion: (name: string) =>
-      `Only ${name} has both of these answers.`,
-  },
-  Hindi: {
-    names: [
-      'मीरा',
-      'अर्जुन',
-      'ज़ोया',
-      'कबीर',
-      'काव्या',
-      'ईशान',
-      'नंदिनी',
-      'फ़रहान',
-      'गुरलीन',
-      'रोहन',
-    ].map(name => name.normalize()),
-    statement: 'कथन',
-    question: 'प्रश्न',
-    answer: 'उत्तर',
-    pupil: 'विद्यार्थी',
-    statementsLead: (name: string) =>
-      `${name} ने अभ्यास में ये उत्तर लिखे। इनमें से कौन-से सही हैं?`,
-    only: (numerals: string[]) => `केवल ${numerals.join(' और ')}`,
-    all: (count: number) => (count === 2 ? 'I और II दोनों' : 'I, II और III'),
-    none: (count: number) => (count === 2 ? 'न I, न II' : 'इनमें से कोई नहीं'),
-    describeCorrectClaim: (numeral: string) => `इसलिए ${numeral} सही है।`,
-    describeWrongClaim: (numeral: string, answer: string) =>
-      `इसलिए ${numeral} गलत है; उत्तर ‘${answer}’ होगा।`,
-    matchingLead: 'हर प्रश्न का उसके उत्तर से मिलान कीजिए।',
-    tableLead: 'चार मित्र दो प्रश्नों के अपने उत्तर मिला रहे हैं।',
-    tableQuestion: 'किसके दोनों उत्तर सही हैं?',
-    tableConclusion: (name: string) => `ये दोनों उत्तर केवल ${name} ने दिए हैं।`,
-  },
+const ENGLISH_WORDING = {
+  statement: 'Statement',
+  statementsQuestion: 'Which of these statements is or are correct?',
+  describeOnly: (numerals: string[]) => `Only ${numerals.join(' and ')}`,
+  describeAll: (count: number): string =>
+    count === 2 ? 'Both I and II' : 'I, II and III',
+  describeNone: (count: number): string =>
+    count === 2 ? 'Neither I nor II' : 'None of these',
+  describeTrueClaim: (label: string, fact: string) =>
+    `${label} is correct. ${fact}`,
+  describeFalseClaim: (label: string, fact: string) =>
+    `${label} is incorrect. It should read: ${fact}`,
+  allTrueMistake:
+    'Assuming that one statement has to be wrong. Check each one on its own.',
+  partsQuestion: 'Which answers are right for every part?',
+  describeMissingTerm: (term: string) => `The blank needs **${term}**.`,
+  describeConfusedTerm: (term: string, usage: string) =>
+    `‘${term}’ belongs to another idea: ${usage}`,
+  askMatching: (first: string, second: string) =>
+    `Match **${first}**, **${second}** and the rest with the second column.`,
+  askLookup: (left: string) => `What completes the row for **${left}**?`,
+  recallTable: (heading: string) =>
+    `Recall the table under ‘${heading}’ in the notes.`,
+  describePair: (left: string, right: string) =>
+    `‘${left}’ goes with **${right}**.`,
+  describeWrongPair: (right: string, left: string, wrongLeft: string) =>
+    `‘${right}’ goes with ‘${left}’, not with ‘${wrongLeft}’.`,
 };
 
-export type Wording = (typeof WORDING)[keyof typeof WORDING];
+export type Wording = typeof ENGLISH_WORDING;
+
+const HINDI_WORDING: Wording = {
+  statement: 'कथन',
+  statementsQuestion: 'इनमें से कौन-सा या कौन-से कथन सही हैं?',
+  describeOnly: numerals => `केवल ${numerals.join(' और ')}`,
+  describeAll: count => (count === 2 ? 'I और II दोनों' : 'I, II और III'),
+  describeNone: count => (count === 2 ? 'न I, न II' : 'इनमें से कोई नहीं'),
+  describeTrueClaim: (label, fact) => `${label} सही है। ${fact}`,
+  describeFalseClaim: (label, fact) => `${label} गलत है। सही बात यह है: ${fact}`,
+  allTrueMistake:
+    'यह मान लेना कि कोई एक कथन तो गलत होगा ही। हर कथन को अलग से जाँचिए।',
+  partsQuestion: 'सभी भागों के सही उत्तर चुनिए।',
+  describeMissingTerm: term => `खाली स्थान में **${term}** आएगा।`,
+  describeConfusedTerm: (term, usage) => `‘${term}’ का प्रसंग अलग है: ${usage}`,
+  askMatching: (first, second) =>
+    `**${first}**, **${second}** आदि का दूसरे स्तंभ से मिलान कीजिए।`,
+  askLookup: left => `तालिका में **${left}** के सामने क्या आएगा?`,
+  recallTable: heading => `नोट्स में ‘${heading}’ वाली तालिका याद कीजिए।`,
+  describePair: (left, right) => `‘${left}’ का मेल **${right}** से है।`,
+  describeWrongPair: (right, left, wrongLeft) =>
+    `‘${right}’ का मेल ‘${left}’ से है, ‘${wrongLeft}’ से नहीं।`,
+};
+
+/** The sentences around the sources of a composed question. */
+export const WORDING = { English: ENGLISH_WORDING, Hindi: HINDI_WORDING };

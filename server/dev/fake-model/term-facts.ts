@@ -1,0 +1,132 @@
+import { containsDevanagari } from '../../src/questions/item.js';
+import type { Passage } from './notes.js';
+import type { Fact } from './sources.js';
+import { BLANK, containsPhrase, listWords, removeBold } from './text.js';
+import type { Wording } from './wording.js';
+
+const BOLD_PATTERN = /(?<=^(?:[^*]*\*\*[^*]+\*\*)*[^*]*\*\*)[^*]+(?=\*\*)/g;
+const TERM_PATTERN = /^[\p{L}\p{M}\d][\p{L}\p{M}\d '’-]{2,29}$/u;
+const MAX_PASSAGE_LENGTH = 220;
+const MIN_WORD_COUNT = 7;
+
+interface Term {
+  text: string;
+  passage: Passage;
+  /** Terms of one category can replace each other without breaking the grammar. */
+  category: string;
+}
+
+function getCategory(term: string, sentence: string): string {
+  const prefix = sentence.slice(0, sentence.indexOf(`**${term}**`));
+  const hasArticle = /\b(?:an?|the) $/i.test(prefix);
+  if (/\d/.test(term)) {
+    return 'number';
+  }
+  if (/^[A-Z]/.test(term)) {
+    const isName = prefix !== '' || / [A-Z]/.test(term);
+    return isName
+      ? `name_${hasArticle ? 'with' : 'without'}_article`
+      : 'sentence_start';
+  }
+  if (/[^sui]s$/.test(term)) {
+    return 'plural';
+  }
+  if (hasArticle) {
+    return 'countable';
+  }
+  const endsClause = /^(?:[.,:;]|$)/.test(
+    sentence.slice(`${prefix}**${term}**`.length),
+  );
+  // Elsewhere in an English clause, the term could be any part of speech.
+  return endsClause || containsDevanagari(term)
+    ? 'predicate'
+    : `unique_${term}`;
+}
+
+function listTerms(passages: Passage[]): Term[] {
+  return passages.flatMap(passage =>
+    (passage.sentence.match(BOLD_PATTERN) ?? [])
+      .filter(text => TERM_PATTERN.test(text))
+      .map(text => ({
+        text,
+        passage,
+        category: getCategory(text, passage.sentence),
+      })),
+  );
+}
+
+/** Returns terms of the same section, nearest first: those are the easiest to confuse. */
+function listAlternatives(term: Term, terms: Term[]): Term[] {
+  const getDistance = (other: Term) =>
+    Math.abs(terms.indexOf(other) - terms.indexOf(term));
+  return terms
+    .filter(
+      (other, index) =>
+        other.category === term.category &&
+        other.passage.heading === term.passage.heading &&
+        other.passage.text.length <= MAX_PASSAGE_LENGTH &&
+        !containsPhrase(term.passage.text, other.text) &&
+        !containsPhrase(other.passage.sentence, term.text) &&
+        terms.findIndex(({ text }) => text === other.text) === index,
+    )
+    .sort((first, second) => getDistance(first) - getDistance(second));
+}
+
+function toFact(term: Term, terms: Term[], wording: Wording): Fact | null {
+  const { text: answer, passage } = term;
+  const question = removeBold(passage.text.replace(`**${answer}**`, BLANK));
+  const alternatives = listAlternatives(term, terms).slice(0, 3);
+  const isUsable =
+    passage.isSelfContained &&
+    question.length <= MAX_PASSAGE_LENGTH &&
+    listWords(question).length >= MIN_WORD_COUNT &&
+    !question.startsWith(`${BLANK}:`) &&
+    !containsPhrase(question, answer) &&
+    alternatives.length > 0;
+  if (!isUsable) {
+    return null;
+  }
+  return {
+    kind: 'term',
+    question,
+    answer,
+    explanation: question.replace(BLANK, `**${answer}**`),
+    distractors: alternatives.map(other => ({
+      option: other.text,
+      mistake: wording.describeConfusedTerm(
+        other.text,
+        removeBold(other.passage.text),
+      ),
+    })),
+  };
+}
+
+/** Turns each sentence of the notes that has a bold term into a sentence with a blank. */
+export function extractTermFacts(
+  passages: Passage[],
+  wording: Wording,
+): Fact[] {
+  const terms = listTerms(passages);
+  const facts = terms.flatMap(term => toFact(term, terms, wording) ?? []);
+  // Two blanks from one passage would give each other away.
+  return facts.filter(
+    (fact, index) =>
+      !facts
+        .slice(0, index)
+        .some(({ explanation }) =>
+          removeBold(fact.explanation).includes(removeBold(explanation)),
+        ),
+  );
+}
+
+/** Hides the "a" or "an" that would point to one option. */
+export function formatBlank(question: string): string {
+  return question.replace(/\b(a)n? (?=___)/i, '$1/an ');
+}
+
+export function fillBlank(question: string, term: string): string {
+  const suffix = /^[aeiou]/i.test(term) ? 'n' : '';
+  return question
+    .replace(/\b(a)n? (?=___)/i, `$1${suffix} `)
+    .replace(BLANK, term);
+}
