@@ -19,6 +19,7 @@ interface Term {
 function getCategory(term: string, sentence: string): string {
   const prefix = sentence.slice(0, sentence.indexOf(`**${term}**`));
   const hasArticle = /\b(?:an?|the) $/i.test(prefix);
+  const isPlural = /[^sui]s$/.test(term);
   if (/\d/.test(term)) {
     return 'number';
   }
@@ -26,9 +27,9 @@ function getCategory(term: string, sentence: string): string {
     const isName = prefix !== '' || / [A-Z]/.test(term);
     return isName
       ? `name_${hasArticle ? 'with' : 'without'}_article`
-      : 'sentence_start';
+      : `sentence_start_${isPlural ? 'plural' : 'singular'}`;
   }
-  if (/[^sui]s$/.test(term)) {
+  if (isPlural) {
     return 'plural';
   }
   if (hasArticle) {
