@@ -10,14 +10,16 @@ import {
   SubjectTile,
   Touchable,
 } from '../../components';
+import { SCREEN_GUTTER } from '../../theme';
 
 const MIN_COLUMN_WIDTH = 70;
 
 export function SubjectShortcuts() {
   const { width, fontScale } = useWindowDimensions();
   // Half a column shows at the edge, as a hint that the row scrolls.
+  const rowWidth = width - SCREEN_GUTTER;
   const columnWidth =
-    width / (Math.floor(width / (MIN_COLUMN_WIDTH * fontScale)) + 0.5);
+    rowWidth / (Math.floor(rowWidth / (MIN_COLUMN_WIDTH * fontScale)) + 0.5);
   const navigation = useNavigation();
   return (
     <>
