@@ -73,7 +73,7 @@ export function ChapterRow({ chapter, chapterProgress }: ChapterRowProps) {
     <ListRow
       leading={<CoverageMark chapterProgress={chapterProgress} />}
       title={chapter.title}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={details.filter(Boolean).join(isPillVisible ? ' · ' : '\n')}
       trailing={isPillVisible ? <Pill {...status} /> : undefined}
       onPress={() => navigation.navigate('Chapter', { chapterId: chapter.id })}
     />

@@ -1,58 +1,39 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import type { ASTNode } from 'react-native-markdown-display';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
 import styled from 'styled-components/native';
 
 import { colors, radii } from '../../theme';
-import { getNodeText } from './astText';
+import { CELL_PADDING } from './tableLayout';
 
-const MAX_FITTED_COLUMN_COUNT = 4;
-const SCROLLING_COLUMN_WIDTH = 88;
-
-/** A cell's padding, expressed in characters. */
-const CELL_PADDING_LENGTH = 3;
-
-function listRows(table: ASTNode): ASTNode[] {
-  return table.children.flatMap(section => section.children);
-}
-
-export function countColumns(table: ASTNode): number {
-  return listRows(table)[0]?.children.length ?? 0;
-}
-
-/** A column's share of the width: room for its longest word, and more for long cells. */
-export function getColumnWeight(table: ASTNode, columnIndex: number): number {
-  const texts = listRows(table).flatMap(row =>
-    row.children.slice(columnIndex, columnIndex + 1).map(getNodeText),
-  );
-  const longestWord = Math.max(
-    ...texts.flatMap(text => text.split(' ')).map(word => word.length),
-  );
-  const longestText = Math.max(...texts.map(text => text.length));
-  return (
-    CELL_PADDING_LENGTH + longestWord + Math.sqrt(longestText - longestWord)
-  );
-}
-
+/** Fills the available width, and scrolls sideways when that is less than `minWidth`. */
 export function Table({
-  columnCount,
+  minWidth,
   children,
 }: {
-  columnCount: number;
+  minWidth: number;
   children: ReactNode;
 }) {
-  if (columnCount <= MAX_FITTED_COLUMN_COUNT) {
-    return <Frame role="table">{children}</Frame>;
-  }
+  const [availableWidth, setAvailableWidth] = useState(Infinity);
+  const isScrolling = minWidth > availableWidth;
+  const frame = (
+    <Frame role="table" style={isScrolling && { width: minWidth }}>
+      {children}
+    </Frame>
+  );
   return (
-    <ScrollView horizontal tabIndex={0} style={styles.scroller}>
-      <Frame
-        role="table"
-        style={{ width: columnCount * SCROLLING_COLUMN_WIDTH }}
-      >
-        {children}
-      </Frame>
-    </ScrollView>
+    <View
+      onLayout={({ nativeEvent }) =>
+        setAvailableWidth(nativeEvent.layout.width)
+      }
+    >
+      {isScrolling ? (
+        <ScrollView horizontal tabIndex={0}>
+          {frame}
+        </ScrollView>
+      ) : (
+        frame
+      )}
+    </View>
   );
 }
 
@@ -70,9 +51,7 @@ export const TableRow = styled.View<{ $isHeader: boolean }>`
   background-color: ${({ $isHeader }) => ($isHeader ? colors.primaryTint : colors.surface)};
 `;
 
-export const TableCell = styled.View<{ $weight: number }>`
-  flex: ${({ $weight }) => $weight};
-  padding: 8px;
+export const TableCell = styled.View`
+  flex-shrink: 1;
+  padding: ${CELL_PADDING}px;
 `;
-
-const styles = StyleSheet.create({ scroller: { flexGrow: 0 } });

@@ -18,14 +18,13 @@ import { AppText } from '../AppText';
 import { Callout } from '../Callout';
 import { Column } from '../layout';
 import { BulletItem, StepItem } from '../ListItem';
-import { getNodeText } from './astText';
+import { getNodeText, joinExpressions } from './astText';
+import { Table, TableCell, TableRow } from './Table';
 import {
-  countColumns,
-  getColumnWeight,
-  Table,
-  TableCell,
-  TableRow,
-} from './Table';
+  getCellVariant,
+  getColumnLayout,
+  getMinTableWidth,
+} from './tableLayout';
 
 type CalloutDetails = Omit<ComponentProps<typeof Callout>, 'children'> & {
   hindiTitle: string;
@@ -78,7 +77,7 @@ function getVariant(
 ): TextVariant {
   const table = findAncestor(ancestors, 'table');
   if (table) {
-    return countColumns(table) > 2 ? 'caption' : 'body';
+    return getCellVariant(table);
   }
   if (ancestors[0]?.type.startsWith('heading')) {
     return 'heading';
@@ -108,13 +107,6 @@ function getTextProps(
 
 /** The "P." or "1." that opens a cell of a matching table. */
 const ROW_LABEL_PATTERN = /^[P-S1-4]\.(?= )/;
-
-/** Uses no-break spaces inside "3 2/5" and "5 × 30", which a line break would make hard to read. */
-function joinExpressions(text: string): string {
-  return text
-    .replace(/(\d) (?=\d+\/\d)/g, '$1\u00A0')
-    .replace(/ ([×÷]) /g, '\u00A0$1\u00A0');
-}
 
 /** A row label is set apart, so that "2. 18" does not read as a decimal. */
 const renderText: RenderFunction = (node, _children, ancestors) => {
@@ -200,7 +192,7 @@ const renderCell: RenderFunction = (node, children, ancestors) => {
     <TableCell
       key={node.key}
       role={node.type === 'th' ? 'columnheader' : 'cell'}
-      $weight={table ? getColumnWeight(table, node.index) : 1}
+      style={table && getColumnLayout(table, node.index)}
     >
       {children}
     </TableCell>
@@ -241,7 +233,7 @@ export function createRenderRules(appearance: MarkdownAppearance): RenderRules {
     list_item: renderListItem,
     blockquote: renderBlockQuote,
     table: (node, children) => (
-      <Table key={node.key} columnCount={countColumns(node)}>
+      <Table key={node.key} minWidth={getMinTableWidth(node)}>
         {children}
       </Table>
     ),

@@ -11,7 +11,7 @@ type ChangePillProps = {
 /** The change from the week before. */
 export function ChangePill({ change, formatAmount }: ChangePillProps) {
   if (change === 0) {
-    return <Pill tone={tones.neutral} label="Same as before" />;
+    return <Pill tone={tones.neutral} label="No change" />;
   }
   const amount = formatAmount(Math.abs(change));
   const isUp = change > 0;
