@@ -45,7 +45,7 @@ export function setAppState(appState: 'active' | 'background') {
 }
 
 /** The last visible match by accessibility label, else by text, so that a dialog wins over its screen. */
-export function getControl(name: string | RegExp) {
+function getControl(name: string | RegExp) {
   return (
     screen.queryAllByLabelText(name).at(-1) ?? screen.getAllByText(name).at(-1)
   );

@@ -1,6 +1,6 @@
-export type AppConfig = { apiUrl: string; appVersion: string };
+type AppConfig = { apiUrl: string; appVersion: string };
 
-export interface Clock {
+interface Clock {
   /** Milliseconds since the Unix epoch. */
   now(): number;
 }

@@ -17,7 +17,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useDeleteChildMutation } from '../../store/api';
 import { useAppSelector } from '../../store/hooks';
 import { selectChildren } from '../../store/selectors';
-import { describeRefusal } from '../../utils/createFormikValidator';
+import { describeRefusal } from '../../utils/forms';
 import { describeError } from '../../utils/errors';
 import { ChildFields } from './ChildFields';
 import { useChildForm } from './useChildForm';

@@ -4,7 +4,7 @@ import { localDateArbitrary } from '../../../test/arbitraries';
 import { buildChild } from '../../../test/builders';
 import { rules } from '../../catalog/rules';
 import { addDays } from '../../utils/dates';
-import { createFormikValidator } from '../../utils/createFormikValidator';
+import { createFormikValidator } from '../../utils/forms';
 import { createChildSchema } from './childSchema';
 
 const TODAY = '2027-01-10';

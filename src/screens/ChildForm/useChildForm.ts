@@ -12,7 +12,7 @@ import {
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/selectors';
 import type { LocalDate } from '../../utils/dates';
-import { createFormikValidator } from '../../utils/createFormikValidator';
+import { createFormikValidator } from '../../utils/forms';
 import { createChildSchema } from './childSchema';
 
 type ChildValues = {

@@ -9,7 +9,7 @@ import type { RootParams } from '../../navigation/routes';
 import { useRequestSignInCodeMutation } from '../../store/api';
 import { SECOND_MS } from '../../utils/dates';
 import { describeError } from '../../utils/errors';
-import { createFormikValidator } from '../../utils/createFormikValidator';
+import { createFormikValidator } from '../../utils/forms';
 import { signInSchema } from './signInSchema';
 
 export function EmailForm() {

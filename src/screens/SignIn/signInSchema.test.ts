@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import openApi from '../../../server/openapi.json';
-import { createFormikValidator } from '../../utils/createFormikValidator';
+import { createFormikValidator } from '../../utils/forms';
 import { signInSchema } from './signInSchema';
 
 const validateForm = createFormikValidator(signInSchema);

@@ -24,10 +24,7 @@ import { getTimeLimitSec } from '../../store/sessions/localSession';
 import { startTest } from '../../store/sessions/startThunks';
 import { toMinutes } from '../../utils/durations';
 import { OFFLINE_MESSAGE } from '../../utils/errors';
-import {
-  createFormikValidator,
-  describeRefusal,
-} from '../../utils/createFormikValidator';
+import { createFormikValidator, describeRefusal } from '../../utils/forms';
 import { ChaptersCard } from './ChaptersCard';
 import { MixCard } from './MixCard';
 import { testSchema } from './testSchema';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { buildTestChoices } from '../../../test/builders';
-import { createFormikValidator } from '../../utils/createFormikValidator';
+import { createFormikValidator } from '../../utils/forms';
 import { testSchema } from './testSchema';
 
 const validateChoices = fields =>

@@ -11,15 +11,19 @@ import {
   SUBMIT_ROUTE,
   withholdResponse,
 } from '../../../test/fakeServer';
-import { createFakeServices } from '../../../test/fakeServices';
 import {
   advanceTime,
   answerQuestion,
-  launchSignedInStore,
   launchStore,
   openPractice,
   relaunchStore,
 } from '../../../test/storeDriver';
+import {
+  answerOffline,
+  createSyncFixture,
+  listSentQuestionIds,
+  reconnectNetwork,
+} from '../../../test/syncDriver';
 import { api } from '../api';
 import { playerClosed, playerOpened } from '../playerSlice';
 import { finishSession } from '../sessions/answerThunks';
@@ -29,36 +33,15 @@ import { markNotesRead } from './syncThunks';
 let services, server, store, sessionId, acceptAttempts;
 
 beforeEach(async () => {
-  services = createFakeServices();
-  server = services.server;
-  acceptAttempts = server.handlers[ATTEMPTS_ROUTE];
-  store = await launchSignedInStore(services);
-  sessionId = await openPractice(store);
-  await advanceTime();
-  server.requests.length = 0;
+  ({ services, server, store, sessionId, acceptAttempts } =
+    await createSyncFixture());
 });
-
-const listSentQuestionIds = () =>
-  server
-    .listRequests(ATTEMPTS_ROUTE)
-    .map(({ body }) => body.attempts[0].questionId);
-
-async function answerOffline() {
-  services.network.setOnline(false);
-  answerQuestion(store, sessionId, 1);
-  await advanceTime();
-}
-
-async function reconnectNetwork() {
-  services.network.setOnline(true);
-  await advanceTime();
-}
 
 describe('sending', () => {
   test('an accepted answer leaves the queue', async () => {
     answerQuestion(store, sessionId, 1);
     await advanceTime();
-    expect(listSentQuestionIds()).toEqual(['question-1']);
+    expect(listSentQuestionIds(server)).toEqual(['question-1']);
     expect(store.getState().syncQueue).toEqual([]);
   });
 
@@ -70,11 +53,11 @@ describe('sending', () => {
       writeFinished.then(() => setItem(key, value));
     answerQuestion(store, sessionId, 1);
     await advanceTime(5000);
-    expect(listSentQuestionIds()).toEqual([]);
+    expect(listSentQuestionIds(server)).toEqual([]);
 
     finishWrite();
     await advanceTime();
-    expect(listSentQuestionIds()).toEqual(['question-1']);
+    expect(listSentQuestionIds(server)).toEqual(['question-1']);
   });
 
   test('an answer still reaches the server when storage is full', async () => {
@@ -84,7 +67,7 @@ describe('sending', () => {
     answerQuestion(store, sessionId, 2);
     await advanceTime();
     expect(store.getState().device.hasStorageFailed).toBe(true);
-    expect(listSentQuestionIds()).toEqual(['question-1', 'question-2']);
+    expect(listSentQuestionIds(server)).toEqual(['question-1', 'question-2']);
   });
 
   test("a session's writes are sent in order after a reconnection", async () => {
@@ -96,13 +79,13 @@ describe('sending', () => {
     answerQuestion(store, revisionId, 1);
     store.dispatch(finishSession(revisionId));
     await advanceTime();
-    await reconnectNetwork();
+    await reconnectNetwork(services);
     expect(
       server.requests
         .map(({ route }) => route)
         .filter(route => route.startsWith('POST')),
     ).toEqual(['POST /sessions', ATTEMPTS_ROUTE, ATTEMPTS_ROUTE, SUBMIT_ROUTE]);
-    expect(listSentQuestionIds()).toEqual(['question-2', 'question-1']);
+    expect(listSentQuestionIds(server)).toEqual(['question-2', 'question-1']);
   });
 
   test("a session's next write waits for the previous response", async () => {
@@ -110,22 +93,22 @@ describe('sending', () => {
     answerQuestion(store, sessionId, 1);
     answerQuestion(store, sessionId, 2);
     await advanceTime(5000);
-    expect(listSentQuestionIds()).toEqual(['question-1']);
+    expect(listSentQuestionIds(server)).toEqual(['question-1']);
   });
 
   test('a cold start sends what the previous process left in the queue', async () => {
-    await answerOffline();
+    await answerOffline(store, sessionId);
     store.terminate();
     services.network.setOnline(true);
     await launchStore(services);
-    expect(listSentQuestionIds()).toEqual(['question-1']);
+    expect(listSentQuestionIds(server)).toEqual(['question-1']);
   });
 
   test('an answer sent two days late keeps its own date', async () => {
-    await answerOffline();
+    await answerOffline(store, sessionId);
     services.clock.setTime('2027-01-12 09:00');
     store = await relaunchStore(store);
-    await reconnectNetwork();
+    await reconnectNetwork(services);
     expect(
       server.listRequests(ATTEMPTS_ROUTE)[0].body.attempts[0].localDate,
     ).toBe('2027-01-10');
@@ -196,7 +179,7 @@ describe('failures', () => {
     await advanceTime(120000);
     services.network.setOnline(false);
     server.handlers[ATTEMPTS_ROUTE] = acceptAttempts;
-    await reconnectNetwork();
+    await reconnectNetwork(services);
     expect(store.getState().syncQueue).toEqual([]);
   });
 
@@ -225,7 +208,7 @@ describe('failures', () => {
       answerQuestion(store, sessionId, 1);
       answerQuestion(store, sessionId, 2);
       await advanceTime(5000);
-      expect(listSentQuestionIds()).toEqual(['question-1', 'question-2']);
+      expect(listSentQuestionIds(server)).toEqual(['question-1', 'question-2']);
       expect(store.getState().syncQueue).toEqual([]);
     },
   );

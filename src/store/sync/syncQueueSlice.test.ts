@@ -10,15 +10,18 @@ import {
   createErrorResponse,
   failConnection,
 } from '../../../test/fakeServer';
-import { createFakeServices } from '../../../test/fakeServices';
 import {
   advanceTime,
   answerQuestion,
-  launchSignedInStore,
-  openPractice,
   relaunchStore,
   signIn,
 } from '../../../test/storeDriver';
+import {
+  answerOffline,
+  createSyncFixture,
+  listSentQuestionIds,
+  reconnectNetwork,
+} from '../../../test/syncDriver';
 import { api } from '../api';
 import { clearDeletedAccount, signOut } from '../authThunks';
 import { selectUnsyncedAnswerCount } from './syncSelectors';
@@ -27,30 +30,9 @@ import { markNotesRead } from './syncThunks';
 let services, server, store, sessionId, acceptAttempts;
 
 beforeEach(async () => {
-  services = createFakeServices();
-  server = services.server;
-  acceptAttempts = server.handlers[ATTEMPTS_ROUTE];
-  store = await launchSignedInStore(services);
-  sessionId = await openPractice(store);
-  await advanceTime();
-  server.requests.length = 0;
+  ({ services, server, store, sessionId, acceptAttempts } =
+    await createSyncFixture());
 });
-
-const listSentQuestionIds = () =>
-  server
-    .listRequests(ATTEMPTS_ROUTE)
-    .map(({ body }) => body.attempts[0].questionId);
-
-async function answerOffline() {
-  services.network.setOnline(false);
-  answerQuestion(store, sessionId, 1);
-  await advanceTime();
-}
-
-async function reconnectNetwork() {
-  services.network.setOnline(true);
-  await advanceTime();
-}
 
 describe('ownership', () => {
   test("a 401 keeps the entry for the account's next sign-in", async () => {
@@ -62,17 +44,17 @@ describe('ownership', () => {
 
     server.handlers[ATTEMPTS_ROUTE] = acceptAttempts;
     await signIn(store);
-    expect(listSentQuestionIds()).toEqual(['question-1', 'question-1']);
+    expect(listSentQuestionIds(server)).toEqual(['question-1', 'question-1']);
     expect(store.getState().syncQueue).toEqual([]);
   });
 
   test('another account neither sends, counts nor drops the entry', async () => {
-    await answerOffline();
+    await answerOffline(store, sessionId);
     await store.dispatch(signOut());
-    await reconnectNetwork();
+    await reconnectNetwork(services);
     server.handlers['GET /children'] = () => [];
     await signIn(store, OTHER_PARENT);
-    expect(listSentQuestionIds()).toEqual([]);
+    expect(listSentQuestionIds(server)).toEqual([]);
     expect(selectUnsyncedAnswerCount(store.getState())).toBe(0);
     expect(store.getState().syncQueue).toHaveLength(1);
   });
@@ -84,25 +66,25 @@ describe('ownership', () => {
   ])(
     'a sign-out at %s and a sign-in at %s send %i answers',
     async (signedOutAt, signedInAt, expectedCount) => {
-      await answerOffline();
+      await answerOffline(store, sessionId);
       services.clock.setTime(signedOutAt);
       await store.dispatch(signOut());
-      await reconnectNetwork();
+      await reconnectNetwork(services);
       services.clock.setTime(signedInAt);
       await signIn(await relaunchStore(store));
-      expect(listSentQuestionIds()).toHaveLength(expectedCount);
+      expect(listSentQuestionIds(server)).toHaveLength(expectedCount);
     },
   );
 
   test("a signed-in account's entries do not expire", async () => {
-    await answerOffline();
+    await answerOffline(store, sessionId);
     services.clock.setTime('2027-04-01 09:00');
     store = await relaunchStore(store);
     expect(selectUnsyncedAnswerCount(store.getState())).toBe(1);
   });
 
   test("deleting the account drops the account's entries", async () => {
-    await answerOffline();
+    await answerOffline(store, sessionId);
     await store.dispatch(clearDeletedAccount(PARENT.id));
     expect(store.getState().syncQueue).toEqual([]);
   });
