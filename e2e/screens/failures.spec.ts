@@ -13,7 +13,7 @@ test('crash fallback', async ({ phone, page }) => {
       json: [{ ...family.child, targetOlympiadId: 'unknown' }],
     }),
   );
-  await phone.launchApp(family);
+  await phone.startApp(family);
   await phone.expectText('Something went wrong');
   await captureScreen(phone, 'crash');
 });

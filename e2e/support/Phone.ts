@@ -8,12 +8,34 @@ const DOUBLE_TAP_WINDOW_MS = 380;
 
 const APP_PATH = `/app?api=${API_URL}`;
 
+/** What Home requests once it is on screen. */
+const HOME_REQUEST_PATHS = ['/progress', '/revision', '/notifications'];
+
 /** Drives the preview as a person drives a phone. */
 export class Phone {
   constructor(readonly page: Page) {}
 
-  /** Opens the app as a fresh install, or already signed in when `signIn` is given. */
+  /**
+   * Starts the app and, for a family with a child, waits for Home's requests. Home draws before
+   * they finish, so a later revocation, clock jump or disconnection could otherwise affect them.
+   */
   async launchApp(signIn?) {
+    const paths = signIn?.child ? HOME_REQUEST_PATHS : [];
+    await Promise.all([
+      ...paths.map(path => this.waitForFinishedRequest(path)),
+      this.startApp(signIn),
+    ]);
+  }
+
+  private waitForFinishedRequest(path) {
+    return this.page.waitForEvent(
+      'requestfinished',
+      request => new URL(request.url()).pathname === path,
+    );
+  }
+
+  /** Opens the app as a fresh install, or already signed in when `signIn` is given. */
+  async startApp(signIn?) {
     if (signIn) {
       await this.page.addInitScript(entries => {
         if (localStorage.length === 0) {
