@@ -37,8 +37,12 @@ export const olympiads = olympiadList as Olympiad[];
 export const AFFILIATION_NOTICE =
   'Padak is not affiliated with any Olympiad organiser or with NCERT.';
 
+export function findOlympiad(olympiadId: string | null): Olympiad | undefined {
+  return olympiads.find(({ id }) => id === olympiadId);
+}
+
 export function getOlympiad(olympiadId: string): Olympiad {
-  const olympiad = olympiads.find(({ id }) => id === olympiadId);
+  const olympiad = findOlympiad(olympiadId);
   if (!olympiad) {
     throw new Error(`Unknown olympiadId ${olympiadId}`);
   }

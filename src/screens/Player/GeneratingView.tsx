@@ -1,6 +1,6 @@
 import styled from 'styled-components/native';
 
-import { getOlympiad } from '../../catalog/olympiads';
+import { findOlympiad } from '../../catalog/olympiads';
 import {
   AppText,
   Caption,
@@ -21,8 +21,8 @@ export function GeneratingView({
   session: LocalSession;
   onRetry: () => void;
 }) {
-  const style =
-    session.styleOlympiadId && getOlympiad(session.styleOlympiadId).shortName;
+  // The server can choose an Olympiad that is newer than the bundled catalogue.
+  const style = findOlympiad(session.styleOlympiadId)?.shortName;
   return (
     <>
       <Card>

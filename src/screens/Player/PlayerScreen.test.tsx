@@ -94,6 +94,19 @@ describe('practice', () => {
     expect(screen.getByText('Stem 1')).toBeOnTheScreen();
   });
 
+  test('a style that this version does not know is left unnamed', async () => {
+    server.handlers['POST /sessions'] = ({ body }) =>
+      buildSession(body, {
+        styleOlympiadId: 'newer-olympiad',
+        questions: [],
+        pendingBatches: [buildPendingBatch()],
+      });
+    server.handlers['POST /questions/generate'] = withholdResponse;
+    await launchSignedInApp(services);
+    await pressControls('Start this chapter', 'Practise this chapter');
+    expect(screen.getByText('AI double-checks each answer.')).toBeOnTheScreen();
+  });
+
   test('options that look like markup are shown as written', async () => {
     const options = ['> 90°', '12.', '2*3*4', '<b> (c) _____'];
     server.handlers['POST /sessions'] = ({ body }) =>
