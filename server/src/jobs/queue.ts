@@ -3,6 +3,7 @@ import { executeStatement, type Queryable } from '../db/query.js';
 
 export type TaskName =
   | 'delete_expired_credentials'
+  | 'delete_expired_usage'
   | 'erase_deleted_accounts'
   | 'generate_questions'
   | 'build_weekly_reports';

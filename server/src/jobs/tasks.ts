@@ -5,6 +5,7 @@ import { deleteExpiredTokens } from '../auth/tokens.js';
 import type { WorkerDependencies } from '../dependencies.js';
 import { runGenerationJob } from '../questions/generation/job.js';
 import { buildWeeklyReports } from '../reports/job.js';
+import { deleteExpiredUsage } from './delete-expired-usage.js';
 import type { TaskName } from './queue.js';
 
 /**
@@ -22,6 +23,7 @@ export function createTasks(
       await deleteExpiredCodes(pool, clock.now());
       await deleteExpiredTokens(pool, clock.now());
     },
+    delete_expired_usage: () => deleteExpiredUsage(pool, clock.now()),
     erase_deleted_accounts: (_payload, { abortSignal }) =>
       eraseDeletedAccounts(pool, abortSignal),
     generate_questions: (payload, { abortSignal }) =>
@@ -34,5 +36,6 @@ export const cronItems: (CronItem & { task: TaskName })[] = [
   // Includes 08:00 on Monday in India. The other ticks catch up after downtime.
   { task: 'build_weekly_reports', match: '*/15 * * * *' },
   { task: 'delete_expired_credentials', match: '10 * * * *' },
+  { task: 'delete_expired_usage', match: '40 21 * * *' },
   { task: 'erase_deleted_accounts', match: '20 * * * *' },
 ];

@@ -137,3 +137,12 @@ export async function decrementDailyUsage(
     [accountId, date],
   );
 }
+
+export async function deleteDailyUsage(
+  db: Queryable,
+  beforeDate: CalendarDate,
+): Promise<void> {
+  await executeStatement(db, 'DELETE FROM tutor_daily_usage WHERE date < $1', [
+    beforeDate,
+  ]);
+}

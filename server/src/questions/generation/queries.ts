@@ -154,3 +154,14 @@ export async function finishBatch(
     [batchId, status, now],
   );
 }
+
+export async function deleteFinishedBatches(
+  db: Queryable,
+  finishedBefore: Date,
+): Promise<void> {
+  await executeStatement(
+    db,
+    'DELETE FROM generation_batches WHERE finished_at < $1',
+    [finishedBefore],
+  );
+}
