@@ -45,6 +45,13 @@ for (const [subject, name] of Object.entries(SUBJECT_NAMES)) {
   });
 }
 
+test('a scrolled subject', async ({ phone }) => {
+  await phone.launchApp(await createFamily({}));
+  await phone.tapControl(/^Mathematics$/);
+  await scrollDown(phone);
+  await captureScreen(phone, 'subject-scrolled');
+});
+
 test('each question format', async ({ phone, page }) => {
   const seeds = [
     'science-7-1-2',

@@ -1,9 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import { createContext, use, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
   useAnimatedStyle,
   useSharedValue,
+  type SharedValue,
 } from 'react-native-reanimated';
 import styled from 'styled-components/native';
 
@@ -12,6 +13,17 @@ import { Column } from './layout';
 import { Screen, useContentStyle } from './Screen';
 
 const CARD_OVERLAP = 36;
+
+const ScrollOffsetContext = createContext<SharedValue<number> | null>(null);
+
+/** For the content of a `HeroScreen`'s bar. */
+export function useHeroScrollOffset(): SharedValue<number> {
+  const scrollOffset = use(ScrollOffsetContext);
+  if (!scrollOffset) {
+    throw new Error('useHeroScrollOffset requires the bar of a HeroScreen');
+  }
+  return scrollOffset;
+}
 
 type HeroScreenProps = {
   /** Stays at the top while the rest scrolls. */
@@ -48,7 +60,7 @@ export function HeroScreen({
         <Animated.View style={circleMotion}>
           <LargeCircle $offset={0} />
         </Animated.View>
-        {bar}
+        <ScrollOffsetContext value={scrollOffset}>{bar}</ScrollOffsetContext>
       </IndigoArea>
       <Animated.ScrollView
         onScroll={handleScroll}

@@ -37,6 +37,7 @@ export * from './question/Feedback';
 export * from './question/QuestionCard';
 export * from './question/ReportSheet';
 export * from './Screen';
+export * from './ScrolledTitle';
 export * from './SearchModal';
 export * from './SectionHeader';
 export * from './SegmentedControl';

@@ -14,6 +14,7 @@ import {
   HeroText,
   Pill,
   RichText,
+  ScrolledTitle,
   TopBar,
 } from '../../components';
 import { useActiveChild } from '../../hooks/useActiveChild';
@@ -91,6 +92,7 @@ export function ChapterScreen({ route }: ScreenProps<'Chapter'>) {
       bar={
         <TopBar
           isInverse
+          center={<ScrolledTitle title={chapter.title} />}
           trailing={
             <Pill
               {...statusDetails[chapterProgress?.status ?? 'not_started']}

@@ -11,6 +11,7 @@ import {
   HeroText,
   ListCard,
   Row,
+  ScrolledTitle,
   SubjectTile,
   SyncBanner,
   TopBar,
@@ -25,6 +26,7 @@ import {
 
 export function SubjectScreen({ route }: ScreenProps<'Subject'>) {
   const { subject } = route.params;
+  const { name } = subjectDetails[subject];
   const child = useActiveChild();
   const query = useProgress();
   const [classLevel, setClassLevel] = useState(child.classLevel);
@@ -45,7 +47,7 @@ export function SubjectScreen({ route }: ScreenProps<'Subject'>) {
         <SubjectTile subject={subject} />
         <Column $grow>
           <HeroText
-            title={subjectDetails[subject].name}
+            title={name}
             subtitle={`Class ${classLevel} · ${readyCount} of ${chapters.length} chapters ready`}
           />
         </Column>
@@ -63,7 +65,10 @@ export function SubjectScreen({ route }: ScreenProps<'Subject'>) {
   );
 
   return (
-    <HeroScreen bar={<TopBar isInverse />} hero={hero}>
+    <HeroScreen
+      bar={<TopBar isInverse center={<ScrolledTitle title={name} />} />}
+      hero={hero}
+    >
       <SyncBanner query={query} />
       {classLevel !== child.classLevel && (
         <Caption isCentered>
