@@ -52,6 +52,10 @@
         color: #fff;
         font-family: Nunito-ExtraBold;
       }
+      /* A phone's multiline input grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
       * {
         scrollbar-width: none;
       }

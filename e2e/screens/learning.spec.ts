@@ -64,6 +64,11 @@ test('tutor', async ({ phone, page }) => {
   await phone.tapControl('Give me another hint');
   await phone.expectText('9 messages left');
   await captureScreen(phone, 'tutor');
+  await phone.enterText(
+    'Ask about this question',
+    'I turned the second fraction upside down and multiplied, but my answer is not in the options.',
+  );
+  await captureScreen(phone, 'tutor-long-draft');
   await failRequests(page, '/tutor', 503, 'model_unavailable');
   await phone.enterText('Ask about this question', 'Do I multiply the tops?');
   await phone.tapControl('Send');

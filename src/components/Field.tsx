@@ -81,7 +81,7 @@ export function TextBox({
 const Box = styled(Row)<{ $fill: string; $border: string; $isRound: boolean }>`
   padding: 0px 12px;
   border: 2px solid ${({ $border }) => $border};
-  border-radius: ${({ $isRound }) => ($isRound ? radii.round : radii.tile)}px;
+  border-radius: ${({ $isRound }) => ($isRound ? radii.sheet : radii.tile)}px;
   background-color: ${({ $fill }) => $fill};
 `;
 
@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: 48,
-
+    maxHeight: 120,
     paddingHorizontal: 0,
     paddingVertical: 12,
     color: colors.text,

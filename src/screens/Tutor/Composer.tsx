@@ -63,6 +63,7 @@ export function Composer({
         <Column $grow>
           <TextBox
             isRound
+            multiline
             aria-label="Ask about this question"
             placeholder="Ask about this question"
             returnKeyType="send"
