@@ -9,7 +9,7 @@ import { startPractice, startTest } from '../src/store/sessions/startThunks';
 import { watchDevice } from '../src/store/watchDevice';
 import { ASHA, buildTestChoices, FRACTIONS, PARENT } from './builders';
 
-/** The default covers the persistence throttle and the refresh debounce, but no retry delay. */
+/** The default covers the persistence and refresh debounces, but no retry delay. */
 export function advanceTime(durationMs = 400) {
   return jest.advanceTimersByTimeAsync(durationMs);
 }

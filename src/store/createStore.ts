@@ -26,6 +26,9 @@ const PERSISTED_SLICES: (keyof RootState)[] = [
 /** The number is the storage format version. A new format needs a migration from the previous key. */
 const PERSISTED_STATE_PREFIX = 'state:1:';
 
+/** Replaces redux-remember's default throttle, which suspends writes for as long as the clock was set back. */
+const PERSIST_DEBOUNCE_MS = 20;
+
 /**
  * The rehydration payload holds every slice as it was before storage was read. redux-remember's own
  * reducer would take it whole, and so lose a network status that was reported in the meantime.
@@ -71,6 +74,7 @@ export function createStore(services: Services) {
           prefix: PERSISTED_STATE_PREFIX,
           // One value, so that an answer and its sync entry are written atomically.
           persistWholeStore: true,
+          persistDebounce: PERSIST_DEBOUNCE_MS,
           errorHandler: () => {
             store.dispatch(storageStatusChanged({ hasFailed: true }));
           },

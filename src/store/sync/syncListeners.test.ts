@@ -24,6 +24,7 @@ import {
   listSentQuestionIds,
   reconnectNetwork,
 } from '../../../test/syncDriver';
+import { MINUTE_MS } from '../../utils/dates';
 import { api } from '../api';
 import { playerClosed, playerOpened } from '../playerSlice';
 import { finishSession } from '../sessions/answerThunks';
@@ -43,6 +44,13 @@ describe('sending', () => {
     await advanceTime();
     expect(listSentQuestionIds(server)).toEqual(['question-1']);
     expect(store.getState().syncQueue).toEqual([]);
+  });
+
+  test("an answer is stored and sent after the phone's clock is set back", async () => {
+    jest.setSystemTime(jest.now() - 60 * MINUTE_MS);
+    answerQuestion(store, sessionId, 1);
+    await advanceTime();
+    expect(listSentQuestionIds(server)).toEqual(['question-1']);
   });
 
   test('an entry is not sent until it has been persisted', async () => {
