@@ -9,6 +9,7 @@ import {
   Footer,
   IconButton,
   InlineError,
+  Row,
   TextBox,
 } from '../../components';
 import { colors, SCREEN_GUTTER } from '../../theme';
@@ -60,29 +61,31 @@ export function Composer({
         </AccessoryArea>
       )}
       <Footer>
-        <Column $grow>
-          <TextBox
-            isRound
-            multiline
-            aria-label="Ask about this question"
-            placeholder="Ask about this question"
-            returnKeyType="send"
-            submitBehavior="submit"
-            hasError={excessLength > 0}
-            value={draft}
-            onChangeText={onDraftChange}
-            onSubmitEditing={() => isSendable && onSend(message)}
+        <InputRow $gap={12} $align="flex-end">
+          <Column $grow>
+            <TextBox
+              isRound
+              multiline
+              aria-label="Ask about this question"
+              placeholder="Ask about this question"
+              returnKeyType="send"
+              submitBehavior="submit"
+              hasError={excessLength > 0}
+              value={draft}
+              onChangeText={onDraftChange}
+              onSubmitEditing={() => isSendable && onSend(message)}
+            />
+          </Column>
+          <IconButton
+            icon="send"
+            label="Send"
+            size={52}
+            color={colors.textInverse}
+            fill={colors.primary}
+            isDisabled={!isSendable}
+            onPress={() => onSend(message)}
           />
-        </Column>
-        <IconButton
-          icon="send"
-          label="Send"
-          size={52}
-          color={colors.textInverse}
-          fill={colors.primary}
-          isDisabled={!isSendable}
-          onPress={() => onSend(message)}
-        />
+        </InputRow>
       </Footer>
     </>
   );
@@ -90,4 +93,8 @@ export function Composer({
 
 const AccessoryArea = styled.View`
   padding: 8px ${SCREEN_GUTTER}px;
+`;
+
+const InputRow = styled(Row)`
+  flex: 1;
 `;
