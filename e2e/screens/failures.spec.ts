@@ -13,7 +13,7 @@ test('crash fallback', async ({ phone, page }) => {
       json: [{ ...family.child, targetOlympiadId: 'unknown' }],
     }),
   );
-  await phone.startApp(family);
+  await phone.launchAppWithoutWaiting(family);
   await phone.expectText('Something went wrong');
   await captureScreen(phone, 'crash');
 });

@@ -94,7 +94,7 @@ test('loading and failed reads', async ({ phone, page }) => {
   await stallRequests(page, '/progress');
   await failRequests(page, '/revision', 500, 'internal_error');
   await failRequests(page, '/children', 503, 'service_unavailable');
-  await phone.startApp(await createFamily({}));
+  await phone.launchAppWithoutWaiting(await createFamily({}));
   await phone.expectText("That didn't load");
   await captureScreen(phone, 'account-error');
   await restoreRequests(page);

@@ -6,6 +6,9 @@ import { API_URL } from './addresses';
 /** Just over the time for which a control ignores a second tap. */
 const DOUBLE_TAP_WINDOW_MS = 380;
 
+/** Over the app's persistence debounce. */
+const PERSIST_DELAY_MS = 50;
+
 const APP_PATH = `/app?api=${API_URL}`;
 
 /** What Home requests once it is on screen. */
@@ -23,7 +26,7 @@ export class Phone {
     const paths = signIn?.child ? HOME_REQUEST_PATHS : [];
     await Promise.all([
       ...paths.map(path => this.waitForFinishedRequest(path)),
-      this.startApp(signIn),
+      this.launchAppWithoutWaiting(signIn),
     ]);
   }
 
@@ -35,7 +38,7 @@ export class Phone {
   }
 
   /** Opens the app as a fresh install, or already signed in when `signIn` is given. */
-  async startApp(signIn?) {
+  async launchAppWithoutWaiting(signIn?) {
     if (signIn) {
       await this.page.addInitScript(entries => {
         if (localStorage.length === 0) {
@@ -122,8 +125,12 @@ export class Phone {
     await this.page.waitForTimeout(DOUBLE_TAP_WINDOW_MS);
   }
 
+  /** The delay is a timer of the page, so that it ends after the app's pending write. */
   readStorage() {
-    return this.page.evaluate(() => ({ ...localStorage }));
+    return this.page.evaluate(async delayMs => {
+      await new Promise(resolve => setTimeout(resolve, delayMs));
+      return { ...localStorage };
+    }, PERSIST_DELAY_MS);
   }
 
   async readState() {
