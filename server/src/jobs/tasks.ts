@@ -36,6 +36,7 @@ export const cronItems: (CronItem & { task: TaskName })[] = [
   // Includes 08:00 on Monday in India. The other ticks catch up after downtime.
   { task: 'build_weekly_reports', match: '*/15 * * * *' },
   { task: 'delete_expired_credentials', match: '10 * * * *' },
-  { task: 'delete_expired_usage', match: '40 21 * * *' },
   { task: 'erase_deleted_accounts', match: '20 * * * *' },
+  // 03:10 in India.
+  { task: 'delete_expired_usage', match: '40 21 * * *' },
 ];
