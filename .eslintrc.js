@@ -1,3 +1,35 @@
+/** The directories of `src/`, lowest first. None may import one that comes after it. */
+const LAYERS = [
+  'utils',
+  'theme',
+  'services',
+  'api',
+  'catalog',
+  'domain',
+  'store',
+  'hooks',
+  'components',
+  'screens',
+];
+
+function forbidImports(files, directories, message) {
+  const group = directories.map(directory => `**/../${directory}`);
+  return {
+    files,
+    excludedFiles: ['*.test.*'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ group: ['**/dev/**', ...group], message }] },
+      ],
+    },
+  };
+}
+
+function listLayersAbove(layer) {
+  return LAYERS.slice(LAYERS.indexOf(layer) + 1);
+}
+
 module.exports = {
   root: true,
   extends: '@react-native',
@@ -11,6 +43,18 @@ module.exports = {
         'no-restricted-imports': ['error', { patterns: ['**/dev/**'] }],
       },
     },
+    ...LAYERS.map(layer =>
+      forbidImports(
+        [`src/${layer}/**`],
+        listLayersAbove(layer),
+        'Imports run one way: see LAYERS in .eslintrc.js.',
+      ),
+    ),
+    forbidImports(
+      ['src/components/ui/**'],
+      ['api', 'catalog', 'domain', 'store', ...listLayersAbove('components')],
+      'components/ui takes its data from props.',
+    ),
     { files: ['dev/**', 'e2e/**'], env: { browser: true } },
     {
       files: ['*.mjs'],

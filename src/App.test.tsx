@@ -22,7 +22,7 @@ import {
 import { createFakeServices } from '../test/fakeServices';
 import { listBrowserOnlyStyles } from '../test/renderedTree';
 import { openPractice } from '../test/storeDriver';
-import { childActivated } from './store/accountSlice';
+import { childActivated } from './store/account/accountSlice';
 
 test('Home draws from stored data before the network answers', async () => {
   const services = createFakeServices();

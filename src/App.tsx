@@ -8,7 +8,7 @@ import { RootNavigation } from './navigation/RootNavigation';
 import { CrashScreen } from './screens/Crash/CrashScreen';
 import type { Services } from './services/types';
 import { createStore } from './store/createStore';
-import { watchDevice } from './store/watchDevice';
+import { watchDevice } from './store/device/watchDevice';
 
 export function App({ services }: { services: Services }) {
   const [store] = useState(() => createStore(services));

@@ -1,12 +1,12 @@
-import { api } from '../src/store/api';
-import { completeSignIn } from '../src/store/authThunks';
+import { api } from '../src/api';
+import { completeSignIn } from '../src/store/account/authThunks';
 import { createStore } from '../src/store/createStore';
 import { checkAnswer } from '../src/store/sessions/answerThunks';
 import { fetchSessionQuestions } from '../src/store/sessions/deliveryThunks';
 import { selectSession } from '../src/store/sessions/sessionSelectors';
 import { choiceChanged } from '../src/store/sessions/sessionsSlice';
 import { startPractice, startTest } from '../src/store/sessions/startThunks';
-import { watchDevice } from '../src/store/watchDevice';
+import { watchDevice } from '../src/store/device/watchDevice';
 import { ASHA, buildTestChoices, FRACTIONS, PARENT } from './builders';
 
 /** The default covers the persistence and refresh debounces, but no retry delay. */

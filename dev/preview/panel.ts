@@ -1,5 +1,5 @@
 import type { RepeatingNotification } from '../../src/services/types';
-import type { SignIn } from '../../src/store/api';
+import type { SignIn } from '../../src/api';
 import { buildSignedInStorage } from './signedInStorage';
 import {
   callDevRoute,

@@ -1,4 +1,4 @@
-import type { SignIn } from '../../src/store/api';
+import type { SignIn } from '../../src/api';
 
 /**
  * The `localStorage` entries that make the preview open signed in.

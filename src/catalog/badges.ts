@@ -1,6 +1,6 @@
 import type { MaterialDesignIconsIconName } from '@react-native-vector-icons/material-design-icons/static';
 
-import type { BadgeCode } from '../store/api';
+import type { BadgeCode } from '../api';
 
 type BadgeDetails = {
   title: string;

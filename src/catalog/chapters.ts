@@ -1,5 +1,5 @@
 import chapterList from '../../content/chapters.json';
-import type { Child, ClassLevel, Subject } from '../store/api';
+import type { Child, ClassLevel, Subject } from '../api';
 import { getOlympiad } from './olympiads';
 import { CLASS_LEVELS } from './rules';
 

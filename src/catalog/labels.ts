@@ -1,4 +1,4 @@
-import type { ChapterStatus, Difficulty } from '../store/api';
+import type { ChapterStatus, Difficulty } from '../api';
 import { tones, type Tone } from '../theme';
 
 type Label = { label: string; tone: Tone };

@@ -1,4 +1,4 @@
-import type { ClassLevel, Subject } from '../store/api';
+import type { ClassLevel, Subject } from '../api';
 import type { Chapter } from './chapters';
 
 type BookNotes = Record<string, { markdownBlocks: string[] }>;

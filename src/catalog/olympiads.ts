@@ -1,5 +1,5 @@
 import olympiadList from '../../content/olympiads.json';
-import type { ClassLevel, Subject } from '../store/api';
+import type { ClassLevel, Subject } from '../api';
 import { matchesSearch } from '../utils/text';
 import { subjectDetails } from './subjects';
 

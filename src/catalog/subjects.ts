@@ -1,6 +1,6 @@
 import type { MaterialDesignIconsIconName } from '@react-native-vector-icons/material-design-icons/static';
 
-import type { Subject } from '../store/api';
+import type { Subject } from '../api';
 
 type SubjectDetails = {
   name: string;

@@ -1,4 +1,4 @@
-import type { Child } from '../store/api';
+import type { Child } from '../api';
 import { useAppSelector } from '../store/hooks';
 import { selectActiveChild } from '../store/selectors';
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { remindersChanged } from '../store/accountSlice';
+import { remindersChanged } from '../store/account/accountSlice';
 import { useAppDispatch } from '../store/hooks';
 import { useServices } from './useServices';
 

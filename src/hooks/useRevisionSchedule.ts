@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 
-import { useGetRevisionQuery } from '../store/api';
+import { useGetRevisionQuery } from '../api';
 import { useAppSelector } from '../store/hooks';
 import { selectReportedIds, selectToday } from '../store/selectors';
 import { selectChildSessions } from '../store/sessions/sessionSelectors';
-import { buildRevisionSchedule } from '../utils/revision';
+import { buildRevisionSchedule } from '../domain/revision';
 import { useActiveChild } from './useActiveChild';
 
 export function useRevisionSchedule() {

@@ -1,4 +1,4 @@
-import { useGetSessionQuery, type Session } from '../store/api';
+import { useGetSessionQuery, type Session } from '../api';
 import { useAppSelector } from '../store/hooks';
 import { selectSession } from '../store/sessions/sessionSelectors';
 

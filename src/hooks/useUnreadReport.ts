@@ -1,4 +1,4 @@
-import { useListNotificationsQuery, type Notification } from '../store/api';
+import { useListNotificationsQuery, type Notification } from '../api';
 
 /** The latest weekly report's notification, while the parent has not opened that report. */
 export function useUnreadReport(): Notification | undefined {

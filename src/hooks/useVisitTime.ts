@@ -1,7 +1,7 @@
 import { useCallback, useRef } from 'react';
 
 import { rules } from '../catalog/rules';
-import type { ActivityVisit } from '../store/api';
+import type { ActivityVisit } from '../api';
 import { useAppDispatch } from '../store/hooks';
 import { recordVisit } from '../store/sync/syncThunks';
 import { SECOND_MS } from '../utils/dates';

@@ -20,7 +20,7 @@ import { SignInScreen } from '../screens/SignIn/SignInScreen';
 import { SubjectScreen } from '../screens/Subject/SubjectScreen';
 import { TestBuilderScreen } from '../screens/TestBuilder/TestBuilderScreen';
 import { TutorScreen } from '../screens/Tutor/TutorScreen';
-import { useListChildrenQuery } from '../store/api';
+import { useListChildrenQuery } from '../api';
 import { useAppSelector } from '../store/hooks';
 import { selectAppPhase, type AppPhase } from '../store/selectors';
 import { colors } from '../theme';

@@ -3,7 +3,7 @@ import type {
   StaticScreenProps,
 } from '@react-navigation/native';
 
-import type { Subject } from '../store/api';
+import type { Subject } from '../api';
 import type { LocalDate } from '../utils/dates';
 
 export type TabParams = {

@@ -6,13 +6,13 @@ import {
 import { REMEMBER_REHYDRATED, rememberEnhancer } from 'redux-remember';
 
 import type { Services } from '../services/types';
-import { api } from './api';
-import { listenForAuthChanges } from './authListeners';
-import { listenForChildChanges } from './childListeners';
-import { storageStatusChanged } from './deviceSlice';
-import { listenForReminderChanges } from './reminderListeners';
-import { listenForResponses } from './responseCache';
-import { createRetryingDriver } from './retryingDriver';
+import { api } from '../api';
+import { listenForAuthChanges } from './account/authListeners';
+import { listenForChildChanges } from './children/childListeners';
+import { storageStatusChanged } from './device/deviceSlice';
+import { listenForReminderChanges } from './account/reminderListeners';
+import { listenForResponses } from './cache/responseCache';
+import { createRetryingDriver } from './persistence/retryingDriver';
 import { rootReducer, type AppDispatch, type RootState } from './rootReducer';
 import { listenForSyncWork } from './sync/syncListeners';
 

@@ -7,15 +7,15 @@ import {
 } from '@reduxjs/toolkit';
 
 import type { Services } from '../services/types';
-import { accountSlice } from './accountSlice';
-import { api } from './api';
-import { authSlice } from './authSlice';
-import { childLocalStateSlice } from './childLocalStateSlice';
-import { deviceSlice } from './deviceSlice';
-import { playerSlice } from './playerSlice';
+import { accountSlice } from './account/accountSlice';
+import { api } from '../api';
+import { authSlice } from './account/authSlice';
+import { childLocalStateSlice } from './children/childLocalStateSlice';
+import { deviceSlice } from './device/deviceSlice';
+import { playerSlice } from './sessions/playerSlice';
 import { sessionsSlice } from './sessions/sessionsSlice';
 import { syncQueueSlice } from './sync/syncQueueSlice';
-import { tutorDraftsSlice } from './tutorDraftsSlice';
+import { tutorDraftsSlice } from './tutor/tutorDraftsSlice';
 
 export const rootReducer = combineSlices(
   api,

@@ -1,5 +1,5 @@
 import { toLocalDate } from '../utils/dates';
-import { api, type Child } from './api';
+import { api, type Child } from '../api';
 import type { RootState } from './rootReducer';
 
 const NO_IDS: string[] = [];

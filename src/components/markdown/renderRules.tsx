@@ -14,10 +14,10 @@ import {
   type TextVariant,
 } from '../../theme';
 import { containsDevanagari } from '../../utils/text';
-import { AppText } from '../AppText';
-import { Callout } from '../Callout';
-import { Column } from '../layout';
-import { BulletItem, StepItem } from '../ListItem';
+import { AppText } from '../ui/AppText';
+import { Callout } from '../ui/Callout';
+import { Column } from '../ui/layout';
+import { BulletItem, StepItem } from '../ui/ListItem';
 import { getNodeText, joinExpressions } from './astText';
 import { Table, TableCell, TableRow } from './Table';
 import {

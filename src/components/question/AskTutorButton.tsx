@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Button } from '../Button';
+import { Button } from '../ui/Button';
 
 type AskTutorButtonProps = {
   sessionId: string;

@@ -1,13 +1,13 @@
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import type { Question } from '../../store/api';
+import type { Question } from '../../api';
 import { CARD_GAP, colors, tones } from '../../theme';
-import { getOutcome } from '../../utils/results';
-import { AppText, Caption } from '../AppText';
-import { Callout } from '../Callout';
-import { Card } from '../Card';
-import { Icon, type IconName } from '../Icon';
-import { Column, Row } from '../layout';
-import { BulletItem } from '../ListItem';
+import { getOutcome } from '../../domain/results';
+import { AppText, Caption } from '../ui/AppText';
+import { Callout } from '../ui/Callout';
+import { Card } from '../ui/Card';
+import { Icon, type IconName } from '../ui/Icon';
+import { Column, Row } from '../ui/layout';
+import { BulletItem } from '../ui/ListItem';
 import { RichText } from '../markdown/RichText';
 
 /** A longer answer is not repeated in the verdict; its option is marked just above. */

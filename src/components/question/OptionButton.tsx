@@ -1,10 +1,10 @@
 import styled from 'styled-components/native';
 
 import { colors, radii, tones } from '../../theme';
-import { AppText } from '../AppText';
-import { Icon } from '../Icon';
-import { Column } from '../layout';
-import { Touchable } from '../Touchable';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { Column } from '../ui/layout';
+import { Touchable } from '../ui/Touchable';
 
 const APPEARANCES = {
   idle: {

@@ -2,13 +2,13 @@ import styled from 'styled-components/native';
 
 import { getChapterTopic } from '../../catalog/chapters';
 import { difficultyDetails } from '../../catalog/labels';
-import type { Question } from '../../store/api';
+import type { Question } from '../../api';
 import { CARD_GAP } from '../../theme';
-import { Caption } from '../AppText';
-import { Card } from '../Card';
-import { Column, Row } from '../layout';
+import { Caption } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { Column, Row } from '../ui/layout';
 import { RichText } from '../markdown/RichText';
-import { Pill } from '../Pill';
+import { Pill } from '../ui/Pill';
 import { OptionButton, type OptionState } from './OptionButton';
 
 /** A longer stem is set smaller, so that its options stay in view. */

@@ -1,18 +1,18 @@
 import { useState } from 'react';
 
 import { useActiveChild } from '../../hooks/useActiveChild';
-import type { ReportReason } from '../../store/api';
+import type { ReportReason } from '../../api';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectReportedIds } from '../../store/selectors';
 import { reportContent } from '../../store/sync/syncThunks';
 import { colors } from '../../theme';
-import { BottomSheet } from '../BottomSheet';
-import { EmptyState } from '../EmptyState';
-import type { IconName } from '../Icon';
-import { IconButton } from '../IconButton';
-import { IconTile } from '../IconTile';
-import { Column } from '../layout';
-import { ListRow } from '../ListRow';
+import { BottomSheet } from '../ui/BottomSheet';
+import { EmptyState } from '../ui/EmptyState';
+import type { IconName } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { IconTile } from '../ui/IconTile';
+import { Column } from '../ui/layout';
+import { ListRow } from '../ui/ListRow';
 
 const REASONS: { reason: ReportReason; icon: IconName; title: string }[] = [
   {

@@ -1,6 +1,6 @@
 import { QueryFallback, Screen, ScrollContent, TopBar } from '../../components';
-import { useListChildrenQuery } from '../../store/api';
-import { signOut } from '../../store/authThunks';
+import { useListChildrenQuery } from '../../api';
+import { signOut } from '../../store/account/authThunks';
 import { useAppDispatch } from '../../store/hooks';
 
 /** Shown after sign-in, until the account's children are known. */

@@ -12,9 +12,9 @@ import {
   TopBar,
 } from '../../components';
 import { useProgress } from '../../hooks/useProgress';
-import type { Progress } from '../../store/api';
+import type { Progress } from '../../api';
 import { colors } from '../../theme';
-import { getXpWithinLevel, listWonBadges } from '../../utils/progress';
+import { getXpWithinLevel, listWonBadges } from '../../domain/progress';
 import { formatNumber } from '../../utils/text';
 import { BadgeGrid } from './BadgeGrid';
 

@@ -13,7 +13,7 @@ import {
   SectionHeader,
   Touchable,
 } from '../../components';
-import type { Badge } from '../../store/api';
+import type { Badge } from '../../api';
 import { cardShadow, colors, radii } from '../../theme';
 import { formatDate } from '../../utils/dates';
 

@@ -19,7 +19,7 @@ import {
 } from '../../components';
 import { useActiveChild } from '../../hooks/useActiveChild';
 import { useProgress } from '../../hooks/useProgress';
-import { useListActivityQuery, type DailyActivity } from '../../store/api';
+import { useListActivityQuery, type DailyActivity } from '../../api';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/selectors';
 import { activityTones, colors } from '../../theme';
@@ -29,7 +29,7 @@ import {
   describeDailyActivity,
   findDailyActivity,
   getCurrentStreak,
-} from '../../utils/progress';
+} from '../../domain/progress';
 import { formatCount } from '../../utils/text';
 import { getActivityTone, SHADE_THRESHOLD_MINUTES } from './activityShades';
 

@@ -1,4 +1,4 @@
-import type { DailyActivity } from '../../store/api';
+import type { DailyActivity } from '../../api';
 import { activityTones, type Tone } from '../../theme';
 import { toMinutes } from '../../utils/durations';
 

@@ -22,12 +22,12 @@ import { useProgress } from '../../hooks/useProgress';
 import { useStartPractice } from '../../hooks/useStartPractice';
 import { useVisitTime } from '../../hooks/useVisitTime';
 import type { ScreenProps } from '../../navigation/routes';
-import type { ChapterProgress } from '../../store/api';
+import type { ChapterProgress } from '../../api';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectOpenPractice } from '../../store/sessions/sessionSelectors';
 import { markNotesRead } from '../../store/sync/syncThunks';
 import { colors } from '../../theme';
-import { describeReadyGoal, findChapterProgress } from '../../utils/progress';
+import { describeReadyGoal, findChapterProgress } from '../../domain/progress';
 import { formatPercent } from '../../utils/text';
 import { useChapterNotes } from './useChapterNotes';
 

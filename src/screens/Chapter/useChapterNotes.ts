@@ -3,8 +3,8 @@ import { useEffect, useState } from 'react';
 import type { Chapter } from '../../catalog/chapters';
 import { loadBundledNotes } from '../../catalog/notes';
 import { useServices } from '../../hooks/useServices';
-import { useGetChapterNotesQuery } from '../../store/api';
-import { getNotesStorageKey } from '../../store/responseCache';
+import { useGetChapterNotesQuery } from '../../api';
+import { getNotesStorageKey } from '../../store/cache/responseCache';
 
 /** The chapter's Markdown: the server's latest, else the copy last fetched, else the bundled one. */
 export function useChapterNotes(chapter: Chapter): string {

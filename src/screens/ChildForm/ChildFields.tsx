@@ -22,11 +22,11 @@ import {
   TextBox,
   Touchable,
 } from '../../components';
-import type { ClassLevel } from '../../store/api';
+import type { ClassLevel } from '../../api';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/selectors';
 import { colors, radii } from '../../theme';
-import { formatDaysUntil } from '../../utils/countdown';
+import { formatDaysUntil } from '../../domain/countdown';
 import { formatDate } from '../../utils/dates';
 import { ExamDateSheet } from './ExamDateSheet';
 import { OlympiadPicker } from './OlympiadPicker';

@@ -14,11 +14,11 @@ import {
 } from '../../components';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import type { ScreenProps } from '../../navigation/routes';
-import { useDeleteChildMutation } from '../../store/api';
+import { useDeleteChildMutation } from '../../api';
 import { useAppSelector } from '../../store/hooks';
 import { selectChildren } from '../../store/selectors';
 import { describeRefusal } from '../../utils/forms';
-import { describeError } from '../../utils/errors';
+import { describeError } from '../../api/errors';
 import { ChildFields } from './ChildFields';
 import { useChildForm } from './useChildForm';
 

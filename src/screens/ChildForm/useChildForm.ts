@@ -8,7 +8,7 @@ import {
   useUpdateChildMutation,
   type Child,
   type ClassLevel,
-} from '../../store/api';
+} from '../../api';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/selectors';
 import type { LocalDate } from '../../utils/dates';

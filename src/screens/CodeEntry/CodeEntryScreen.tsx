@@ -17,13 +17,13 @@ import type { ScreenProps } from '../../navigation/routes';
 import {
   useRequestSignInCodeMutation,
   useVerifySignInCodeMutation,
-} from '../../store/api';
-import { completeSignIn } from '../../store/authThunks';
+} from '../../api';
+import { completeSignIn } from '../../store/account/authThunks';
 import { useAppDispatch } from '../../store/hooks';
 import { colors } from '../../theme';
 import { SECOND_MS } from '../../utils/dates';
 import { formatMinutesAndSeconds } from '../../utils/durations';
-import { describeError, getApiError } from '../../utils/errors';
+import { describeError, getApiError } from '../../api/errors';
 import { CodeInput } from './CodeInput';
 
 const { codeLength, codeLifetimeMinutes } = rules.signIn;

@@ -20,7 +20,7 @@ import {
 } from '../../components';
 import { useActiveChild } from '../../hooks/useActiveChild';
 import { useStartPractice } from '../../hooks/useStartPractice';
-import type { Progress } from '../../store/api';
+import type { Progress } from '../../api';
 import { useAppSelector } from '../../store/hooks';
 import {
   countAnswered,
@@ -30,11 +30,11 @@ import { selectResumableSession } from '../../store/sessions/sessionSelectors';
 import {
   recommendChapter,
   type Recommendation,
-} from '../../utils/recommendation';
+} from '../../domain/recommendation';
 import {
   formatSessionChapters,
   formatSessionKind,
-} from '../../utils/sessionLabels';
+} from '../../domain/sessionLabels';
 
 type LayoutProps = {
   tile: ReactNode;

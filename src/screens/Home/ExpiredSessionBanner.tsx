@@ -6,7 +6,7 @@ import { useActiveChild } from '../../hooks/useActiveChild';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectChildSessions } from '../../store/sessions/sessionSelectors';
 import { expiryAcknowledged } from '../../store/sessions/sessionsSlice';
-import { formatSessionChapters } from '../../utils/sessionLabels';
+import { formatSessionChapters } from '../../domain/sessionLabels';
 
 /** Tells the child about a session that closed while they were away. */
 export function ExpiredSessionBanner() {

@@ -12,13 +12,13 @@ import {
   TouchableRow,
 } from '../../components';
 import { useActiveChild } from '../../hooks/useActiveChild';
-import type { Progress } from '../../store/api';
+import type { Progress } from '../../api';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/selectors';
 import { colors } from '../../theme';
-import { EXAM_PASSED_MESSAGE } from '../../utils/countdown';
+import { EXAM_PASSED_MESSAGE } from '../../domain/countdown';
 import { countDaysBetween } from '../../utils/dates';
-import { getXpWithinLevel } from '../../utils/progress';
+import { getXpWithinLevel } from '../../domain/progress';
 
 function getHeadline(dayCount: number, examName: string): string {
   if (dayCount < 0) {

@@ -9,9 +9,9 @@ import {
   Row,
   SectionHeader,
 } from '../../components';
-import type { Badge } from '../../store/api';
+import type { Badge } from '../../api';
 import { colors } from '../../theme';
-import { listWonBadges } from '../../utils/progress';
+import { listWonBadges } from '../../domain/progress';
 
 const SHOWN_BADGE_COUNT = 3;
 

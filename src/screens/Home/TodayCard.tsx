@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { rules } from '../../catalog/rules';
 import { Icon, ListCard, ListRow, ProgressRing } from '../../components';
-import type { Progress } from '../../store/api';
+import type { Progress } from '../../api';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/selectors';
 import { colors } from '../../theme';
@@ -11,7 +11,7 @@ import {
   describeDailyActivity,
   findDailyActivity,
   getStreakDayFraction,
-} from '../../utils/progress';
+} from '../../domain/progress';
 import { formatCount } from '../../utils/text';
 
 const { minQuestionCount, minSeconds } = rules.streakDay;

@@ -17,14 +17,14 @@ import {
   useContentStyle,
   type Choice,
 } from '../../components';
-import type { SessionKind, SessionSummary } from '../../store/api';
+import type { SessionKind, SessionSummary } from '../../api';
 import { tones } from '../../theme';
 import { formatDate } from '../../utils/dates';
-import { getAccuracyTone } from '../../utils/progress';
+import { getAccuracyTone } from '../../domain/progress';
 import {
   formatSessionChapters,
   formatSessionKind,
-} from '../../utils/sessionLabels';
+} from '../../domain/sessionLabels';
 import { useSessionSummaries } from './useSessionSummaries';
 
 const KIND_ICONS = {

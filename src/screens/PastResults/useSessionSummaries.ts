@@ -3,10 +3,10 @@ import {
   useListSessionsQuery,
   type Session,
   type SessionSummary,
-} from '../../store/api';
+} from '../../api';
 import { useAppSelector } from '../../store/hooks';
 import { selectChildSessions } from '../../store/sessions/sessionSelectors';
-import { listReviewItems, summariseResults } from '../../utils/results';
+import { listReviewItems, summariseResults } from '../../domain/results';
 
 function toSummaries(session: Session): SessionSummary[] {
   const { submittedAt } = session;

@@ -6,7 +6,7 @@ import {
   Row,
   TopBar,
 } from '../../components';
-import type { Question } from '../../store/api';
+import type { Question } from '../../api';
 import type { LocalSession } from '../../store/sessions/localSession';
 import { colors } from '../../theme';
 import { TestTimer } from './TestTimer';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { Button, Footer, IconButton, type ButtonProps } from '../../components';
-import type { Question } from '../../store/api';
+import type { Question } from '../../api';
 import { useAppDispatch } from '../../store/hooks';
 import {
   getDraft,

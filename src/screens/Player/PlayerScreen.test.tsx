@@ -23,7 +23,7 @@ import {
 } from '../../../test/fakeServer';
 import { createFakeServices } from '../../../test/fakeServices';
 import { openPractice, openTest } from '../../../test/storeDriver';
-import { OFFLINE_MESSAGE } from '../../utils/errors';
+import { OFFLINE_MESSAGE } from '../../api/errors';
 
 let services, server, clock;
 

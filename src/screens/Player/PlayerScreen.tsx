@@ -5,7 +5,7 @@ import { rules } from '../../catalog/rules';
 import { EmptyState, Screen, ScrollContent, TopBar } from '../../components';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { playerClosed, playerOpened } from '../../store/playerSlice';
+import { playerClosed, playerOpened } from '../../store/sessions/playerSlice';
 import { selectSession } from '../../store/sessions/sessionSelectors';
 import { expiryAcknowledged } from '../../store/sessions/sessionsSlice';
 import { OpenSession } from './OpenSession';

@@ -14,12 +14,12 @@ import {
   type Footnote,
 } from '../../components';
 import { useServices } from '../../hooks/useServices';
-import type { Question } from '../../store/api';
+import type { Question } from '../../api';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectReportedIds } from '../../store/selectors';
 import { getDraft, type LocalSession } from '../../store/sessions/localSession';
 import { choiceChanged, markToggled } from '../../store/sessions/sessionsSlice';
-import { findAttempt } from '../../utils/results';
+import { findAttempt } from '../../domain/results';
 
 /** How much of the options stays visible above the feedback, in points. */
 const FEEDBACK_SCROLL_MARGIN = 220;

@@ -15,7 +15,7 @@ import {
   questionOpened,
   startedWithFewerQuestions,
 } from '../../store/sessions/sessionsSlice';
-import { describeError, OFFLINE_MESSAGE } from '../../utils/errors';
+import { describeError, OFFLINE_MESSAGE } from '../../api/errors';
 import { formatCount } from '../../utils/text';
 import { GeneratingView } from './GeneratingView';
 import { useDeadlineExtension } from './useDeadlineExtension';

@@ -9,7 +9,7 @@ import {
 } from '../../components';
 import { useAppSelector } from '../../store/hooks';
 import { colors, radii } from '../../theme';
-import { EXAM_PASSED_MESSAGE, getCountdown } from '../../utils/countdown';
+import { EXAM_PASSED_MESSAGE, getCountdown } from '../../domain/countdown';
 import type { LocalDate } from '../../utils/dates';
 
 function MessageTile({ title, detail }: { title: string; detail: string }) {

@@ -11,9 +11,9 @@ import {
   ProgressRing,
   Row,
 } from '../../components';
-import type { Progress } from '../../store/api';
+import type { Progress } from '../../api';
 import { tones } from '../../theme';
-import { countChaptersByStatus } from '../../utils/progress';
+import { countChaptersByStatus } from '../../domain/progress';
 
 export function CoverageCard({
   chapters,

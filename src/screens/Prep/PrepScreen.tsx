@@ -19,7 +19,7 @@ import {
 import { useActiveChild } from '../../hooks/useActiveChild';
 import { useProgress } from '../../hooks/useProgress';
 import { formatDate } from '../../utils/dates';
-import { findChapterProgress } from '../../utils/progress';
+import { findChapterProgress } from '../../domain/progress';
 import { CountdownTiles } from './CountdownTiles';
 import { CoverageCard } from './CoverageCard';
 

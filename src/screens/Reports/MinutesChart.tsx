@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Svg, { G, Rect, Text } from 'react-native-svg';
 
 import { WEEKDAY_INITIALS } from '../../components';
-import type { DailyActivity } from '../../store/api';
+import type { DailyActivity } from '../../api';
 import { activityTones, colors, getTextStyle } from '../../theme';
 import { formatDate } from '../../utils/dates';
 import { toMinutes } from '../../utils/durations';

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { Banner, PermissionRefusedBanner } from '../../components';
 import { useReminderSwitch } from '../../hooks/useReminderSwitch';
 import { useUnreadReport } from '../../hooks/useUnreadReport';
-import { useMarkNotificationReadMutation } from '../../store/api';
+import { useMarkNotificationReadMutation } from '../../api';
 import { useAppSelector } from '../../store/hooks';
 import { formatDate, type LocalDate } from '../../utils/dates';
 

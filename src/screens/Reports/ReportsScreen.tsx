@@ -11,8 +11,8 @@ import {
 } from '../../components';
 import { useActiveChild } from '../../hooks/useActiveChild';
 import type { ScreenProps } from '../../navigation/routes';
-import { childActivated } from '../../store/accountSlice';
-import { useGetWeeklyReportQuery } from '../../store/api';
+import { childActivated } from '../../store/account/accountSlice';
+import { useGetWeeklyReportQuery } from '../../api';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectChildren, selectToday } from '../../store/selectors';
 import {

@@ -15,12 +15,12 @@ import {
   StatsCard,
   TouchableRow,
 } from '../../components';
-import type { WeeklyReport } from '../../store/api';
+import type { WeeklyReport } from '../../api';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/selectors';
 import { colors } from '../../theme';
 import { formatHoursAndMinutes, toMinutes } from '../../utils/durations';
-import { getCurrentStreak } from '../../utils/progress';
+import { getCurrentStreak } from '../../domain/progress';
 import { formatCount, formatPercent, toPercent } from '../../utils/text';
 import { ChangePill } from './ChangePill';
 import { MinutesChart } from './MinutesChart';

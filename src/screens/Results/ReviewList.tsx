@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { IconTile, ListCard, ListRow, SectionHeader } from '../../components';
 import { tones } from '../../theme';
-import { filterReviewItems, type ReviewItem } from '../../utils/results';
+import { filterReviewItems, type ReviewItem } from '../../domain/results';
 import { toPlainPreview } from '../../utils/text';
 
 const OUTCOME_DETAILS = {

@@ -14,12 +14,12 @@ import {
   SyncBanner,
   TopBar,
 } from '../../components';
-import type { Session } from '../../store/api';
+import type { Session } from '../../api';
 import { useAppDispatch } from '../../store/hooks';
 import { getTimeLimitSec } from '../../store/sessions/localSession';
 import { startPractice } from '../../store/sessions/startThunks';
 import { formatMinutesAndSeconds } from '../../utils/durations';
-import { listReviewItems, summariseResults } from '../../utils/results';
+import { listReviewItems, summariseResults } from '../../domain/results';
 import { formatPercent } from '../../utils/text';
 import { ReviewList } from './ReviewList';
 import { ScoreHero } from './ScoreHero';

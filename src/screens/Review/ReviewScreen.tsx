@@ -16,7 +16,7 @@ import {
 import { useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
 import { formatMinutesAndSeconds } from '../../utils/durations';
-import { filterReviewItems, listReviewItems } from '../../utils/results';
+import { filterReviewItems, listReviewItems } from '../../domain/results';
 
 export function ReviewScreen({ route }: ScreenProps<'Review'>) {
   const { sessionId, isWrongOnly } = route.params;

@@ -18,10 +18,10 @@ import {
   type QueryStatus,
 } from '../../components';
 import { useActiveChild } from '../../hooks/useActiveChild';
-import type { RevisionItem, Subject } from '../../store/api';
+import type { RevisionItem, Subject } from '../../api';
 import { useAppDispatch } from '../../store/hooks';
 import { startRevision } from '../../store/sessions/startThunks';
-import { getItemSubject, type RevisionSchedule } from '../../utils/revision';
+import { getItemSubject, type RevisionSchedule } from '../../domain/revision';
 import { formatCount, toPlainPreview } from '../../utils/text';
 import { UpcomingCard } from './UpcomingCard';
 

@@ -9,7 +9,7 @@ import {
 } from '../../components';
 import { useRevisionSchedule } from '../../hooks/useRevisionSchedule';
 import { formatDate } from '../../utils/dates';
-import type { RevisionSchedule } from '../../utils/revision';
+import type { RevisionSchedule } from '../../domain/revision';
 import { formatCount } from '../../utils/text';
 import { DueRevision } from './DueRevision';
 import { UpcomingCard } from './UpcomingCard';

@@ -10,7 +10,7 @@ import {
 } from '../../components';
 import { colors, radii } from '../../theme';
 import { formatDate } from '../../utils/dates';
-import type { RevisionSchedule } from '../../utils/revision';
+import type { RevisionSchedule } from '../../domain/revision';
 import { formatCount } from '../../utils/text';
 
 export function UpcomingCard({

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
 import { ConfirmDialog, TextBox } from '../../components';
-import { useDeleteAccountDataMutation } from '../../store/api';
-import { clearDeletedAccount } from '../../store/authThunks';
+import { useDeleteAccountDataMutation } from '../../api';
+import { clearDeletedAccount } from '../../store/account/authThunks';
 import { useAppDispatch } from '../../store/hooks';
-import { describeError } from '../../utils/errors';
+import { describeError } from '../../api/errors';
 
 const CONFIRMATION_WORD = 'DELETE';
 

@@ -10,7 +10,7 @@ import {
   SwitchRow,
 } from '../../components';
 import { useReminderSwitch } from '../../hooks/useReminderSwitch';
-import { remindersChanged } from '../../store/accountSlice';
+import { remindersChanged } from '../../store/account/accountSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { formatTimeOfDay, type TimeOfDay } from '../../utils/dates';
 import { TimeSheet } from './TimeSheet';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { rules } from '../../catalog/rules';
 import { ConfirmDialog } from '../../components';
-import { signOut } from '../../store/authThunks';
+import { signOut } from '../../store/account/authThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { isTimerRunning } from '../../store/sessions/localSession';
 import { selectUnsyncedAnswerCount } from '../../store/sync/syncSelectors';

@@ -6,9 +6,9 @@ import * as v from 'valibot';
 import { Button, Field, TextBox } from '../../components';
 import { useServices } from '../../hooks/useServices';
 import type { RootParams } from '../../navigation/routes';
-import { useRequestSignInCodeMutation } from '../../store/api';
+import { useRequestSignInCodeMutation } from '../../api';
 import { SECOND_MS } from '../../utils/dates';
-import { describeError } from '../../utils/errors';
+import { describeError } from '../../api/errors';
 import { createFormikValidator } from '../../utils/forms';
 import { signInSchema } from './signInSchema';
 

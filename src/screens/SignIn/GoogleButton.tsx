@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { rules } from '../../catalog/rules';
 import { Button, InlineError } from '../../components';
 import { useServices } from '../../hooks/useServices';
-import { useSignInWithGoogleMutation } from '../../store/api';
-import { completeSignIn } from '../../store/authThunks';
+import { useSignInWithGoogleMutation } from '../../api';
+import { completeSignIn } from '../../store/account/authThunks';
 import { useAppDispatch } from '../../store/hooks';
-import { describeError, GOOGLE_FAILURE_MESSAGE } from '../../utils/errors';
+import { describeError, GOOGLE_FAILURE_MESSAGE } from '../../api/errors';
 
 export function GoogleButton() {
   const dispatch = useAppDispatch();

@@ -15,7 +15,7 @@ import {
   Row,
   Touchable,
 } from '../../components';
-import type { SignOutReason } from '../../store/accountEvents';
+import type { SignOutReason } from '../../store/account/accountEvents';
 import { useAppSelector } from '../../store/hooks';
 import { colors } from '../../theme';
 import { EmailForm } from './EmailForm';

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { INVALID_EMAIL_MESSAGE } from '../../utils/errors';
+import { INVALID_EMAIL_MESSAGE } from '../../api/errors';
 
 export const signInSchema = v.object({
   email: v.pipe(

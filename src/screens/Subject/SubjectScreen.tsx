@@ -22,7 +22,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import {
   countChaptersByStatus,
   findChapterProgress,
-} from '../../utils/progress';
+} from '../../domain/progress';
 
 export function SubjectScreen({ route }: ScreenProps<'Subject'>) {
   const { subject } = route.params;

@@ -20,7 +20,7 @@ import {
 import { useActiveChild } from '../../hooks/useActiveChild';
 import { useProgress } from '../../hooks/useProgress';
 import { colors } from '../../theme';
-import { findChapterProgress } from '../../utils/progress';
+import { findChapterProgress } from '../../domain/progress';
 import { formatCount, matchesSearch } from '../../utils/text';
 
 type ChapterPickerProps = {

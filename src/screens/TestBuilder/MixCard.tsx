@@ -3,7 +3,7 @@ import styled from 'styled-components/native';
 import { difficultyDetails } from '../../catalog/labels';
 import { DIFFICULTIES } from '../../catalog/rules';
 import { AppText, Card, Column, Icon, IconButton, Row } from '../../components';
-import type { Difficulty, Mix } from '../../store/api';
+import type { Difficulty, Mix } from '../../api';
 import { colors, radii } from '../../theme';
 import { stepMix } from './stepMix';
 

@@ -17,13 +17,13 @@ import {
   TopBar,
 } from '../../components';
 import { useActiveChild } from '../../hooks/useActiveChild';
-import type { TestChoices } from '../../store/childLocalStateSlice';
+import type { TestChoices } from '../../store/children/childLocalStateSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsOnline } from '../../store/selectors';
 import { getTimeLimitSec } from '../../store/sessions/localSession';
 import { startTest } from '../../store/sessions/startThunks';
 import { toMinutes } from '../../utils/durations';
-import { OFFLINE_MESSAGE } from '../../utils/errors';
+import { OFFLINE_MESSAGE } from '../../api/errors';
 import { createFormikValidator, describeRefusal } from '../../utils/forms';
 import { ChaptersCard } from './ChaptersCard';
 import { MixCard } from './MixCard';

@@ -1,5 +1,5 @@
 import { DIFFICULTIES } from '../../catalog/rules';
-import type { Difficulty, Mix } from '../../store/api';
+import type { Difficulty, Mix } from '../../api';
 
 const STEP_PERCENT = 5;
 

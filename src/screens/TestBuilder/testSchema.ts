@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { rules } from '../../catalog/rules';
-import type { Mix } from '../../store/api';
+import type { Mix } from '../../api';
 
 function sumMix({ easy, medium, hard }: Mix): number {
   return easy + medium + hard;

@@ -9,7 +9,7 @@ import {
   QuestionCard,
   Touchable,
 } from '../../components';
-import type { Attempt, Question } from '../../store/api';
+import type { Attempt, Question } from '../../api';
 import { colors, radii, SCREEN_GUTTER } from '../../theme';
 import { toPlainPreview } from '../../utils/text';
 

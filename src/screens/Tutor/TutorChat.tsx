@@ -16,19 +16,15 @@ import {
   TopBar,
 } from '../../components';
 import { useActiveChild } from '../../hooks/useActiveChild';
-import type { Attempt, Question } from '../../store/api';
+import type { Attempt, Question } from '../../api';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsOnline } from '../../store/selectors';
 import {
   tutorDraftRestored,
   tutorDraftSaved,
-} from '../../store/tutorDraftsSlice';
+} from '../../store/tutor/tutorDraftsSlice';
 import { colors } from '../../theme';
-import {
-  describeError,
-  getApiError,
-  OFFLINE_MESSAGE,
-} from '../../utils/errors';
+import { describeError, getApiError, OFFLINE_MESSAGE } from '../../api/errors';
 import { formatCount } from '../../utils/text';
 import { StudentBubble, TutorBubble, TypingBubble } from './Bubbles';
 import { Composer } from './Composer';

@@ -2,7 +2,7 @@ import { QueryFallback, Screen, ScrollContent, TopBar } from '../../components';
 import { useSession } from '../../hooks/useSession';
 import { useVisitTime } from '../../hooks/useVisitTime';
 import type { ScreenProps } from '../../navigation/routes';
-import { findAttempt } from '../../utils/results';
+import { findAttempt } from '../../domain/results';
 import { TutorChat } from './TutorChat';
 
 export function TutorScreen({ route }: ScreenProps<'Tutor'>) {

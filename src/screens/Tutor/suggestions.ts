@@ -1,5 +1,5 @@
-import type { Attempt, Question } from '../../store/api';
-import { getOutcome, type Outcome } from '../../utils/results';
+import type { Attempt, Question } from '../../api';
+import { getOutcome, type Outcome } from '../../domain/results';
 import { containsDevanagari } from '../../utils/text';
 
 const ENGLISH_SUGGESTIONS: Record<Outcome, string[]> = {

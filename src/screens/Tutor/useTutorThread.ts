@@ -6,7 +6,7 @@ import {
   useSendTutorMessageMutation,
   type TutorThread,
   type TutorThreadRequest,
-} from '../../store/api';
+} from '../../api';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsOnline } from '../../store/selectors';
 

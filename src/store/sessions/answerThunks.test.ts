@@ -11,7 +11,7 @@ import {
   relaunchStore,
   signIn,
 } from '../../../test/storeDriver';
-import { signOut } from '../authThunks';
+import { signOut } from '../account/authThunks';
 import { checkAnswer, finishSession } from './answerThunks';
 import { timerStarted, timeSpent } from './sessionsSlice';
 

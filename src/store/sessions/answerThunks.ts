@@ -2,8 +2,8 @@ import { v4 as createUuid } from 'uuid';
 
 import { rules } from '../../catalog/rules';
 import { SECOND_MS, toIsoInstant, toLocalDate } from '../../utils/dates';
-import { findAttempt } from '../../utils/results';
-import type { Attempt } from '../api';
+import { findAttempt } from '../../domain/results';
+import type { Attempt } from '../../api';
 import type { AppThunk } from '../rootReducer';
 import { queueRequest } from '../sync/syncThunks';
 import {

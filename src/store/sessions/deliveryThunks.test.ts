@@ -12,7 +12,7 @@ import {
   launchSignedInStore,
   openPractice,
 } from '../../../test/storeDriver';
-import { playerClosed } from '../playerSlice';
+import { playerClosed } from './playerSlice';
 import { fetchSessionQuestions } from './deliveryThunks';
 import { questionOpened, questionsDelivered } from './sessionsSlice';
 

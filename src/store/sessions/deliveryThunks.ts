@@ -1,9 +1,9 @@
 import { v4 as createUuid } from 'uuid';
 
 import { toIsoInstant } from '../../utils/dates';
-import { getApiError } from '../../utils/errors';
-import { api, type PendingBatch } from '../api';
-import { deliveryChanged } from '../playerSlice';
+import { getApiError } from '../../api/errors';
+import { api, type PendingBatch } from '../../api';
+import { deliveryChanged } from './playerSlice';
 import type { AppThunk } from '../rootReducer';
 import { isSessionOpen } from './localSession';
 import { selectSession } from './sessionSelectors';

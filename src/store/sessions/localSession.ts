@@ -1,6 +1,6 @@
 import { rules } from '../../catalog/rules';
-import { findAttempt } from '../../utils/results';
-import type { NewSession, Question, Session } from '../api';
+import { findAttempt } from '../../domain/results';
+import type { NewSession, Question, Session } from '../../api';
 
 /** A question's state before it becomes an attempt. */
 export type Draft = {

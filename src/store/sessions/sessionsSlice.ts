@@ -2,8 +2,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { rules } from '../../catalog/rules';
 import { SECOND_MS } from '../../utils/dates';
-import type { Attempt, Session } from '../api';
-import { childRemoved, signedOut } from '../accountEvents';
+import type { Attempt, Session } from '../../api';
+import { childRemoved, signedOut } from '../account/accountEvents';
 import {
   getDraft,
   getTimeLimitSec,

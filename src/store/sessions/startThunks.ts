@@ -2,8 +2,11 @@ import { v4 as createUuid } from 'uuid';
 
 import { rules } from '../../catalog/rules';
 import { toIsoInstant } from '../../utils/dates';
-import type { NewSession, Question } from '../api';
-import { testChoicesSaved, type TestChoices } from '../childLocalStateSlice';
+import type { NewSession, Question } from '../../api';
+import {
+  testChoicesSaved,
+  type TestChoices,
+} from '../children/childLocalStateSlice';
 import type { AppThunk, RootState } from '../rootReducer';
 import { queueRequest } from '../sync/syncThunks';
 import { finishSession } from './answerThunks';

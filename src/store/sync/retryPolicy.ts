@@ -3,7 +3,7 @@ import {
   getApiError,
   getHttpStatus,
   isDeviceDateError,
-} from '../../utils/errors';
+} from '../../api/errors';
 
 /**
  * True when Padak's server refused a request for a reason that resending cannot change.

@@ -1,4 +1,4 @@
-import { api } from '../api';
+import { api } from '../../api';
 import type { AppThunk } from '../rootReducer';
 import type { SyncRequest } from './syncQueueSlice';
 

@@ -25,8 +25,8 @@ import {
   reconnectNetwork,
 } from '../../../test/syncDriver';
 import { MINUTE_MS } from '../../utils/dates';
-import { api } from '../api';
-import { playerClosed, playerOpened } from '../playerSlice';
+import { api } from '../../api';
+import { playerClosed, playerOpened } from '../sessions/playerSlice';
 import { finishSession } from '../sessions/answerThunks';
 import { startRevision } from '../sessions/startThunks';
 import { markNotesRead } from './syncThunks';

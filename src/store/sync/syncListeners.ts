@@ -2,11 +2,11 @@ import { isAnyOf, type ListenerEffectAPI } from '@reduxjs/toolkit';
 import { REMEMBER_PERSISTED } from 'redux-remember';
 
 import type { Services } from '../../services/types';
-import { isDeviceDateError } from '../../utils/errors';
-import { api } from '../api';
-import { signedIn } from '../accountEvents';
-import { authRestored } from '../authSlice';
-import { foregroundChanged, networkChanged } from '../deviceSlice';
+import { isDeviceDateError } from '../../api/errors';
+import { api } from '../../api';
+import { signedIn } from '../account/accountEvents';
+import { authRestored } from '../account/authSlice';
+import { foregroundChanged, networkChanged } from '../device/deviceSlice';
 import type { AppDispatch, RootState, StartListening } from '../rootReducer';
 import { getRetryDelayMs, isPermanentFailure } from './retryPolicy';
 import { sendRequest } from './sendRequest';

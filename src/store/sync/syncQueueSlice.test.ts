@@ -22,8 +22,8 @@ import {
   listSentQuestionIds,
   reconnectNetwork,
 } from '../../../test/syncDriver';
-import { api } from '../api';
-import { clearDeletedAccount, signOut } from '../authThunks';
+import { api } from '../../api';
+import { clearDeletedAccount, signOut } from '../account/authThunks';
 import { selectUnsyncedAnswerCount } from './syncSelectors';
 import { markNotesRead } from './syncThunks';
 

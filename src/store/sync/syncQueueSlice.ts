@@ -9,8 +9,8 @@ import type {
   RecordAttemptsApiArg,
   ReportContentApiArg,
   SubmitSessionApiArg,
-} from '../api';
-import { childRemoved } from '../accountEvents';
+} from '../../api';
+import { childRemoved } from '../account/accountEvents';
 import { redateRequest } from './redateRequest';
 
 /** How long the entries of a signed-out account are kept. */

@@ -1,8 +1,8 @@
 import { v4 as createUuid } from 'uuid';
 
 import { toLocalDate } from '../../utils/dates';
-import type { ActivityVisit, ContentReport } from '../api';
-import { contentReported } from '../childLocalStateSlice';
+import type { ActivityVisit, ContentReport } from '../../api';
+import { contentReported } from '../children/childLocalStateSlice';
 import type { AppThunk } from '../rootReducer';
 import { entryQueued, type SyncRequest } from './syncQueueSlice';
 

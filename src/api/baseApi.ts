@@ -1,0 +1,59 @@
+import { createAction } from '@reduxjs/toolkit';
+import {
+  createApi,
+  fetchBaseQuery,
+  type BaseQueryFn,
+  type FetchArgs,
+  type FetchBaseQueryError,
+} from '@reduxjs/toolkit/query/react';
+
+import type { Services } from '../services/types';
+import { SECOND_MS } from '../utils/dates';
+
+/** The server refused the current token. */
+export const tokenRejected = createAction('api/tokenRejected');
+
+/** After this long, a call fails or offers Retry. */
+export const SLOW_CALL_MS = 15 * SECOND_MS;
+
+const MODEL_CALL_TIMEOUT_MS = 120 * SECOND_MS;
+const MODEL_ENDPOINTS = [
+  'generateQuestions',
+  'openTutorThread',
+  'sendTutorMessage',
+];
+
+/** The one place that adds the token, and that notices when the server refuses it. */
+const baseQuery: BaseQueryFn<FetchArgs, unknown, FetchBaseQueryError> = async (
+  args,
+  context,
+  extraOptions,
+) => {
+  const { config, network } = context.extra as Services;
+  const getToken = () =>
+    (context.getState() as { auth: { token: string | null } }).auth.token;
+  const token = getToken();
+
+  const result = await fetchBaseQuery({
+    baseUrl: config.apiUrl,
+    fetchFn: request => network.fetch(request),
+    headers: token === null ? {} : { Authorization: `Bearer ${token}` },
+    timeout: MODEL_ENDPOINTS.includes(context.endpoint)
+      ? MODEL_CALL_TIMEOUT_MS
+      : SLOW_CALL_MS,
+  })(args, context, extraOptions);
+
+  if (result.error?.status === 401 && token !== null && token === getToken()) {
+    context.dispatch(tokenRejected());
+  }
+  return result;
+};
+
+export const baseApi = createApi({
+  baseQuery,
+  endpoints: () => ({}),
+  keepUnusedDataFor: Infinity,
+  refetchOnMountOrArgChange: true,
+  refetchOnFocus: true,
+  refetchOnReconnect: true,
+});

@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import { useWindowDimensions } from 'react-native';
+
+import { formatChapterNumber, type Chapter } from '../../catalog/chapters';
+import { statusDetails } from '../../catalog/labels';
+import type { ChapterProgress } from '../../api';
+import { colors, tones } from '../../theme';
+import { describeReadyGoal, getReadyFraction } from '../../domain/progress';
+import { formatPercent } from '../../utils/text';
+import { Icon } from '../ui/Icon';
+import { Circle } from '../ui/layout';
+import { ListRow } from '../ui/ListRow';
+import { Pill } from '../ui/Pill';
+import { ProgressRing } from '../ui/ProgressRing';
+
+const MARK_SIZE = 40;
+
+/** Below this width, in font-scaled points, the status moves from a pill into the subtitle. */
+const MIN_WIDTH_FOR_PILL = 350;
+
+type ChapterRowProps = {
+  chapter: Chapter;
+  chapterProgress: ChapterProgress | undefined;
+};
+
+function describeProgress(
+  chapterProgress: ChapterProgress | undefined,
+): string | null {
+  if (!chapterProgress || chapterProgress.attempted === 0) {
+    return chapterProgress?.notesRead ? 'Notes read' : null;
+  }
+  const accuracy = `${formatPercent(chapterProgress.recentCorrect, chapterProgress.recentAttempted)} correct`;
+  return chapterProgress.status === 'ready'
+    ? accuracy
+    : `${accuracy}\n${describeReadyGoal(chapterProgress)}`;
+}
+
+function CoverageMark({
+  chapterProgress,
+}: Pick<ChapterRowProps, 'chapterProgress'>) {
+  if (chapterProgress?.status === 'ready') {
+    return (
+      <Circle $size={MARK_SIZE} $fill={tones.success.text}>
+        <Icon name="check-bold" color={colors.textInverse} />
+      </Circle>
+    );
+  }
+  const fraction =
+    chapterProgress?.status === 'in_progress'
+      ? getReadyFraction(chapterProgress)
+      : 0;
+  return (
+    <ProgressRing
+      fraction={fraction}
+      size={MARK_SIZE}
+      thickness={5}
+      color={tones.warning.fill}
+    />
+  );
+}
+
+export function ChapterRow({ chapter, chapterProgress }: ChapterRowProps) {
+  const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const isPillVisible = width / fontScale >= MIN_WIDTH_FOR_PILL;
+  const status = statusDetails[chapterProgress?.status ?? 'not_started'];
+  const details = [
+    chapter.skillFocus ?? formatChapterNumber(chapter),
+    isPillVisible ? null : status.label,
+    describeProgress(chapterProgress),
+  ];
+  return (
+    <ListRow
+      leading={<CoverageMark chapterProgress={chapterProgress} />}
+      title={chapter.title}
+      subtitle={details.filter(Boolean).join(isPillVisible ? ' · ' : '\n')}
+      trailing={isPillVisible ? <Pill {...status} /> : undefined}
+      onPress={() => navigation.navigate('Chapter', { chapterId: chapter.id })}
+    />
+  );
+}

@@ -1,0 +1,70 @@
+import { useHasElapsed } from '../../hooks/useHasElapsed';
+import { useAppSelector } from '../../store/hooks';
+import { selectIsOnline } from '../../store/selectors';
+import { selectUnsyncedAnswerCount } from '../../store/sync/syncSelectors';
+import { formatCount } from '../../utils/text';
+import { Banner } from '../ui/Banner';
+import type { QueryStatus } from './QueryFallback';
+
+/** A healthy sync finishes sooner than this, so the banner does not flash after each answer. */
+const SYNC_GRACE_MS = 3000;
+
+/** Says when the screen may be behind: offline, answers waiting, or a failed refresh of `query`. */
+export function SyncBanner({ query }: { query?: QueryStatus }) {
+  const isOnline = useAppSelector(selectIsOnline);
+  const hasStorageFailed = useAppSelector(
+    state => state.device.hasStorageFailed,
+  );
+  const isDateRejected = useAppSelector(state => state.device.isDateRejected);
+  const answerCount = useAppSelector(selectUnsyncedAnswerCount);
+  const isSyncDelayed = useHasElapsed(SYNC_GRACE_MS, answerCount > 0);
+  const waitingMessage = `${formatCount(answerCount, 'answer')} waiting to sync.`;
+
+  if (hasStorageFailed) {
+    return (
+      <Banner
+        tone="danger"
+        icon="content-save-alert-outline"
+        message="Padak can't save to this phone. Free some space, then reopen it."
+      />
+    );
+  }
+  if (!isOnline) {
+    return (
+      <Banner
+        tone="warning"
+        icon="wifi-off"
+        message={`You're offline. ${answerCount > 0 ? waitingMessage : 'Notes and revision still work.'}`}
+      />
+    );
+  }
+  if (isDateRejected && answerCount > 0) {
+    return (
+      <Banner
+        tone="warning"
+        icon="calendar-alert"
+        message={`This phone's date looks wrong. ${waitingMessage}`}
+      />
+    );
+  }
+  if (isSyncDelayed) {
+    return (
+      <Banner
+        tone="warning"
+        icon="cloud-sync-outline"
+        message={waitingMessage}
+      />
+    );
+  }
+  if (query?.error !== undefined && !query.isFetching) {
+    return (
+      <Banner
+        tone="warning"
+        icon="cloud-alert-outline"
+        message="We couldn't refresh this."
+        action={{ label: 'Retry', onPress: query.refetch }}
+      />
+    );
+  }
+  return null;
+}

@@ -1,0 +1,45 @@
+import { Children, Fragment, type ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import styled from 'styled-components/native';
+
+import { cardShadow, colors, radii, type Spacing } from '../../theme';
+import { Column, Divider } from './layout';
+
+type CardProps = {
+  children: ReactNode;
+  gap?: Spacing;
+  style?: StyleProp<ViewStyle>;
+};
+
+export function Card({ children, gap = 12, style }: CardProps) {
+  return (
+    <Surface $gap={gap} style={[cardShadow, style]}>
+      {children}
+    </Surface>
+  );
+}
+
+/** A card of rows with a rule between each two. */
+export function ListCard({ children }: { children: ReactNode }) {
+  return (
+    <ListSurface gap={0}>
+      {Children.map(children, (row, index) => (
+        <Fragment>
+          {row && index > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
+    </ListSurface>
+  );
+}
+
+const Surface = styled(Column)`
+  padding: 16px;
+  border-radius: ${radii.card}px;
+  background-color: ${colors.surface};
+`;
+
+const ListSurface = styled(Card)`
+  padding-top: 4px;
+  padding-bottom: 4px;
+`;

@@ -1,0 +1,62 @@
+import styled from 'styled-components/native';
+
+import { colors, sparkleColors, tones, type ToneName } from '../../theme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Circle, Column } from './layout';
+import type { Action } from './Touchable';
+import { Sparkle } from './Sparkle';
+
+type EmptyStateProps = {
+  icon: IconName;
+  tone?: ToneName;
+  title: string;
+  message: string;
+  action?: Action;
+  secondaryAction?: Action;
+};
+
+/** A picture, a sentence and a next step, for every empty or failed state. */
+export function EmptyState({
+  icon,
+  tone = 'primary',
+  title,
+  message,
+  action,
+  secondaryAction,
+}: EmptyStateProps) {
+  const { text, soft, tint } = tones[tone];
+  return (
+    <Container $gap={16} $justify="center">
+      <Column $gap={8} $align="center">
+        <Circle $size={160} $fill={tint}>
+          <Circle $size={110} $fill={soft}>
+            <Icon name={icon} size={56} color={text} />
+          </Circle>
+          <Sparkle color={sparkleColors.gold} size={26} left={134} top={12} />
+          <Sparkle color={sparkleColors.rose} size={16} left={0} top={120} />
+        </Circle>
+        <Title role="heading" variant="heading" isCentered>
+          {title}
+        </Title>
+        <AppText isCentered color={colors.textSecondary}>
+          {message}
+        </AppText>
+      </Column>
+      <Column $gap={12}>
+        {action && <Button {...action} />}
+        {secondaryAction && <Button variant="outline" {...secondaryAction} />}
+      </Column>
+    </Container>
+  );
+}
+
+const Container = styled(Column)`
+  flex-grow: 1;
+  padding: 16px;
+`;
+
+const Title = styled(AppText)`
+  margin-top: 8px;
+`;

@@ -1,0 +1,141 @@
+import { createContext, use, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedScrollHandler,
+  useAnimatedStyle,
+  useSharedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
+import styled from 'styled-components/native';
+
+import { colors, radii, SCREEN_GUTTER } from '../../theme';
+import { Column } from './layout';
+import { Screen, useContentStyle } from './Screen';
+
+const CARD_OVERLAP = 36;
+
+const ScrollOffsetContext = createContext<SharedValue<number> | null>(null);
+
+/** For the content of a `HeroScreen`'s bar. */
+export function useHeroScrollOffset(): SharedValue<number> {
+  const scrollOffset = use(ScrollOffsetContext);
+  if (!scrollOffset) {
+    throw new Error('useHeroScrollOffset requires the bar of a HeroScreen');
+  }
+  return scrollOffset;
+}
+
+type HeroScreenProps = {
+  /** Stays at the top while the rest scrolls. */
+  bar: ReactNode;
+  hero?: ReactNode;
+  /** Offsets the content upwards by `CARD_OVERLAP`, over the header. */
+  isOverlapping?: boolean;
+  footer?: ReactNode;
+  children: ReactNode;
+};
+
+/** A screen that opens with the indigo header. */
+export function HeroScreen({
+  bar,
+  hero,
+  isOverlapping = false,
+  footer,
+  children,
+}: HeroScreenProps) {
+  const [barHeight, setBarHeight] = useState(0);
+  const contentStyle = useContentStyle();
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler(event =>
+    scrollOffset.set(event.contentOffset.y),
+  );
+  const circleMotion = useAnimatedStyle(() => ({
+    transform: [{ translateY: -scrollOffset.get() }],
+  }));
+  return (
+    <Screen hasDarkTop>
+      <IndigoArea
+        onLayout={event => setBarHeight(event.nativeEvent.layout.height)}
+      >
+        <Animated.View style={circleMotion}>
+          <LargeCircle $offset={0} />
+        </Animated.View>
+        <ScrollOffsetContext value={scrollOffset}>{bar}</ScrollOffsetContext>
+      </IndigoArea>
+      <Animated.ScrollView
+        onScroll={handleScroll}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.scrollContent}
+      >
+        <OverscrollFill />
+        <Hero
+          $gap={12}
+          $bottomPadding={
+            (hero ? 20 : 16) + (isOverlapping ? CARD_OVERLAP - 4 : 0)
+          }
+        >
+          <LargeCircle $offset={barHeight} />
+          {hero && <SmallCircle />}
+          {hero}
+        </Hero>
+        <View
+          style={[
+            contentStyle,
+            isOverlapping ? styles.overlapping : styles.below,
+          ]}
+        >
+          {children}
+        </View>
+      </Animated.ScrollView>
+      {footer}
+    </Screen>
+  );
+}
+
+const IndigoArea = styled(Column)`
+  overflow: hidden;
+  background-color: ${colors.primary};
+`;
+
+const Hero = styled(IndigoArea)<{ $bottomPadding: number }>`
+  padding: 4px ${SCREEN_GUTTER}px ${({ $bottomPadding }) => $bottomPadding}px;
+  border-bottom-left-radius: ${radii.header}px;
+  border-bottom-right-radius: ${radii.header}px;
+`;
+
+/** Shown when iOS lets the content bounce below the bar. */
+const OverscrollFill = styled.View`
+  position: absolute;
+  top: -600px;
+  width: 100%;
+  height: 601px;
+  background-color: ${colors.primary};
+`;
+
+const DecorativeCircle = styled.View`
+  position: absolute;
+  border-radius: ${radii.round}px;
+  background-color: ${colors.overlayFaint};
+`;
+
+/** Drawn in the bar and again in the hero, `$offset` higher, so that the two parts join. */
+const LargeCircle = styled(DecorativeCircle)<{ $offset: number }>`
+  top: ${({ $offset }) => -70 - $offset}px;
+  right: -80px;
+  width: 240px;
+  height: 240px;
+`;
+
+const SmallCircle = styled(DecorativeCircle)`
+  bottom: -96px;
+  left: -60px;
+  width: 160px;
+  height: 160px;
+`;
+
+const styles = StyleSheet.create({
+  scrollContent: { flexGrow: 1 },
+  below: { paddingTop: SCREEN_GUTTER },
+  overlapping: { paddingTop: 0, marginTop: -CARD_OVERLAP },
+});

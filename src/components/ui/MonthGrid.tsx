@@ -1,0 +1,96 @@
+import styled from 'styled-components/native';
+
+import { colors, MIN_TOUCH_SIZE, type Tone } from '../../theme';
+import {
+  addMonths,
+  formatDate,
+  listMonthWeeks,
+  toMonth,
+  type LocalDate,
+} from '../../utils/dates';
+import { AppText, Caption } from './AppText';
+import { Column, Row } from './layout';
+import { Pager } from './Pager';
+import { Touchable } from './Touchable';
+
+export const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
+
+const DISABLED_TONE = { text: colors.iconMuted, tint: colors.transparent };
+
+type MonthGridProps = {
+  month: string;
+  onMonthChange: (month: string) => void;
+  minDate: LocalDate;
+  maxDate: LocalDate;
+  outlinedDate: LocalDate;
+  getDayAppearance: (date: LocalDate) => { tone: Tone; label: string };
+  onDayPress: (date: LocalDate) => void;
+};
+
+/** A Monday-first month whose days from `minDate` to `maxDate` can be pressed. */
+export function MonthGrid({
+  month,
+  onMonthChange,
+  minDate,
+  maxDate,
+  outlinedDate,
+  getDayAppearance,
+  onDayPress,
+}: MonthGridProps) {
+  function renderDay(date: LocalDate) {
+    const isDisabled = date < minDate || date > maxDate;
+    const { tone, label } = getDayAppearance(date);
+    const { text, tint } = isDisabled ? DISABLED_TONE : tone;
+    return (
+      <Day
+        key={date}
+        aria-label={label}
+        disabled={isDisabled}
+        onPress={() => onDayPress(date)}
+        $tint={tint}
+        $border={date === outlinedDate ? colors.accent : tint}
+      >
+        <AppText isBold color={text} maxFontSizeMultiplier={1.3}>
+          {formatDate(date, 'day')}
+        </AppText>
+      </Day>
+    );
+  }
+
+  return (
+    <Column $gap={4}>
+      <Pager
+        title={formatDate(`${month}-01`, 'month')}
+        unit="month"
+        canGoBack={month > toMonth(minDate)}
+        canGoForward={month < toMonth(maxDate)}
+        onStep={step => onMonthChange(addMonths(month, step))}
+      />
+      <Row aria-hidden $gap={4}>
+        {WEEKDAY_INITIALS.map((initial, index) => (
+          <Column key={index} $grow>
+            <Caption isCentered>{initial}</Caption>
+          </Column>
+        ))}
+      </Row>
+      {listMonthWeeks(month).map((week, weekIndex) => (
+        <Row key={weekIndex} $gap={4}>
+          {week.map((date, index) => (
+            <Column key={date ?? index} $grow>
+              {date && renderDay(date)}
+            </Column>
+          ))}
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+const Day = styled(Touchable)<{ $tint: string; $border: string }>`
+  height: ${MIN_TOUCH_SIZE}px;
+  align-items: center;
+  justify-content: center;
+  border: 3px solid ${({ $border }) => $border};
+  border-radius: 12px;
+  background-color: ${({ $tint }) => $tint};
+`;

@@ -1,0 +1,35 @@
+import styled from 'styled-components/native';
+
+import { radii, tones, type Tone } from '../../theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Row } from './layout';
+
+type PillProps = {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+  iconColor?: string;
+};
+
+export function Pill({
+  label,
+  tone = tones.primary,
+  icon,
+  iconColor = tone.text,
+}: PillProps) {
+  return (
+    <Container $gap={4} $tint={tone.tint}>
+      {icon && <Icon name={icon} size={15} color={iconColor} />}
+      <AppText variant="caption" isBold color={tone.text}>
+        {label}
+      </AppText>
+    </Container>
+  );
+}
+
+const Container = styled(Row)<{ $tint: string }>`
+  padding: 5px 10px;
+  border-radius: ${radii.round}px;
+  background-color: ${({ $tint }) => $tint};
+`;

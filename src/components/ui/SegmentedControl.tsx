@@ -1,0 +1,62 @@
+import styled from 'styled-components/native';
+
+import { colors, MIN_TOUCH_SIZE, radii } from '../../theme';
+import { AppText } from './AppText';
+import type { Choice } from './ChipRow';
+import { Row } from './layout';
+import { Touchable } from './Touchable';
+
+type SegmentedControlProps<Value> = {
+  label: string;
+  choices: Choice<Value>[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+};
+
+export function SegmentedControl<Value extends string | number>({
+  label,
+  choices,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>) {
+  return (
+    <Track role="radiogroup" aria-label={label} $align="stretch">
+      {choices.map(choice => {
+        const isSelected = choice.value === value;
+        return (
+          <Segment
+            key={choice.value}
+            role="radio"
+            aria-checked={isSelected}
+            isRepeatable
+            onPress={() => onChange(choice.value)}
+            $isSelected={isSelected}
+          >
+            <AppText
+              isBold
+              isCentered
+              color={isSelected ? colors.textInverse : colors.textSecondary}
+            >
+              {choice.label}
+            </AppText>
+          </Segment>
+        );
+      })}
+    </Track>
+  );
+}
+
+const Track = styled(Row)`
+  padding: 4px;
+  border-radius: ${radii.tile}px;
+  background-color: ${colors.background};
+`;
+
+const Segment = styled(Touchable)<{ $isSelected: boolean }>`
+  flex: 1;
+  min-height: ${MIN_TOUCH_SIZE}px;
+  justify-content: center;
+  padding: 4px 6px;
+  border-radius: 11px;
+  background-color: ${({ $isSelected }) => ($isSelected ? colors.primary : colors.transparent)};
+`;

@@ -1,0 +1,46 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { ReminderSettings } from '../../domain/notificationSchedule';
+import type { Account } from '../../api';
+import { signedIn, signedOut } from './accountEvents';
+
+type AccountState = {
+  parent: Account | null;
+  activeChildId: string | null;
+  reminders: ReminderSettings;
+};
+
+const initialState: AccountState = {
+  parent: null,
+  activeChildId: null,
+  reminders: {
+    isDailyOn: false,
+    dailyTime: { hour: 18, minute: 30 },
+    isWeeklyReportOn: false,
+  },
+};
+
+export const accountSlice = createSlice({
+  name: 'account',
+  initialState,
+  reducers: {
+    childActivated(state, { payload }: PayloadAction<{ childId: string }>) {
+      state.activeChildId = payload.childId;
+    },
+    remindersChanged(
+      state,
+      { payload }: PayloadAction<Partial<ReminderSettings>>,
+    ) {
+      Object.assign(state.reminders, payload);
+    },
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(signedIn, (_state, { payload }) => ({
+        ...initialState,
+        parent: payload.account,
+      }))
+      .addCase(signedOut, () => initialState),
+});
+
+export const { childActivated, remindersChanged } = accountSlice.actions;

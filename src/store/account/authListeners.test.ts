@@ -1,0 +1,96 @@
+import { ASHA, KABIR, OTHER_PARENT } from '../../../test/builders';
+import { createErrorResponse } from '../../../test/fakeServer';
+import { createFakeServices } from '../../../test/fakeServices';
+import {
+  advanceTime,
+  launchSignedInStore,
+  openPractice,
+  relaunchStore,
+  signIn,
+} from '../../../test/storeDriver';
+import { api } from '../../api';
+import { signOut } from './authThunks';
+import { selectAppPhase } from '../selectors';
+
+let services, store;
+
+beforeEach(async () => {
+  services = createFakeServices();
+  store = await launchSignedInStore(services);
+});
+
+const fetchProgress = childId =>
+  store.dispatch(api.endpoints.getProgress.initiate({ childId }));
+const dumpStorage = () => [...services.storage.values].join();
+const getPhaseAfterRelaunch = async () =>
+  selectAppPhase((await relaunchStore(store)).getState());
+
+test('a request carries the token as a bearer header', () => {
+  expect(services.server.listRequests('GET /children')[0].authorization).toBe(
+    'Bearer token-parent',
+  );
+});
+
+test('the token is never written to general storage', () => {
+  expect(dumpStorage()).not.toContain('token-parent');
+});
+
+test('an offline cold start restores the account and its children', async () => {
+  services.network.setOnline(false);
+  expect(await getPhaseAfterRelaunch()).toBe('ready');
+});
+
+test('a token that outlived a reinstallation is ignored', async () => {
+  services.storage.values.clear();
+  expect(await getPhaseAfterRelaunch()).toBe('signedOut');
+});
+
+test('a stored account without a token is signed out', async () => {
+  await services.tokenStorage.clearToken();
+  expect(await getPhaseAfterRelaunch()).toBe('signedOut');
+});
+
+test('an unreadable cached response does not block the launch', async () => {
+  services.storage.values.set('response:1:getProgress', '{"endpointName":');
+  expect(await getPhaseAfterRelaunch()).not.toBe('launching');
+});
+
+test('a 401 signs out and clears the token', async () => {
+  services.server.handlers['GET /progress'] = () =>
+    createErrorResponse(401, 'unauthorized');
+  fetchProgress(ASHA.id);
+  await advanceTime();
+  expect(store.getState().auth.signOutReason).toBe('expired');
+  expect(await services.tokenStorage.loadToken()).toBeNull();
+});
+
+test("a late 401 for the previous account's token does not sign out the next account", async () => {
+  let sendResponse;
+  services.server.handlers['POST /content-reports'] = () =>
+    new Promise(resolve => (sendResponse = resolve));
+  store.dispatch(api.endpoints.reportContent.initiate({ contentReport: {} }));
+  await advanceTime();
+  await store.dispatch(signOut());
+  await signIn(store, OTHER_PARENT);
+  sendResponse(createErrorResponse(401, 'unauthorized'));
+  await advanceTime();
+  expect(selectAppPhase(store.getState())).toBe('ready');
+});
+
+test('an offline sign-out leaves nothing of the account in storage', async () => {
+  await fetchProgress(ASHA.id);
+  await openPractice(store);
+  services.network.setOnline(false);
+  await store.dispatch(signOut());
+  await advanceTime();
+  expect(dumpStorage()).not.toMatch(/asha|parent@example/i);
+});
+
+test('a child deleted on another device is erased from storage', async () => {
+  await fetchProgress(KABIR.id);
+  await openPractice(store, { childId: KABIR.id });
+  services.server.handlers['GET /children'] = () => [ASHA];
+  store.dispatch(api.util.invalidateTags(['Children']));
+  await advanceTime();
+  expect(dumpStorage()).not.toMatch(/kabir/i);
+});

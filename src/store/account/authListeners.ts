@@ -1,0 +1,42 @@
+import { REMEMBER_REHYDRATED } from 'redux-remember';
+
+import { tokenRejected } from '../../api/baseApi';
+import { authRestored } from './authSlice';
+import { clearAccount } from './authThunks';
+import { clockTicked } from '../device/deviceSlice';
+import { restoreResponses } from '../cache/responseCache';
+import type { StartListening } from '../rootReducer';
+import { closeExpiredSessions } from '../sessions/expiryThunks';
+import { expiredEntriesDropped } from '../sync/syncQueueSlice';
+
+export function listenForAuthChanges(startListening: StartListening) {
+  startListening({
+    type: REMEMBER_REHYDRATED,
+    effect: async (_action, { dispatch, getState, extra }) => {
+      // The iOS keychain outlives an uninstall, so a token without a stored account is ignored.
+      const hasAccount = getState().account.parent !== null;
+      const token = hasAccount ? await extra.tokenStorage.loadToken() : null;
+      if (token !== null) {
+        await dispatch(restoreResponses());
+      }
+      const now = extra.clock.now();
+      dispatch(clockTicked({ now }));
+      dispatch(closeExpiredSessions());
+      dispatch(
+        expiredEntriesDropped({
+          now,
+          signedInAccountId: getState().account.parent?.id,
+        }),
+      );
+      dispatch(authRestored({ token }));
+      if (hasAccount && token === null) {
+        await dispatch(clearAccount('expired'));
+      }
+    },
+  });
+
+  startListening({
+    actionCreator: tokenRejected,
+    effect: (_action, { dispatch }) => dispatch(clearAccount('expired')),
+  });
+}

@@ -1,0 +1,73 @@
+import { childActivated } from '../account/accountSlice';
+import { api, type Child } from '../../api';
+import { childRemoved } from '../account/accountEvents';
+import { removeChildResponses } from '../cache/responseCache';
+import type { AppThunk, StartListening } from '../rootReducer';
+import { selectChildren } from '../selectors';
+
+/** Applies a saved change to the cached list at once, then refetches it. */
+function changeChildren(change: (children: Child[]) => Child[]): AppThunk {
+  return dispatch => {
+    dispatch(api.util.updateQueryData('listChildren', undefined, change));
+    dispatch(api.util.invalidateTags(['Children']));
+  };
+}
+
+export function listenForChildChanges(startListening: StartListening) {
+  startListening({
+    matcher: api.endpoints.createChild.matchFulfilled,
+    effect: ({ payload: child }, { dispatch }) => {
+      dispatch(
+        changeChildren(children => [
+          ...children.filter(({ id }) => id !== child.id),
+          child,
+        ]),
+      );
+      dispatch(childActivated({ childId: child.id }));
+    },
+  });
+
+  startListening({
+    matcher: api.endpoints.updateChild.matchFulfilled,
+    effect: ({ payload: updated }, { dispatch }) => {
+      dispatch(
+        changeChildren(children =>
+          children.map(child => (child.id === updated.id ? updated : child)),
+        ),
+      );
+    },
+  });
+
+  startListening({
+    matcher: api.endpoints.deleteChild.matchFulfilled,
+    effect: ({ meta }, { dispatch }) => {
+      dispatch(
+        changeChildren(children =>
+          children.filter(({ id }) => id !== meta.arg.originalArgs.id),
+        ),
+      );
+    },
+  });
+
+  // Covers a child deleted on this device and one deleted on another.
+  startListening({
+    predicate: (_action, state, previousState) =>
+      selectChildren(state) !== selectChildren(previousState),
+    effect: async (
+      _action,
+      { dispatch, getState, getOriginalState, extra },
+    ) => {
+      const children = selectChildren(getState());
+      const previousChildren = selectChildren(getOriginalState()) ?? [];
+      const removedChildren = children
+        ? previousChildren.filter(
+            ({ id }) => !children.some(child => child.id === id),
+          )
+        : [];
+      for (const { id: childId } of removedChildren) {
+        dispatch(childRemoved({ childId }));
+        await removeChildResponses(extra.storage, childId);
+      }
+    },
+  });
+}
