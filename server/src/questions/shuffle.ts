@@ -3,8 +3,9 @@ import { getCorrectOption, type Item } from './item.js';
 /** A source of uniform numbers in [0, 1), such as `Math.random`. */
 export type Random = () => number;
 
+/** An option that speaks of the others, such as "All the above" or "दोनों". */
 const TRAILING_OPTION_PATTERN =
-  /^(?:(?:none|all) of (?:these|the above)|(?:इनमें|उपर्युक्त में) से कोई नहीं|(?:ये|उपर्युक्त) सभी)[.।]?$/i;
+  /^(?:(?:none|all|both|neither|either|any)(?: of)?(?: the)?(?: these| them| above)?|(?:(?:उपरोक्त|उपर्युक्त|इनमें|इन|ये)(?: में)?(?: से)? )?(?:सभी|दोनों|कोई(?: भी)? नहीं))[.।]?$/i;
 
 export function shuffleArray<T>(values: readonly T[], random: Random): T[] {
   return values

@@ -23,6 +23,7 @@ describe('options', () => {
     [['दिन', 'दीन', 'दान', 'देन']],
     [['−6', '6', '0.6', '60']],
     [['2³', '23', '3²', '32']],
+    [['1 1/2', '11/2', 'every day', 'everyday']],
     [['delhi', 'Delhi', 'DELHI', 'dElhi']],
   ])('%j are distinct', options => {
     expect(getReason({ options })).toBeUndefined();
@@ -30,6 +31,9 @@ describe('options', () => {
 
   test.each([
     [['\u095Bरा', '\u091C\u093Cरा', 'जरा', 'ज्वर']],
+    [['-6', '−6', '6', '60']],
+    [['12 cm', '12cm', '8 cm', '9 cm']],
+    [['root', 'ro\u200Bot', 'stem', 'leaf']],
     [['12 cm', ' 12  cm', '8 cm', '9 cm']],
   ])('%j repeat an option', options => {
     expect(getReason({ options })).toBe('repeated_option');
@@ -60,6 +64,12 @@ test.each([
   { stem: JSON.parse(String.raw`"Find \frac{1}{2} \times 8."`) },
   { stem: JSON.parse(String.raw`"Is 3 \neq 4?"`) },
   { stem: String.raw`Find \sqrt{16}.` },
+  { stem: JSON.parse(String.raw`"Is 3 \ne 4?"`) },
+  { stem: JSON.parse(String.raw`"Is 3 \notin A?"`) },
+  overrideLastOption(JSON.parse(String.raw`"\frac{1}{2}"`)),
+  { stem: 'Simplify:\n- 7 + 12' },
+  overrideLastStep('> means greater than'),
+  { stem: 'What is the place value of the bold digit in 4**7**,215?' },
   { stem: 'Solve $x + 1 = 4$.' },
   { stem: 'Find 2^{10}.' },
   { stem: 'Find x<sup>2</sup>.' },
@@ -92,6 +102,17 @@ test.each([
   overrideLastOption('Both A and C'),
   overrideLastOption('(a) and (b)'),
   overrideLastOption('Both of the above'),
+  overrideLastOption('A and C only'),
+  overrideLastOption('Both C and D.'),
+  overrideLastOption('Both (1) and (2)'),
+  overrideLastOption('(क) और (ख) दोनों'),
+  overrideLastStep('So (B) is correct'),
+  overrideLastStep('Answer: B'),
+  overrideLastStep('सही उत्तर (ख) है'),
+  { options: ['A: 8', 'B: 12', 'C: 15', 'D: 20'] },
+  { options: ['a. 8', 'b. 12', 'c. 15', 'd. 20'] },
+  { options: ['(1) 8', '(2) 12', '(3) 15', '(4) 20'] },
+  { options: ['(क) 8', '(ख) 12', '(ग) 15', '(घ) 20'] },
   overrideLastStep('So option B is correct.'),
   overrideLastStep('Hence, choice (c).'),
   overrideLastStep('The answer is B.'),
@@ -125,6 +146,10 @@ test.each([
       'C. N. R. Rao',
     ],
   },
+  { options: ['A. R. Rahman', 'B. R. Ambedkar', 'C. V. Raman', 'D. Gukesh'] },
+  { stem: 'Find the total cost:\n- 7 pens at ₹1\n- 5 pins at ₹1' },
+  overrideLastStep('So it is 12, while 25% would be 20.'),
+  overrideLastStep('Check: 12 ÷ 80 × 100 = 15.'),
   { stem: 'A lack of vitamin C causes which disease?' },
   { stem: 'Name the figure of speech in the following figure of speech quiz.' },
   { stem: 'What is the greatest 4-figure number?' },
@@ -160,6 +185,15 @@ test.each([
   { solution: 'It is 12.' },
 ])('%j does not have the layout of its format', overrides => {
   expect(getReason(overrides)).toBe('wrong_layout');
+});
+
+test.each([
+  'Together they make 15.',
+  '8 + 4 + 8 = **20**',
+  '8 + 4 = 12, so the answer is 15.',
+  'अतः उत्तर 15 है।',
+])('the last step "%s" contradicts the key 12', step => {
+  expect(getReason(overrideLastStep(step))).toBe('contradicted_key');
 });
 
 test('an item of a Hindi chapter must be in Hindi', () => {

@@ -10,8 +10,12 @@ const UNREADABLE_TEXT_RULES: Rule[] = [
     'a control character',
     /(?!\n)[\p{Cc}\p{Cs}\u202A-\u202E\u2066-\u2069\uFFFD]/u,
   ],
-  // "\neq" parses into a line break and "eq".
-  ['LaTeX', /\\|\neq\b|[\w)][\^_]\{/],
+  ['LaTeX', /\\|[\w)][\^_]\{|\w\}\{\w/],
+  // With one backslash, "\ne" and "\notin" parse into a line break and the rest.
+  [
+    'LaTeX',
+    /\n(?:eq|otin|[lg]eq|abla|parallel)\b|\n(?:e|eg|ot|mid)(?= [^=]|\d)/,
+  ],
   ['LaTeX', /(?<![\w$])\$[\w(][\w +\-=^()/.<>×]*(?<! )\$(?![\w$])/],
   ['a link or image', /\]\([^)\s]+\)|https?:\/\//],
 ];
@@ -28,11 +32,26 @@ const BLOCK_RULES: Rule[] = [
   ['a nested list', /^(?:> )? {2,}(?:-|\d+\.) /m],
 ];
 
+/** Signs that Markdown would turn into a bullet, a passage or a step. */
+const SIGN_RULES: Rule[] = [
+  [
+    'a minus sign that would show as a bullet',
+    /(?<!^- .*\n)^- (?:[\d(]|[a-z]\b(?! \p{L})).*$(?!\n- )/mu,
+  ],
+  ['a sign that would start a block', /^(?:\d+\.|-) (?:>|- |\d+[.)] )/m],
+  ['a sign that would start a block', /^> (?:means|stands for|denotes)\b/m],
+];
+
+/** A pair that the app shows in bold. It reads `**` in `2**3` and `x**2` as a power. */
+const BOLD_PATTERN =
+  /(?<!\d)(?!(?<=[a-z)])\*\*\d)\*\*(?:\S|\S.*?\S)\*\*(?!\*)/gi;
+
 const RULES_BY_KIND: Record<TextKind, Rule[]> = {
   plain: [...COMMON_RULES, ['a line break', /\n/], ['bold', /\*\*.+\*\*/]],
   rich: [
     ...COMMON_RULES,
     ...BLOCK_RULES,
+    ...SIGN_RULES,
     ['a heading', /^#{1,6} /m],
     ['a callout', /\[!\w+\]/],
   ],
@@ -76,6 +95,10 @@ export function findUnreadableText(text: string): string | null {
 export function findMarkupProblem(text: string, kind: TextKind): string | null {
   return (
     findViolation(RULES_BY_KIND[kind], text) ??
+    findViolation(
+      [['bold that would show as asterisks', /\*\*.+\*\*/]],
+      text.replace(BOLD_PATTERN, ''),
+    ) ??
     (findTables(text).every(isWellFormedTable) ? null : 'a malformed table')
   );
 }

@@ -1,14 +1,14 @@
-import { findDuplicates } from '../../find-duplicates.js';
-import { normalizeText } from '../hashing.js';
 import {
   containsDevanagari,
   itemSchema,
   type Item,
   type Language,
 } from '../item.js';
+import { findFigureReference } from './figure-references.js';
 import { findLayoutProblem } from './layout.js';
 import { findMarkupProblem, type TextKind } from './markup.js';
-import { findFigureReference, findOptionReference } from './references.js';
+import { findOptionReference } from './option-references.js';
+import { findContradictedKey, findRepeatedOption } from './option-values.js';
 
 function findUnsupportedMarkup(item: Item): string | null {
   const fields: [string, TextKind, string[]][] = [
@@ -28,10 +28,6 @@ function findUnsupportedMarkup(item: Item): string | null {
   return null;
 }
 
-function findRepeatedOption(item: Item): string | null {
-  return findDuplicates(item.options.map(normalizeText))[0] ?? null;
-}
-
 function findLanguageProblem(item: Item, language: Language): string | null {
   const isInHindi = [item.stem, item.solution].every(containsDevanagari);
   return language === 'Hindi' && !isInHindi
@@ -44,6 +40,7 @@ const CHECKS = [
   ['repeated_option', findRepeatedOption],
   ['figure_reference', findFigureReference],
   ['option_reference', findOptionReference],
+  ['contradicted_key', findContradictedKey],
   ['wrong_language', findLanguageProblem],
   ['wrong_layout', findLayoutProblem],
 ] as const;
