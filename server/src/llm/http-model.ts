@@ -1,9 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import {
-  buildRequestBody,
-  parseCompletion,
-  parseErrorResponse,
-} from './chat-completions.js';
+import { buildRequestBody } from './build-request.js';
 import type { ModelConfig } from './config.js';
 import {
   ModelError,
@@ -11,7 +7,9 @@ import {
   type ModelReply,
   type ModelRequest,
 } from './language-model.js';
+import { parseResponse } from './parse-response.js';
 
+const MAX_RESPONSE_BYTE_COUNT = 2_000_000;
 const MAX_ATTEMPT_COUNT = 3;
 const BASE_BACKOFF_MS = 500;
 
@@ -24,6 +22,22 @@ function isTransient(error: unknown): error is ModelError {
 
 function describeNetworkError(error: unknown): string {
   return String(error instanceof Error ? (error.cause ?? error.name) : error);
+}
+
+/** Returns null, and closes the connection, once the body exceeds `MAX_RESPONSE_BYTE_COUNT`. */
+async function readBody(
+  body: AsyncIterable<Uint8Array> | null,
+): Promise<string | null> {
+  const chunks: Uint8Array[] = [];
+  let byteCount = 0;
+  for await (const chunk of body ?? []) {
+    byteCount += chunk.length;
+    if (byteCount > MAX_RESPONSE_BYTE_COUNT) {
+      return null;
+    }
+    chunks.push(chunk);
+  }
+  return new TextDecoder().decode(Buffer.concat(chunks));
 }
 
 /** Resolves early if `signal` aborts. The next request then fails as a timeout. */
@@ -53,7 +67,7 @@ export function createHttpModel(
         body,
         signal,
       });
-      return { response, text: await response.text() };
+      return { response, text: await readBody(response.body) };
     } catch (error) {
       throw signal.aborted
         ? new ModelError('timeout', `No reply within ${request.timeoutMs} ms`)
@@ -72,10 +86,13 @@ export function createHttpModel(
     for (let attemptNumber = 1; ; attemptNumber++) {
       try {
         const { response, text } = await sendRequest(request, signal);
-        if (!response.ok) {
-          throw parseErrorResponse(response, text);
+        if (text === null) {
+          throw new ModelError(
+            'malformed_reply',
+            `The response exceeds ${MAX_RESPONSE_BYTE_COUNT} bytes`,
+          );
         }
-        return parseCompletion(text);
+        return parseResponse(response, text);
       } catch (error) {
         if (!isTransient(error) || attemptNumber === MAX_ATTEMPT_COUNT) {
           throw error;

@@ -57,8 +57,9 @@ export class ModelError extends Error {
     return ['quota_exhausted', 'request_rejected'].includes(this.kind);
   }
 
+  /** Any other failure has outlasted the client's retries, so the model is down. */
   get logLevel(): 'error' | 'warn' {
-    return this.needsOperator ? 'error' : 'warn';
+    return this.isCausedByReply ? 'warn' : 'error';
   }
 }
 

@@ -3,10 +3,55 @@ import { ModelError } from './language-model.js';
 
 const BACKSLASH_PATTERN = /\\(["\\/bfnrt]|u[\da-fA-F]{4})?/g;
 
-/** Skips inline reasoning, whose opening tag some models omit, and any code fence or prose. */
-function extractJsonObject(text: string): string {
-  const answer = text.split('</think>').at(-1) ?? '';
-  return answer.slice(answer.indexOf('{'), answer.lastIndexOf('}') + 1);
+const OBJECT_START_PATTERN = /\{\s*"\w+"\s*:/;
+const STRING_OR_BRACE_PATTERN = /"[^"\\]*(?:\\.[^"\\]*)*"|[{}]/gs;
+/** Bounds the work on a reply that opens many objects and closes none. */
+const MAX_OBJECT_COUNT = 20;
+
+export function parseJsonOrNull(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
+}
+
+/** Returns `text` up to the brace that closes its first one, or null if none does. */
+function sliceObject(text: string): string | null {
+  let depth = 0;
+  for (const { 0: token, index } of text.matchAll(STRING_OR_BRACE_PATTERN)) {
+    depth += Number(token === '{') - Number(token === '}');
+    if (depth === 0) {
+      return text.slice(0, index + 1);
+    }
+  }
+  return null;
+}
+
+/** Returns the outermost objects in `text`, without the prose or code fences around them. */
+function listObjects(text: string): string[] {
+  const objects: string[] = [];
+  let remainder = text;
+  for (let objectCount = 0; objectCount < MAX_OBJECT_COUNT; objectCount++) {
+    const startIndex = remainder.search(OBJECT_START_PATTERN);
+    if (startIndex === -1) {
+      break;
+    }
+    const object = sliceObject(remainder.slice(startIndex)) ?? '{';
+    objects.push(object);
+    remainder = remainder.slice(startIndex + object.length);
+  }
+  return objects;
+}
+
+/** Skips inline reasoning, whose opening tag some models omit. */
+function removeReasoning(text: string): string {
+  return text.split('</think>').at(-1) ?? '';
+}
+
+/** Whether the model answered in words, and did not begin the requested JSON. */
+export function isProse(text: string): boolean {
+  return !removeReasoning(text).includes('{');
 }
 
 /**
@@ -19,17 +64,19 @@ function escapeStrayBackslashes(json: string): string {
   );
 }
 
-/** Throws a `ModelError` unless `text` holds a JSON object that matches `schema`. */
+/** Returns the last JSON object in `text` that matches `schema`, or throws a `ModelError`. */
 export function parseReply<T>(text: string, schema: z.ZodType<T>): T {
-  try {
-    return schema.parse(
-      JSON.parse(escapeStrayBackslashes(extractJsonObject(text))),
-    );
-  } catch {
-    // The cause is left out because it quotes the reply, which may quote a child.
+  const result = listObjects(removeReasoning(text))
+    .map(json =>
+      schema.safeParse(parseJsonOrNull(escapeStrayBackslashes(json))),
+    )
+    .findLast(({ success }) => success);
+  if (!result?.success) {
+    // The schema's issues are left out because they may quote a child.
     throw new ModelError(
       'malformed_reply',
       `The reply (${text.length} characters) is not JSON of the requested schema`,
     );
   }
+  return result.data;
 }

@@ -1,10 +1,13 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import { json } from 'node:stream/consumers';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { z } from 'zod';
-import { modelConfigSchema } from '../../src/llm/config.js';
 import { createHttpModel } from '../../src/llm/http-model.js';
+import {
+  REFUSALS,
+  respondWith,
+  respondWithChoice,
+  respondWithContent,
+  startStub,
+} from '../support/model-stub.js';
 
 const REQUEST = {
   purpose: 'tutor',
@@ -14,47 +17,7 @@ const REQUEST = {
   timeoutMs: 30_000,
 };
 
-function respondWith(status, body, headers = {}) {
-  return response =>
-    response
-      .writeHead(status, headers)
-      .end(typeof body === 'string' ? body : JSON.stringify(body));
-}
-
-const respondWithChoice = (choice, fields = {}) =>
-  respondWith(200, { choices: [choice], ...fields });
-const SUCCESS = respondWithChoice({
-  finish_reason: 'stop',
-  message: { content: 'Hello' },
-});
-
-/** Serves `handlers` in order, the last one repeatedly. Retry delays are recorded, not waited. */
-async function startStub(handlers, settings = {}) {
-  const requests = [];
-  const delays = [];
-  const server = createServer(async (request, response) => {
-    const { url, headers } = request;
-    const requestCount = requests.push({
-      url,
-      headers,
-      body: await json(request),
-    });
-    (handlers[requestCount - 1] ?? handlers.at(-1))(response);
-  }).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  onTestFinished(() => {
-    server.closeAllConnections();
-    server.close();
-  });
-  const config = modelConfigSchema.parse({
-    LLM_BASE_URL: `http://127.0.0.1:${server.address().port}/v1/`,
-    LLM_MODEL: 'stub-model',
-    LLM_API_KEY: 'stub-key',
-    ...settings,
-  });
-  const model = createHttpModel(config, async delayMs => delays.push(delayMs));
-  return { config, model, requests, delays };
-}
+const SUCCESS = respondWithContent('Hello');
 
 describe('the request', () => {
   test('follows the chat completions protocol, with a strict schema and no temperature', async () => {
@@ -141,20 +104,16 @@ test.each([
     }),
   ],
   ['truncated', respondWithChoice({ finish_reason: 'length' })],
+  ...REFUSALS.map(([, handler]) => ['refused', handler]),
   [
-    'refused',
-    respondWithChoice({
-      finish_reason: 'content_filter',
-      message: { content: null },
+    'malformed_reply',
+    respondWith(400, {
+      error: { type: 'invalid_request_error', code: 'json_validate_failed' },
     }),
   ],
-  [
-    'refused',
-    respondWithChoice({
-      finish_reason: 'stop',
-      message: { content: null, refusal: 'No.' },
-    }),
-  ],
+  ['quota_exhausted', respondWith(402, { error: { code: 402 } })],
+  ['quota_exhausted', respondWith(200, { error: { code: 402 } })],
+  ['request_rejected', respondWith(403, { error: { code: 403 } })],
   [
     'malformed_reply',
     respondWithChoice({ finish_reason: 'stop', message: { content: '' } }),
@@ -176,6 +135,30 @@ test.each([
   expect(requests).toHaveLength(1);
 });
 
+test('content in chunks is joined, without the reasoning', async () => {
+  const { model } = await startStub([
+    respondWithContent([
+      { type: 'thinking', thinking: [{ type: 'text', text: 'Hmm' }] },
+      { type: 'text', text: 'Hel' },
+      { type: 'text', text: 'lo' },
+    ]),
+  ]);
+  expect((await model.complete(REQUEST)).text).toBe('Hello');
+});
+
+test('an endless response is cut off at the stated size', async () => {
+  const { model } = await startStub([
+    response => {
+      const writeChunk = () => response.write(' '.repeat(100_000));
+      response.on('drain', writeChunk);
+      writeChunk();
+    },
+  ]);
+  await expect(model.complete(REQUEST)).rejects.toThrow(
+    'exceeds 2000000 bytes',
+  );
+});
+
 test("an error does not quote the provider's message", async () => {
   const error = { code: 'invalid_api_key', message: 'Wrong key: stub-key' };
   const { model } = await startStub([respondWith(401, { error })]);
@@ -189,6 +172,22 @@ describe('retries', () => {
     ['429', respondWith(429, { error: { type: 'rate_limit_error' } })],
     ['503', respondWith(503, 'Service Unavailable')],
     ['529', respondWith(529, { error: { type: 'overloaded_error' } })],
+    [
+      '402 with Retry-After',
+      respondWith(402, { error: { code: 402 } }, { 'retry-after': '2' }),
+    ],
+    ['an error inside a 200', respondWith(200, { error: { code: 502 } })],
+    [
+      'an error string inside a 200',
+      respondWith(200, { error: 'Model is loading' }),
+    ],
+    [
+      'finish_reason error',
+      respondWithChoice({
+        finish_reason: 'error',
+        message: { content: '{"te' },
+      }),
+    ],
     ['a dropped connection', response => response.destroy()],
   ])('succeed after %s', async (_name, handler) => {
     const { model } = await startStub([handler, SUCCESS]);

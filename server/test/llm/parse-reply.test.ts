@@ -8,6 +8,9 @@ const JSON_TEXT = '{"text": "Hello"}';
 
 test.each([
   JSON_TEXT,
+  `For the set {1, 2}, in the form {"text": "..."}:\n${JSON_TEXT}`,
+  `It starts with {" and goes on:\n${JSON_TEXT}`,
+  `${JSON_TEXT}\nNote that {a, b} is a set, and {"size": 2} its size.`,
   `\`\`\`json\n${JSON_TEXT}\n\`\`\``,
   `Here it is:\n\n\`\`\`\n${JSON_TEXT}\n\`\`\`\nI hope that helps.`,
   `<think>Perhaps {"text": "Hi"}?</think>\n${JSON_TEXT}`,
