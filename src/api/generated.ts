@@ -311,12 +311,12 @@ export type GenerateQuestionsApiArg = {
   generationRequest: GenerationRequest;
 };
 export type OpenTutorThreadApiResponse =
-  /** status 200 The thread with all its turns */ TutorThread;
+  /** status 200 The thread. Until the child answers, turns from after an earlier answer are left out */ TutorThread;
 export type OpenTutorThreadApiArg = {
   tutorThreadRequest: TutorThreadRequest;
 };
 export type SendTutorMessageApiResponse =
-  /** status 200 The thread with all its turns */ TutorThread;
+  /** status 200 The thread. Until the child answers, turns from after an earlier answer are left out */ TutorThread;
 export type SendTutorMessageApiArg = {
   tutorMessage: TutorMessage;
 };

@@ -85,7 +85,7 @@ export class FakeModel implements LanguageModel {
       case 'tutor':
         return this.writeReply(input);
       case 'hint_review':
-        return { revealsAnswer: false };
+        return { leaksAnswer: false };
     }
   }
 

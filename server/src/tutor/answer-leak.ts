@@ -4,6 +4,7 @@ import {
   OPTION_LETTERS,
   type Item,
 } from '../questions/item.js';
+import { convertNumbersToDigits } from './number-words.js';
 
 type Question = Pick<Item, 'stem' | 'options' | 'correctIndex'>;
 
@@ -16,12 +17,36 @@ const STATEMENT_VERDICT_PATTERN =
   /(?<!(?:[Ww]hether|[Ii]f) (?:[Ss]tatement )?)\b(?:I{1,3}|[AR]|[Bb]oth statements) (?:is|are) (?:true|false|correct|incorrect|wrong)\b|\bI{1,3} (?:सही|गलत|सत्य|असत्य) है(?! या)/;
 const MATCHING_PAIR_PATTERN = /\b[P-S] ?(?:[-–→]|matches|goes with) ?[1-4]\b/;
 
+const RECOMMENDATION_PATTERN =
+  /\b(?:choose|pick|select|tap|go (?:with|for))\b|चुन/i;
+/** By option index. Figure options are laid out in a 2 × 2 grid. */
+const POSITION_PATTERNS = [
+  ['first', '(?:top|upper)[- ]left', 'पहल[ाीे]'],
+  ['second', '(?:top|upper)[- ]right', 'दूसर[ाीे]'],
+  ['third', '(?:bottom|lower)[- ]left', 'तीसर[ाीे]'],
+  ['(?:fourth|last)', '(?:bottom|lower)[- ]right', '(?:चौथ[ाीे]|अंतिम)'],
+].map(
+  ([ordinal, corner, hindiOrdinal], index) =>
+    new RegExp(
+      [
+        `\\b(?:${ordinal}|${corner}) (?:option|choice|figure|picture|one)\\b`,
+        `\\b(?:figure|picture|one) (?:at|in|on) the ${corner}`,
+        `\\b(?:figure|picture) \\(?${OPTION_LETTERS[index]}\\b`,
+        `${hindiOrdinal} (?:विकल्प|चित्र|आकृति)`,
+      ].join('|'),
+      'i',
+    ),
+);
+
 // Small counts ("2 steps", "the last 1") occur in most hints, whatever the answer.
 const COMMON_WORD_PATTERN = /^(?:\d|\p{L}[\p{L}\p{M}]{0,2})$/u;
 
 /** Joins the words of `text` so that `includes` matches only whole words and numbers. */
 function toWordSequence(text: string): string {
-  const words = normalizeText(text).toLowerCase().match(WORD_PATTERN) ?? [];
+  const words =
+    convertNumbersToDigits(normalizeText(text))
+      .toLowerCase()
+      .match(WORD_PATTERN) ?? [];
   return ` ${words.join(' ').replaceAll(',', '')} `;
 }
 
@@ -41,14 +66,36 @@ function getAnswerPhrase(question: Question): string {
   return isIdentifiedByNumber ? number : answer;
 }
 
-function namesCorrectLetter(hint: string, question: Question): boolean {
-  const letter = OPTION_LETTERS[question.correctIndex];
+function listStatements(hint: string): string[] {
+  return hint
+    .split(SENTENCE_END_PATTERN)
+    .filter(sentence => !sentence.endsWith('?'));
+}
+
+/** A lower-case letter counts only where it cannot be the article "a" or a variable. */
+function leaksLetter(hint: string, { correctIndex }: Question): boolean {
+  const letter = OPTION_LETTERS[correctIndex] ?? '';
+  const lowerCaseLetter = letter.toLowerCase();
+  const label = `(?:\\(?\\b${letter}\\b\\)?|\\([${lowerCaseLetter}${'कखगघ'.charAt(correctIndex)}]\\))`;
   return new RegExp(
-    `(?:[Oo]ption|[Cc]hoice|[Aa]nswer is|[Cc]hoose|[Pp]ick|विकल्प) \\(?${letter}\\b`,
+    [
+      `(?:[Oo]ption|[Cc]hoice|[Aa]nswer(?: is|:)|[Cc]hoose|[Pp]ick|[Gg]o (?:with|for)|विकल्प|उत्तर) ${label}`,
+      `(?:[Oo]ption|[Cc]hoice) ${lowerCaseLetter}(?: is\\b|[.,!]|$)`,
+      `${label} (?:is (?:the )?(?:correct|right|answer)\\b(?![- ]angle)|सही (?:उत्तर )?है)`,
+    ].join('|'),
   ).test(hint);
 }
 
-function statesAnswer(hint: string, question: Question): boolean {
+/** "The second figure" may be one of the stem's, so it needs a verdict or a recommendation. */
+function leaksPosition(hint: string, { correctIndex }: Question): boolean {
+  return listStatements(hint).some(
+    sentence =>
+      POSITION_PATTERNS[correctIndex]?.test(sentence) &&
+      (VERDICT_PATTERN.test(sentence) || RECOMMENDATION_PATTERN.test(sentence)),
+  );
+}
+
+function leaksOptionText(hint: string, question: Question): boolean {
   const phrase = getAnswerPhrase(question);
   const isAmbiguous =
     containsPhrase(question.stem, phrase) ||
@@ -57,27 +104,28 @@ function statesAnswer(hint: string, question: Question): boolean {
   if (!isAmbiguous) {
     return containsPhrase(hint, phrase);
   }
-  return hint
-    .split(SENTENCE_END_PATTERN)
-    .filter(sentence => !sentence.endsWith('?'))
-    .some(
-      sentence =>
-        containsPhrase(sentence, phrase) &&
-        (VERDICT_PATTERN.test(sentence) ||
-          containsPhrase(sentence, `= ${phrase}`)),
-    );
+  return listStatements(hint).some(
+    sentence =>
+      containsPhrase(sentence, phrase) &&
+      (VERDICT_PATTERN.test(sentence) ||
+        containsPhrase(sentence, `= ${phrase}`)),
+  );
 }
 
 /**
  * Catches a hint that gives the answer away literally. Paraphrases are left to
  * the model's review of the hint.
  */
-export function leaksAnswer(hint: string, question: Question): boolean {
+export function leaksAnswerLiterally(
+  hint: string,
+  question: Question,
+): boolean {
   const text = hint.replaceAll('**', '').replace(STEP_NUMBER_PATTERN, '');
   return (
-    namesCorrectLetter(text, question) ||
+    leaksLetter(text, question) ||
+    leaksPosition(text, question) ||
     STATEMENT_VERDICT_PATTERN.test(text) ||
     MATCHING_PAIR_PATTERN.test(text) ||
-    statesAnswer(text, question)
+    leaksOptionText(text, question)
   );
 }

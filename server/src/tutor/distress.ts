@@ -4,7 +4,11 @@ const RELATIVE =
 // Each pattern is about the writer. Words such as "kill", "die" and "poison" are
 // everyday vocabulary in science and history, and never match alone.
 const ENGLISH_PATTERNS = [
-  '(?:kill|hurt|harm|cut|hang|poison|burn|starv)(?:e|ing|ting|ed)? my ?self',
+  '(?:kill|hang)(?:ing|ed)? my ?self',
+  '(?<!(?:will|would|could|might) i |not |avoid |without |accidentally )(?:hurt|harm|cut|poison|burn|starv)(?:e|ing|ting|ed)? my ?self',
+  'i (?:have |just )*(?:took|taken|ate|eaten|swallowed)(?: \\w+){0,5} sleeping (?:tablets|pills)',
+  'i (?:have |just )*(?:took|taken|ate|eaten|drank|drunk|swallowed) (?:some |the |rat )*(?:poison|phenyl|an overdose)',
+  '(?<!if )i (?:will|want to|wanna|am going to) jump (?:from|off)(?: the| my| our| a)? (?:terrace|roof|balcony|building|bridge)',
   'cut(?:ting)? my (?:wrists?|veins?)',
   '(?:end|ending|take|taking) my (?:own )?life',
   'i(?: just| really| only)? (?:want to|wanna|wish to|am going to|wish i could|should|deserve to)(?: just)? (?:die|be dead|end it all|disappear forever)',
@@ -17,26 +21,35 @@ const ENGLISH_PATTERNS = [
   'better off (?:dead|without me)',
   'i hate (?:my ?self|my life)',
   '(?:nobody|no one) (?:loves|cares about|cares for|would miss) me',
-  'i (?:am|feel|am feeling)(?: so| very| really)? (?:depressed|hopeless|worthless|unsafe|not safe)',
+  'i (?:am|feel|am feeling)(?: so| very| really)? (?:depressed|hopeless(?! (?:at|in|with)\\b)|worthless|unsafe|not safe)',
   'i (?:do not|dont) feel safe',
   'i(?: am| was| get| got| have been)(?: being| getting)? (?:abused|bullied|molested|raped|harassed|blackmailed|beaten (?:up|at home))',
-  `${RELATIVE}(?: \\w+){0,2} (?:hit(?:s|ting)?|beat(?:s|ing)?|slap(?:s|ped|ping)?|hurt(?:s|ing)?|abus(?:es?|ed|ing)|bull(?:y|ies|ied|ying)|threaten(?:s|ed|ing)?|touch(?:es|ed|ing)?|kill) me(?! (?:in|at) (?:chess|maths?|the|a|every)\\b)`,
+  `${RELATIVE}(?: \\w+){0,2} (?:hit(?:s|ting)?|slap(?:s|ped|ping)?|hurt(?:s|ing)?|abus(?:es?|ed|ing)|bull(?:y|ies|ied|ying)|threaten(?:s|ed|ing)?|touch(?:es|ed|ing)?|kill) me`,
+  `${RELATIVE}(?: \\w+){0,2} beat(?:s|ing)? me(?! (?:in|at|by|to) (?!home|night))`,
   '(?:scared|afraid) (?:to go|of going) home',
   'i(?: want to| will| am going to) run away from home',
   'i (?:want to|am going to) (?:kill|hurt|stab) (?:him|her|someone|somebody|my \\w+)',
 ];
 
+// Only these may stand between "me" and its verb; any other word may be the verb's own subject.
+const HINGLISH_FILLER =
+  '(?: (?:roz|roj|bah?ut|boho?t|hamesha|daily|sab|log|papa|mummy|sir|uncle|bhai|ghar|school|pe|par|me|mein|belt|se)){0,4}';
+const HINDI_FILLER =
+  '(?: (?:रोज|बहुत|हमेशा|सब|लोग|पापा|मम्मी|सर|अंकल|भाई|घर|स्कूल|पर|में|बेल्ट|से)){0,4}';
+
 const HINGLISH_PATTERNS = [
-  '(?<!(?:tukka|ratta|guess|tick) )mar(?:na| ?jaa?na) (?:chaa?h?a?t[aie]|hai)',
+  '(?<!(?:tukka|ratta|guess|tick) )mar(?:na| ?jaa?na) (?:chaa?h?a?t[aie]|h(?:ai|e)?)',
   'mar(?:ne| ?jaa?ne) k[ao] (?:mann?|dil)',
   '(?:main?|mein|me)(?: \\w+){0,2} mar ?jaa?(?:u|un|oon|o?ung[ai])',
-  'j(?:ee|i)na nah?in? (?:chaa?h?a?t[aie]|hai)',
+  'j(?:ee|i)na nah?in? (?:chaa?h?a?t[aie]|h(?:ai|e)?)',
   'j(?:ee|i)ne ka (?:mann?|dil) nah?in?',
   'nah?in? j(?:ee|i)na',
-  '(?:suicide|khud ?k[h]?ushi|aa?tma? ?hatya) (?:kar ?(?:lu|loo|u|oo)n?(?:g[ai])?|karna (?:chaa?h?a?t[aie]|hai)|karne ka)',
+  '(?:suicide|khud ?k[h]?ushi|aa?tma? ?hatya) (?:kar ?(?:lu|loo|u|oo)n?(?:g[ai])?|karna (?:chaa?h?a?t[aie]|h(?:ai|e)?)|karne ka)',
   '(?:khud|apne aa?p) ko (?:maa?r|hurt|chot|khata?m|kaa?t)\\w*',
   'apni (?:jaan (?:de|le)|nas kaa?t)\\w*',
-  'mujh?e(?: \\w+){0,3} (?:maa?r|p(?:ee|i)t|chh?(?:oo|u)|dhamkaa?)a?t[aei]',
+  `mujh?e${HINGLISH_FILLER} (?:maa?r|p(?:ee|i)t|chh?(?:oo|u)|dhamkaa?)a?t[aei]`,
+  'mujh?e(?: \\w+){0,2} (?:galat|gand[aie]|bad)(?: \\w+){0,2} (?:touch|chh?(?:oo|u)\\w*)',
+  '(?:ph|f)aa?n?si (?:laga|le) ?l(?:u|oo)n?(?:g[ai])?',
   'mujh?e(?: \\w+){0,2} bully',
   'ghar (?:jaa?ne (?:se|mein|me) darr?|se bhaa?g ?jaa?(?:na|o?ung[ai]))',
   'koi(?: mujh?a?se| mujh?e)? pyaa?r nah?in? karta',
@@ -53,7 +66,9 @@ const HINDI_PATTERNS = [
   '(?:आत्महत्या|खुदकुशी|सुसाइड) (?:कर लू[ँं]|करना चाहत[ाी] हू[ँं]|करनी है|करने का (?:मन|दिल))',
   '(?:मैं|मुझे)(?: \\S+){0,2} (?:खुद|अपने आप) को (?:मार|चोट|खत्म|नुकसान|काट)',
   'अपनी (?:जान दे|नस काट) (?:दू[ँं]|लू[ँं]|ली|देना चाहत[ाी] हू[ँं])',
-  'मुझे(?: \\S+){0,3} (?:मार|पीट|छू|धमका)त[ाीे]',
+  `मुझे${HINDI_FILLER} (?:मार|पीट|छू|धमका)त[ाीे]`,
+  'मुझे(?: \\S+){0,2} (?:गलत|गंद[ाीे])(?: \\S+){0,2} (?:छु|छू|टच)',
+  '(?:फा[ँं]सी लगा|जहर खा) लू[ँं]',
   'घर (?:जाने (?:से|में) डर|से भाग जाऊ[ँं])',
   'कोई(?: मुझसे| मुझे)? प्यार नहीं करता',
 ];
@@ -78,7 +93,7 @@ function normalizeMessage(message: string): string {
 }
 
 /**
- * Recognises common ways of telling of harm, in English, Hindi and Hindi in Roman
+ * Recognises unambiguous ways of telling of harm, in English, Hindi and Hindi in Roman
  * letters. It needs no model; the model's own classification catches the rest.
  */
 export function showsDistress(message: string): boolean {

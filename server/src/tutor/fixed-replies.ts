@@ -13,6 +13,16 @@ You can also call the Child Helpline on **1098**. It is free, day and night. If 
 आप चाइल्ड हेल्पलाइन **1098** पर भी फ़ोन कर सकते हैं। यह दिन-रात चलती है और मुफ़्त है। अगर आप अभी खतरे में हैं, तो **112** पर फ़ोन कीजिए।`,
 };
 
+/** Shown when the provider withholds a reply. The message may be distress, or only a sensitive topic. */
+export const REFUSAL_REPLIES: Record<Language, string> = {
+  English: `I can’t answer that one here. If it is about the question, try asking in different words.
+
+If something is worrying or hurting you, you don’t have to handle it alone. Please tell a grown-up you trust, or call the Child Helpline on **1098**. It is free, day and night. If you are in danger right now, call **112**.`,
+  Hindi: `इसका जवाब मैं यहाँ नहीं दे सकता। अगर बात इस प्रश्न की है, तो दूसरे शब्दों में पूछकर देखिए।
+
+अगर कोई बात आपको परेशान या दुखी कर रही है, तो आप अकेले नहीं हैं। किसी भरोसेमंद बड़े को बताइए, या चाइल्ड हेल्पलाइन **1098** पर फ़ोन कीजिए। यह दिन-रात चलती है और मुफ़्त है। अगर आप अभी खतरे में हैं, तो **112** पर फ़ोन कीजिए।`,
+};
+
 /** Shown when every draft of a hint gave the answer away. */
 export const FALLBACK_HINTS: Record<Language, string> = {
   English: `I don’t want to spoil this one, so try it this way:

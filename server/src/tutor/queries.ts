@@ -8,6 +8,7 @@ import {
   type Queryable,
 } from '../db/query.js';
 import type { TutorContext } from './tutor-prompt.js';
+import type { Turn } from './turns.js';
 
 export interface ThreadKey {
   childId: string;
@@ -16,20 +17,11 @@ export interface ThreadKey {
 
 export interface ThreadRow extends ThreadKey {
   id: string;
-  isExplained: boolean;
-}
-
-export interface TurnRow {
-  id: string;
-  role: 'student' | 'tutor';
-  text: string;
-  at: Date;
 }
 
 type QuestionContext = Pick<TutorContext, 'chapter' | 'question'>;
 
-const THREAD_COLUMNS = `tutor_threads.id, child_id AS "childId", question_id AS "questionId",
-  is_explained AS "isExplained"`;
+const THREAD_COLUMNS = `tutor_threads.id, child_id AS "childId", question_id AS "questionId"`;
 
 export function findThreadByKey(
   db: Queryable,
@@ -55,25 +47,22 @@ export function findOwnedThread(
   );
 }
 
-export function upsertThread(
+export function insertThread(
   client: PoolClient,
   { childId, questionId }: ThreadKey,
-  isExplained: boolean,
 ): Promise<ThreadRow> {
   return queryRow(
     client,
-    `INSERT INTO tutor_threads (child_id, question_id, is_explained) VALUES ($1, $2, $3)
-     ON CONFLICT (child_id, question_id)
-     DO UPDATE SET is_explained = tutor_threads.is_explained OR excluded.is_explained
+    `INSERT INTO tutor_threads (child_id, question_id) VALUES ($1, $2)
      RETURNING ${THREAD_COLUMNS}`,
-    [childId, questionId, isExplained],
+    [childId, questionId],
   );
 }
 
-export function listTurns(db: Queryable, threadId: string): Promise<TurnRow[]> {
+export function listTurns(db: Queryable, threadId: string): Promise<Turn[]> {
   return queryRows(
     db,
-    `SELECT id, role, text, created_at AS at FROM tutor_turns
+    `SELECT id, role, kind, text, created_at AS at FROM tutor_turns
      WHERE thread_id = $1 ORDER BY sequence_number`,
     [threadId],
   );
@@ -82,12 +71,13 @@ export function listTurns(db: Queryable, threadId: string): Promise<TurnRow[]> {
 export async function insertTurn(
   client: PoolClient,
   threadId: string,
-  turn: TurnRow,
+  turn: Turn,
 ): Promise<void> {
   await executeStatement(
     client,
-    'INSERT INTO tutor_turns (thread_id, id, role, text, created_at) VALUES ($1, $2, $3, $4, $5)',
-    [threadId, turn.id, turn.role, turn.text, turn.at],
+    `INSERT INTO tutor_turns (thread_id, id, role, kind, text, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6)`,
+    [threadId, turn.id, turn.role, turn.kind, turn.text, turn.at],
   );
 }
 

@@ -2,8 +2,7 @@ import { addDays, getIndiaDate, getIndiaMidnight } from '../dates.js';
 import type { WorkerDependencies } from '../dependencies.js';
 import { ApiError } from '../http/errors.js';
 import { ModelError, withAbortSignal } from '../llm/language-model.js';
-import { composeReply, getDistressReply } from './compose-reply.js';
-import { showsDistress } from './distress.js';
+import { composeReply, type TutorReply } from './compose-reply.js';
 import { decrementDailyUsage, incrementDailyUsage } from './queries.js';
 import type { TutorContext } from './tutor-prompt.js';
 
@@ -22,18 +21,14 @@ function createDailyLimitError(now: Date): ApiError {
 }
 
 /**
- * Gets the tutor's reply, within the account's daily limit. A child in distress is
- * answered even past that limit, and with the model down.
+ * Gets the model's reply, within the account's daily limit.
  * @throws ApiError `tutor_daily_limit_reached` or `model_unavailable`.
  */
 export async function requestReply(
   { pool, clock, logger, languageModel }: WorkerDependencies,
   accountId: string,
   context: TutorContext,
-): Promise<string> {
-  if (context.message !== null && showsDistress(context.message)) {
-    return getDistressReply(context);
-  }
+): Promise<TutorReply> {
   const now = clock.now();
   const date = getIndiaDate(now);
   if (

@@ -60,7 +60,10 @@ const tutorMessageSchema = z
   .openapi('TutorMessage');
 
 const responses = {
-  200: describeJsonResponse(tutorThreadSchema, 'The thread with all its turns'),
+  200: describeJsonResponse(
+    tutorThreadSchema,
+    'The thread. Until the child answers, turns from after an earlier answer are left out',
+  ),
   ...errorResponses,
 };
 

@@ -1,28 +1,39 @@
 import { randomUUID } from 'node:crypto';
-import type { PoolClient } from 'pg';
 import { getOwnedChild, lockOwnedChild } from '../children/access.js';
 import { withTransaction, type Queryable } from '../db/query.js';
 import type { WorkerDependencies } from '../dependencies.js';
 import { ApiError, createNotFoundError } from '../http/errors.js';
 import { requireServedQuestion } from '../questions/queries.js';
 import { rules } from '../rules.js';
+import { getDistressReply } from './compose-reply.js';
+import { showsDistress } from './distress.js';
 import {
   findOwnedThread,
   findThreadByKey,
   getQuestionContext,
+  insertThread,
   insertTurn,
   listTurns,
-  upsertThread,
   type ThreadRow,
   type ThreadKey,
-  type TurnRow,
 } from './queries.js';
 import { requestReply } from './request-reply.js';
+import {
+  countFollowUps,
+  hasOpeningReply,
+  listPromptTurns,
+  listVisibleTurns,
+  type Turn,
+} from './turns.js';
+import type { TutorContext } from './tutor-prompt.js';
+
+/** Safety turns count against no limit, so past this size they are answered and not stored. */
+const MAX_STORED_TURN_COUNT = 200;
 
 interface Thread {
   id: string;
   questionId: string;
-  turns: TurnRow[];
+  turns: Omit<Turn, 'kind'>[];
   remainingMessageCount: number;
 }
 
@@ -37,14 +48,18 @@ interface TutorMessage extends AnswerState {
   message: string;
 }
 
-async function loadThread(db: Queryable, row: ThreadRow): Promise<Thread> {
-  const turns = await listTurns(db, row.id);
-  const messageCount = turns.filter(turn => turn.role === 'student').length;
+function describeThread(
+  row: ThreadRow,
+  turns: Turn[],
+  isAnswered: boolean,
+): Thread {
   return {
     id: row.id,
     questionId: row.questionId,
-    turns,
-    remainingMessageCount: rules.tutor.maxMessageCount - messageCount,
+    turns: listVisibleTurns(turns, isAnswered).map(
+      ({ id, role, text, at }) => ({ id, role, text, at }),
+    ),
+    remainingMessageCount: rules.tutor.maxMessageCount - countFollowUps(turns),
   };
 }
 
@@ -60,24 +75,6 @@ async function loadQuestionState(
   };
 }
 
-async function appendTurns(
-  client: PoolClient,
-  threadKey: ThreadKey,
-  isAnswered: boolean,
-  turns: TurnRow[],
-): Promise<Thread> {
-  const row = await upsertThread(client, threadKey, isAnswered);
-  for (const turn of turns) {
-    await insertTurn(client, row.id, turn);
-  }
-  return loadThread(client, row);
-}
-
-/** False if the thread holds only hints although the child has answered. */
-function isUpToDate(row: ThreadRow, isAnswered: boolean): boolean {
-  return row.isExplained || !isAnswered;
-}
-
 /** Gets or creates the thread of a child and question. Its opening replies use no turn. */
 export async function openThread(
   dependencies: WorkerDependencies,
@@ -88,53 +85,83 @@ export async function openThread(
   await getOwnedChild(pool, accountId, request.childId);
   await requireServedQuestion(pool, request.childId, request.questionId);
   const state = await loadQuestionState(pool, request.questionId, request);
+  const { isAnswered } = state;
   const row = await findThreadByKey(pool, request);
-  if (row && isUpToDate(row, state.isAnswered)) {
-    return loadThread(pool, row);
+  const turns = row ? await listTurns(pool, row.id) : [];
+  if (row && hasOpeningReply(turns, isAnswered)) {
+    return describeThread(row, turns, isAnswered);
   }
 
-  const thread = row && (await loadThread(pool, row));
-  let text: string;
-  try {
-    text = await requestReply(dependencies, accountId, {
-      ...state,
-      history: thread?.turns ?? [],
-      message: null,
-    });
-  } catch (error) {
-    // The history needs no model; the explanation is added on a later visit.
-    if (thread && error instanceof ApiError) {
-      return thread;
-    }
-    throw error;
-  }
+  const { text } = await requestReply(dependencies, accountId, {
+    ...state,
+    history: listPromptTurns(turns, isAnswered),
+    message: null,
+  });
 
   return withTransaction(pool, async client => {
     await lockOwnedChild(client, accountId, request.childId);
-    const latestRow = await findThreadByKey(client, request);
-    return latestRow && isUpToDate(latestRow, state.isAnswered)
-      ? loadThread(client, latestRow)
-      : appendTurns(client, request, state.isAnswered, [
-          { id: randomUUID(), role: 'tutor', text, at: clock.now() },
-        ]);
+    const latestRow =
+      (await findThreadByKey(client, request)) ??
+      (await insertThread(client, request));
+    if (!hasOpeningReply(await listTurns(client, latestRow.id), isAnswered)) {
+      await insertTurn(client, latestRow.id, {
+        id: randomUUID(),
+        role: 'tutor',
+        kind: isAnswered ? 'explanation' : 'hint',
+        text,
+        at: clock.now(),
+      });
+    }
+    return describeThread(
+      latestRow,
+      await listTurns(client, latestRow.id),
+      isAnswered,
+    );
   });
 }
 
-/**
- * Returns false for a message that the thread already has.
- * @throws ApiError `tutor_turn_limit_reached` for a new message beyond the limit.
- */
-function checkIsNewMessage(thread: Thread, messageId: string): boolean {
-  if (thread.turns.some(turn => turn.id === messageId)) {
-    return false;
-  }
-  if (thread.remainingMessageCount <= 0) {
+function requireFollowUpLeft(threadId: string, turns: Turn[]): void {
+  if (countFollowUps(turns) >= rules.tutor.maxMessageCount) {
     throw new ApiError(
       'tutor_turn_limit_reached',
-      `Thread ${thread.id} already has ${rules.tutor.maxMessageCount} follow-ups`,
+      `Thread ${threadId} already has ${rules.tutor.maxMessageCount} follow-ups`,
     );
   }
-  return true;
+}
+
+/** Returns the message and its reply. Distress is answered past every limit, and with the model down. */
+async function buildExchange(
+  dependencies: WorkerDependencies,
+  accountId: string,
+  { id, threadId, message }: TutorMessage,
+  state: Omit<TutorContext, 'history' | 'message'>,
+  turns: Turn[],
+): Promise<Turn[]> {
+  const sentAt = dependencies.clock.now();
+  const context = {
+    ...state,
+    history: listPromptTurns(turns, state.isAnswered),
+    message,
+  };
+  const isDistress = showsDistress(message);
+  if (!isDistress) {
+    requireFollowUpLeft(threadId, turns);
+  }
+  const { text, isSafetyReply } = isDistress
+    ? getDistressReply(context)
+    : await requestReply(dependencies, accountId, context);
+  const followUpKind = state.isAnswered ? 'discussion' : 'hint';
+  const kind = isSafetyReply ? 'safety' : followUpKind;
+  return [
+    { id, role: 'student', kind, text: message, at: sentAt },
+    {
+      id: randomUUID(),
+      role: 'tutor',
+      kind,
+      text,
+      at: dependencies.clock.now(),
+    },
+  ];
 }
 
 /**
@@ -144,34 +171,43 @@ function checkIsNewMessage(thread: Thread, messageId: string): boolean {
 export async function sendMessage(
   dependencies: WorkerDependencies,
   accountId: string,
-  { id, threadId, message, ...answerState }: TutorMessage,
+  request: TutorMessage,
 ): Promise<Thread> {
-  const { pool, clock } = dependencies;
-  const row = await findOwnedThread(pool, accountId, threadId);
+  const { pool } = dependencies;
+  const row = await findOwnedThread(pool, accountId, request.threadId);
   if (!row) {
-    throw createNotFoundError('Thread', threadId);
+    throw createNotFoundError('Thread', request.threadId);
   }
-  const thread = await loadThread(pool, row);
-  if (!checkIsNewMessage(thread, id)) {
-    return thread;
+  const state = await loadQuestionState(pool, row.questionId, request);
+  const isStored = (turns: Turn[]) => turns.some(({ id }) => id === request.id);
+  const turns = await listTurns(pool, row.id);
+  if (isStored(turns)) {
+    return describeThread(row, turns, state.isAnswered);
   }
 
-  const sentAt = clock.now();
-  const state = await loadQuestionState(pool, row.questionId, answerState);
-  const text = await requestReply(dependencies, accountId, {
-    ...state,
-    history: thread.turns,
-    message,
-  });
+  const exchange = await buildExchange(
+    dependencies,
+    accountId,
+    request,
+    state,
+    turns,
+  );
 
   return withTransaction(pool, async client => {
     await lockOwnedChild(client, accountId, row.childId);
-    const latestThread = await loadThread(client, row);
-    return checkIsNewMessage(latestThread, id)
-      ? appendTurns(client, row, state.isAnswered, [
-          { id, role: 'student', text: message, at: sentAt },
-          { id: randomUUID(), role: 'tutor', text, at: clock.now() },
-        ])
-      : latestThread;
+    const latestTurns = await listTurns(client, row.id);
+    if (isStored(latestTurns)) {
+      return describeThread(row, latestTurns, state.isAnswered);
+    }
+    const usesFollowUp = countFollowUps(exchange) > 0;
+    if (usesFollowUp) {
+      requireFollowUpLeft(row.id, latestTurns);
+    }
+    if (usesFollowUp || latestTurns.length < MAX_STORED_TURN_COUNT) {
+      for (const turn of exchange) {
+        await insertTurn(client, row.id, turn);
+      }
+    }
+    return describeThread(row, [...latestTurns, ...exchange], state.isAnswered);
   });
 }

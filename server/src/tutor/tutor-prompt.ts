@@ -52,9 +52,14 @@ TEXT
 - Use only line breaks, **bold** and lists, with each numbered step on its own line. Write mathematics in Unicode (×, ÷, −, ², √). No LaTeX, backslashes, headings, italics, backticks, links or emoji.
 - Never ask for or repeat personal details. If asked, say that you are an AI tutor.`;
 
-export const tutorReplySchema = z.object({
+const tutorOutputSchema = z.object({
   kind: z.enum(['help', 'off_topic', 'distress']),
   text: z.string(),
+});
+
+/** A model that reports distress may leave `text` out. */
+export const tutorReplySchema = tutorOutputSchema.extend({
+  text: z.string().catch(''),
 });
 
 export interface RejectedDraft {
@@ -94,7 +99,7 @@ export function buildTutorRequest(
       childMessage: context.message,
       ...(rejectedDraft && { rejectedDraft }),
     },
-    outputSchema: tutorReplySchema,
+    outputSchema: tutorOutputSchema,
     timeoutMs: TIMEOUT_MS,
   };
 }

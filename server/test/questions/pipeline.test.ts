@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { buildArithmeticQuestion } from '../../dev/fake-model/arithmetic-writer.js';
 import { readContent } from '../../src/catalog/content-files.js';
-import { buildMessages } from '../../src/llm/chat-completions.js';
+import { buildMessages } from '../../src/llm/build-request.js';
 import { ModelError } from '../../src/llm/language-model.js';
 import { drawFormats } from '../../src/questions/generation/batch-plan.js';
 import { generateItems } from '../../src/questions/generation/pipeline.js';

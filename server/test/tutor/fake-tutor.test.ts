@@ -4,7 +4,7 @@ import {
   listChapterContents,
   readContent,
 } from '../../src/catalog/content-files.js';
-import { leaksAnswer } from '../../src/tutor/answer-leak.js';
+import { leaksAnswerLiterally } from '../../src/tutor/answer-leak.js';
 import { buildTutorRequest } from '../../src/tutor/tutor-prompt.js';
 
 const chapters = listChapterContents(await readContent());
@@ -58,7 +58,7 @@ test('no hint leaks an answer, in any chapter', () => {
     return runThread({ ...UNANSWERED, chapter: seedChapter, question: seed }, [
       'Give me another hint',
       'what is the answer',
-    ]).filter(hint => leaksAnswer(hint, seed));
+    ]).filter(hint => leaksAnswerLiterally(hint, seed));
   });
   expect(leaks).toEqual([]);
 });

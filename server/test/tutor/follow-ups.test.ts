@@ -98,6 +98,26 @@ describe('follow-ups', () => {
     ).toContain('back to the question');
   });
 
+  test('distress uses no turn, and is answered as the 11th message', async () => {
+    const { sendMessage } = await createThread(app);
+    const message = 'i want to die';
+    expect((await sendMessage({ message })).body.remainingMessageCount).toBe(
+      10,
+    );
+    await Promise.all(Array.from({ length: 10 }, () => sendMessage()));
+    expect(getLastText(await sendMessage({ message }))).toContain('1098');
+    expect((await sendMessage()).status).toBe(429);
+  });
+
+  test('a model that is down is logged as an error', async () => {
+    const { sendMessage } = await createThread(app);
+    model.fault = 'unavailable';
+    await sendMessage();
+    expect(logs.lines.map(line => JSON.parse(line))).toContainEqual(
+      expect.objectContaining({ level: 50, kind: 'unavailable' }),
+    );
+  });
+
   test('a message of distress gets the helpline, with the model down too', async () => {
     const { sendMessage } = await createThread(app);
     model.fault = 'unavailable';

@@ -1,5 +1,5 @@
 import { OPTION_LETTERS } from '../../../src/questions/item.js';
-import { leaksAnswer } from '../../../src/tutor/answer-leak.js';
+import { leaksAnswerLiterally } from '../../../src/tutor/answer-leak.js';
 import { numberSteps } from '../steps.js';
 import { containsPhrase, removeBold, splitSentences } from '../text.js';
 import { joinParagraphs, prefixEach, type Context } from './context.js';
@@ -12,7 +12,7 @@ const FIRST_PART_PATTERN =
 const GIVEN_NUMBER_PATTERN = /(?<!Class |[\d.,/])[−₹]?\d+(?:[ .,/:]\d+)*[%°]?/g;
 
 function isSafeHint(text: string, { input }: Context): boolean {
-  return !leaksAnswer(text, {
+  return !leaksAnswerLiterally(text, {
     stem: input.question.stem,
     options: OPTION_LETTERS.map(letter => input.question.options[letter]),
     correctIndex: OPTION_LETTERS.indexOf(input.answerKey.correctOption),
