@@ -12,7 +12,7 @@ import {
   workerConfigSchema,
 } from '../src/config.js';
 import { connectPool } from '../src/db/pool.js';
-import { prepareDatabase } from '../src/db/prepare.js';
+import { prepareDatabase } from '../src/prepare-database.js';
 import { startHttpServer } from '../src/http/server.js';
 import { startWorker } from '../src/jobs/runner.js';
 import { runEntry, waitForShutdownSignal } from '../src/lifecycle.js';

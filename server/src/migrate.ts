@@ -1,5 +1,5 @@
 import { baseConfigSchema, readConfig } from './config.js';
-import { prepareDatabase } from './db/prepare.js';
+import { prepareDatabase } from './prepare-database.js';
 import { runEntry } from './lifecycle.js';
 import { createLogger } from './logger.js';
 

@@ -3,7 +3,7 @@ import { deleteCodesOfEmail } from '../auth/codes.js';
 import { revokeAccountTokens } from '../auth/tokens.js';
 import { withTransaction } from '../db/query.js';
 import type { AppDependencies } from '../dependencies.js';
-import { enqueueJob } from '../jobs/queue.js';
+import { enqueueJob } from '../db/job-queue.js';
 import {
   eraseNextDeletedAccount,
   lockAccount,

@@ -14,10 +14,6 @@ function compareAttempts(a: GradedAttempt, b: GradedAttempt): number {
   );
 }
 
-export function sortAttempts(attempts: GradedAttempt[]): GradedAttempt[] {
-  return attempts.toSorted(compareAttempts);
-}
-
 function isSameSlot(a: GradedAttempt, b: GradedAttempt): boolean {
   return a.sessionId === b.sessionId && a.questionId === b.questionId;
 }
@@ -32,7 +28,7 @@ export function mergeAttempts(
   incoming: GradedAttempt[],
 ) {
   const added: GradedAttempt[] = [];
-  for (const attempt of sortAttempts(incoming)) {
+  for (const attempt of incoming.toSorted(compareAttempts)) {
     const isDuplicate = [...stored, ...added].some(
       other =>
         other.id === attempt.id ||

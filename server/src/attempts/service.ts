@@ -1,23 +1,31 @@
 import type { PoolClient } from 'pg';
 import { lockSessionChild } from '../children/access.js';
-import { withTransaction, type Queryable } from '../db/query.js';
+import { withTransaction } from '../db/query.js';
 import type { AppDependencies } from '../dependencies.js';
 import { DeviceDateRange } from '../http/device-dates.js';
-import { createFieldError, createNotFoundError } from '../http/errors.js';
+import { createFieldError } from '../http/errors.js';
 import {
-  advanceChapterState,
-  INITIAL_CHAPTER_STATE,
-  type ChapterState,
-} from '../progress/chapter-status.js';
-import { replaySchedule } from '../revision/scheduler.js';
-import { mergeAttempts, sortAttempts, type GradedAttempt } from './history.js';
+  rebuildChapterState,
+  updateChapterState,
+} from '../progress/chapter-state.js';
+import {
+  addDailyActivity,
+  subtractDailyActivity,
+  type ActivityAmount,
+} from '../progress/queries.js';
+import { deleteRevisionItems } from '../revision/queries.js';
+import { updateSchedules } from '../revision/service.js';
+import { mergeAttempts, type GradedAttempt } from './history.js';
 import {
   deleteAttempt,
   insertAttempts,
-  listChapterAttempts,
+  listAnswerKeys,
+  listRelatedAttempts,
+  recountSession,
+  type AnswerKey,
+  type AttemptedSession,
 } from './queries.js';
 import type { Attempt } from './schemas.js';
-import { findSnapshot, type Snapshot } from './snapshot.js';
 
 interface AttemptRequest {
   accountId: string;
@@ -26,17 +34,11 @@ interface AttemptRequest {
   now: Date;
 }
 
-interface ChangeSet {
-  snapshot: Snapshot;
-  added: GradedAttempt[];
-  superseded: GradedAttempt[];
-}
-
-/** Validates `attempts` against the session, and grades them by the server's answer keys. */
+/** Validates the attempts against the session, and grades them by the server's answer keys. */
 function gradeAttempts(
-  { session, answerKeys }: Snapshot,
-  attempts: Attempt[],
-  now: Date,
+  session: AttemptedSession,
+  answerKeys: AnswerKey[],
+  { attempts, now }: AttemptRequest,
 ): GradedAttempt[] {
   const dateRange = new DeviceDateRange(now);
   return attempts.map((attempt, index) => {
@@ -69,83 +71,24 @@ function gradeAttempts(
   });
 }
 
-async function planChangeSet(
-  db: Queryable,
-  { accountId, sessionId, attempts, now }: AttemptRequest,
-): Promise<ChangeSet> {
-  const snapshot = await findSnapshot(db, accountId, sessionId, attempts);
-  if (!snapshot) {
-    throw createNotFoundError('Session', sessionId);
-  }
+function toActivityAmount(attempt: GradedAttempt): ActivityAmount {
   return {
-    snapshot,
-    ...mergeAttempts(
-      snapshot.relatedAttempts,
-      gradeAttempts(snapshot, attempts, now),
-    ),
+    date: attempt.localDate,
+    seconds: attempt.timeSec,
+    questionCount: Number(attempt.chosenIndex !== null),
   };
 }
 
-/** Advances the stored state if the added attempts follow it in time, and otherwise replays the chapter. */
-async function computeChapterState(
-  db: Queryable,
-  changeSet: ChangeSet,
-  chapterId: string,
-): Promise<ChapterState> {
-  const { session, chapterStates } = changeSet.snapshot;
-  const added = changeSet.added.filter(
-    attempt => attempt.chapterId === chapterId,
-  );
-  const state =
-    chapterStates.find(stored => stored.chapterId === chapterId) ??
-    INITIAL_CHAPTER_STATE;
-  const { lastAttemptAt } = state;
-  if (
-    !lastAttemptAt ||
-    added.every(attempt => attempt.answeredAt > lastAttemptAt)
-  ) {
-    return added.reduce(advanceChapterState, state);
-  }
-  const stored = await listChapterAttempts(db, session.childId, chapterId);
-  return sortAttempts([...stored, ...added]).reduce(
-    advanceChapterState,
-    INITIAL_CHAPTER_STATE,
-  );
-}
-
-function computeSchedules({ snapshot, added, superseded }: ChangeSet) {
-  const kept = snapshot.relatedAttempts.filter(
-    attempt => !superseded.includes(attempt),
-  );
-  const history = sortAttempts([...kept, ...added]);
-  return added.flatMap(({ questionId }) => {
-    const schedule = replaySchedule(
-      history.filter(attempt => attempt.questionId === questionId),
-    );
-    return schedule ? { ...schedule, questionId } : [];
-  });
-}
-
-/** Returns false, and writes nothing, if the child has gained attempts since the snapshot. */
-async function saveAddedAttempts(
-  db: Queryable,
-  changeSet: ChangeSet,
-): Promise<boolean> {
-  const { snapshot, added } = changeSet;
-  if (added.length === 0) {
-    return true;
-  }
-  const chapterStates = [];
-  for (const chapterId of new Set(added.map(attempt => attempt.chapterId))) {
-    chapterStates.push({
-      ...(await computeChapterState(db, changeSet, chapterId)),
-      chapterId,
-    });
-  }
-  return insertAttempts(db, snapshot.session, added, {
-    chapterStates,
-    schedules: computeSchedules(changeSet),
-  });
+/** Recomputes all that depended on the grade of `attempt`, after it was deleted or regraded. */
+export async function rebuildDerivedState(
+  client: PoolClient,
+  childId: string,
+  attempt: Pick<GradedAttempt, 'sessionId' | 'chapterId' | 'questionId'>,
+): Promise<void> {
+  await recountSession(client, attempt.sessionId);
+  await rebuildChapterState(client, childId, attempt.chapterId);
+  await deleteRevisionItems(client, childId, [attempt.questionId]);
+  await updateSchedules(client, childId, [attempt.questionId]);
 }
 
 /** Stores the attempts and all their effects in the transaction of `client`, under the child's lock. */
@@ -153,32 +96,58 @@ export async function applyAttempts(
   client: PoolClient,
   request: AttemptRequest,
 ): Promise<void> {
-  await lockSessionChild(client, request.accountId, request.sessionId);
-  const changeSet = await planChangeSet(client, request);
-  for (const attempt of changeSet.superseded) {
-    await deleteAttempt(client, attempt);
+  const { accountId, sessionId, attempts } = request;
+  const session = await lockSessionChild(client, accountId, sessionId);
+  const { childId } = session;
+  const answerKeys = await listAnswerKeys(client, sessionId);
+  const stored = await listRelatedAttempts(
+    client,
+    session,
+    attempts.map(attempt => attempt.id),
+  );
+  const { added, superseded } = mergeAttempts(
+    stored,
+    gradeAttempts(session, answerKeys, request),
+  );
+  if (added.length === 0) {
+    return;
   }
-  if (!(await saveAddedAttempts(client, changeSet))) {
-    throw new Error('attempts_version changed while the child was locked');
+
+  for (const attempt of superseded) {
+    await deleteAttempt(client, attempt);
+    await subtractDailyActivity(client, childId, toActivityAmount(attempt));
+    await rebuildDerivedState(client, childId, attempt);
+  }
+
+  await insertAttempts(client, session, added);
+  await recountSession(client, sessionId);
+  await addDailyActivity(client, childId, added.map(toActivityAmount));
+  await updateSchedules(
+    client,
+    childId,
+    added.map(attempt => attempt.questionId),
+  );
+  // A timed session is one step, so more attempts change the effect of its stored ones.
+  const extendsStep = session.timed && stored.length > 0;
+  for (const chapterId of new Set(added.map(attempt => attempt.chapterId))) {
+    await (extendsStep
+      ? rebuildChapterState(client, childId, chapterId)
+      : updateChapterState(
+          client,
+          childId,
+          chapterId,
+          added.filter(attempt => attempt.chapterId === chapterId),
+        ));
   }
 }
 
-/**
- * The most frequent write, so it is optimistic: one read and one atomic statement.
- * Only a concurrent write for the child, or a superseded attempt, needs the lock.
- */
-export async function recordAttempts(
+export function recordAttempts(
   { pool, clock }: AppDependencies,
   accountId: string,
   sessionId: string,
   attempts: Attempt[],
 ): Promise<void> {
-  const request = { accountId, sessionId, attempts, now: clock.now() };
-  const changeSet = await planChangeSet(pool, request);
-  const isSaved =
-    changeSet.superseded.length === 0 &&
-    (await saveAddedAttempts(pool, changeSet));
-  if (!isSaved) {
-    await withTransaction(pool, client => applyAttempts(client, request));
-  }
+  return withTransaction(pool, client =>
+    applyAttempts(client, { accountId, sessionId, attempts, now: clock.now() }),
+  );
 }

@@ -3,7 +3,7 @@ import type { AppEnv } from '../http/context.js';
 import { ApiError } from '../http/errors.js';
 import { authenticateToken } from './tokens.js';
 
-interface AuthenticatedEnv {
+export interface AuthenticatedEnv {
   Variables: AppEnv['Variables'] & { accountId: string; token: string };
 }
 

@@ -1,9 +1,5 @@
 import type { PoolClient } from 'pg';
-import {
-  executeStatement,
-  queryOptionalRow,
-  type Queryable,
-} from '../db/query.js';
+import { queryOptionalRow, type Queryable } from '../db/query.js';
 import { createNotFoundError } from '../http/errors.js';
 import { CHILD_COLUMNS, type ChildRow } from './queries.js';
 
@@ -47,17 +43,31 @@ export async function lockOwnedChild(
   );
 }
 
-/** Takes the lock of `lockOwnedChild` on the session's child, if the account owns it. */
+/**
+ * Takes the lock of `lockOwnedChild` on the session's child. Returns the
+ * session's immutable columns; read any other after the lock is held.
+ * @throws ApiError `not_found` unless the account owns the session.
+ */
 export async function lockSessionChild(
   client: PoolClient,
   accountId: string,
   sessionId: string,
-): Promise<void> {
-  await executeStatement(
+) {
+  const session = await queryOptionalRow<{
+    id: string;
+    childId: string;
+    kind: string;
+    timed: boolean;
+  }>(
     client,
-    `SELECT FROM children
-     WHERE id = (SELECT child_id FROM sessions WHERE id = $1) AND account_id = $2
-     FOR NO KEY UPDATE`,
+    `SELECT sessions.id, child_id AS "childId", kind, timed
+     FROM sessions JOIN children ON children.id = child_id
+     WHERE sessions.id = $1 AND account_id = $2
+     FOR NO KEY UPDATE OF children`,
     [sessionId, accountId],
   );
+  if (!session) {
+    throw createNotFoundError('Session', sessionId);
+  }
+  return session;
 }

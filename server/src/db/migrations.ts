@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { runMigrations } from 'graphile-worker';
 import { runner } from 'node-pg-migrate';
-import { createJobLogger } from '../jobs/logger.js';
+import { createJobLogger } from './job-logger.js';
 import type { Logger } from '../logger.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(

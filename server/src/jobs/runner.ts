@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import { parseCronItems, run, type Task, type TaskList } from 'graphile-worker';
 import type { WorkerDependencies } from '../dependencies.js';
-import { createJobLogger } from './logger.js';
-import { unlockStaleJobs } from './queue.js';
+import { createJobLogger } from '../db/job-logger.js';
+import { unlockStaleJobs } from '../db/job-queue.js';
 import { createTasks, cronItems } from './tasks.js';
 
 /** How often stale locks are looked for, and the time allowed for recording a timeout. */

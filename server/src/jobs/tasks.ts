@@ -6,7 +6,7 @@ import type { WorkerDependencies } from '../dependencies.js';
 import { runGenerationJob } from '../questions/generation/job.js';
 import { buildWeeklyReports } from '../reports/job.js';
 import { deleteExpiredUsage } from './delete-expired-usage.js';
-import type { TaskName } from './queue.js';
+import type { TaskName } from '../db/job-queue.js';
 
 /**
  * A job can run more than once, so every task is idempotent. A long task stops

@@ -2,7 +2,7 @@ import { getIndiaMidnight, type CalendarDate } from '../dates.js';
 import { sumBy } from '../sum-by.js';
 import type { ChapterState } from './chapter-status.js';
 import type { Badge, BadgeCode } from './schemas.js';
-import { getStreak } from './streak.js';
+import { getBestStreakLength } from './streak.js';
 
 export const BADGE_TARGETS = {
   first_practice: 1,
@@ -60,7 +60,7 @@ function createStreakBadge(code: BadgeCode, runs: CalendarDate[][]): Badge {
   return createBadge(
     code,
     earnedOn ? getIndiaMidnight(earnedOn) : null,
-    getStreak(runs).best,
+    getBestStreakLength(runs),
   );
 }
 

@@ -17,6 +17,14 @@ export interface ChapterState {
   lastAttemptAt: Date | null;
 }
 
+export interface ChapterAttempt {
+  isCorrect: boolean;
+  chosenIndex: number | null;
+  answeredAt: Date;
+  /** A later attempt of the same timed session follows. The two are graded as one step. */
+  isMidStep: boolean;
+}
+
 export const INITIAL_CHAPTER_STATE: ChapterState = {
   attemptCount: 0,
   answeredCount: 0,
@@ -46,15 +54,16 @@ function meetsRecentAccuracy(results: boolean[]): boolean {
 /** Becoming ready takes overall and recent accuracy; staying ready takes recent accuracy only. */
 export function advanceChapterState(
   state: ChapterState,
-  attempt: { isCorrect: boolean; chosenIndex: number | null; answeredAt: Date },
+  attempt: ChapterAttempt,
 ): ChapterState {
   const isAnswered = attempt.chosenIndex !== null;
   const attemptCount = state.attemptCount + 1;
   const correctCount = state.correctCount + Number(attempt.isCorrect);
   const recentResults = appendResult(state.recentResults, attempt.isCorrect);
-  const isReady =
-    meetsRecentAccuracy(recentResults) &&
-    (state.isReady || correctCount >= minAccuracy * attemptCount);
+  const isReady = attempt.isMidStep
+    ? state.isReady
+    : meetsRecentAccuracy(recentResults) &&
+      (state.isReady || correctCount >= minAccuracy * attemptCount);
   return {
     attemptCount,
     answeredCount: state.answeredCount + Number(isAnswered),
@@ -65,6 +74,49 @@ export function advanceChapterState(
       state.firstAnsweredAt ?? (isAnswered ? attempt.answeredAt : null),
     firstReadyAt: state.firstReadyAt ?? (isReady ? attempt.answeredAt : null),
     lastAttemptAt: attempt.answeredAt,
+  };
+}
+
+/**
+ * Takes the latest attempts, `undone`, out of `state`. `preceding` are the last
+ * `minAttemptCount` attempts before them. Both are oldest first.
+ * Returns null if readiness at that point depends on older attempts.
+ */
+export function rewindChapterState(
+  state: ChapterState,
+  preceding: ChapterAttempt[],
+  undone: ChapterAttempt[],
+): ChapterState | null {
+  const [firstUndone] = undone;
+  const lastKept = preceding.at(-1);
+  if (!firstUndone) {
+    return state;
+  }
+  const keepIfEarlier = (time: Date | null) =>
+    time && time < firstUndone.answeredAt ? time : null;
+  const attemptCount = state.attemptCount - undone.length;
+  const correctCount =
+    state.correctCount - countCorrect(undone.map(({ isCorrect }) => isCorrect));
+  const recentResults = preceding.map(({ isCorrect }) => isCorrect);
+  const firstReadyAt = keepIfEarlier(state.firstReadyAt);
+  const isReady = firstReadyAt !== null && meetsRecentAccuracy(recentResults);
+  const isUndetermined = lastKept?.isMidStep
+    ? firstReadyAt !== null
+    : isReady && correctCount < minAccuracy * attemptCount;
+  if (isUndetermined) {
+    return null;
+  }
+  return {
+    attemptCount,
+    answeredCount:
+      state.answeredCount -
+      undone.filter(({ chosenIndex }) => chosenIndex !== null).length,
+    correctCount,
+    recentResults,
+    isReady,
+    firstAnsweredAt: keepIfEarlier(state.firstAnsweredAt),
+    firstReadyAt,
+    lastAttemptAt: lastKept?.answeredAt ?? null,
   };
 }
 

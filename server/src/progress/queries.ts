@@ -70,24 +70,56 @@ export async function listDailyActivity(
   return days.map(day => ({ ...day, countsForStreak: countsForStreak(day) }));
 }
 
-/** Adds the visit's seconds to its day, unless its id is already stored. */
-export async function insertVisit(
+export interface ActivityAmount {
+  date: CalendarDate;
+  seconds: number;
+  questionCount: number;
+}
+
+export async function addDailyActivity(
   db: Queryable,
-  visit: ActivityVisit,
+  childId: string,
+  amounts: ActivityAmount[],
 ): Promise<void> {
   await executeStatement(
     db,
-    `WITH visit AS (
-       INSERT INTO activity_visits (child_id, id, kind, seconds, local_date)
-       VALUES ($1, $2, $3, $4, $5)
-       ON CONFLICT DO NOTHING
-       RETURNING *
-     )
-     INSERT INTO daily_activity (child_id, date, seconds, question_count)
-     SELECT child_id, local_date, seconds, 0 FROM visit
-     ON CONFLICT (child_id, date) DO UPDATE SET seconds = daily_activity.seconds + excluded.seconds`,
+    `INSERT INTO daily_activity AS day (child_id, date, seconds, question_count)
+     SELECT $1, date, sum(seconds), sum("questionCount")
+     FROM jsonb_to_recordset($2) AS amount (date date, seconds integer, "questionCount" integer)
+     GROUP BY date
+     ON CONFLICT (child_id, date) DO UPDATE SET seconds = day.seconds + excluded.seconds,
+       question_count = day.question_count + excluded.question_count`,
+    [childId, JSON.stringify(amounts)],
+  );
+}
+
+export async function subtractDailyActivity(
+  db: Queryable,
+  childId: string,
+  { date, seconds, questionCount }: ActivityAmount,
+): Promise<void> {
+  await executeStatement(
+    db,
+    `UPDATE daily_activity SET seconds = seconds - $3, question_count = question_count - $4
+     WHERE child_id = $1 AND date = $2`,
+    [childId, date, seconds, questionCount],
+  );
+}
+
+/** Returns false, and inserts nothing, if `visit.id` is already stored. */
+export async function insertVisit(
+  db: Queryable,
+  visit: ActivityVisit,
+): Promise<boolean> {
+  const row = await queryOptionalRow(
+    db,
+    `INSERT INTO activity_visits (child_id, id, kind, seconds, local_date)
+     VALUES ($1, $2, $3, $4, $5)
+     ON CONFLICT DO NOTHING
+     RETURNING id`,
     [visit.childId, visit.id, visit.kind, visit.seconds, visit.localDate],
   );
+  return row !== undefined;
 }
 
 export function getMilestones(

@@ -1,7 +1,7 @@
 import { createRoute, z } from '@hono/zod-openapi';
 import { authenticated } from '../auth/middleware.js';
-import { getOwnedChild } from '../children/access.js';
-import { getMonthEnd } from '../dates.js';
+import { childScoped } from '../children/middleware.js';
+import { getIndiaDate, getMonthEnd } from '../dates.js';
 import {
   createRouter,
   describeJsonBody,
@@ -29,7 +29,7 @@ export const progressRoutes = createRouter();
 
 progressRoutes.openapi(
   createRoute({
-    ...authenticated,
+    ...childScoped,
     operationId: 'getProgress',
     method: 'get',
     path: '/progress',
@@ -43,13 +43,12 @@ progressRoutes.openapi(
     },
   }),
   async context => {
-    const { pool } = context.var.dependencies;
-    const child = await getOwnedChild(
-      pool,
-      context.var.accountId,
-      context.req.valid('query').childId,
+    const { dependencies, child } = context.var;
+    const today = getIndiaDate(dependencies.clock.now());
+    return context.json(
+      await getProgress(dependencies.pool, child.id, today),
+      200,
     );
-    return context.json(await getProgress(pool, child.id), 200);
   },
 );
 
@@ -82,7 +81,7 @@ progressRoutes.openapi(
 
 progressRoutes.openapi(
   createRoute({
-    ...authenticated,
+    ...childScoped,
     operationId: 'listActivity',
     method: 'get',
     path: '/activity',
@@ -96,12 +95,13 @@ progressRoutes.openapi(
     },
   }),
   async context => {
-    const { pool } = context.var.dependencies;
-    const { childId, month } = context.req.valid('query');
-    await getOwnedChild(pool, context.var.accountId, childId);
-    const from = `${month}-01`;
+    const { dependencies, child } = context.var;
+    const from = `${context.req.valid('query').month}-01`;
     return context.json(
-      await listDailyActivity(pool, childId, { from, to: getMonthEnd(from) }),
+      await listDailyActivity(dependencies.pool, child.id, {
+        from,
+        to: getMonthEnd(from),
+      }),
       200,
     );
   },

@@ -1,5 +1,5 @@
 import { lockOwnedChild } from '../children/access.js';
-import { DAYS_PER_WEEK } from '../dates.js';
+import { DAYS_PER_WEEK, type CalendarDate } from '../dates.js';
 import { withTransaction, type Queryable } from '../db/query.js';
 import type { AppDependencies } from '../dependencies.js';
 import { DeviceDateRange } from '../http/device-dates.js';
@@ -13,6 +13,7 @@ import {
   getChapterStatus,
 } from './chapter-status.js';
 import {
+  addDailyActivity,
   getMilestones,
   insertVisit,
   listChapterProgress,
@@ -41,6 +42,7 @@ function toChapterProgress(row: ChapterProgressRow): ChapterProgress {
 export async function getProgress(
   db: Queryable,
   childId: string,
+  today: CalendarDate,
 ): Promise<Progress> {
   const chapters = await listChapterProgress(db, childId);
   const days = await listDailyActivity(db, childId);
@@ -50,7 +52,7 @@ export async function getProgress(
   return {
     xp,
     level: getLevel(xp),
-    streak: getStreak(runs),
+    streak: getStreak(runs, today),
     recentDays: days.slice(-DAYS_PER_WEEK),
     chapters: chapters.map(toChapterProgress),
     badges: getBadges(milestones, chapters, runs),
@@ -85,6 +87,10 @@ export function recordVisit(
   new DeviceDateRange(clock.now()).assertIncludes('localDate', visit.localDate);
   return withTransaction(pool, async client => {
     await lockOwnedChild(client, accountId, visit.childId);
-    await insertVisit(client, visit);
+    if (await insertVisit(client, visit)) {
+      await addDailyActivity(client, visit.childId, [
+        { date: visit.localDate, seconds: visit.seconds, questionCount: 0 },
+      ]);
+    }
   });
 }

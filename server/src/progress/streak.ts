@@ -29,13 +29,26 @@ export function findRuns(days: DailyActivity[]): CalendarDate[][] {
   return runs;
 }
 
-export function getStreak(runs: CalendarDate[][]): Streak {
-  const latestRun = runs.at(-1) ?? [];
-  const lastDate = latestRun.at(-1);
+export function getBestStreakLength(runs: CalendarDate[][]): number {
+  return Math.max(0, ...runs.map(run => run.length));
+}
+
+function getExpiryDate(run: CalendarDate[]): CalendarDate | null {
+  const lastDate = run.at(-1);
+  return lastDate ? addDays(lastDate, DAYS_UNTIL_EXPIRY) : null;
+}
+
+/** Prefers the run that is current on `today` to a later one, which a fast clock can start. */
+export function getStreak(runs: CalendarDate[][], today: CalendarDate): Streak {
+  const yesterday = addDays(today, -1);
+  const currentRun = runs.find(
+    run => run.includes(today) || run.includes(yesterday),
+  );
+  const run = currentRun ?? runs.at(-1) ?? [];
   return {
-    length: latestRun.length,
-    best: Math.max(0, ...runs.map(run => run.length)),
-    expiresOn: lastDate ? addDays(lastDate, DAYS_UNTIL_EXPIRY) : null,
+    length: run.length,
+    best: getBestStreakLength(runs),
+    expiresOn: getExpiryDate(run),
   };
 }
 

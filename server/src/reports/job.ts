@@ -54,7 +54,7 @@ async function storeChildReport(
     db,
     childId,
     summary,
-    getCurrentStreakLength(getStreak(findRuns(activity)), sunday),
+    getCurrentStreakLength(getStreak(findRuns(activity), sunday), sunday),
   );
 }
 

@@ -1,7 +1,6 @@
 import { createRoute } from '@hono/zod-openapi';
-import { authenticated } from '../auth/middleware.js';
-import { getOwnedChild } from '../children/access.js';
-import { getWeekStart } from '../dates.js';
+import { childScoped } from '../children/middleware.js';
+import { getIndiaDate, getWeekStart } from '../dates.js';
 import { DeviceDateRange } from '../http/device-dates.js';
 import { createFieldError } from '../http/errors.js';
 import {
@@ -23,7 +22,7 @@ export const reportRoutes = createRouter();
 
 reportRoutes.openapi(
   createRoute({
-    ...authenticated,
+    ...childScoped,
     operationId: 'getWeeklyReport',
     method: 'get',
     path: '/reports',
@@ -38,11 +37,14 @@ reportRoutes.openapi(
   }),
   async context => {
     const { pool, clock } = context.var.dependencies;
-    const { childId, week } = context.req.valid('query');
+    const { week } = context.req.valid('query');
     if (week > new DeviceDateRange(clock.now()).latest) {
       throw createFieldError('week', 'must not be after the current week');
     }
-    await getOwnedChild(pool, context.var.accountId, childId);
-    return context.json(await getWeeklyReport(pool, childId, week), 200);
+    const today = getIndiaDate(clock.now());
+    return context.json(
+      await getWeeklyReport(pool, context.var.child.id, week, today),
+      200,
+    );
   },
 );

@@ -11,6 +11,7 @@ export async function getWeeklyReport(
   db: Queryable,
   childId: string,
   weekStart: CalendarDate,
+  today: CalendarDate,
 ): Promise<WeeklyReport> {
   const activity = await listDailyActivity(db, childId);
   const loadSummary = async (monday: CalendarDate) =>
@@ -25,6 +26,6 @@ export async function getWeeklyReport(
   return {
     ...(await loadSummary(weekStart)),
     previousWeek: { totalSeconds, attempted, correct },
-    streak: getStreak(findRuns(activity)),
+    streak: getStreak(findRuns(activity), today),
   };
 }

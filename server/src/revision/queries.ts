@@ -1,5 +1,11 @@
-import { executeStatement, queryRow, type Queryable } from '../db/query.js';
+import {
+  executeStatement,
+  queryRow,
+  queryRows,
+  type Queryable,
+} from '../db/query.js';
 import { QUESTION_JSON } from '../sessions/queries.js';
+import type { Answer, Schedule } from './scheduler.js';
 import type { Revision } from './schemas.js';
 
 /** Two full revision sessions, which the device can start offline. */
@@ -42,5 +48,50 @@ export async function excludeFromRevision(
     db,
     'INSERT INTO revision_exclusions (child_id, question_id) VALUES ($1, $2) ON CONFLICT DO NOTHING',
     [childId, questionId],
+  );
+}
+
+/** Lists the child's attempts at `questionIds`, oldest first. */
+export function listAnswers(
+  db: Queryable,
+  childId: string,
+  questionIds: string[],
+): Promise<(Answer & { questionId: string })[]> {
+  return queryRows(
+    db,
+    `SELECT question_id AS "questionId", is_correct AS "isCorrect", time_sec AS "timeSec",
+       local_date AS "localDate"
+     FROM attempts WHERE child_id = $1 AND question_id = ANY ($2)
+     ORDER BY answered_at, id`,
+    [childId, questionIds],
+  );
+}
+
+export async function upsertRevisionItems(
+  db: Queryable,
+  childId: string,
+  items: (Schedule & { questionId: string })[],
+): Promise<void> {
+  await executeStatement(
+    db,
+    `INSERT INTO revision_items (child_id, question_id, ease_factor, interval_days, repetitions, due_date)
+     SELECT $1, item.* FROM jsonb_to_recordset($2) AS item ("questionId" uuid,
+       "easeFactor" double precision, "intervalDays" integer, repetitions integer, "dueDate" date)
+     ON CONFLICT (child_id, question_id) DO UPDATE SET ease_factor = excluded.ease_factor,
+       interval_days = excluded.interval_days, repetitions = excluded.repetitions,
+       due_date = excluded.due_date`,
+    [childId, JSON.stringify(items)],
+  );
+}
+
+export async function deleteRevisionItems(
+  db: Queryable,
+  childId: string,
+  questionIds: string[],
+): Promise<void> {
+  await executeStatement(
+    db,
+    'DELETE FROM revision_items WHERE child_id = $1 AND question_id = ANY ($2)',
+    [childId, questionIds],
   );
 }

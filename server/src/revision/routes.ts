@@ -1,6 +1,5 @@
 import { createRoute } from '@hono/zod-openapi';
-import { authenticated } from '../auth/middleware.js';
-import { getOwnedChild } from '../children/access.js';
+import { childScoped } from '../children/middleware.js';
 import {
   createRouter,
   describeJsonResponse,
@@ -14,7 +13,7 @@ export const revisionRoutes = createRouter();
 
 revisionRoutes.openapi(
   createRoute({
-    ...authenticated,
+    ...childScoped,
     operationId: 'getRevision',
     method: 'get',
     path: '/revision',
@@ -28,12 +27,7 @@ revisionRoutes.openapi(
     },
   }),
   async context => {
-    const { pool } = context.var.dependencies;
-    const child = await getOwnedChild(
-      pool,
-      context.var.accountId,
-      context.req.valid('query').childId,
-    );
-    return context.json(await getRevision(pool, child.id), 200);
+    const { dependencies, child } = context.var;
+    return context.json(await getRevision(dependencies.pool, child.id), 200);
   },
 );

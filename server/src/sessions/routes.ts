@@ -2,7 +2,7 @@ import { createRoute, z } from '@hono/zod-openapi';
 import { attemptBatchSchema, submissionSchema } from '../attempts/schemas.js';
 import { recordAttempts } from '../attempts/service.js';
 import { authenticated } from '../auth/middleware.js';
-import { getOwnedChild } from '../children/access.js';
+import { childScoped } from '../children/middleware.js';
 import {
   createRouter,
   describeJsonBody,
@@ -46,7 +46,7 @@ sessionRoutes.openapi(
 
 sessionRoutes.openapi(
   createRoute({
-    ...authenticated,
+    ...childScoped,
     operationId: 'listSessions',
     method: 'get',
     path: '/sessions',
@@ -60,13 +60,11 @@ sessionRoutes.openapi(
     },
   }),
   async context => {
-    const { pool } = context.var.dependencies;
-    const child = await getOwnedChild(
-      pool,
-      context.var.accountId,
-      context.req.valid('query').childId,
+    const { dependencies, child } = context.var;
+    return context.json(
+      await listSessionSummaries(dependencies.pool, child.id),
+      200,
     );
-    return context.json(await listSessionSummaries(pool, child.id), 200);
   },
 );
 

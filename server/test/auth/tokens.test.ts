@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { enqueueJob } from '../../src/jobs/queue.js';
+import { enqueueJob } from '../../src/db/job-queue.js';
 import { signIn } from '../support/accounts.js';
 import { createTestApp } from '../support/app.js';
 import { findTablesContaining } from '../support/database.js';

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { deleteExpiredUsage } from '../../src/jobs/delete-expired-usage.js';
-import { enqueueJob } from '../../src/jobs/queue.js';
+import { enqueueJob } from '../../src/db/job-queue.js';
 import { createTestApp } from '../support/app.js';
 import { startWaitingSession } from '../support/question-pool.js';
 import { createThread } from '../tutor/fixtures.js';

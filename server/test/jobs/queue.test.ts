@@ -1,6 +1,6 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { withTransaction } from '../../src/db/query.js';
-import { enqueueJob, unlockStaleJobs } from '../../src/jobs/queue.js';
+import { enqueueJob, unlockStaleJobs } from '../../src/db/job-queue.js';
 import { createTestApp } from '../support/app.js';
 
 const app = await createTestApp();

@@ -3,6 +3,7 @@ import { addDays } from '../../src/dates.js';
 import { createFamily } from '../support/accounts.js';
 import { sendVisit } from '../support/activity.js';
 import { createTestApp } from '../support/app.js';
+import { addEmptyChapter, addQuestions } from '../support/question-pool.js';
 import {
   buildAttempts,
   CHAPTER_ID,
@@ -148,3 +149,23 @@ test('subjects_5 counts subjects, not chapters', async () => {
     '2027-01-10T04:30:00.000Z',
   );
 });
+
+test.each([
+  ['one request', 0],
+  ['two requests', 20],
+])(
+  'a timed test of 20 right and 10 blank, sent in %s, never makes its chapter ready',
+  async (_name, firstRequestCount) => {
+    const family = await createFamily(app);
+    const chapterId = await addEmptyChapter(app);
+    await addQuestions(app, chapterId, { easy: 12, medium: 12, hard: 6 });
+    const session = await startTest(family, {
+      chapterIds: [chapterId],
+      count: 30,
+    });
+    const attempts = buildAttempts(session, { correct: 20, unanswered: 10 });
+    await recordAttempts(family, session, attempts.slice(0, firstRequestCount));
+    await submitSession(family, session, attempts);
+    expect(await listEarnedCodes(family)).not.toContain('first_chapter_ready');
+  },
+);

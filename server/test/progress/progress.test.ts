@@ -230,3 +230,15 @@ describe('chapters', () => {
     ]);
   });
 });
+
+test('answers from a clock that is two days fast do not end the current streak', async () => {
+  const family = await createFamily(app);
+  for (const day of ['06', '07', '08', '09', '10']) {
+    await sendVisit(family, { seconds: 300, localDate: `2027-01-${day}` });
+  }
+  await completePractice(family, CHAPTER_ID, {
+    correct: 10,
+    at: '2027-01-12T15:30',
+  });
+  expect((await readChildData(family, '/progress')).streak.length).toBe(5);
+});

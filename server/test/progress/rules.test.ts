@@ -6,6 +6,7 @@ import {
   countCorrectAnswersToReady,
   getChapterStatus,
   INITIAL_CHAPTER_STATE,
+  rewindChapterState,
 } from '../../src/progress/chapter-status.js';
 import {
   countsForStreak,
@@ -35,6 +36,7 @@ function computeStreak(dayOffsets) {
         countsForStreak: true,
       })),
     ),
+    '2026-12-01',
   );
 }
 
@@ -130,4 +132,35 @@ test.each([
   [1500, 4],
 ])('%i XP is level %i', (xp, level) => {
   expect(getLevel(xp)).toBe(level);
+});
+
+test('a rewound chapter state equals the replay up to that point', () => {
+  const attemptArbitrary = fc.record({
+    isCorrect: fc.nat(4).map(value => value > 0),
+    isMidStep: fc.nat(4).map(value => value === 0),
+  });
+  fc.assert(
+    fc.property(
+      fc.array(attemptArbitrary, { minLength: 30, maxLength: 80, size: 'max' }),
+      fc.nat(60),
+      (results, keptCount) => {
+        const attempts = results.map((result, index) => ({
+          ...result,
+          chosenIndex: 0,
+          answeredAt: new Date(index),
+        }));
+        const replay = list =>
+          list.reduce(advanceChapterState, INITIAL_CHAPTER_STATE);
+        const kept = attempts.slice(0, keptCount);
+        const rewound = rewindChapterState(
+          replay(attempts),
+          kept.slice(-20),
+          attempts.slice(keptCount),
+        );
+        fc.pre(rewound !== null);
+        expect(rewound).toEqual(replay(kept));
+      },
+    ),
+    { seed: 1, numRuns: 500 },
+  );
 });

@@ -1,6 +1,6 @@
 import { parseCronItems } from 'graphile-worker';
 import { beforeEach, expect, test, vi } from 'vitest';
-import { enqueueJob } from '../../src/jobs/queue.js';
+import { enqueueJob } from '../../src/db/job-queue.js';
 import { cronItems } from '../../src/jobs/tasks.js';
 import { buildWeeklyReports } from '../../src/reports/job.js';
 import { addChild, createFamily, signIn } from '../support/accounts.js';

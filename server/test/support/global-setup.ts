@@ -5,7 +5,7 @@ import {
   dropDatabase,
   replaceDatabaseName,
 } from '../../dev/databases.js';
-import { prepareDatabase } from '../../src/db/prepare.js';
+import { prepareDatabase } from '../../src/prepare-database.js';
 import { createLogger } from '../../src/logger.js';
 
 /** Builds the migrated database, with content, that each test file clones. */

@@ -7,7 +7,7 @@ import {
   queryRows,
   type Queryable,
 } from '../../db/query.js';
-import { enqueueJob } from '../../jobs/queue.js';
+import { enqueueJob } from '../../db/job-queue.js';
 import { rules } from '../../rules.js';
 import type { Shortfall } from '../queries.js';
 

@@ -1,7 +1,7 @@
-import { loadContent } from '../catalog/load-content.js';
-import type { Logger } from '../logger.js';
-import { migrateDatabase } from './migrations.js';
-import { checkConnection, createPool } from './pool.js';
+import { loadContent } from './catalog/load-content.js';
+import type { Logger } from './logger.js';
+import { migrateDatabase } from './db/migrations.js';
+import { checkConnection, createPool } from './db/pool.js';
 
 const POOL_SIZE = 2;
 

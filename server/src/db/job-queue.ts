@@ -1,5 +1,5 @@
 import type { TaskSpec } from 'graphile-worker';
-import { executeStatement, type Queryable } from '../db/query.js';
+import { executeStatement, type Queryable } from './query.js';
 
 export type TaskName =
   | 'delete_expired_credentials'

@@ -1,0 +1,22 @@
+import type { Queryable } from '../db/query.js';
+import { listAnswers, upsertRevisionItems } from './queries.js';
+import { replaySchedule } from './scheduler.js';
+
+/** Computes the revision items of `questionIds` from the child's stored attempts at them. */
+export async function updateSchedules(
+  db: Queryable,
+  childId: string,
+  questionIds: string[],
+): Promise<void> {
+  const answers = await listAnswers(db, childId, questionIds);
+  const answeredIds = new Set(answers.map(answer => answer.questionId));
+  const items = [...answeredIds].flatMap(questionId => {
+    const schedule = replaySchedule(
+      answers.filter(answer => answer.questionId === questionId),
+    );
+    return schedule ? { ...schedule, questionId } : [];
+  });
+  if (items.length > 0) {
+    await upsertRevisionItems(db, childId, items);
+  }
+}
