@@ -18,6 +18,16 @@ export default defineConfig(
     },
   },
   {
+    files: ['dev/contact-sheet/*.js'],
+    languageOptions: {
+      globals: {
+        document: 'readonly',
+        DOMPoint: 'readonly',
+        getComputedStyle: 'readonly',
+      },
+    },
+  },
+  {
     files: ['src/**/*.ts'],
     rules: {
       'no-restricted-imports': [

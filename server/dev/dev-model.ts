@@ -1,7 +1,7 @@
 import {
   listChapterContents,
   readContent,
-} from '../src/catalog/content-files.js';
+} from '../src/content/content-files.js';
 import { readConfig } from '../src/config.js';
 import { modelConfigSchema } from '../src/llm/config.js';
 import { createHttpModel } from '../src/llm/http-model.js';

@@ -1,4 +1,4 @@
-import { loadContent } from './catalog/load-content.js';
+import { loadContent } from './content/load-content.js';
 import type { Logger } from './logger.js';
 import { migrateDatabase } from './db/migrations.js';
 import { checkConnection, createPool } from './db/pool.js';

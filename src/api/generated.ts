@@ -437,9 +437,17 @@ export type ChildUpdate = {
   examDate?: string;
   localDate: string;
 };
+export type NotesFigure = {
+  /** The figure stands before this entry of markdownBlocks */
+  blockIndex: number;
+  svg: string;
+  description: string;
+  caption: string;
+};
 export type ChapterNotes = {
   chapterId: string;
   markdownBlocks: string[];
+  figures: NotesFigure[];
 };
 export type SessionKind = 'practice' | 'test' | 'revision';
 export type Difficulty = 'easy' | 'medium' | 'hard';

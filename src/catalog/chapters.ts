@@ -12,7 +12,11 @@ export type Chapter = {
   ncertNo: number | null;
   title: string;
   skillFocus: string | null;
-  topics: string[];
+  plainTopic: string | null;
+  keywords: string[];
+  isBeyondBook: boolean;
+  isNonVerbal: boolean;
+  topics: { id: string; name: string }[];
 };
 
 /** The server's `content:check` validates the file against this shape. */

@@ -1,7 +1,7 @@
-import type { ChapterContent } from '../../src/catalog/content-files.js';
+import type { ChapterContent } from '../../src/content/content-files.js';
 import type { Difficulty } from '../../src/catalog/schemas.js';
 import { getLanguage } from '../../src/questions/item.js';
-import type { Random } from '../../src/questions/shuffle.js';
+import type { Random } from '../../src/random.js';
 import { writeCalculation, type Template } from './calculations/calculation.js';
 import { TEMPLATES_BY_CHAPTER_ID } from './calculations/chapters.js';
 import {

@@ -1,4 +1,4 @@
-import { shuffleArray, type Random } from '../../src/questions/shuffle.js';
+import { shuffleArray, type Random } from '../../src/random.js';
 import { buildQuestion } from './build-question.js';
 import type { WrittenQuestion } from './inputs.js';
 import { pickValue } from './random.js';

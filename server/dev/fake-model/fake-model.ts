@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { ChapterContent } from '../../src/catalog/content-files.js';
+import type { ChapterContent } from '../../src/content/content-files.js';
 import {
   ModelError,
   type LanguageModel,

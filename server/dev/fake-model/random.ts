@@ -1,4 +1,4 @@
-import type { Random } from '../../src/questions/shuffle.js';
+import type { Random } from '../../src/random.js';
 
 /** Both bounds are inclusive. */
 export function pickInteger(min: number, max: number, random: Random): number {

@@ -1,4 +1,4 @@
-import { shuffleArray, type Random } from '../../src/questions/shuffle.js';
+import { shuffleArray, type Random } from '../../src/random.js';
 import { pickValue } from './random.js';
 
 /** A choice among a few values varies the combinations from one cycle to the next. */

@@ -1,5 +1,5 @@
-import type { ChapterContent } from '../../src/catalog/content-files.js';
-import type { Random } from '../../src/questions/shuffle.js';
+import type { ChapterContent } from '../../src/content/content-files.js';
+import type { Random } from '../../src/random.js';
 import { ChapterWriter } from './chapter-writer.js';
 import type { QuestionWriter } from './inputs.js';
 

@@ -1,4 +1,4 @@
-import type { ChapterContent } from '../../src/catalog/content-files.js';
+import type { ChapterContent } from '../../src/content/content-files.js';
 import { parseNotes, type NotesTable, type Passage } from './notes.js';
 import { extractSeedFacts } from './seed-facts.js';
 import { extractTermFacts } from './term-facts.js';

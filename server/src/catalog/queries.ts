@@ -1,9 +1,11 @@
 import { queryOptionalRow, queryRows, type Queryable } from '../db/query.js';
+import type { Notes } from './schemas.js';
 
 export function findChapterNotes(db: Queryable, chapterId: string) {
-  return queryOptionalRow<{ chapterId: string; markdownBlocks: string[] }>(
+  return queryOptionalRow<{ chapterId: string } & Omit<Notes, 'summary'>>(
     db,
-    `SELECT id AS "chapterId", notes_markdown_blocks AS "markdownBlocks"
+    `SELECT id AS "chapterId", notes_markdown_blocks AS "markdownBlocks",
+       notes_figures AS figures
      FROM chapters WHERE id = $1`,
     [chapterId],
   );

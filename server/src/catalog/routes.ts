@@ -8,9 +8,14 @@ import {
 } from '../http/router.js';
 import { contentIdSchema } from '../http/schemas.js';
 import { findChapterNotes } from './queries.js';
+import { notesFigureSchema } from './schemas.js';
 
 const chapterNotesSchema = z
-  .object({ chapterId: z.string(), markdownBlocks: z.array(z.string()) })
+  .object({
+    chapterId: z.string(),
+    markdownBlocks: z.array(z.string()),
+    figures: z.array(notesFigureSchema),
+  })
   .openapi('ChapterNotes');
 
 export const catalogRoutes = createRouter();

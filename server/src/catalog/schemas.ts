@@ -75,6 +75,8 @@ export const olympiadSchema = z.strictObject({
   styleProfile: styleProfileSchema,
 });
 
+const topicSchema = z.strictObject({ id: contentIdSchema, name: textSchema });
+
 export const chapterSchema = z.strictObject({
   id: contentIdSchema,
   subject: subjectSchema,
@@ -84,13 +86,27 @@ export const chapterSchema = z.strictObject({
   ncertNo: z.int().positive().nullable(),
   title: textSchema,
   skillFocus: textSchema.nullable(),
-  topics: z.array(textSchema),
+  /** The subject matter in plain words, where the title does not name it. */
+  plainTopic: textSchema.nullable(),
+  /** Search terms that neither the title nor a topic contains. */
+  keywords: z.array(textSchema),
+  /** Examined in this class, but absent from its NCERT book. */
+  isBeyondBook: z.boolean(),
+  /** Every question is a figure, so templates write them all. */
+  isNonVerbal: z.boolean(),
+  topics: z.array(topicSchema),
 });
 
-export const notesSchema = z.strictObject({
-  summary: textSchema,
-  markdownBlocks: z.array(textSchema).min(1),
-});
+export const notesFigureSchema = z
+  .object({
+    blockIndex: z
+      .int()
+      .describe('The figure stands before this entry of markdownBlocks'),
+    svg: z.string(),
+    description: z.string(),
+    caption: z.string(),
+  })
+  .openapi('NotesFigure');
 
 export type Subject = z.infer<typeof subjectSchema>;
 export type Difficulty = z.infer<typeof difficultySchema>;
@@ -98,7 +114,14 @@ export type QuestionFormat = z.infer<typeof questionFormatSchema>;
 export type StyleProfile = z.infer<typeof styleProfileSchema>;
 export type Olympiad = z.infer<typeof olympiadSchema>;
 export type Chapter = z.infer<typeof chapterSchema>;
-export type Notes = z.infer<typeof notesSchema>;
+export type Topic = z.infer<typeof topicSchema>;
+export type NotesFigure = z.infer<typeof notesFigureSchema>;
+
+export interface Notes {
+  summary: string;
+  markdownBlocks: string[];
+  figures: NotesFigure[];
+}
 
 export const SUBJECT_NAMES: Record<Subject, string> = {
   math: 'Mathematics',

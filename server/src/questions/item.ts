@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { difficultySchema, questionFormatSchema } from '../catalog/schemas.js';
+import type { Figure } from '../figures/figure.js';
 
 export const OPTION_LETTERS = ['A', 'B', 'C', 'D'] as const;
 
@@ -8,6 +9,14 @@ export const MAX_LENGTHS = {
   option: 160,
   solution: 1500,
   commonMistake: 400,
+  passage: 2600,
+  description: 900,
+};
+
+export const PASSAGE_SET = {
+  questionCount: 5,
+  minWordCount: 200,
+  maxWordCount: 350,
 };
 
 export const optionIndexSchema = z
@@ -19,8 +28,8 @@ function createItemTextSchema(maxLength: number) {
   return z.string().normalize('NFC').trim().min(1).max(maxLength);
 }
 
-/** A question before it is stored: an entry of a seed file, or model output. */
-export const itemSchema = z.object({
+/** The fields that a model writes. It has no figure, because SVG never comes from a model. */
+export const textItemSchema = z.object({
   difficulty: difficultySchema,
   format: questionFormatSchema,
   stem: createItemTextSchema(MAX_LENGTHS.stem),
@@ -34,6 +43,50 @@ export const itemSchema = z.object({
     .min(1)
     .max(3),
 });
+
+const descriptionSchema = createItemTextSchema(MAX_LENGTHS.description);
+
+const figureSchema = z.object({
+  svg: z.string(),
+  description: descriptionSchema,
+});
+
+/** A question before it is stored: a seed, a template's output or a model's. */
+export const itemSchema = textItemSchema
+  .extend({
+    /** With `optionFigures`, their descriptions. */
+    options: z.array(descriptionSchema).length(OPTION_LETTERS.length),
+    topicId: z.string().optional(),
+    /** Shared by the questions of a set. */
+    passage: createItemTextSchema(MAX_LENGTHS.passage).optional(),
+    figure: figureSchema.optional(),
+    optionFigures: z
+      .array(figureSchema)
+      .length(OPTION_LETTERS.length)
+      .optional(),
+    solutionFigure: figureSchema.optional(),
+    /** For each common mistake, the option that it leads to, if known. */
+    mistakeOptionIndexes: z.array(optionIndexSchema.nullable()).optional(),
+  })
+  .refine(
+    ({ options, optionFigures }) =>
+      optionFigures !== undefined ||
+      options.every(option => option.length <= MAX_LENGTHS.option),
+    {
+      path: ['options'],
+      error: `must each have at most ${MAX_LENGTHS.option} characters`,
+    },
+  )
+  .refine(
+    ({ mistakeOptionIndexes: indexes, commonMistakes, correctIndex }) =>
+      indexes === undefined ||
+      (indexes.length === commonMistakes.length &&
+        !indexes.includes(correctIndex)),
+    {
+      path: ['mistakeOptionIndexes'],
+      error: 'must name a wrong option, or null, for each common mistake',
+    },
+  );
 
 export type Item = z.infer<typeof itemSchema>;
 
@@ -75,6 +128,25 @@ export function getCorrectOption(
   item: Pick<Item, 'options' | 'correctIndex'>,
 ): string {
   return getOption(item, item.correctIndex);
+}
+
+export function listFigures({
+  figure,
+  optionFigures = [],
+  solutionFigure,
+}: Item): Figure[] {
+  return [figure, ...optionFigures, solutionFigure].filter(
+    entry => entry !== undefined,
+  );
+}
+
+/** Whether the item has an Achievers shape: a row of claims, matched results or several blanks. */
+export function isSeveralPart({
+  format,
+  stem,
+}: Pick<Item, 'format' | 'stem'>): boolean {
+  const blankCount = stem.match(/_{3,}/g)?.length ?? 0;
+  return ['statements', 'matching'].includes(format) || blankCount > 1;
 }
 
 /** Keys the options by the letters that the Player shows beside them. */

@@ -1,18 +1,9 @@
+import { shuffleArray, type Random } from '../random.js';
 import { getCorrectOption, type Item } from './item.js';
-
-/** A source of uniform numbers in [0, 1), such as `Math.random`. */
-export type Random = () => number;
 
 /** An option that speaks of the others, such as "All the above" or "दोनों". */
 const TRAILING_OPTION_PATTERN =
   /^(?:(?:none|all|both|neither|either|any)(?: of)?(?: the)?(?: these| them| above)?|(?:(?:उपरोक्त|उपर्युक्त|इनमें|इन|ये)(?: में)?(?: से)? )?(?:सभी|दोनों|कोई(?: भी)? नहीं))[.।]?$/i;
-
-export function shuffleArray<T>(values: readonly T[], random: Random): T[] {
-  return values
-    .map(value => ({ value, sortKey: random() }))
-    .sort((first, second) => first.sortKey - second.sortKey)
-    .map(({ value }) => value);
-}
 
 /**
  * Removes the model's preference for certain answer positions. "None of these"

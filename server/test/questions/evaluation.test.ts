@@ -3,7 +3,7 @@ import { buildArithmeticQuestion } from '../../dev/fake-model/arithmetic-writer.
 import {
   listChapterContents,
   readContent,
-} from '../../src/catalog/content-files.js';
+} from '../../src/content/content-files.js';
 import { ModelError } from '../../src/llm/language-model.js';
 import { evaluateModel } from '../../src/questions/evaluation/evaluate-model.js';
 import { formatEvaluation } from '../../src/questions/evaluation/format-evaluation.js';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { buildArithmeticQuestion } from '../../dev/fake-model/arithmetic-writer.js';
-import { readContent } from '../../src/catalog/content-files.js';
+import { readContent } from '../../src/content/content-files.js';
 import { buildMessages } from '../../src/llm/build-request.js';
 import { ModelError } from '../../src/llm/language-model.js';
 import { drawFormats } from '../../src/questions/generation/batch-plan.js';
@@ -23,7 +23,11 @@ const CHAPTER = {
   classLevel: 7,
   title: 'Percentages',
   skillFocus: null,
-  topics: ['of a number', 'discount', 'profit'],
+  topics: [
+    { id: 'of-a-number', name: 'of a number' },
+    { id: 'discount', name: 'discount' },
+    { id: 'profit', name: 'profit' },
+  ],
   summary: 'Percentages of whole numbers.',
 };
 

@@ -7,7 +7,7 @@ import { createSeedWriter } from '../../dev/fake-model/seed-writer.js';
 import {
   listChapterContents,
   readContent,
-} from '../../src/catalog/content-files.js';
+} from '../../src/content/content-files.js';
 import { generateItems } from '../../src/questions/generation/pipeline.js';
 import { createRandom } from '../support/items.js';
 

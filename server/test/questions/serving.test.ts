@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { readContent } from '../../src/catalog/content-files.js';
+import { readContent } from '../../src/content/content-files.js';
 import { resolveStyles } from '../../src/catalog/queries.js';
 import { createFamily } from '../support/accounts.js';
 import {

@@ -1,22 +1,36 @@
 import { buildArithmeticQuestion } from '../../dev/fake-model/arithmetic-writer.js';
-import { readContent } from '../../src/catalog/content-files.js';
+import { readContent } from '../../src/content/content-files.js';
 
 const { olympiads } = await readContent();
 
 export const SAMPLE_CHAPTER_ID = 'math-7-sample';
 
+export const SAMPLE_FIGURE = {
+  svg: '<svg viewBox="0 0 20 20"><circle cx="10" cy="10" r="8"/></svg>',
+  description: 'A circle.',
+};
+
 const STEMS_BY_FORMAT = {
   direct: stem => stem,
-  word_problem: stem => stem,
-  fill_in_blank: stem => `${stem} _____`,
+  statements: stem =>
+    `${stem}\n\n**Statement I:** One.\n**Statement II:** Two.`,
+  fill_in_blank: stem => `${stem} _____ _____`,
   passage: stem => `> Read this.\n\n${stem}`,
 };
 
 function buildSeed(index) {
   const { item } = buildArithmeticQuestion(index);
   const [format, buildStem] = Object.entries(STEMS_BY_FORMAT)[index % 4];
-  const difficulty = ['easy', 'medium', 'hard'][Math.floor(index / 6)];
-  return { ...item, difficulty, format, stem: buildStem(item.stem) };
+  const difficulty = ['easy', 'medium', 'hard'][
+    Math.min(2, Math.floor(index / 6))
+  ];
+  return {
+    ...item,
+    difficulty,
+    format,
+    topicId: 'tables',
+    stem: buildStem(item.stem),
+  };
 }
 
 /** One chapter that meets every standard. Its parts are returned too, for a test to alter. */
@@ -30,7 +44,11 @@ export function buildContent() {
     ncertNo: 1,
     title: 'Multiplication',
     skillFocus: null,
-    topics: ['tables'],
+    plainTopic: null,
+    keywords: [],
+    isBeyondBook: false,
+    isNonVerbal: false,
+    topics: [{ id: 'tables', name: 'tables' }],
   };
   const notes = {
     summary: 'Products of whole numbers.',
@@ -41,8 +59,9 @@ export function buildContent() {
       ),
       '## Recap',
     ],
+    figures: [{ ...SAMPLE_FIGURE, blockIndex: 1, caption: 'A circle.' }],
   };
-  const seeds = Array.from({ length: 15 }, (_, index) => buildSeed(index));
+  const seeds = Array.from({ length: 20 }, (_, index) => buildSeed(index));
   const olympiad = { ...olympiads[0], classes: [7], coveredSubjects: ['math'] };
   const content = {
     olympiads: [olympiad],

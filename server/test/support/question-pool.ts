@@ -26,15 +26,17 @@ export async function addEmptyChapter(app, subject = 'math') {
     [
       id,
       subject,
-      [
-        'tables',
-        'estimation',
-        'patterns',
-        'factors',
-        'areas',
-        'costs',
-        'rates',
-      ],
+      JSON.stringify(
+        [
+          'tables',
+          'estimation',
+          'patterns',
+          'factors',
+          'areas',
+          'costs',
+          'rates',
+        ].map(name => ({ id: name, name })),
+      ),
     ],
   );
   return id;

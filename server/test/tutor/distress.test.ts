@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { readContent } from '../../src/catalog/content-files.js';
+import { readContent } from '../../src/content/content-files.js';
 import { showsDistress } from '../../src/tutor/distress.js';
 
 test.each([

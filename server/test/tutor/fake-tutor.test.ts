@@ -3,7 +3,7 @@ import { FakeModel } from '../../dev/fake-model/fake-model.js';
 import {
   listChapterContents,
   readContent,
-} from '../../src/catalog/content-files.js';
+} from '../../src/content/content-files.js';
 import { leaksAnswerLiterally } from '../../src/tutor/answer-leak.js';
 import { buildTutorRequest } from '../../src/tutor/tutor-prompt.js';
 

@@ -80,7 +80,7 @@ export function ChapterPicker({
             title,
             skillFocus,
             subjectDetails[subject].name,
-            ...topics,
+            ...topics.map(topic => topic.name),
           ]),
         )
         .map(renderRow),

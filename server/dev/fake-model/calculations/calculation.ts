@@ -1,5 +1,5 @@
 import type { Difficulty } from '../../../src/catalog/schemas.js';
-import type { Random } from '../../../src/questions/shuffle.js';
+import type { Random } from '../../../src/random.js';
 import { buildQuestion } from '../build-question.js';
 import type { WrittenQuestion } from '../inputs.js';
 import { pickInteger } from '../random.js';

@@ -1,4 +1,4 @@
-import type { ChapterContent } from '../../catalog/content-files.js';
+import type { ChapterContent } from '../../content/content-files.js';
 import { difficultySchema, type Olympiad } from '../../catalog/schemas.js';
 import {
   ModelError,
@@ -11,7 +11,7 @@ import { rules } from '../../rules.js';
 import { generateItems, type DropReason } from '../generation/pipeline.js';
 import { verifyItems, type Verdict } from '../generation/verification.js';
 import { computeHashes } from '../hashing.js';
-import { shuffleArray, type Random } from '../shuffle.js';
+import { shuffleArray, type Random } from '../../random.js';
 
 export interface CallRecord {
   purpose: ModelPurpose;

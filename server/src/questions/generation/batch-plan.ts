@@ -6,7 +6,7 @@ import {
   type QuestionFormat,
   type StyleProfile,
 } from '../../catalog/schemas.js';
-import type { Random } from '../shuffle.js';
+import type { Random } from '../../random.js';
 
 /** The input of a batch's prompts. It holds no user data. */
 export interface BatchContext {
@@ -51,7 +51,7 @@ export function planBatch(
   return drawFormats(style.styleProfile.formatWeights, count, random).map(
     (format, index) => ({
       topic:
-        chapter.topics[(topicOffset + index) % chapter.topics.length] ??
+        chapter.topics[(topicOffset + index) % chapter.topics.length]?.name ??
         chapter.title,
       format,
     }),

@@ -1,8 +1,9 @@
 import type { LanguageModel } from '../../llm/language-model.js';
 import { parseReply } from '../../llm/parse-reply.js';
 import { computeHashes, isDuplicate, type ItemHashes } from '../hashing.js';
-import { getLanguage, type Item } from '../item.js';
-import { shuffleOptions, type Random } from '../shuffle.js';
+import { getLanguage, textItemSchema, type Item } from '../item.js';
+import type { Random } from '../../random.js';
+import { shuffleOptions } from '../shuffle.js';
 import {
   validateItem,
   type ValidationReason,
@@ -62,7 +63,8 @@ async function requestCandidates(
   );
   return parseReply(reply.text, generationReplySchema)
     .items.slice(0, options.count)
-    .map(item => Object.assign({}, item, { difficulty: context.difficulty }));
+    .map(item => Object.assign({}, item, { difficulty: context.difficulty }))
+    .map(item => textItemSchema.safeParse(item).data);
 }
 
 /**

@@ -41,7 +41,7 @@ export function buildVerificationRequest(
       chapter: {
         title: chapter.title,
         skillFocus: chapter.skillFocus,
-        topics: chapter.topics,
+        topics: chapter.topics.map(topic => topic.name),
         summary: chapter.summary,
       },
       questions: items.map((item, index) => ({

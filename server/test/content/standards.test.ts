@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { readContent } from '../../src/catalog/content-files.js';
-import { checkContent } from '../../src/catalog/content-standards.js';
-import { buildContent } from '../support/content.js';
+import { readContent } from '../../src/content/content-files.js';
+import { checkContent } from '../../src/content/standards.js';
+import { buildContent, SAMPLE_FIGURE } from '../support/content.js';
 
 test('content that meets the standards has no problem', () => {
   expect(checkContent(buildContent().content)).toEqual([]);
@@ -20,24 +20,63 @@ test.each([
     'an unknown callout',
     ({ notes }) => notes.markdownBlocks.push('> [!NOTE]\n> Text.'),
   ],
-  ['has 2 hard seed questions', ({ seeds }) => seeds.pop()],
+  ['has 7 hard seed questions', ({ seeds }) => seeds.pop()],
   [
-    'use 1 formats',
-    ({ seeds }) => seeds.forEach(seed => (seed.format = 'direct')),
+    '3 of 8 hard seed questions have several parts',
+    ({ seeds }) => (seeds[13].format = 'direct'),
   ],
   [
-    'question 2: repeats the stem',
-    ({ seeds }) => (seeds[1].stem = seeds[0].stem.toUpperCase()),
+    '1 seed questions have no known topicId',
+    ({ seeds }) => (seeds[0].topicId = 'other'),
+  ],
+  [
+    'topic areas has no seed question',
+    ({ chapter }) => chapter.topics.push({ id: 'areas', name: 'areas' }),
+  ],
+  [
+    'topic tables is listed twice',
+    ({ chapter }) => chapter.topics.push(chapter.topics[0]),
+  ],
+  [
+    'passage 1 has 1 questions',
+    ({ seeds }) => (seeds[0].passage = 'word '.repeat(200)),
+  ],
+  [
+    'passage 1 has 199 words',
+    ({ seeds }) =>
+      seeds.slice(0, 5).forEach(seed => (seed.passage = 'word '.repeat(199))),
+  ],
+  [
+    'question 1: a figure has the element <script>',
+    ({ seeds }) =>
+      (seeds[0].figure = {
+        ...SAMPLE_FIGURE,
+        svg: '<svg viewBox="0 0 9 9"><script/></svg>',
+      }),
+  ],
+  [
+    'notes figure 1 has a root other than',
+    ({ notes }) => (notes.figures[0].svg = '<svg/>'),
+  ],
+  [
+    'use 1 formats',
+    ({ seeds }) =>
+      seeds.forEach(seed =>
+        Object.assign(seed, { format: 'direct', stem: `${seed.stem} ___ ___` }),
+      ),
+  ],
+  [
+    'question 5: repeats the stem',
+    ({ seeds }) => (seeds[4].stem = seeds[0].stem.toUpperCase()),
   ],
   [
     'question 1: figure_reference',
     ({ seeds }) => (seeds[0].stem = 'In the given figure, find x.'),
   ],
   [
-    'longest option in 40.0%',
-    ({ seeds }) => seeds.slice(0, 6).forEach(seed => (seed.options[1] += '.0')),
+    'has no topics',
+    ({ chapter }) => Object.assign(chapter, { topics: [], isNonVerbal: true }),
   ],
-  ['has no topics', ({ chapter }) => (chapter.topics = [])],
   ['no math chapter for class 8', ({ olympiad }) => olympiad.classes.push(8)],
   ['is listed twice', ({ content, chapter }) => content.chapters.push(chapter)],
   [
@@ -47,7 +86,7 @@ test.each([
   [
     'has no skillFocus',
     ({ chapter, olympiad }) => {
-      chapter.subject = 'english';
+      Object.assign(chapter, { subject: 'english', isNonVerbal: true });
       olympiad.coveredSubjects = ['english'];
     },
   ],

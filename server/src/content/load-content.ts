@@ -7,7 +7,7 @@ import {
   type ChapterContent,
   type Content,
 } from './content-files.js';
-import type { Olympiad } from './schemas.js';
+import type { Olympiad } from '../catalog/schemas.js';
 
 async function upsertOlympiads(client: PoolClient, olympiads: Olympiad[]) {
   await executeStatement(
@@ -27,12 +27,14 @@ async function upsertChapters(client: PoolClient, chapters: ChapterContent[]) {
   await executeStatement(
     client,
     `INSERT INTO chapters (id, subject, class_level, title, skill_focus, topics,
-       notes_summary, notes_markdown_blocks)
+       is_non_verbal, notes_summary, notes_markdown_blocks, notes_figures)
      SELECT * FROM jsonb_to_recordset($1) AS entry (id text, subject text, "classLevel" smallint,
-       title text, "skillFocus" text, topics text[], summary text, "markdownBlocks" text[])
+       title text, "skillFocus" text, topics jsonb, "isNonVerbal" boolean, summary text,
+       "markdownBlocks" text[], figures jsonb)
      ON CONFLICT (id) DO UPDATE SET subject = excluded.subject, class_level = excluded.class_level,
        title = excluded.title, skill_focus = excluded.skill_focus, topics = excluded.topics,
-       notes_summary = excluded.notes_summary, notes_markdown_blocks = excluded.notes_markdown_blocks`,
+       is_non_verbal = excluded.is_non_verbal, notes_summary = excluded.notes_summary,
+       notes_markdown_blocks = excluded.notes_markdown_blocks, notes_figures = excluded.notes_figures`,
     [JSON.stringify(chapters.map(chapter => ({ ...chapter, seeds: null })))],
   );
 }

@@ -1,6 +1,7 @@
 import { runEntry } from '../lifecycle.js';
 import { readChapters, readContent, readSeedFiles } from './content-files.js';
-import { checkContent, checkSeedItems } from './content-standards.js';
+import { checkSeedItems } from './seed-standards.js';
+import { checkContent } from './standards.js';
 
 await runEntry(async () => {
   const seedPaths = process.argv.slice(2);

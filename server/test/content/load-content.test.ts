@@ -1,5 +1,5 @@
 import { beforeEach, expect, test } from 'vitest';
-import { storeContent } from '../../src/catalog/load-content.js';
+import { storeContent } from '../../src/content/load-content.js';
 import { signIn } from '../support/accounts.js';
 import { createTestApp } from '../support/app.js';
 import { buildContent, SAMPLE_CHAPTER_ID } from '../support/content.js';
@@ -95,6 +95,7 @@ test('GET /chapters/{id} returns corrected notes as written', async () => {
   expect((await parent.get(`/chapters/${SAMPLE_CHAPTER_ID}`)).body).toEqual({
     chapterId: SAMPLE_CHAPTER_ID,
     markdownBlocks: notes.markdownBlocks,
+    figures: notes.figures,
   });
 });
 

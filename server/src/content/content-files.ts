@@ -6,12 +6,12 @@ import { StartupError } from '../config.js';
 import { itemSchema, type Item } from '../questions/item.js';
 import {
   chapterSchema,
-  notesSchema,
   olympiadSchema,
   type Chapter,
   type Notes,
   type Olympiad,
-} from './schemas.js';
+} from '../catalog/schemas.js';
+import { notesFileSchema, seedFileSchema } from './file-schemas.js';
 
 const CONTENT_DIRECTORY = fileURLToPath(
   new URL('../../../content', import.meta.url),
@@ -61,7 +61,7 @@ export async function readSeedFiles(
   for (const path of paths) {
     seedsByChapterId.set(
       basename(path, '.json'),
-      await readJsonFile(path, z.array(z.unknown())),
+      await readJsonFile(path, seedFileSchema),
     );
   }
   return seedsByChapterId;
@@ -70,7 +70,7 @@ export async function readSeedFiles(
 async function readNotes(): Promise<Content['notesByChapterId']> {
   const paths = await listJsonFiles(join(CONTENT_DIRECTORY, 'notes'));
   const books = await Promise.all(
-    paths.map(path => readJsonFile(path, z.record(z.string(), notesSchema))),
+    paths.map(path => readJsonFile(path, notesFileSchema)),
   );
   return new Map(books.flatMap(book => Object.entries(book)));
 }

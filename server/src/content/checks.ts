@@ -1,0 +1,10 @@
+export type Check = [isMet: boolean, problem: string];
+
+/** Returns the problem of each check whose condition is false. */
+export function listFailures(checks: Check[]): string[] {
+  return checks.filter(([isMet]) => !isMet).map(([, problem]) => problem);
+}
+
+export function countWords(text: string): number {
+  return text.split(/\s+/).filter(word => /[\p{L}\p{N}]/u.test(word)).length;
+}

@@ -1,0 +1,33 @@
+/** Every colour that a figure may use. Figures sit on white in both of the app's themes. */
+export const PALETTE = {
+  ink: '#1E1B4B',
+  white: '#FFFFFF',
+  secondaryInk: '#566379',
+  guide: '#94A3B8',
+  grid: '#E2E8F0',
+  primary: '#4F46E5',
+  lightFill: '#EEF2FF',
+  tint: '#E0E7FF',
+  fill: '#C7D2FE',
+  darkFill: '#A5B4FC',
+  unknown: '#FDE68A',
+  unknownTint: '#FEF3C7',
+  unknownLine: '#D97706',
+  solution: '#059669',
+  solutionInk: '#047857',
+  solutionTint: '#D1FAE5',
+  ray: '#EA580C',
+  glow: '#FBBF24',
+  leaf: '#86EFAC',
+  water: '#BAE6FD',
+  waterLine: '#0369A1',
+  red: '#EF4444',
+  redFill: '#FCA5A5',
+  redTint: '#FEE2E2',
+  skin: '#FFEDD5',
+  orange: '#FDBA74',
+  soil: '#D6B48A',
+  soilLine: '#92400E',
+} as const;
+
+export type Color = (typeof PALETTE)[keyof typeof PALETTE];
