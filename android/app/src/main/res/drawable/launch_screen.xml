@@ -1,6 +1,6 @@
 <?xml version="1.0" encoding="utf-8"?>
 <layer-list xmlns:android="http://schemas.android.com/apk/res/android">
-    <item android:drawable="@color/primary" />
+    <item android:drawable="@color/header" />
     <item>
         <bitmap android:gravity="center" android:src="@drawable/launch_medal" />
     </item>
