@@ -84,7 +84,11 @@ export function createFakeServices({
   const server = createFakeServer(children);
   return {
     server,
-    config: { apiUrl: 'https://padak.test', appVersion: '1.0.0' },
+    config: {
+      apiUrl: 'https://padak.test',
+      appVersion: '1.0.0',
+      operator: null,
+    },
     clock: createFakeClock(now),
     storage: createMemoryStorage(),
     tokenStorage: createMemoryTokenStorage(),

@@ -79,7 +79,14 @@ const googleSignIn: GoogleSignIn = {
 };
 
 export const browserServices: Services = {
-  config: { apiUrl: API_URL, appVersion: version },
+  config: {
+    apiUrl: API_URL,
+    appVersion: version,
+    operator: {
+      name: 'Example Learning Pvt Ltd',
+      email: 'privacy@example.com',
+    },
+  },
   clock: { now: () => Date.now() },
   storage,
   tokenStorage,

@@ -19,21 +19,36 @@ function readSetting(name: string): string {
   return value;
 }
 
+function readOperator() {
+  const { OPERATOR_NAME: name, OPERATOR_EMAIL: email } = Config;
+  return name && email ? { name, email } : null;
+}
+
+function createGoogleSignIn() {
+  const clientId =
+    Platform.OS === 'ios'
+      ? Config.GOOGLE_IOS_CLIENT_ID
+      : Config.GOOGLE_ANDROID_CLIENT_ID;
+  return clientId
+    ? createAppAuthGoogleSignIn({
+        clientId,
+        redirectUrl: `${APPLICATION_ID}:/oauth2redirect`,
+      })
+    : null;
+}
+
 export function createNativeServices(): Services {
   return {
-    config: { apiUrl: readSetting('API_URL'), appVersion: version },
+    config: {
+      apiUrl: readSetting('API_URL'),
+      appVersion: version,
+      operator: readOperator(),
+    },
     clock: { now: () => Date.now() },
     storage: createAsyncStorage('padak'),
     tokenStorage: keychainTokenStorage,
     network: createNetInfoNetwork(),
     notifications: createNotifeeNotifications(),
-    googleSignIn: createAppAuthGoogleSignIn({
-      clientId: readSetting(
-        Platform.OS === 'ios'
-          ? 'GOOGLE_IOS_CLIENT_ID'
-          : 'GOOGLE_ANDROID_CLIENT_ID',
-      ),
-      redirectUrl: `${APPLICATION_ID}:/oauth2redirect`,
-    }),
+    googleSignIn: createGoogleSignIn(),
   };
 }

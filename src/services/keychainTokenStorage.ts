@@ -9,12 +9,28 @@ import type { TokenStorage } from './types';
 
 const service = 'padak.session';
 
-export const keychainTokenStorage: TokenStorage = {
-  async loadToken() {
-    // Android rejects when its keystore has lost the key; signing in again is the only recovery.
-    const credentials = await getGenericPassword({ service }).catch(() => null);
+const READ_RETRY_DELAYS_MS = [200, 800, 2000];
+
+/**
+ * Android rejects with the same code for a busy keystore and for one that has lost the key. Only the
+ * second outlasts the retries, and signing in again is its only recovery.
+ */
+async function readToken(retryCount: number): Promise<string | null> {
+  try {
+    const credentials = await getGenericPassword({ service });
     return credentials ? credentials.password : null;
-  },
+  } catch {
+    const delayMs = READ_RETRY_DELAYS_MS[retryCount];
+    if (delayMs === undefined) {
+      return null;
+    }
+    await new Promise<void>(resolve => setTimeout(resolve, delayMs));
+    return readToken(retryCount + 1);
+  }
+}
+
+export const keychainTokenStorage: TokenStorage = {
+  loadToken: () => readToken(0),
   async saveToken(token) {
     await setGenericPassword('session', token, {
       service,

@@ -51,8 +51,17 @@ async function scheduleNotification({
   );
 }
 
+/**
+ * Creating a trigger replaces the one with the same id, so only the other ids are cancelled. On Android a
+ * cancellation resolves before its delete has run, and could remove a trigger that is created after it.
+ */
 async function rescheduleNotifications(notifications: RepeatingNotification[]) {
-  await notifee.cancelTriggerNotifications();
+  const pendingIds = await notifee.getTriggerNotificationIds();
+  await Promise.all(
+    pendingIds
+      .filter(pendingId => !notifications.some(({ id }) => id === pendingId))
+      .map(pendingId => notifee.cancelTriggerNotification(pendingId)),
+  );
   await Promise.all(notifications.map(scheduleNotification));
 }
 

@@ -1,4 +1,11 @@
-type AppConfig = { apiUrl: string; appVersion: string };
+/** Who runs the service, as the privacy notice names them. */
+export type Operator = { name: string; email: string };
+
+type AppConfig = {
+  apiUrl: string;
+  appVersion: string;
+  operator: Operator | null;
+};
 
 interface Clock {
   /** Milliseconds since the Unix epoch. */
@@ -13,6 +20,7 @@ export interface KeyValueStorage {
 }
 
 export interface TokenStorage {
+  /** Resolves to null when no token is stored, or when it stays unreadable after retries. */
   loadToken(): Promise<string | null>;
   saveToken(token: string): Promise<void>;
   clearToken(): Promise<void>;
@@ -40,7 +48,7 @@ export interface Notifications {
   /** Resolves to false when the user refuses. */
   requestPermission(): Promise<boolean>;
   openSystemSettings(): Promise<void>;
-  /** Cancels every pending notification and schedules `notifications`. */
+  /** Afterwards, exactly `notifications` are pending. */
   replaceSchedule(notifications: RepeatingNotification[]): Promise<void>;
   /** Also reports the notification that launched the app. */
   subscribeToPress(listener: (id: string) => void): Unsubscribe;
@@ -59,5 +67,6 @@ export type Services = {
   tokenStorage: TokenStorage;
   network: Network;
   notifications: Notifications;
-  googleSignIn: GoogleSignIn;
+  /** Null when the build has no Google client id for this platform. */
+  googleSignIn: GoogleSignIn | null;
 };

@@ -10,14 +10,16 @@ import {
   ScrollContent,
   TopBar,
 } from '../../components';
-import { PRIVACY_SECTIONS } from './privacySections';
+import { useServices } from '../../hooks/useServices';
+import { listPrivacySections } from './privacySections';
 
 export function PrivacyNoticeScreen() {
+  const { config } = useServices();
   return (
     <Screen>
       <TopBar title="Privacy notice" />
       <ScrollContent>
-        {PRIVACY_SECTIONS.map(({ icon, title, points }) => (
+        {listPrivacySections(config.operator).map(({ icon, title, points }) => (
           <Card key={title}>
             <Row $gap={12}>
               <IconTile icon={icon} />
@@ -27,7 +29,7 @@ export function PrivacyNoticeScreen() {
             </Row>
             {points.map(point => (
               <BulletItem key={point}>
-                <AppText>{point}</AppText>
+                <AppText selectable>{point}</AppText>
               </BulletItem>
             ))}
           </Card>

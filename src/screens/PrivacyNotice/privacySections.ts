@@ -1,12 +1,11 @@
 import { rules } from '../../catalog/rules';
 import type { IconName } from '../../components';
+import type { Operator } from '../../services/types';
+
+type PrivacySection = { icon: IconName; title: string; points: string[] };
 
 /** A change of meaning here needs a new `privacyNoticeVersion` in content/rules.json. */
-export const PRIVACY_SECTIONS: {
-  icon: IconName;
-  title: string;
-  points: string[];
-}[] = [
+const POLICY_SECTIONS: PrivacySection[] = [
   {
     icon: 'database-outline',
     title: 'What we store',
@@ -44,3 +43,20 @@ export const PRIVACY_SECTIONS: {
     ],
   },
 ];
+
+export function listPrivacySections(
+  operator: Operator | null,
+): PrivacySection[] {
+  if (!operator) {
+    return POLICY_SECTIONS;
+  }
+  const operatorSection: PrivacySection = {
+    icon: 'email-outline',
+    title: 'Who we are',
+    points: [
+      `Padak is run by ${operator.name}.`,
+      `For a question, a complaint or a copy of your data, write to ${operator.email}.`,
+    ],
+  };
+  return [operatorSection, ...POLICY_SECTIONS];
+}

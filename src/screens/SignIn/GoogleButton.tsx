@@ -2,15 +2,14 @@ import { useState } from 'react';
 
 import { rules } from '../../catalog/rules';
 import { Button, InlineError } from '../../components';
-import { useServices } from '../../hooks/useServices';
 import { useSignInWithGoogleMutation } from '../../api';
 import { completeSignIn } from '../../store/account/authThunks';
 import { useAppDispatch } from '../../store/hooks';
 import { describeError, GOOGLE_FAILURE_MESSAGE } from '../../api/errors';
+import type { GoogleSignIn } from '../../services/types';
 
-export function GoogleButton() {
+export function GoogleButton({ googleSignIn }: { googleSignIn: GoogleSignIn }) {
   const dispatch = useAppDispatch();
-  const { googleSignIn } = useServices();
   const [signInWithGoogle] = useSignInWithGoogleMutation();
   const [isBusy, setIsBusy] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();

@@ -51,3 +51,9 @@ test('cancelling Google sign-in is not an error', async () => {
   expect(screen.queryByText(/didn't work|couldn't reach/)).toBeNull();
   expect(server.requests).toEqual([]);
 });
+
+test('a build without a Google client id has no Google button', async () => {
+  await launchApp({ ...createFakeServices(), googleSignIn: null });
+  expect(screen.getByText('Email me a code')).toBeOnTheScreen();
+  expect(screen.queryByText('Continue with Google')).toBeNull();
+});

@@ -15,6 +15,7 @@ import {
   Row,
   Touchable,
 } from '../../components';
+import { useServices } from '../../hooks/useServices';
 import type { SignOutReason } from '../../store/account/accountEvents';
 import { useAppSelector } from '../../store/hooks';
 import { colors } from '../../theme';
@@ -30,6 +31,7 @@ const SIGN_OUT_NOTICES: Partial<Record<SignOutReason, string>> = {
 
 export function SignInScreen() {
   const navigation = useNavigation();
+  const { googleSignIn } = useServices();
   const { top } = useSafeAreaInsets();
   const isShort = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   const notice = useAppSelector(
@@ -60,16 +62,20 @@ export function SignInScreen() {
         </AppText>
         {notice && <Banner icon="information-outline" message={notice} />}
         <EmailForm />
-        <Row $gap={12}>
-          <Column $grow>
-            <Divider />
-          </Column>
-          <Caption>or</Caption>
-          <Column $grow>
-            <Divider />
-          </Column>
-        </Row>
-        <GoogleButton />
+        {googleSignIn && (
+          <>
+            <Row $gap={12}>
+              <Column $grow>
+                <Divider />
+              </Column>
+              <Caption>or</Caption>
+              <Column $grow>
+                <Divider />
+              </Column>
+            </Row>
+            <GoogleButton googleSignIn={googleSignIn} />
+          </>
+        )}
       </Card>
       <Consent role="link" onPress={() => navigation.navigate('PrivacyNotice')}>
         <Caption isCentered>
