@@ -41,6 +41,10 @@ module.exports = {
       rules: {
         '@typescript-eslint/no-explicit-any': 'error',
         'no-restricted-imports': ['error', { patterns: ['**/dev/**'] }],
+        'no-restricted-properties': [
+          'error',
+          { object: 'StyleSheet', message: 'Use styled-components.' },
+        ],
       },
     },
     ...LAYERS.map(layer =>

@@ -8,7 +8,7 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|react-redux|immer|uuid))',
+    'node_modules/(?!(@?react-native|@notifee|@react-navigation|react-redux|immer|uuid))',
   ],
   fakeTimers: {
     enableGlobally: true,

@@ -51,19 +51,34 @@ function getControl(name: string | RegExp) {
   );
 }
 
+/** Taps a control without waiting afterwards. Every control is at one point unless `pageY` differs. */
+export function tapControl(name: string | RegExp, pageY = 0) {
+  return tapElement(getControl(name), pageY);
+}
+
+function tapElement(element, pageY = 0) {
+  const event = {
+    timeStamp: jest.now(),
+    nativeEvent: { pageX: 0, pageY },
+  };
+  return act(async () => fireEvent.press(element, event));
+}
+
 /** Presses each control in turn, waiting out the double-tap window after each. */
 export async function pressControls(...names: (string | RegExp)[]) {
   for (const name of names) {
-    await applyChange(() => fireEvent.press(getControl(name)));
+    await tapControl(name);
+    await advanceAppTime();
   }
 }
 
-/** Two taps 100 ms apart. The second lands on whatever the first left at that position. */
+/** Two taps 100 ms apart. The second lands on the same control. */
 export async function doubleTapControl(name: string) {
   const control = getControl(name);
-  await act(async () => fireEvent.press(control));
+  await tapElement(control);
   await advanceAppTime(100);
-  await applyChange(() => fireEvent.press(control));
+  await tapElement(control);
+  await advanceAppTime();
 }
 
 export function enterText(label: string, text: string) {

@@ -1,15 +1,14 @@
 import AxeBuilder from '@axe-core/playwright';
 
-import { expect } from '../support/test';
+import { applySafeArea, expect } from '../support/test';
 
-const ANIMATION_MS = 900;
+const ANIMATION_MS = 600;
+const RELAYOUT_MS = 150;
+const LARGE_TEXT_SCALE = 1.3;
+const REGULAR_PHONE = { width: 390, height: 844 };
+const SMALL_PHONE = { width: 320, height: 640 };
 
-/** Saves screenshots/<width>/<name>.png, and fails on a serious accessibility finding. */
-export async function captureScreen({ page }, name) {
-  await page.waitForTimeout(ANIMATION_MS);
-  await page.screenshot({
-    path: `screenshots/${page.viewportSize().width}/${name}.png`,
-  });
+async function expectAccessible(page, name) {
   const { violations } = await new AxeBuilder({ page }).analyze();
   const findings = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
@@ -18,6 +17,59 @@ export async function captureScreen({ page }, name) {
         `${id} (${nodes.length}): ${nodes[0].html.slice(0, 160)} ${nodes[0].failureSummary}`,
     );
   expect.soft(findings, name).toEqual([]);
+}
+
+async function emulatePhone({ page, devTools }, viewport, colorScheme) {
+  await page.emulateMedia({ colorScheme });
+  await page.setViewportSize(viewport);
+  await applySafeArea(devTools, viewport);
+  await page.waitForTimeout(RELAYOUT_MS);
+}
+
+/** A browser has no font scale, so a style sheet scales each text. Text that a phone keeps fixed grows too. */
+async function addLargeTextStyle(page) {
+  const content = await page.evaluate(scale => {
+    const texts = document.querySelectorAll<HTMLElement>(
+      '[style*="Nunito"], [style*="Noto"]',
+    );
+    const rules = [...texts].map(
+      ({ style: { fontSize, lineHeight } }) =>
+        `[style*="font-size: ${fontSize}"][style*="line-height: ${lineHeight}"] {
+          font-size: calc(${fontSize} * ${scale}) !important;
+          line-height: calc(${lineHeight} * ${scale}) !important;
+        }`,
+    );
+    return [...new Set(rules)].join('');
+  }, LARGE_TEXT_SCALE);
+  return page.addStyleTag({ content: `@media screen { ${content} }` });
+}
+
+/**
+ * Saves the current state as screenshots/<variant>/<name>.png for both themes and sizes, and fails on a
+ * serious accessibility finding in either theme.
+ */
+export async function captureScreen(phone, name) {
+  const { page } = phone;
+  const saveScreenshot = variant =>
+    page.screenshot({ path: `screenshots/${variant}/${name}.png` });
+
+  await page.waitForTimeout(ANIMATION_MS);
+  await saveScreenshot('390-light');
+  await expectAccessible(page, name);
+
+  await emulatePhone(phone, REGULAR_PHONE, 'dark');
+  await saveScreenshot('390-dark');
+  await expectAccessible(page, `${name} (dark)`);
+
+  await emulatePhone(phone, SMALL_PHONE, 'dark');
+  await saveScreenshot('320-dark');
+
+  await emulatePhone(phone, SMALL_PHONE, 'light');
+  const largeTextStyle = await addLargeTextStyle(page);
+  await saveScreenshot('320-light-large-text');
+  await largeTextStyle.evaluate(element => element.remove());
+
+  await emulatePhone(phone, REGULAR_PHONE, 'light');
 }
 
 export async function scrollDown({ page }, distance = 5000) {

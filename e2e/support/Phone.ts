@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type CDPSession, type Page } from '@playwright/test';
 
 import { buildSignedInStorage } from '../../dev/preview/signedInStorage';
 import { API_URL } from './addresses';
@@ -16,7 +16,10 @@ const HOME_REQUEST_PATHS = ['/progress', '/revision', '/notifications'];
 
 /** Drives the preview as a person drives a phone. */
 export class Phone {
-  constructor(readonly page: Page) {}
+  constructor(
+    readonly page: Page,
+    readonly devTools?: CDPSession,
+  ) {}
 
   /**
    * Starts the app and, for a family with a child, waits for Home's requests. Home draws before

@@ -6,8 +6,10 @@ import { Phone } from './Phone';
 const FAILED_REQUEST_LOG = /^Failed to load resource/;
 
 /** A tall phone has a notch and a home bar; a short one only a status bar. */
-function getSafeAreaInsets({ height }) {
-  return height > 700 ? { top: 44, bottom: 24 } : { top: 20, bottom: 0 };
+export async function applySafeArea(devTools, { height }) {
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', {
+    insets: height > 700 ? { top: 44, bottom: 24 } : { top: 20, bottom: 0 },
+  });
 }
 
 /** Every test fails on a console error or warning, or an uncaught exception. */
@@ -28,10 +30,8 @@ export const test = baseTest.extend<{
       }
     });
     const devTools = await page.context().newCDPSession(page);
-    await devTools.send('Emulation.setSafeAreaInsetsOverride', {
-      insets: getSafeAreaInsets(page.viewportSize()),
-    });
-    await provide(new Phone(page));
+    await applySafeArea(devTools, page.viewportSize());
+    await provide(new Phone(page, devTools));
     expect(consoleErrors).toEqual([]);
   },
 });

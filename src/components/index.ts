@@ -24,6 +24,7 @@ export * from './ui/Callout';
 export * from './ui/Card';
 export * from './ui/ChipRow';
 export * from './ui/ConfirmDialog';
+export * from './ui/DoubleTapGuard';
 export * from './ui/EdgeToEdgeRow';
 export * from './ui/EmptyState';
 export * from './ui/Field';

@@ -1,6 +1,11 @@
-import { createStaticNavigation, DefaultTheme } from '@react-navigation/native';
+import {
+  createStaticNavigation,
+  DarkTheme,
+  DefaultTheme,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import styled from 'styled-components/native';
+import { useMemo } from 'react';
+import styled, { useTheme } from 'styled-components/native';
 
 import { AccountLoadingScreen } from '../screens/AccountLoading/AccountLoadingScreen';
 import { AchievementsScreen } from '../screens/Achievements/AchievementsScreen';
@@ -23,7 +28,6 @@ import { TutorScreen } from '../screens/Tutor/TutorScreen';
 import { useListChildrenQuery } from '../api';
 import { useAppSelector } from '../store/hooks';
 import { selectAppPhase, type AppPhase } from '../store/selectors';
-import { colors } from '../theme';
 import { MainTabs } from './MainTabs';
 
 function createPhaseCondition(...phases: AppPhase[]) {
@@ -71,18 +75,23 @@ const RootStack = createNativeStackNavigator({
 
 const Navigation = createStaticNavigation(RootStack);
 
-const navigationTheme = {
-  ...DefaultTheme,
-  colors: {
-    ...DefaultTheme.colors,
-    background: colors.background,
-    primary: colors.primary,
-  },
-};
+function useNavigationTheme() {
+  const theme = useTheme();
+  const baseTheme = theme.isDark ? DarkTheme : DefaultTheme;
+  const { background, primary } = theme.colors;
+  return useMemo(
+    () => ({
+      ...baseTheme,
+      colors: { ...baseTheme.colors, background, primary },
+    }),
+    [baseTheme, background, primary],
+  );
+}
 
 /** A change of phase remounts the navigator, so that no screen outlives the account or child it needs. */
 export function RootNavigation() {
   const phase = useAppSelector(selectAppPhase);
+  const navigationTheme = useNavigationTheme();
   useListChildrenQuery(undefined, {
     skip: phase === 'launching' || phase === 'signedOut',
   });
@@ -102,5 +111,5 @@ export function RootNavigation() {
 /** Hides the native window's launch colour during transitions. */
 const Backdrop = styled.View`
   flex: 1;
-  background-color: ${colors.background};
+  background-color: ${({ theme }) => theme.colors.background};
 `;

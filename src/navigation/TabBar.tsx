@@ -7,7 +7,7 @@ import styled from 'styled-components/native';
 
 import { AppText, Icon, Row, Touchable, type IconName } from '../components';
 import { useUnreadReport } from '../hooks/useUnreadReport';
-import { colors, radii } from '../theme';
+import { radii } from '../theme';
 import type { TabParams } from './routes';
 
 const TAB_ICONS: Record<keyof TabParams, IconName> = {
@@ -25,7 +25,7 @@ type TabProps = {
 };
 
 function Tab({ name, isFocused, hasIndicator, onPress }: TabProps) {
-  const color = isFocused ? colors.primaryText : colors.textSecondary;
+  const color = isFocused ? 'primaryText' : 'textSecondary';
   const iconScale = useAnimatedStyle(() => ({
     transform: [
       {
@@ -82,8 +82,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 const Bar = styled(Row)<{ $bottomInset: number }>`
   padding-bottom: ${({ $bottomInset }) => Math.max($bottomInset, 10)}px;
   border-top-width: 1px;
-  border-top-color: ${colors.border};
-  background-color: ${colors.surface};
+  border-top-color: ${({ theme }) => theme.colors.border};
+  background-color: ${({ theme }) => theme.colors.surface};
 `;
 
 const TabButton = styled(Touchable)`
@@ -95,7 +95,7 @@ const TabButton = styled(Touchable)`
 const IconPill = styled.View<{ $isFocused: boolean }>`
   padding: 4px 17px;
   border-radius: ${radii.round}px;
-  background-color: ${({ $isFocused }) => ($isFocused ? colors.primaryTint : colors.transparent)};
+  background-color: ${({ theme, $isFocused }) => theme.colors[$isFocused ? 'primaryTint' : 'transparent']};
 `;
 
 const UnreadIndicator = styled.View`
@@ -105,5 +105,5 @@ const UnreadIndicator = styled.View`
   width: 9px;
   height: 9px;
   border-radius: ${radii.round}px;
-  background-color: ${colors.streak};
+  background-color: ${({ theme }) => theme.colors.streak};
 `;

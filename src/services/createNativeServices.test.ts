@@ -3,6 +3,7 @@ import Config from 'react-native-config';
 import { createNativeServices } from './createNativeServices';
 
 jest.mock('react-native-config', () => ({}));
+jest.mock('react-native-keychain', () => ({}));
 jest.mock('@notifee/react-native', () =>
   require('@notifee/react-native/jest-mock'),
 );

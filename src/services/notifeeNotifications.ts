@@ -8,7 +8,7 @@ import notifee, {
 } from '@notifee/react-native';
 import { Linking, Platform } from 'react-native';
 
-import { colors } from '../theme';
+import { lightTheme } from '../theme';
 import type { Notifications, RepeatingNotification } from './types';
 
 const REPEAT_FREQUENCIES = {
@@ -36,7 +36,7 @@ async function scheduleNotification({
       android: {
         channelId,
         smallIcon: 'ic_notification',
-        color: colors.primary,
+        color: lightTheme.colors.primary,
         pressAction: { id: 'default' },
       },
       ios: { sound: 'default' },

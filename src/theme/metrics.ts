@@ -15,8 +15,3 @@ export const radii = {
 } as const;
 
 export const durations = { short: 150, medium: 250 } as const;
-
-/** Passed through the `style` prop: styled-components rewrites `box-shadow` to iOS-only properties. */
-export const cardShadow = {
-  boxShadow: '0 4px 12px rgba(99, 102, 241, 0.08)',
-} as const;

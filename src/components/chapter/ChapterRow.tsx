@@ -4,7 +4,6 @@ import { useWindowDimensions } from 'react-native';
 import { formatChapterNumber, type Chapter } from '../../catalog/chapters';
 import { statusDetails } from '../../catalog/labels';
 import type { ChapterProgress } from '../../api';
-import { colors, tones } from '../../theme';
 import { describeReadyGoal, getReadyFraction } from '../../domain/progress';
 import { formatPercent } from '../../utils/text';
 import { Icon } from '../ui/Icon';
@@ -40,8 +39,8 @@ function CoverageMark({
 }: Pick<ChapterRowProps, 'chapterProgress'>) {
   if (chapterProgress?.status === 'ready') {
     return (
-      <Circle $size={MARK_SIZE} $fill={tones.success.text}>
-        <Icon name="check-bold" color={colors.textInverse} />
+      <Circle $size={MARK_SIZE} $fill="successSolid">
+        <Icon name="check-bold" color="textInverse" />
       </Circle>
     );
   }
@@ -54,7 +53,7 @@ function CoverageMark({
       fraction={fraction}
       size={MARK_SIZE}
       thickness={5}
-      color={tones.warning.fill}
+      color="warningFill"
     />
   );
 }

@@ -4,7 +4,7 @@ import styled from 'styled-components/native';
 
 import { SUBJECTS, subjectDetails } from '../../catalog/subjects';
 import type { Subject } from '../../api';
-import { colors, SCREEN_GUTTER } from '../../theme';
+import { SCREEN_GUTTER } from '../../theme';
 import { ListCard } from '../ui/Card';
 import { ChipRow } from '../ui/ChipRow';
 import { EmptyState } from '../ui/EmptyState';
@@ -63,7 +63,7 @@ export function SearchModal({
             aria-label={placeholder}
             placeholder={placeholder}
             icon="magnify"
-            fill={colors.surface}
+            fill="surface"
             autoCorrect={false}
             returnKeyType="search"
             value={filter.query}

@@ -28,12 +28,13 @@ export function Avatar({ name, childId, isLarge = false }: AvatarProps) {
       {initial ? (
         <AppText
           variant={isLarge ? 'title' : 'heading'}
+          color="ink"
           allowFontScaling={false}
         >
           {initial}
         </AppText>
       ) : (
-        <Icon name="account" size={36} />
+        <Icon name="account" size={36} color="ink" />
       )}
     </Circle>
   );

@@ -6,7 +6,7 @@ import { useActiveChild } from '../../hooks/useActiveChild';
 import { useProgress } from '../../hooks/useProgress';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/selectors';
-import { colors, radii } from '../../theme';
+import { radii } from '../../theme';
 import { getCurrentStreak } from '../../domain/progress';
 import { formatCount } from '../../utils/text';
 import { AppText, Caption } from '../ui/AppText';
@@ -33,7 +33,7 @@ function StreakChip() {
       }
       onPress={() => navigation.navigate('Activity')}
     >
-      <Icon name="fire" color={streak ? colors.streak : colors.iconMuted} />
+      <Icon name="fire" color={streak ? 'streak' : 'iconMuted'} />
       <AppText variant="label">{streak ?? '–'}</AppText>
     </StreakButton>
   );
@@ -54,16 +54,12 @@ export function ChildBar() {
         <Avatar name={child.name} childId={child.id} />
         <Column $grow>
           <Row $gap={2}>
-            <AppText
-              variant="label"
-              color={colors.textInverse}
-              numberOfLines={1}
-            >
+            <AppText variant="label" color="textInverse" numberOfLines={1}>
               {child.name}
             </AppText>
-            <Icon name="chevron-down" size={20} color={colors.textInverse} />
+            <Icon name="chevron-down" size={20} color="textInverse" />
           </Row>
-          <Caption color={colors.textInverseSecondary}>
+          <Caption color="textInverseSecondary">
             Class {child.classLevel}
           </Caption>
         </Column>
@@ -82,7 +78,7 @@ export function ChildBar() {
             <IconButton
               icon="cog-outline"
               label="Settings"
-              color={colors.textInverse}
+              color="textInverse"
               onPress={() => navigation.navigate('Settings')}
             />
           </>
@@ -98,5 +94,5 @@ export function ChildBar() {
 const StreakButton = styled(TouchableRow)`
   padding: 0px 14px 0px 12px;
   border-radius: ${radii.round}px;
-  background-color: ${colors.surface};
+  background-color: ${({ theme }) => theme.colors.surface};
 `;

@@ -7,7 +7,7 @@ import { useActiveChild } from '../../hooks/useActiveChild';
 import { childActivated } from '../../store/account/accountSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectChildren } from '../../store/selectors';
-import { colors, radii } from '../../theme';
+import { radii } from '../../theme';
 import { Caption } from '../ui/AppText';
 import { Avatar } from './Avatar';
 import { BottomSheet } from '../ui/BottomSheet';
@@ -48,11 +48,7 @@ export function ChildSwitcher({ onClose }: { onClose: () => void }) {
                 subtitle={`Class ${classLevel} · ${getOlympiad(targetOlympiadId).shortName}`}
                 trailing={
                   isActive ? (
-                    <Icon
-                      name="check-circle"
-                      size={24}
-                      color={colors.primary}
-                    />
+                    <Icon name="check-circle" size={24} color="primaryFill" />
                   ) : null
                 }
                 onPress={() => activateChild(id)}
@@ -61,7 +57,7 @@ export function ChildSwitcher({ onClose }: { onClose: () => void }) {
             <IconButton
               icon="pencil-outline"
               label={`Edit ${name}`}
-              color={colors.textSecondary}
+              color="textSecondary"
               onPress={() => openChildForm(id)}
             />
           </ChildFrame>
@@ -86,7 +82,7 @@ export function ChildSwitcher({ onClose }: { onClose: () => void }) {
 const ChildFrame = styled(Row)<{ $isActive: boolean }>`
   padding: 0px 4px 0px 12px;
   border: 2px solid
-    ${({ $isActive }) => ($isActive ? colors.primary : colors.border)};
+    ${({ theme, $isActive }) => theme.colors[$isActive ? 'primary' : 'border']};
   border-radius: ${radii.callout}px;
-  background-color: ${({ $isActive }) => ($isActive ? colors.primarySurface : colors.surface)};
+  background-color: ${({ theme, $isActive }) => theme.colors[$isActive ? 'primarySurface' : 'surface']};
 `;

@@ -1,11 +1,12 @@
-import { render, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { listBrowserOnlyStyles, listTexts } from '../../../test/renderedTree';
+import { renderThemed } from '../../../test/renderThemed';
 import { RichText } from './RichText';
 
 function renderTexts(kind, markdown) {
   return listTexts(
-    render(<RichText kind={kind} markdown={markdown} />).toJSON(),
+    renderThemed(<RichText kind={kind} markdown={markdown} />).toJSON(),
   );
 }
 

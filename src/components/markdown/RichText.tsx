@@ -15,7 +15,7 @@ const KINDS = {
   stem: {
     markdownit: textParser,
     rules: createRenderRules({
-      paragraphVariant: 'heading',
+      paragraphVariant: 'stem',
       detailVariant: 'reading',
       blockGap: 12,
     }),
@@ -23,7 +23,7 @@ const KINDS = {
   longStem: {
     markdownit: textParser,
     rules: createRenderRules({
-      paragraphVariant: 'emphasis',
+      paragraphVariant: 'reading',
       detailVariant: 'reading',
       blockGap: 12,
     }),

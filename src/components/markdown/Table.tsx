@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import styled from 'styled-components/native';
 
-import { colors, radii } from '../../theme';
+import { radii } from '../../theme';
 import { CELL_PADDING } from './tableLayout';
 
 /** Fills the available width, and scrolls sideways when that is less than `minWidth`. */
@@ -39,16 +39,16 @@ export function Table({
 
 const Frame = styled.View`
   overflow: hidden;
-  border: 1px solid ${colors.primarySoft};
+  border: 1px solid ${({ theme }) => theme.colors.primarySoft};
   border-radius: ${radii.tile}px;
-  background-color: ${colors.surface};
+  background-color: ${({ theme }) => theme.colors.surface};
 `;
 
 export const TableRow = styled.View<{ $isHeader: boolean }>`
   flex-direction: row;
   border-top-width: ${({ $isHeader }) => ($isHeader ? 0 : 1)}px;
-  border-top-color: ${colors.border};
-  background-color: ${({ $isHeader }) => ($isHeader ? colors.primaryTint : colors.surface)};
+  border-top-color: ${({ theme }) => theme.colors.border};
+  background-color: ${({ theme, $isHeader }) => theme.colors[$isHeader ? 'primaryTint' : 'surface']};
 `;
 
 export const TableCell = styled.View`

@@ -2,6 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { render } from '@testing-library/react-native';
 import { listTexts } from '../../../test/renderedTree';
+import { renderThemed } from '../../../test/renderThemed';
 import { listChapters } from '../../catalog/chapters';
 import { loadBundledNotes } from '../../catalog/notes';
 import { CLASS_LEVELS } from '../../catalog/rules';
@@ -28,7 +29,7 @@ function extractLetters(text) {
 
 /** The leftover markup of `markdown` as rendered, and the words that rendering lost. */
 function listRenderingFaults(kind, markdown) {
-  const { toJSON, unmount } = render(
+  const { toJSON, unmount } = renderThemed(
     <RichText kind={kind} markdown={markdown} />,
   );
   const texts = listTexts(toJSON());

@@ -7,9 +7,9 @@ import type {
 import styled from 'styled-components/native';
 
 import {
-  colors,
   radii,
   tones,
+  type ColorName,
   type Spacing,
   type TextVariant,
 } from '../../theme';
@@ -28,7 +28,7 @@ import {
 
 type CalloutDetails = Omit<ComponentProps<typeof Callout>, 'children'> & {
   hindiTitle: string;
-  textColor: string;
+  textColor: ColorName;
 };
 
 const CALLOUTS: Record<string, CalloutDetails> = {
@@ -36,22 +36,22 @@ const CALLOUTS: Record<string, CalloutDetails> = {
     icon: 'pencil-ruler',
     title: 'Worked example',
     hindiTitle: 'हल किया उदाहरण',
-    tone: { text: colors.primaryText, tint: colors.surface },
-    textColor: colors.text,
+    tone: { text: 'primaryText', tint: 'surface' },
+    textColor: 'text',
   },
   WARNING: {
     icon: 'alert-outline',
     title: 'Watch out',
     hindiTitle: 'सावधान',
     tone: tones.warning,
-    textColor: tones.warning.text,
+    textColor: 'warningText',
   },
   TIP: {
     icon: 'lightbulb-on-outline',
     title: 'Olympiad tip',
     hindiTitle: 'ओलंपियाड सुझाव',
     tone: tones.success,
-    textColor: colors.text,
+    textColor: 'text',
   },
 };
 
@@ -120,7 +120,7 @@ const renderText: RenderFunction = (node, _children, ancestors) => {
     <Fragment key={node.key}>
       <AppText
         isBold
-        color={colors.primaryText}
+        color="primaryText"
         isDevanagari={containsDevanagari(text)}
       >{`${label}\u00A0`}</AppText>
       {text.slice(label.length)}
@@ -256,5 +256,5 @@ const HeadingBlock = styled.View`
 const Passage = styled(Column)`
   padding: 12px 16px;
   border-radius: ${radii.tile}px;
-  background-color: ${colors.primarySurface};
+  background-color: ${({ theme }) => theme.colors.primarySurface};
 `;

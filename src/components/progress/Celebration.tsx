@@ -12,7 +12,7 @@ import {
   type Celebrated,
 } from '../../store/children/childLocalStateSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { colors, durations, sparkleColors } from '../../theme';
+import { durations } from '../../theme';
 import { formatNumber } from '../../utils/text';
 import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';
@@ -86,18 +86,18 @@ function RewardSheet({
           >
             <Medal size={112} icon={reward.icon} />
           </Animated.View>
-          <Sparkle color={sparkleColors.rose} size={24} left={20} top={10} />
-          <Sparkle color={sparkleColors.gold} size={28} left={218} top={0} />
-          <Sparkle color={sparkleColors.violet} size={18} left={0} top={98} />
-          <Sparkle color={sparkleColors.mint} size={20} left={234} top={92} />
+          <Sparkle color="rose" size={24} left={20} top={10} />
+          <Sparkle color="accent" size={28} left={218} top={0} />
+          <Sparkle color="violet" size={18} left={0} top={98} />
+          <Sparkle color="mint" size={20} left={234} top={92} />
         </MedalContainer>
-        <AppText variant="overline" color={colors.textSecondary}>
+        <AppText variant="overline" color="textSecondary">
           {reward.overline}
         </AppText>
         <AppText role="heading" variant="title">
           {reward.title}
         </AppText>
-        <AppText isCentered color={colors.textSecondary}>
+        <AppText isCentered color="textSecondary">
           {reward.message}
         </AppText>
       </Column>

@@ -1,6 +1,6 @@
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { Question } from '../../api';
-import { CARD_GAP, colors, tones } from '../../theme';
+import { CARD_GAP, tones } from '../../theme';
 import { getOutcome } from '../../domain/results';
 import { AppText, Caption } from '../ui/AppText';
 import { Callout } from '../ui/Callout';
@@ -57,7 +57,7 @@ export function Feedback({ question, chosenIndex, footnote }: FeedbackProps) {
           <RichText kind="explanation" markdown={question.solution} />
         </Column>
         <Row $gap={4}>
-          <Icon name={footnote.icon} size={16} color={colors.textSecondary} />
+          <Icon name={footnote.icon} size={16} color="textSecondary" />
           <Caption>{footnote.text}</Caption>
         </Row>
       </Card>
@@ -67,8 +67,8 @@ export function Feedback({ question, chosenIndex, footnote }: FeedbackProps) {
         tone={tones.warning}
       >
         {question.commonMistakes.map((mistake, index) => (
-          <BulletItem key={index} color={tones.warning.text}>
-            <AppText testID="common-mistake" color={tones.warning.text}>
+          <BulletItem key={index} color="warningText">
+            <AppText testID="common-mistake" color="warningText">
               {mistake}
             </AppText>
           </BulletItem>

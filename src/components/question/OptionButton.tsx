@@ -1,6 +1,6 @@
 import styled from 'styled-components/native';
 
-import { colors, radii, tones } from '../../theme';
+import { radii, type ColorName } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Column } from '../ui/layout';
@@ -8,31 +8,31 @@ import { Touchable } from '../ui/Touchable';
 
 const APPEARANCES = {
   idle: {
-    border: colors.border,
-    fill: colors.surface,
-    badge: colors.primarySurface,
-    letter: colors.primaryText,
+    border: 'border',
+    fill: 'surface',
+    badge: 'primarySurface',
+    letter: 'primaryText',
     mark: null,
   },
   selected: {
-    border: colors.primary,
-    fill: colors.primarySurface,
-    badge: colors.primary,
-    letter: colors.textInverse,
+    border: 'primaryFill',
+    fill: 'primarySurface',
+    badge: 'primary',
+    letter: 'textInverse',
     mark: null,
   },
   correct: {
-    border: tones.success.fill,
-    fill: tones.success.surface,
-    badge: tones.success.text,
-    letter: colors.textInverse,
+    border: 'successFill',
+    fill: 'successSurface',
+    badge: 'successSolid',
+    letter: 'textInverse',
     mark: { icon: 'check-circle', label: 'right answer' },
   },
   wrong: {
-    border: tones.danger.fill,
-    fill: tones.danger.surface,
-    badge: tones.danger.text,
-    letter: colors.textInverse,
+    border: 'dangerFill',
+    fill: 'dangerSurface',
+    badge: 'dangerSolid',
+    letter: 'textInverse',
     mark: { icon: 'close-circle', label: 'wrong answer' },
   },
 } as const;
@@ -77,28 +77,28 @@ export function OptionButton({
       <Column $grow>
         <AppText variant="option">{text}</AppText>
       </Column>
-      {mark && <Icon name={mark.icon} size={24} color={badge} />}
+      {mark && <Icon name={mark.icon} size={24} color={border} />}
     </OptionFrame>
   );
 }
 
-const OptionFrame = styled(Touchable)<{ $border: string; $fill: string }>`
+const OptionFrame = styled(Touchable)<{ $border: ColorName; $fill: ColorName }>`
   flex-direction: row;
   align-items: center;
   gap: 12px;
   min-height: 58px;
   padding: 8px 12px;
-  border: 2px solid ${({ $border }) => $border};
+  border: 2px solid ${({ theme, $border }) => theme.colors[$border]};
   border-bottom-width: 4px;
   border-radius: ${radii.option}px;
-  background-color: ${({ $fill }) => $fill};
+  background-color: ${({ theme, $fill }) => theme.colors[$fill]};
 `;
 
-const LetterBadge = styled.View<{ $fill: string }>`
+const LetterBadge = styled.View<{ $fill: ColorName }>`
   width: 32px;
   height: 32px;
   align-items: center;
   justify-content: center;
   border-radius: 10px;
-  background-color: ${({ $fill }) => $fill};
+  background-color: ${({ theme, $fill }) => theme.colors[$fill]};
 `;

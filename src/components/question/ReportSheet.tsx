@@ -5,7 +5,6 @@ import type { ReportReason } from '../../api';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectReportedIds } from '../../store/selectors';
 import { reportContent } from '../../store/sync/syncThunks';
-import { colors } from '../../theme';
 import { BottomSheet } from '../ui/BottomSheet';
 import { EmptyState } from '../ui/EmptyState';
 import type { IconName } from '../ui/Icon';
@@ -104,7 +103,7 @@ export function ReportQuestionButton({ questionId }: { questionId: string }) {
       <IconButton
         icon="message-alert-outline"
         label="Report this question"
-        color={colors.textSecondary}
+        color="textSecondary"
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

@@ -1,12 +1,11 @@
 import { useState } from 'react';
-import { ActivityIndicator } from 'react-native';
 
 import { useHasElapsed } from '../../hooks/useHasElapsed';
 import { SLOW_CALL_MS } from '../../api/baseApi';
-import { colors } from '../../theme';
 import { Caption } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/layout';
+import { Spinner } from '../ui/Spinner';
 
 /** Mount while a model call runs. It offers Retry each time the call has been slow. */
 export function SlowCallRetry({ onRetry }: { onRetry: () => void }) {
@@ -26,7 +25,7 @@ function DelayedRetry({ onRetry }: { onRetry: () => void }) {
   return (
     <Column $gap={8} $align="center">
       <Row $gap={8}>
-        <ActivityIndicator aria-hidden color={colors.primary} />
+        <Spinner />
         <Caption accessibilityLiveRegion="polite">
           This is taking longer than usual.
         </Caption>

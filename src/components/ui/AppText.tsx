@@ -1,7 +1,8 @@
 import { Children } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { type TextProps } from 'react-native';
+import styled from 'styled-components/native';
 
-import { colors, getTextStyle, type TextVariant } from '../../theme';
+import { getTextStyle, type ColorName, type TextVariant } from '../../theme';
 import { containsDevanagari } from '../../utils/text';
 
 /** Layouts are designed for up to this multiple of the default font size. */
@@ -9,7 +10,7 @@ export const MAX_FONT_SCALE = 1.5;
 
 type AppTextProps = TextProps & {
   variant?: TextVariant;
-  color?: string;
+  color?: ColorName;
   isBold?: boolean;
   isCentered?: boolean;
   /** Detected from direct string children when omitted. */
@@ -18,41 +19,45 @@ type AppTextProps = TextProps & {
 
 export function AppText({
   variant = 'body',
-  color = colors.text,
+  color = 'text',
   isBold,
   isCentered,
   children,
   isDevanagari = Children.toArray(children).some(
     child => typeof child === 'string' && containsDevanagari(child),
   ),
-  style,
   ...textProps
 }: AppTextProps) {
   return (
-    <Text
+    <StyledText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
-      style={[
-        styles.text,
-        getTextStyle(variant, { isBold, isDevanagari }),
-        { color },
-        isCentered && styles.centered,
-        variant === 'overline' && !isDevanagari && styles.overline,
-        style,
-      ]}
+      $font={getTextStyle(variant, { isBold, isDevanagari })}
+      $color={color}
+      $isCentered={isCentered}
+      $isUppercase={variant === 'overline' && !isDevanagari}
     >
       {children}
-    </Text>
+    </StyledText>
   );
 }
 
 /** Secondary small text. */
 export function Caption(props: AppTextProps) {
-  return <AppText variant="caption" color={colors.textSecondary} {...props} />;
+  return <AppText variant="caption" color="textSecondary" {...props} />;
 }
 
-const styles = StyleSheet.create({
-  text: { flexShrink: 1 },
-  centered: { textAlign: 'center' },
-  overline: { letterSpacing: 0.8, textTransform: 'uppercase' },
-});
+const StyledText = styled.Text<{
+  $font: ReturnType<typeof getTextStyle>;
+  $color: ColorName;
+  $isCentered?: boolean;
+  $isUppercase: boolean;
+}>`
+  flex-shrink: 1;
+  font-family: ${({ $font }) => $font.fontFamily};
+  font-size: ${({ $font }) => $font.fontSize}px;
+  line-height: ${({ $font }) => $font.lineHeight}px;
+  color: ${({ theme, $color }) => theme.colors[$color]};
+  ${({ $isCentered }) => ($isCentered ? 'text-align: center;' : '')}
+  ${({ $isUppercase }) => ($isUppercase ? 'letter-spacing: 0.8px; text-transform: uppercase;' : '')}
+`;

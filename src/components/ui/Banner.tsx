@@ -1,6 +1,6 @@
 import styled from 'styled-components/native';
 
-import { radii, tones, type ToneName } from '../../theme';
+import { radii, tones, type ColorName, type ToneName } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './layout';
@@ -34,8 +34,8 @@ export function Banner({
   );
 }
 
-const Container = styled(Row)<{ $tint: string }>`
+const Container = styled(Row)<{ $tint: ColorName }>`
   padding: 12px 16px;
   border-radius: ${radii.callout}px;
-  background-color: ${({ $tint }) => $tint};
+  background-color: ${({ theme, $tint }) => theme.colors[$tint]};
 `;

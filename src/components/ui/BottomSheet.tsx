@@ -1,12 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import {
-  Modal,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { Modal, ScrollView, useWindowDimensions } from 'react-native';
 import {
   GestureDetector,
   GestureHandlerRootView,
@@ -21,8 +14,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import styled from 'styled-components/native';
 
-import { CARD_GAP, colors, durations, radii, SCREEN_GUTTER } from '../../theme';
+import { CARD_GAP, durations, radii, SCREEN_GUTTER } from '../../theme';
 import { AppText } from './AppText';
+import { Touchable } from './Touchable';
 
 const DISMISS_DISTANCE = 80;
 const DISMISS_VELOCITY = 800;
@@ -86,43 +80,26 @@ export function BottomSheet({
       aria-label={title}
       onRequestClose={() => closeSheet()}
     >
-      <GestureHandlerRootView style={styles.root}>
-        <Animated.View style={[styles.scrim, scrimMotion]}>
-          <Pressable
-            role="button"
-            aria-label="Close"
-            style={styles.root}
-            onPress={() => closeSheet()}
-          />
-        </Animated.View>
-        <Animated.View
-          style={[
-            styles.sheet,
-            { maxHeight: windowHeight - insets.top - 32 },
-            sheetMotion,
-          ]}
-        >
+      <Root>
+        <Scrim style={scrimMotion}>
+          <DismissArea aria-label="Close" onPress={() => closeSheet()} />
+        </Scrim>
+        <Sheet style={sheetMotion} $maxHeight={windowHeight - insets.top - 32}>
           <GestureDetector gesture={dragGesture}>
-            <View collapsable={false} style={styles.dragArea}>
+            <DragArea collapsable={false}>
               <Handle />
               {!isTitleHidden && (
                 <AppText role="heading" variant="heading">
                   {title}
                 </AppText>
               )}
-            </View>
+            </DragArea>
           </GestureDetector>
-          <ScrollView
-            tabIndex={0}
-            contentContainerStyle={[
-              styles.content,
-              { paddingBottom: insets.bottom + 20 },
-            ]}
-          >
-            {children}
+          <ScrollView tabIndex={0}>
+            <Content $bottomInset={insets.bottom}>{children}</Content>
           </ScrollView>
-        </Animated.View>
-      </GestureHandlerRootView>
+        </Sheet>
+      </Root>
     </Modal>
   );
 }
@@ -132,21 +109,38 @@ const Handle = styled.View`
   width: 40px;
   height: 5px;
   border-radius: ${radii.round}px;
-  background-color: ${colors.borderStrong};
+  background-color: ${({ theme }) => theme.colors.borderStrong};
 `;
 
-const styles = StyleSheet.create({
-  root: { flex: 1, justifyContent: 'flex-end' },
-  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
-  sheet: {
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.surface,
-  },
-  dragArea: {
-    gap: CARD_GAP,
-    paddingHorizontal: SCREEN_GUTTER,
-    paddingVertical: CARD_GAP,
-  },
-  content: { gap: CARD_GAP, paddingHorizontal: SCREEN_GUTTER },
-});
+const Root = styled(GestureHandlerRootView)`
+  flex: 1;
+  justify-content: flex-end;
+`;
+
+const Scrim = styled(Animated.View)`
+  position: absolute;
+  width: 100%;
+  height: 100%;
+  background-color: ${({ theme }) => theme.colors.scrim};
+`;
+
+const DismissArea = styled(Touchable)`
+  flex: 1;
+`;
+
+const Sheet = styled(Animated.View)<{ $maxHeight: number }>`
+  max-height: ${({ $maxHeight }) => $maxHeight}px;
+  border-top-left-radius: ${radii.sheet}px;
+  border-top-right-radius: ${radii.sheet}px;
+  background-color: ${({ theme }) => theme.colors.surface};
+`;
+
+const DragArea = styled.View`
+  gap: ${CARD_GAP}px;
+  padding: ${CARD_GAP}px ${SCREEN_GUTTER}px;
+`;
+
+const Content = styled.View<{ $bottomInset: number }>`
+  gap: ${CARD_GAP}px;
+  padding: 0px ${SCREEN_GUTTER}px ${({ $bottomInset }) => $bottomInset + 20}px;
+`;

@@ -1,49 +1,49 @@
-import { ActivityIndicator } from 'react-native';
 import styled from 'styled-components/native';
 
-import { colors, MIN_TOUCH_SIZE, radii, tones } from '../../theme';
+import { MIN_TOUCH_SIZE, radii, type ColorName } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { Spinner } from './Spinner';
 import { Touchable } from './Touchable';
 
 const APPEARANCES = {
   primary: {
-    text: colors.textInverse,
-    fill: colors.primary,
-    border: colors.primary,
+    text: 'textInverse',
+    fill: 'primary',
+    border: 'primary',
   },
   outline: {
-    text: colors.primaryText,
-    fill: colors.surface,
-    border: colors.primarySoft,
+    text: 'primaryText',
+    fill: 'surface',
+    border: 'primarySoft',
   },
   tonal: {
-    text: colors.primaryText,
-    fill: colors.primarySurface,
-    border: colors.primarySurface,
+    text: 'primaryText',
+    fill: 'primarySurface',
+    border: 'primarySurface',
   },
   plain: {
-    text: colors.primaryText,
-    fill: colors.transparent,
-    border: colors.transparent,
+    text: 'primaryText',
+    fill: 'transparent',
+    border: 'transparent',
   },
-  accent: { text: colors.text, fill: colors.accent, border: colors.accent },
+  accent: { text: 'ink', fill: 'accent', border: 'accent' },
   inverse: {
-    text: colors.textInverse,
-    fill: colors.overlayDark,
-    border: colors.transparent,
+    text: 'textInverse',
+    fill: 'overlayDark',
+    border: 'transparent',
   },
   danger: {
-    text: colors.textInverse,
-    fill: tones.danger.text,
-    border: tones.danger.text,
+    text: 'textInverse',
+    fill: 'dangerSolid',
+    border: 'dangerSolid',
   },
   dangerPlain: {
-    text: tones.danger.text,
-    fill: colors.transparent,
-    border: colors.transparent,
+    text: 'dangerText',
+    fill: 'transparent',
+    border: 'transparent',
   },
-};
+} as const;
 
 export type ButtonProps = {
   label: string;
@@ -81,7 +81,7 @@ export function Button({
       $isDimmed={isDisabled}
       $isFlexible={isFlexible}
     >
-      {isLoading && <ActivityIndicator aria-hidden color={text} />}
+      {isLoading && <Spinner color={text} />}
       {icon && !isLoading && (
         <Icon name={icon} size={isCompact ? 18 : 22} color={text} />
       )}
@@ -98,8 +98,8 @@ export function Button({
 }
 
 const Container = styled(Touchable)<{
-  $fill: string;
-  $border: string;
+  $fill: ColorName;
+  $border: ColorName;
   $isCompact: boolean;
   $isDimmed: boolean;
   $isFlexible: boolean;
@@ -110,9 +110,9 @@ const Container = styled(Touchable)<{
   gap: ${({ $isCompact }) => ($isCompact ? 4 : 8)}px;
   min-height: ${({ $isCompact }) => ($isCompact ? MIN_TOUCH_SIZE : 52)}px;
   padding: 4px 12px;
-  border: 2px solid ${({ $border }) => $border};
+  border: 2px solid ${({ theme, $border }) => theme.colors[$border]};
   border-radius: ${radii.round}px;
-  background-color: ${({ $fill }) => $fill};
+  background-color: ${({ theme, $fill }) => theme.colors[$fill]};
   opacity: ${({ $isDimmed }) => ($isDimmed ? 0.45 : 1)};
   ${({ $isFlexible }) => ($isFlexible ? 'flex: 1;' : '')}
 `;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
 
-import { radii, type Tone } from '../../theme';
+import { radii, type ColorName, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './layout';
@@ -27,8 +27,8 @@ export function Callout({ icon, title, tone, children }: CalloutProps) {
   );
 }
 
-const Container = styled(Column)<{ $tint: string }>`
+const Container = styled(Column)<{ $tint: ColorName }>`
   padding: 16px;
   border-radius: ${radii.callout}px;
-  background-color: ${({ $tint }) => $tint};
+  background-color: ${({ theme, $tint }) => theme.colors[$tint]};
 `;

@@ -1,8 +1,8 @@
 import { Children, Fragment, type ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import styled from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native';
 
-import { cardShadow, colors, radii, type Spacing } from '../../theme';
+import { radii, type Spacing } from '../../theme';
 import { Column, Divider } from './layout';
 
 type CardProps = {
@@ -12,6 +12,7 @@ type CardProps = {
 };
 
 export function Card({ children, gap = 12, style }: CardProps) {
+  const { cardShadow } = useTheme();
   return (
     <Surface $gap={gap} style={[cardShadow, style]}>
       {children}
@@ -36,7 +37,7 @@ export function ListCard({ children }: { children: ReactNode }) {
 const Surface = styled(Column)`
   padding: 16px;
   border-radius: ${radii.card}px;
-  background-color: ${colors.surface};
+  background-color: ${({ theme }) => theme.colors.surface};
 `;
 
 const ListSurface = styled(Card)`

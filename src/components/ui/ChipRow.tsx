@@ -1,20 +1,20 @@
 import styled from 'styled-components/native';
 
-import { colors, MIN_TOUCH_SIZE, radii } from '../../theme';
+import { MIN_TOUCH_SIZE, radii, type ColorName } from '../../theme';
 import { AppText } from './AppText';
 import { EdgeToEdgeRow } from './EdgeToEdgeRow';
 import { Touchable } from './Touchable';
 
 const CHIP_TONES = {
   page: {
-    selected: { text: colors.textInverse, tint: colors.primary },
-    idle: { text: colors.text, tint: colors.surface },
+    selected: { text: 'textInverse', tint: 'primary' },
+    idle: { text: 'text', tint: 'surface' },
   },
   hero: {
-    selected: { text: colors.text, tint: colors.surface },
-    idle: { text: colors.textInverse, tint: colors.overlayDark },
+    selected: { text: 'ink', tint: 'paper' },
+    idle: { text: 'textInverse', tint: 'overlayDark' },
   },
-};
+} as const;
 
 export type Choice<Value> = { value: Value; label: string };
 
@@ -58,10 +58,10 @@ export function ChipRow<Value extends string | number | null>({
   );
 }
 
-export const Chip = styled(Touchable)<{ $tint: string }>`
+export const Chip = styled(Touchable)<{ $tint: ColorName }>`
   min-height: ${MIN_TOUCH_SIZE}px;
   justify-content: center;
   padding: 0px 16px;
   border-radius: ${radii.round}px;
-  background-color: ${({ $tint }) => $tint};
+  background-color: ${({ theme, $tint }) => theme.colors[$tint]};
 `;

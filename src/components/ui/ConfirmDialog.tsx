@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import AwesomeAlert from 'react-native-awesome-alerts';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from 'styled-components/native';
 
-import { colors, radii, tones } from '../../theme';
+import { radii, tones } from '../../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { InlineError } from './Field';
@@ -48,6 +49,7 @@ export function ConfirmDialog({
   onCancel,
   input,
 }: ConfirmDialogProps) {
+  const theme = useTheme();
   const { top } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const content = (
@@ -60,7 +62,7 @@ export function ConfirmDialog({
         <AppText role="heading" variant="heading" isCentered>
           {title}
         </AppText>
-        <AppText isCentered color={colors.textSecondary}>
+        <AppText isCentered color="textSecondary">
           {message}
         </AppText>
       </Column>
@@ -91,41 +93,37 @@ export function ConfirmDialog({
       show
       customView={content}
       onDismiss={onCancel}
-      closeOnTouchOutside={!input && !isLoading}
+      closeOnTouchOutside={false}
       closeOnHardwareBackPress={!isLoading}
       modalProps={{
         statusBarTranslucent: true,
         navigationBarTranslucent: true,
       }}
       alertContainerStyle={[
-        styles.backdrop,
+        { backgroundColor: theme.colors.scrim },
         input && [
-          styles.topAligned,
+          TOP_ALIGNED_STYLE,
           { paddingTop: top + Math.max(8, (height - 640) / 3) },
         ],
       ]}
-      overlayStyle={styles.overlay}
-      contentContainerStyle={styles.card}
-      contentStyle={styles.content}
+      overlayStyle={OVERLAY_STYLE}
+      contentContainerStyle={[
+        CARD_STYLE,
+        { backgroundColor: theme.colors.surface },
+      ]}
+      contentStyle={CONTENT_STYLE}
     />
   );
 }
 
-const styles = StyleSheet.create({
-  backdrop: { backgroundColor: colors.scrim },
-  topAligned: { justifyContent: 'flex-start' },
-  overlay: {
-    top: 0,
-    width: '100%',
-    height: '100%',
-    backgroundColor: colors.transparent,
-  },
-  card: {
-    width: '88%',
-    maxWidth: 380,
-    padding: 20,
-    paddingBottom: 16,
-    borderRadius: radii.card,
-  },
-  content: { alignItems: 'stretch', padding: 0 },
-});
+// The library takes its appearance as style objects.
+const TOP_ALIGNED_STYLE = { justifyContent: 'flex-start' };
+const OVERLAY_STYLE = { display: 'none' };
+const CARD_STYLE = {
+  width: '88%',
+  maxWidth: 380,
+  padding: 20,
+  paddingBottom: 16,
+  borderRadius: radii.card,
+};
+const CONTENT_STYLE = { alignItems: 'stretch', padding: 0 };

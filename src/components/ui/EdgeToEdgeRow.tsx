@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import styled from 'styled-components/native';
 
 import { SCREEN_GUTTER } from '../../theme';
 
@@ -10,20 +10,27 @@ type EdgeToEdgeRowProps = {
 };
 
 /** A row that scrolls sideways under the screen's gutters. */
-export function EdgeToEdgeRow(props: EdgeToEdgeRowProps) {
+export function EdgeToEdgeRow({ children, ...props }: EdgeToEdgeRowProps) {
   return (
-    <ScrollView
+    <Scroller
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      style={styles.row}
-      contentContainerStyle={styles.rowContent}
       {...props}
-    />
+    >
+      <Content>{children}</Content>
+    </Scroller>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SCREEN_GUTTER },
-  rowContent: { gap: 8, paddingHorizontal: SCREEN_GUTTER },
-});
+const Scroller = styled.ScrollView`
+  flex-grow: 0;
+  flex-shrink: 0;
+  margin: 0px ${-SCREEN_GUTTER}px;
+`;
+
+const Content = styled.View`
+  flex-direction: row;
+  gap: 8px;
+  padding: 0px ${SCREEN_GUTTER}px;
+`;

@@ -1,6 +1,6 @@
 import styled from 'styled-components/native';
 
-import { colors, sparkleColors, tones, type ToneName } from '../../theme';
+import { tones, type ToneName } from '../../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -34,13 +34,13 @@ export function EmptyState({
           <Circle $size={110} $fill={soft}>
             <Icon name={icon} size={56} color={text} />
           </Circle>
-          <Sparkle color={sparkleColors.gold} size={26} left={134} top={12} />
-          <Sparkle color={sparkleColors.rose} size={16} left={0} top={120} />
+          <Sparkle color="accent" size={26} left={134} top={12} />
+          <Sparkle color="rose" size={16} left={0} top={120} />
         </Circle>
         <Title role="heading" variant="heading" isCentered>
           {title}
         </Title>
-        <AppText isCentered color={colors.textSecondary}>
+        <AppText isCentered color="textSecondary">
           {message}
         </AppText>
       </Column>

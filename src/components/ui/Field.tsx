@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import styled from 'styled-components/native';
+import { type TextInputProps } from 'react-native';
+import styled, { useTheme } from 'styled-components/native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { colors, getTextStyle, radii, tones } from '../../theme';
+import { getTextStyle, radii, type ColorName } from '../../theme';
 import { containsDevanagari } from '../../utils/text';
 import { AppText, MAX_FONT_SCALE } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -29,8 +29,8 @@ export function InlineError({ message }: { message: string | undefined }) {
   }
   return (
     <Row role="alert" $gap={8} $align="flex-start">
-      <Icon name="alert-circle" size={20} color={tones.danger.text} />
-      <AppText isBold color={tones.danger.text}>
+      <Icon name="alert-circle" size={20} color="dangerText" />
+      <AppText isBold color="dangerText">
         {message}
       </AppText>
     </Row>
@@ -42,59 +42,64 @@ type TextBoxProps = TextInputProps & {
   value: string;
   icon?: IconName;
   hasError?: boolean;
-  fill?: string;
+  fill?: ColorName;
   isRound?: boolean;
 };
 
 export function TextBox({
   icon,
   hasError = false,
-  fill = colors.background,
+  fill = 'background',
   isRound = false,
   ...inputProps
 }: TextBoxProps) {
+  const theme = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const { fontFamily, fontSize } = getTextStyle('reading', {
     isDevanagari: containsDevanagari(inputProps.value),
   });
-  const idleBorder = isFocused ? colors.primary : fill;
+  const idleBorder = isFocused ? 'primaryFill' : fill;
   return (
     <Box
       $gap={8}
       $fill={fill}
       $isRound={isRound}
-      $border={hasError ? tones.danger.fill : idleBorder}
+      $border={hasError ? 'dangerFill' : idleBorder}
     >
-      {icon && <Icon name={icon} color={colors.textSecondary} />}
-      <TextInput
+      {icon && <Icon name={icon} color="textSecondary" />}
+      <Input
         maxFontSizeMultiplier={MAX_FONT_SCALE}
-        placeholderTextColor={colors.textSecondary}
+        placeholderTextColor={theme.colors.textSecondary}
         {...inputProps}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={[styles.input, { fontFamily, fontSize }]}
+        $fontFamily={fontFamily}
+        $fontSize={fontSize}
       />
     </Box>
   );
 }
 
-const Box = styled(Row)<{ $fill: string; $border: string; $isRound: boolean }>`
+const Box = styled(Row)<{
+  $fill: ColorName;
+  $border: ColorName;
+  $isRound: boolean;
+}>`
   padding: 0px 12px;
-  border: 2px solid ${({ $border }) => $border};
+  border: 2px solid ${({ theme, $border }) => theme.colors[$border]};
   border-radius: ${({ $isRound }) => ($isRound ? radii.sheet : radii.tile)}px;
-  background-color: ${({ $fill }) => $fill};
+  background-color: ${({ theme, $fill }) => theme.colors[$fill]};
 `;
 
-const styles = StyleSheet.create({
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: 48,
-    maxHeight: 120,
-    paddingHorizontal: 0,
-    paddingVertical: 12,
-    color: colors.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
-});
+const Input = styled.TextInput<{ $fontFamily: string; $fontSize: number }>`
+  flex: 1;
+  min-width: 0px;
+  min-height: 48px;
+  max-height: 120px;
+  padding: 12px 0px;
+  font-family: ${({ $fontFamily }) => $fontFamily};
+  font-size: ${({ $fontSize }) => $fontSize}px;
+  color: ${({ theme }) => theme.colors.text};
+  outline-width: 0px;
+  outline-style: solid;
+`;

@@ -1,5 +1,5 @@
 import { createContext, use, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
   useAnimatedStyle,
@@ -8,11 +8,12 @@ import Animated, {
 } from 'react-native-reanimated';
 import styled from 'styled-components/native';
 
-import { colors, radii, SCREEN_GUTTER } from '../../theme';
+import { radii, SCREEN_GUTTER } from '../../theme';
 import { Column } from './layout';
-import { Screen, useContentStyle } from './Screen';
+import { CONTENT_TOP_PADDING, Screen, useContentStyle } from './Screen';
 
 const CARD_OVERLAP = 36;
+const SCROLL_CONTENT_STYLE = { flexGrow: 1 };
 
 const ScrollOffsetContext = createContext<SharedValue<number> | null>(null);
 
@@ -66,7 +67,7 @@ export function HeroScreen({
         onScroll={handleScroll}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.scrollContent}
+        contentContainerStyle={SCROLL_CONTENT_STYLE}
       >
         <OverscrollFill />
         <Hero
@@ -79,14 +80,9 @@ export function HeroScreen({
           {hero && <SmallCircle />}
           {hero}
         </Hero>
-        <View
-          style={[
-            contentStyle,
-            isOverlapping ? styles.overlapping : styles.below,
-          ]}
-        >
-          {children}
-        </View>
+        <Body $isOverlapping={isOverlapping}>
+          <View style={contentStyle}>{children}</View>
+        </Body>
       </Animated.ScrollView>
       {footer}
     </Screen>
@@ -95,7 +91,7 @@ export function HeroScreen({
 
 const IndigoArea = styled(Column)`
   overflow: hidden;
-  background-color: ${colors.primary};
+  background-color: ${({ theme }) => theme.colors.header};
 `;
 
 const Hero = styled(IndigoArea)<{ $bottomPadding: number }>`
@@ -110,13 +106,13 @@ const OverscrollFill = styled.View`
   top: -600px;
   width: 100%;
   height: 601px;
-  background-color: ${colors.primary};
+  background-color: ${({ theme }) => theme.colors.header};
 `;
 
 const DecorativeCircle = styled.View`
   position: absolute;
   border-radius: ${radii.round}px;
-  background-color: ${colors.overlayFaint};
+  background-color: ${({ theme }) => theme.colors.overlayFaint};
 `;
 
 /** Drawn in the bar and again in the hero, `$offset` higher, so that the two parts join. */
@@ -134,8 +130,7 @@ const SmallCircle = styled(DecorativeCircle)`
   height: 160px;
 `;
 
-const styles = StyleSheet.create({
-  scrollContent: { flexGrow: 1 },
-  below: { paddingTop: SCREEN_GUTTER },
-  overlapping: { paddingTop: 0, marginTop: -CARD_OVERLAP },
-});
+const Body = styled.View<{ $isOverlapping: boolean }>`
+  flex-grow: 1;
+  margin-top: ${({ $isOverlapping }) => ($isOverlapping ? -CARD_OVERLAP : SCREEN_GUTTER) - CONTENT_TOP_PADDING}px;
+`;

@@ -1,6 +1,5 @@
 import styled from 'styled-components/native';
 
-import { colors } from '../../theme';
 import { AppText, Caption } from './AppText';
 import { Column } from './layout';
 
@@ -10,11 +9,11 @@ type HeroTextProps = { title: string; subtitle?: string };
 export function HeroText({ title, subtitle }: HeroTextProps) {
   return (
     <Container $gap={2}>
-      <AppText role="heading" variant="title" color={colors.textInverse}>
+      <AppText role="heading" variant="title" color="textInverse">
         {title}
       </AppText>
       {subtitle !== undefined && (
-        <Caption color={colors.textInverseSecondary}>{subtitle}</Caption>
+        <Caption color="textInverseSecondary">{subtitle}</Caption>
       )}
     </Container>
   );

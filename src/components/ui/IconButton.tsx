@@ -1,6 +1,6 @@
-import { StyleSheet } from 'react-native';
+import styled from 'styled-components/native';
 
-import { colors, MIN_TOUCH_SIZE } from '../../theme';
+import { MIN_TOUCH_SIZE, type ColorName } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Circle } from './layout';
 import { Touchable } from './Touchable';
@@ -10,8 +10,8 @@ type IconButtonProps = {
   /** Read by screen readers. */
   label: string;
   onPress: () => void;
-  color?: string;
-  fill?: string;
+  color?: ColorName;
+  fill?: ColorName;
   size?: number;
   isDisabled?: boolean;
   isRepeatable?: boolean;
@@ -21,25 +21,26 @@ export function IconButton({
   icon,
   label,
   onPress,
-  color = colors.text,
-  fill = colors.transparent,
+  color = 'text',
+  fill = 'transparent',
   size = MIN_TOUCH_SIZE,
   isDisabled = false,
   isRepeatable,
 }: IconButtonProps) {
   return (
-    <Touchable
+    <Frame
       aria-label={label}
       disabled={isDisabled}
       isRepeatable={isRepeatable}
       onPress={onPress}
-      style={isDisabled && styles.disabled}
     >
       <Circle $size={size} $fill={fill}>
         <Icon name={icon} size={24} color={color} />
       </Circle>
-    </Touchable>
+    </Frame>
   );
 }
 
-const styles = StyleSheet.create({ disabled: { opacity: 0.35 } });
+const Frame = styled(Touchable)`
+  opacity: ${({ disabled }) => (disabled ? 0.35 : 1)};
+`;

@@ -1,6 +1,6 @@
 import styled from 'styled-components/native';
 
-import { radii, tones, type Tone } from '../../theme';
+import { radii, tones, type ColorName, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
 
 type IconTileProps = { icon: IconName; tone?: Tone };
@@ -13,11 +13,11 @@ export function IconTile({ icon, tone = tones.primary }: IconTileProps) {
   );
 }
 
-const Tile = styled.View<{ $tint: string }>`
+const Tile = styled.View<{ $tint: ColorName }>`
   width: 44px;
   height: 44px;
   align-items: center;
   justify-content: center;
   border-radius: ${radii.tile}px;
-  background-color: ${({ $tint }) => $tint};
+  background-color: ${({ theme, $tint }) => theme.colors[$tint]};
 `;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
 
-import { colors, radii } from '../../theme';
+import { radii, type ColorName } from '../../theme';
 import { AppText } from './AppText';
 import { Column, Row } from './layout';
 
@@ -18,7 +18,7 @@ export function StepItem({
         <AppText
           variant="caption"
           isBold
-          color={colors.primaryText}
+          color="primaryText"
           allowFontScaling={false}
         >
           {number}
@@ -31,11 +31,15 @@ export function StepItem({
   );
 }
 
-type BulletItemProps = { marker?: string; color?: string; children: ReactNode };
+type BulletItemProps = {
+  marker?: string;
+  color?: ColorName;
+  children: ReactNode;
+};
 
 export function BulletItem({
   marker = '•',
-  color = colors.primary,
+  color = 'primaryFill',
   children,
 }: BulletItemProps) {
   return (
@@ -57,5 +61,5 @@ const NumberBadge = styled.View`
   align-items: center;
   justify-content: center;
   border-radius: ${radii.round}px;
-  background-color: ${colors.primaryTint};
+  background-color: ${({ theme }) => theme.colors.primaryTint};
 `;

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import styled from 'styled-components/native';
 
-import { colors } from '../../theme';
+import type { ColorName } from '../../theme';
 import { AppText, Caption } from './AppText';
 import { Icon } from './Icon';
 import { Column, Row } from './layout';
@@ -17,7 +17,7 @@ type ListRowProps = Pick<
   leading?: ReactNode;
   /** Defaults to a chevron when the row can be pressed. */
   trailing?: ReactNode;
-  titleColor?: string;
+  titleColor?: ColorName;
   titleLineCount?: number;
   subtitleLineCount?: number;
   onPress?: () => void;
@@ -28,7 +28,7 @@ export function ListRow({
   subtitle,
   leading,
   onPress,
-  trailing = onPress && <Icon name="chevron-right" color={colors.iconMuted} />,
+  trailing = onPress && <Icon name="chevron-right" color="iconMuted" />,
   titleColor,
   titleLineCount,
   subtitleLineCount,

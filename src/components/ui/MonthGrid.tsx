@@ -1,6 +1,6 @@
 import styled from 'styled-components/native';
 
-import { colors, MIN_TOUCH_SIZE, type Tone } from '../../theme';
+import { MIN_TOUCH_SIZE, type ColorName, type Tone } from '../../theme';
 import {
   addMonths,
   formatDate,
@@ -15,7 +15,7 @@ import { Touchable } from './Touchable';
 
 export const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
 
-const DISABLED_TONE = { text: colors.iconMuted, tint: colors.transparent };
+const DISABLED_TONE: Tone = { text: 'iconMuted', tint: 'transparent' };
 
 type MonthGridProps = {
   month: string;
@@ -48,7 +48,7 @@ export function MonthGrid({
         disabled={isDisabled}
         onPress={() => onDayPress(date)}
         $tint={tint}
-        $border={date === outlinedDate ? colors.accent : tint}
+        $border={date === outlinedDate ? 'accent' : tint}
       >
         <AppText isBold color={text} maxFontSizeMultiplier={1.3}>
           {formatDate(date, 'day')}
@@ -86,11 +86,11 @@ export function MonthGrid({
   );
 }
 
-const Day = styled(Touchable)<{ $tint: string; $border: string }>`
+const Day = styled(Touchable)<{ $tint: ColorName; $border: ColorName }>`
   height: ${MIN_TOUCH_SIZE}px;
   align-items: center;
   justify-content: center;
-  border: 3px solid ${({ $border }) => $border};
+  border: 3px solid ${({ theme, $border }) => theme.colors[$border]};
   border-radius: 12px;
-  background-color: ${({ $tint }) => $tint};
+  background-color: ${({ theme, $tint }) => theme.colors[$tint]};
 `;

@@ -1,6 +1,6 @@
 import styled from 'styled-components/native';
 
-import { radii, tones, type Tone } from '../../theme';
+import { radii, tones, type ColorName, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Row } from './layout';
@@ -9,7 +9,7 @@ type PillProps = {
   label: string;
   tone?: Tone;
   icon?: IconName;
-  iconColor?: string;
+  iconColor?: ColorName;
 };
 
 export function Pill({
@@ -28,8 +28,8 @@ export function Pill({
   );
 }
 
-const Container = styled(Row)<{ $tint: string }>`
+const Container = styled(Row)<{ $tint: ColorName }>`
   padding: 5px 10px;
   border-radius: ${radii.round}px;
-  background-color: ${({ $tint }) => $tint};
+  background-color: ${({ theme, $tint }) => theme.colors[$tint]};
 `;

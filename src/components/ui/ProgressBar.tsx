@@ -1,25 +1,24 @@
-import { StyleSheet } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   withTiming,
 } from 'react-native-reanimated';
 import styled from 'styled-components/native';
 
-import { colors, durations, radii } from '../../theme';
+import { durations, radii, type ColorName } from '../../theme';
 
 type ProgressBarProps = {
   /** From 0 to 1. */
   fraction: number;
   label: string;
-  color?: string;
-  trackColor?: string;
+  color?: ColorName;
+  trackColor?: ColorName;
 };
 
 export function ProgressBar({
   fraction,
   label,
-  color = colors.primary,
-  trackColor = colors.border,
+  color = 'primaryFill',
+  trackColor = 'border',
 }: ProgressBarProps) {
   const percent = Math.round(100 * Math.min(1, fraction));
   const fillWidth = useAnimatedStyle(() => ({
@@ -35,20 +34,20 @@ export function ProgressBar({
       aria-valuenow={percent}
       $color={trackColor}
     >
-      <Animated.View
-        style={[styles.fill, { backgroundColor: color }, fillWidth]}
-      />
+      <Fill style={fillWidth} $color={color} />
     </Track>
   );
 }
 
-const Track = styled.View<{ $color: string }>`
+const Track = styled.View<{ $color: ColorName }>`
   height: 8px;
   overflow: hidden;
   border-radius: ${radii.round}px;
-  background-color: ${({ $color }) => $color};
+  background-color: ${({ theme, $color }) => theme.colors[$color]};
 `;
 
-const styles = StyleSheet.create({
-  fill: { height: 8, borderRadius: radii.round },
-});
+const Fill = styled(Animated.View)<{ $color: ColorName }>`
+  height: 8px;
+  border-radius: ${radii.round}px;
+  background-color: ${({ theme, $color }) => theme.colors[$color]};
+`;

@@ -1,17 +1,16 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import styled from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native';
 
-import { colors } from '../../theme';
+import type { ColorName } from '../../theme';
 
 type ProgressRingProps = {
   /** From 0 to 1. */
   fraction: number;
   size: number;
   thickness: number;
-  color: string;
-  trackColor?: string;
+  color: ColorName;
+  trackColor?: ColorName;
   children?: ReactNode;
 };
 
@@ -21,9 +20,10 @@ export function ProgressRing({
   size,
   thickness,
   color,
-  trackColor = colors.border,
+  trackColor = 'border',
   children,
 }: ProgressRingProps) {
+  const theme = useTheme();
   const center = size / 2;
   const radius = center - thickness / 2;
   const circumference = 2 * Math.PI * radius;
@@ -36,19 +36,19 @@ export function ProgressRing({
   };
   return (
     <Container $size={size}>
-      <View aria-hidden style={styles.ring}>
+      <Ring aria-hidden>
         <Svg width={size} height={size}>
-          <Circle {...circle} stroke={trackColor} />
+          <Circle {...circle} stroke={theme.colors[trackColor]} />
           {fraction > 0 && (
             <Circle
               {...circle}
-              stroke={color}
+              stroke={theme.colors[color]}
               strokeLinecap="round"
               strokeDasharray={[circumference * fraction, circumference]}
             />
           )}
         </Svg>
-      </View>
+      </Ring>
       {children}
     </Container>
   );
@@ -62,8 +62,8 @@ export function HeroRing(
     <ProgressRing
       size={120}
       thickness={12}
-      color={colors.accent}
-      trackColor={colors.overlayLight}
+      color="accent"
+      trackColor="overlayLight"
       {...props}
     />
   );
@@ -76,6 +76,7 @@ const Container = styled.View<{ $size: number }>`
   justify-content: center;
 `;
 
-const styles = StyleSheet.create({
-  ring: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
-});
+const Ring = styled.View`
+  position: absolute;
+  transform: rotate(-90deg);
+`;

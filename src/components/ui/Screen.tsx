@@ -4,34 +4,44 @@ import {
   KeyboardAvoidingView,
   ScrollView,
   StatusBar,
-  StyleSheet,
   type ScrollViewProps,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import styled from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native';
 
-import { CARD_GAP, colors, SCREEN_GUTTER } from '../../theme';
+import { CARD_GAP, SCREEN_GUTTER } from '../../theme';
 import { Row } from './layout';
+
+export const CONTENT_TOP_PADDING = 4;
 
 type ScreenProps = { children: ReactNode; hasDarkTop?: boolean };
 
 /** The root of every screen: the page colour, the status bar's style, and room for the keyboard. */
 export function Screen({ children, hasDarkTop = false }: ScreenProps) {
   const isFocused = useIsFocused();
+  const { isDark } = useTheme();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <Page behavior="padding">
       {isFocused && (
-        <StatusBar barStyle={hasDarkTop ? 'light-content' : 'dark-content'} />
+        <StatusBar
+          barStyle={hasDarkTop || isDark ? 'light-content' : 'dark-content'}
+        />
       )}
       {children}
-    </KeyboardAvoidingView>
+    </Page>
   );
 }
 
 /** The content container style of a screen's list or scroll view. */
 export function useContentStyle() {
   const { bottom } = useSafeAreaInsets();
-  return [styles.content, { paddingBottom: bottom + SCREEN_GUTTER }];
+  return {
+    flexGrow: 1,
+    gap: CARD_GAP,
+    paddingHorizontal: SCREEN_GUTTER,
+    paddingTop: CONTENT_TOP_PADDING,
+    paddingBottom: bottom + SCREEN_GUTTER,
+  };
 }
 
 export function ScrollContent(
@@ -61,16 +71,11 @@ const FooterBar = styled(Row)<{ $bottomInset: number }>`
   padding: 12px ${SCREEN_GUTTER}px
     ${({ $bottomInset }) => Math.max($bottomInset, 12) + 4}px;
   border-top-width: 1px;
-  border-top-color: ${colors.border};
-  background-color: ${colors.surface};
+  border-top-color: ${({ theme }) => theme.colors.border};
+  background-color: ${({ theme }) => theme.colors.surface};
 `;
 
-const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: colors.background },
-  content: {
-    flexGrow: 1,
-    gap: CARD_GAP,
-    paddingHorizontal: SCREEN_GUTTER,
-    paddingTop: 4,
-  },
-});
+const Page = styled(KeyboardAvoidingView)`
+  flex: 1;
+  background-color: ${({ theme }) => theme.colors.background};
+`;

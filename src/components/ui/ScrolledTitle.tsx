@@ -3,7 +3,6 @@ import Animated, {
   useAnimatedStyle,
 } from 'react-native-reanimated';
 
-import { colors } from '../../theme';
 import { AppText } from './AppText';
 import { useHeroScrollOffset } from './HeroScreen';
 
@@ -18,7 +17,7 @@ export function ScrolledTitle({ title }: { title: string }) {
   }));
   return (
     <Animated.View aria-hidden style={fadeStyle}>
-      <AppText variant="heading" color={colors.textInverse} numberOfLines={1}>
+      <AppText variant="heading" color="textInverse" numberOfLines={1}>
         {title}
       </AppText>
     </Animated.View>

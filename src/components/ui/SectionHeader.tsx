@@ -1,6 +1,5 @@
 import styled from 'styled-components/native';
 
-import { colors } from '../../theme';
 import { AppText } from './AppText';
 import { Row } from './layout';
 import { TextLink } from './TextLink';
@@ -27,7 +26,7 @@ export function SectionHeader({
 export function GroupLabel({ title }: { title: string }) {
   return (
     <Container>
-      <AppText role="heading" variant="overline" color={colors.textSecondary}>
+      <AppText role="heading" variant="overline" color="textSecondary">
         {title}
       </AppText>
     </Container>

@@ -1,6 +1,6 @@
 import styled from 'styled-components/native';
 
-import { colors, MIN_TOUCH_SIZE, radii } from '../../theme';
+import { MIN_TOUCH_SIZE, radii } from '../../theme';
 import { AppText } from './AppText';
 import type { Choice } from './ChipRow';
 import { Row } from './layout';
@@ -35,7 +35,7 @@ export function SegmentedControl<Value extends string | number>({
             <AppText
               isBold
               isCentered
-              color={isSelected ? colors.textInverse : colors.textSecondary}
+              color={isSelected ? 'textInverse' : 'textSecondary'}
             >
               {choice.label}
             </AppText>
@@ -49,7 +49,7 @@ export function SegmentedControl<Value extends string | number>({
 const Track = styled(Row)`
   padding: 4px;
   border-radius: ${radii.tile}px;
-  background-color: ${colors.background};
+  background-color: ${({ theme }) => theme.colors.background};
 `;
 
 const Segment = styled(Touchable)<{ $isSelected: boolean }>`
@@ -58,5 +58,5 @@ const Segment = styled(Touchable)<{ $isSelected: boolean }>`
   justify-content: center;
   padding: 4px 6px;
   border-radius: 11px;
-  background-color: ${({ $isSelected }) => ($isSelected ? colors.primary : colors.transparent)};
+  background-color: ${({ theme, $isSelected }) => theme.colors[$isSelected ? 'primary' : 'transparent']};
 `;

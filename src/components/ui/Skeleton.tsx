@@ -1,8 +1,9 @@
 import type { DimensionValue } from 'react-native';
 import Animated from 'react-native-reanimated';
+import styled from 'styled-components/native';
 
 import { usePulseStyle } from '../../hooks/usePulseStyle';
-import { CARD_GAP, colors, radii } from '../../theme';
+import { CARD_GAP, radii } from '../../theme';
 import { Card } from './Card';
 import { Column, Row } from './layout';
 
@@ -10,13 +11,7 @@ type SkeletonProps = { width?: DimensionValue; height?: number };
 
 export function Skeleton({ width = '100%', height = 16 }: SkeletonProps) {
   const pulse = usePulseStyle(0.55);
-  const shape = {
-    width,
-    height,
-    borderRadius: Math.min(height / 2, radii.tile),
-    backgroundColor: colors.skeleton,
-  };
-  return <Animated.View style={[shape, pulse]} />;
+  return <Bar style={[{ width, height }, pulse]} />;
 }
 
 /** Stands in for a summary card followed by a card of rows. */
@@ -41,3 +36,8 @@ export function ListSkeleton() {
     </Column>
   );
 }
+
+const Bar = styled(Animated.View)`
+  border-radius: ${radii.tile}px;
+  background-color: ${({ theme }) => theme.colors.skeleton};
+`;

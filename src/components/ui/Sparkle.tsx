@@ -1,8 +1,14 @@
 import styled from 'styled-components/native';
 
+import type { ColorName } from '../../theme';
 import { Icon } from './Icon';
 
-type SparkleProps = { color: string; size: number; left: number; top: number };
+type SparkleProps = {
+  color: ColorName;
+  size: number;
+  left: number;
+  top: number;
+};
 
 /** A decorative star, positioned in points from its parent's top left corner. */
 export function Sparkle({ color, size, left, top }: SparkleProps) {

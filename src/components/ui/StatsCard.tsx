@@ -1,4 +1,3 @@
-import { colors } from '../../theme';
 import { AppText, Caption } from './AppText';
 import { Card } from './Card';
 import { Icon } from './Icon';
@@ -20,7 +19,7 @@ export function StatsCard({ stats }: { stats: Stat[] }) {
             $align="center"
           >
             <Row>
-              {hasFlame && <Icon name="fire" size={20} color={colors.streak} />}
+              {hasFlame && <Icon name="fire" size={20} color="streak" />}
               <AppText variant="heading">{value}</AppText>
             </Row>
             <Caption isCentered>{label}</Caption>

@@ -1,11 +1,10 @@
-import { StyleSheet } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   withTiming,
 } from 'react-native-reanimated';
 import styled from 'styled-components/native';
 
-import { colors, durations, radii } from '../../theme';
+import { durations, radii } from '../../theme';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { ListRow } from './ListRow';
@@ -42,7 +41,7 @@ export function SwitchRow({
       onPress={() => onChange(!isOn)}
       trailing={
         <Track $isOn={isOn}>
-          <Animated.View style={[styles.thumb, thumbOffset]} />
+          <Thumb style={thumbOffset} />
         </Track>
       }
     />
@@ -53,14 +52,12 @@ const Track = styled.View<{ $isOn: boolean }>`
   width: 50px;
   padding: 3px;
   border-radius: ${radii.round}px;
-  background-color: ${({ $isOn }) => ($isOn ? colors.primary : colors.iconMuted)};
+  background-color: ${({ theme, $isOn }) => theme.colors[$isOn ? 'primary' : 'iconMuted']};
 `;
 
-const styles = StyleSheet.create({
-  thumb: {
-    width: 24,
-    height: 24,
-    borderRadius: 12,
-    backgroundColor: colors.surface,
-  },
-});
+const Thumb = styled(Animated.View)`
+  width: 24px;
+  height: 24px;
+  border-radius: 12px;
+  background-color: ${({ theme }) => theme.colors.textInverse};
+`;

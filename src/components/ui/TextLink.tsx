@@ -1,6 +1,6 @@
 import styled from 'styled-components/native';
 
-import { colors, MIN_TOUCH_SIZE } from '../../theme';
+import { MIN_TOUCH_SIZE } from '../../theme';
 import { AppText } from './AppText';
 import { Touchable, type Action } from './Touchable';
 
@@ -8,7 +8,7 @@ import { Touchable, type Action } from './Touchable';
 export function TextLink({ label, onPress }: Action) {
   return (
     <LinkArea onPress={onPress}>
-      <AppText isBold color={colors.primaryText}>
+      <AppText isBold color="primaryText">
         {label}
       </AppText>
     </LinkArea>

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 
-import { colors } from '../../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Column, Row } from './layout';
@@ -34,7 +33,7 @@ export function TopBar({
 }: TopBarProps) {
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
-  const color = isInverse ? colors.textInverse : colors.text;
+  const color = isInverse ? 'textInverse' : 'text';
   return (
     <Bar $gap={4} $topInset={top} $hasLeading={leading !== 'none'}>
       {leading !== 'none' && (

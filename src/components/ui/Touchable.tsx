@@ -1,7 +1,7 @@
-import { useRef, type ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import {
   Pressable,
-  StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
@@ -9,8 +9,9 @@ import {
 import styled from 'styled-components/native';
 
 import { MIN_TOUCH_SIZE, type Spacing } from '../../theme';
+import { useTapFilter } from './DoubleTapGuard';
 
-const DOUBLE_TAP_WINDOW_MS = 350;
+const PRESSED_STYLE = { opacity: 0.75, transform: [{ scale: 0.985 }] };
 
 /** A labelled thing to do, which the receiving component draws as a button or a link. */
 export type Action = { label: string; onPress: () => void };
@@ -33,17 +34,14 @@ export function Touchable({
   isRepeatable = false,
   ...pressableProps
 }: TouchableProps) {
-  const isLocked = useRef(false);
+  const controlId = useId();
+  const acceptTap = useTapFilter();
 
-  function handlePress() {
-    if (isLocked.current) {
-      return;
+  function handlePress({ timeStamp, nativeEvent }: GestureResponderEvent) {
+    const { pageX, pageY } = nativeEvent;
+    if (acceptTap({ controlId, isRepeatable, timeStamp, pageX, pageY })) {
+      onPress();
     }
-    if (!isRepeatable) {
-      isLocked.current = true;
-      setTimeout(() => (isLocked.current = false), DOUBLE_TAP_WINDOW_MS);
-    }
-    onPress();
   }
 
   return (
@@ -51,7 +49,7 @@ export function Touchable({
       role="button"
       {...pressableProps}
       onPress={handlePress}
-      style={({ pressed }) => [style, pressed && styles.pressed]}
+      style={({ pressed }) => [style, pressed && PRESSED_STYLE]}
     />
   );
 }
@@ -63,7 +61,3 @@ export const TouchableRow = styled(Touchable)<{ $gap: Spacing }>`
   gap: ${({ $gap }) => $gap}px;
   min-height: ${MIN_TOUCH_SIZE}px;
 `;
-
-const styles = StyleSheet.create({
-  pressed: { opacity: 0.75, transform: [{ scale: 0.985 }] },
-});

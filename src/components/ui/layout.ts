@@ -1,7 +1,7 @@
 import type { FlexStyle } from 'react-native';
 import styled from 'styled-components/native';
 
-import { colors, radii, type Spacing } from '../../theme';
+import { radii, type ColorName, type Spacing } from '../../theme';
 
 type FlexProps = {
   $gap?: Spacing;
@@ -26,15 +26,15 @@ export const Row = styled(Column)<{ $wrap?: boolean }>`
 
 export const Divider = styled.View`
   height: 1px;
-  background-color: ${colors.border};
+  background-color: ${({ theme }) => theme.colors.border};
 `;
 
 /** A filled circle that centres its content. */
-export const Circle = styled.View<{ $size: number; $fill: string }>`
+export const Circle = styled.View<{ $size: number; $fill: ColorName }>`
   width: ${({ $size }) => $size}px;
   height: ${({ $size }) => $size}px;
   align-items: center;
   justify-content: center;
   border-radius: ${radii.round}px;
-  background-color: ${({ $fill }) => $fill};
+  background-color: ${({ theme, $fill }) => theme.colors[$fill]};
 `;

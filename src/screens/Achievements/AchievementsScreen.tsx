@@ -13,7 +13,6 @@ import {
 } from '../../components';
 import { useProgress } from '../../hooks/useProgress';
 import type { Progress } from '../../api';
-import { colors } from '../../theme';
 import { getXpWithinLevel, listWonBadges } from '../../domain/progress';
 import { formatNumber } from '../../utils/text';
 import { BadgeGrid } from './BadgeGrid';
@@ -23,14 +22,10 @@ function LevelHero({ progress: { level, xp } }: { progress: Progress }) {
   return (
     <Row $gap={20}>
       <HeroRing fraction={levelXp / rules.xp.perLevel}>
-        <Caption color={colors.textInverseSecondary} allowFontScaling={false}>
+        <Caption color="textInverseSecondary" allowFontScaling={false}>
           Level
         </Caption>
-        <AppText
-          variant="display"
-          color={colors.textInverse}
-          allowFontScaling={false}
-        >
+        <AppText variant="display" color="textInverse" allowFontScaling={false}>
           {level}
         </AppText>
       </HeroRing>

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import styled from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native';
 
 import { badgeDetails } from '../../catalog/badges';
 import {
@@ -14,7 +14,7 @@ import {
   Touchable,
 } from '../../components';
 import type { Badge } from '../../api';
-import { cardShadow, colors, radii } from '../../theme';
+import { radii } from '../../theme';
 import { formatDate } from '../../utils/dates';
 
 function describeBadge({ code, earnedAt, progress, target }: Badge): string {
@@ -34,7 +34,7 @@ function BadgeSheet({ badge, onClose }: { badge: Badge; onClose: () => void }) {
         <AppText role="heading" variant="title">
           {title}
         </AppText>
-        <AppText isCentered color={colors.textSecondary}>
+        <AppText isCentered color="textSecondary">
           {earnedAt === null ? `${goal} to win this badge.` : praise}
         </AppText>
       </Column>
@@ -57,6 +57,7 @@ export function BadgeGrid({
   title: string;
   badges: Badge[];
 }) {
+  const { cardShadow } = useTheme();
   const [openBadge, setOpenBadge] = useState<Badge>();
   if (badges.length === 0) {
     return null;
@@ -103,5 +104,5 @@ const Tile = styled(Touchable)`
   gap: 2px;
   padding: 14px 4px 12px;
   border-radius: ${radii.card}px;
-  background-color: ${colors.surface};
+  background-color: ${({ theme }) => theme.colors.surface};
 `;

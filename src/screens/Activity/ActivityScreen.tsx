@@ -22,7 +22,7 @@ import { useProgress } from '../../hooks/useProgress';
 import { useListActivityQuery, type DailyActivity } from '../../api';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/selectors';
-import { activityTones, colors } from '../../theme';
+import { activityTones } from '../../theme';
 import { formatDate, toLocalDate, toMonth } from '../../utils/dates';
 import { toMinutes } from '../../utils/durations';
 import {
@@ -38,7 +38,7 @@ function StreakHero() {
   const streak = useProgress().currentData?.streak;
   return (
     <Row $gap={12}>
-      <Icon name="fire" size={64} color={colors.accent} />
+      <Icon name="fire" size={64} color="accent" />
       <Column $grow>
         <HeroText
           title={

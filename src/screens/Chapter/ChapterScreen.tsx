@@ -26,7 +26,6 @@ import type { ChapterProgress } from '../../api';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectOpenPractice } from '../../store/sessions/sessionSelectors';
 import { markNotesRead } from '../../store/sync/syncThunks';
-import { colors } from '../../theme';
 import { describeReadyGoal, findChapterProgress } from '../../domain/progress';
 import { formatPercent } from '../../utils/text';
 import { useChapterNotes } from './useChapterNotes';
@@ -72,16 +71,16 @@ export function ChapterScreen({ route }: ScreenProps<'Chapter'>) {
   const source = `${chapter.ncertNo === null ? '' : 'NCERT '}${formatChapterNumber(chapter)}`;
   const hero = (
     <Column $gap={2}>
-      <AppText variant="overline" color={colors.textInverseSecondary}>
+      <AppText variant="overline" color="textInverseSecondary">
         {`${subjectDetails[chapter.subject].shortName} · Class ${chapter.classLevel} · ${source}`}
       </AppText>
       <HeroText title={chapter.title} />
       {chapter.skillFocus !== null && (
-        <AppText variant="label" color={colors.textInverse}>
+        <AppText variant="label" color="textInverse">
           {chapter.skillFocus}
         </AppText>
       )}
-      <Caption color={colors.textInverseSecondary}>
+      <Caption color="textInverseSecondary">
         {describeReading(markdown, chapterProgress)}
       </Caption>
     </Column>

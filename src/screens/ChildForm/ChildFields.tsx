@@ -25,7 +25,7 @@ import {
 import type { ClassLevel } from '../../api';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/selectors';
-import { colors, radii } from '../../theme';
+import { radii } from '../../theme';
 import { formatDaysUntil } from '../../domain/countdown';
 import { formatDate } from '../../utils/dates';
 import { ExamDateSheet } from './ExamDateSheet';
@@ -77,13 +77,13 @@ function PickerButton({
         <AppText
           variant="reading"
           isBold={value !== null}
-          color={value === null ? colors.textSecondary : colors.text}
+          color={value === null ? 'textSecondary' : 'text'}
         >
           {value ?? placeholder}
         </AppText>
         {detail !== undefined && <Caption>{detail}</Caption>}
       </Column>
-      {trailing ?? <Icon name="chevron-right" color={colors.iconMuted} />}
+      {trailing ?? <Icon name="chevron-right" color="iconMuted" />}
     </PickerFrame>
   );
 }
@@ -150,7 +150,7 @@ export function ChildFields({
             olympiad ? (
               <SubjectTile subject={olympiad.subject} />
             ) : (
-              <Icon name="medal-outline" color={colors.textSecondary} />
+              <Icon name="medal-outline" color="textSecondary" />
             )
           }
           onPress={() => showPicker('targetOlympiadId')}
@@ -161,9 +161,7 @@ export function ChildFields({
           label="Exam date"
           value={examDate && formatDate(examDate, 'full')}
           placeholder="Choose a date"
-          leading={
-            <Icon name="calendar-month-outline" color={colors.textSecondary} />
-          }
+          leading={<Icon name="calendar-month-outline" color="textSecondary" />}
           trailing={
             examDate && <Pill label={formatDaysUntil(examDate, today)} />
           }
@@ -196,5 +194,5 @@ const PickerFrame = styled(Touchable)`
   min-height: 52px;
   padding: 10px 12px;
   border-radius: ${radii.tile}px;
-  background-color: ${colors.background};
+  background-color: ${({ theme }) => theme.colors.background};
 `;

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import styled from 'styled-components/native';
 
 import { BottomSheet, Caption, MonthGrid } from '../../components';
-import { colors } from '../../theme';
+import type { Tone } from '../../theme';
 import { formatDate, toMonth, type LocalDate } from '../../utils/dates';
 import { getLatestExamDate } from './childSchema';
 
-const SELECTED_TONE = { text: colors.textInverse, tint: colors.primary };
-const IDLE_TONE = { text: colors.text, tint: colors.background };
+const SELECTED_TONE: Tone = { text: 'textInverse', tint: 'primary' };
+const IDLE_TONE: Tone = { text: 'text', tint: 'background' };
 
 type ExamDateSheetProps = {
   today: LocalDate;

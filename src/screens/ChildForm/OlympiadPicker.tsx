@@ -15,7 +15,6 @@ import {
   SearchModal,
   SubjectTile,
 } from '../../components';
-import { colors } from '../../theme';
 
 const BODY_NAMES = [...new Set(olympiads.map(({ body }) => body.name))];
 const OLYMPIAD_SUBJECTS = SUBJECTS.filter(subject =>
@@ -55,7 +54,7 @@ export function OlympiadPicker({
         subtitle={olympiad.name}
         trailing={
           isSelected ? (
-            <Icon name="check-circle" size={24} color={colors.primary} />
+            <Icon name="check-circle" size={24} color="primaryFill" />
           ) : null
         }
         onPress={() => onSelect(olympiad.id)}

@@ -20,7 +20,6 @@ import {
 } from '../../api';
 import { completeSignIn } from '../../store/account/authThunks';
 import { useAppDispatch } from '../../store/hooks';
-import { colors } from '../../theme';
 import { SECOND_MS } from '../../utils/dates';
 import { formatMinutesAndSeconds } from '../../utils/durations';
 import { describeError, getApiError } from '../../api/errors';
@@ -87,10 +86,7 @@ export function CodeEntryScreen({ route }: ScreenProps<'CodeEntry'>) {
           <AppText role="heading" variant="title">
             Check your email
           </AppText>
-          <AppText
-            color={colors.textSecondary}
-            accessibilityLiveRegion="polite"
-          >
+          <AppText color="textSecondary" accessibilityLiveRegion="polite">
             We sent a {resend.isSuccess ? 'new ' : ''}
             {codeLength}-digit code to <AppText isBold>{email}</AppText>. It
             works for {codeLifetimeMinutes} minutes.
@@ -113,7 +109,7 @@ export function CodeEntryScreen({ route }: ScreenProps<'CodeEntry'>) {
           onPress={() => submitCode(code)}
         />
         {resendWaitSec > 0 ? (
-          <AppText isCentered color={colors.textSecondary}>
+          <AppText isCentered color="textSecondary">
             Send a new code in {formatMinutesAndSeconds(resendWaitSec)}
           </AppText>
         ) : (

@@ -1,9 +1,9 @@
-import { StyleSheet, TextInput, View } from 'react-native';
+import { View } from 'react-native';
 import styled from 'styled-components/native';
 
 import { rules } from '../../catalog/rules';
 import { AppText, Row } from '../../components';
-import { colors, radii, tones } from '../../theme';
+import { radii, type ColorName } from '../../theme';
 import { readCode } from './readCode';
 
 const { codeLength } = rules.signIn;
@@ -18,9 +18,9 @@ type CodeInputProps = {
 export function CodeInput({ code, hasError, onChange }: CodeInputProps) {
   function getBorderColor(index: number) {
     if (hasError) {
-      return tones.danger.fill;
+      return 'dangerFill';
     }
-    return index === code.length ? colors.primary : colors.borderStrong;
+    return index === code.length ? 'primaryFill' : 'borderStrong';
   }
 
   return (
@@ -34,7 +34,7 @@ export function CodeInput({ code, hasError, onChange }: CodeInputProps) {
           </DigitBox>
         ))}
       </Row>
-      <TextInput
+      <HiddenInput
         aria-label={`${codeLength}-digit code`}
         autoFocus
         caretHidden
@@ -42,29 +42,26 @@ export function CodeInput({ code, hasError, onChange }: CodeInputProps) {
         autoComplete="one-time-code"
         value={code}
         onChangeText={text => onChange(readCode(code, text))}
-        style={styles.input}
       />
     </View>
   );
 }
 
-const DigitBox = styled.View<{ $border: string }>`
+const DigitBox = styled.View<{ $border: ColorName }>`
   flex: 1;
   height: 60px;
   align-items: center;
   justify-content: center;
-  border: 2px solid ${({ $border }) => $border};
+  border: 2px solid ${({ theme, $border }) => theme.colors[$border]};
   border-radius: ${radii.tile}px;
-  background-color: ${colors.surface};
+  background-color: ${({ theme }) => theme.colors.surface};
 `;
 
-const styles = StyleSheet.create({
-  // iOS does not deliver touches to a view whose opacity is 0.01 or less.
-  input: {
-    position: 'absolute',
-    width: '100%',
-    height: '100%',
-    opacity: 0.02,
-    color: colors.transparent,
-  },
-});
+/** iOS does not deliver touches to a view whose opacity is 0.01 or less. */
+const HiddenInput = styled.TextInput`
+  position: absolute;
+  width: 100%;
+  height: 100%;
+  opacity: 0.02;
+  color: ${({ theme }) => theme.colors.transparent};
+`;

@@ -1,14 +1,15 @@
 import type { FallbackProps } from 'react-error-boundary';
 import { StatusBar } from 'react-native';
-import styled from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native';
 
 import { EmptyState } from '../../components';
-import { colors, SCREEN_GUTTER } from '../../theme';
+import { SCREEN_GUTTER } from '../../theme';
 
 export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
+  const { isDark } = useTheme();
   return (
     <Page>
-      <StatusBar barStyle="dark-content" />
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <EmptyState
         icon="emoticon-confused-outline"
         title="Something went wrong"
@@ -22,5 +23,5 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
 const Page = styled.View`
   flex: 1;
   padding: ${SCREEN_GUTTER}px;
-  background-color: ${colors.background};
+  background-color: ${({ theme }) => theme.colors.background};
 `;

@@ -15,7 +15,6 @@ import { useActiveChild } from '../../hooks/useActiveChild';
 import type { Progress } from '../../api';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/selectors';
-import { colors } from '../../theme';
 import { EXAM_PASSED_MESSAGE } from '../../domain/countdown';
 import { countDaysBetween } from '../../utils/dates';
 import { getXpWithinLevel } from '../../domain/progress';
@@ -50,18 +49,18 @@ export function HomeHero({ progress }: { progress: Progress | undefined }) {
       />
       {dayCount < 0 && <NextOlympiadButton />}
       <LevelRow $gap={12} onPress={() => navigation.navigate('Achievements')}>
-        <Caption color={colors.textInverseSecondary}>
+        <Caption color="textInverseSecondary">
           Level {progress?.level ?? '–'}
         </Caption>
         <Column aria-hidden $grow>
           <ProgressBar
             label="Level"
             fraction={levelXp / rules.xp.perLevel}
-            color={colors.accent}
-            trackColor={colors.overlayLight}
+            color="accent"
+            trackColor="overlayLight"
           />
         </Column>
-        <Caption color={colors.textInverseSecondary}>
+        <Caption color="textInverseSecondary">
           {progress ? levelXp : '–'} / {rules.xp.perLevel} XP
         </Caption>
       </LevelRow>

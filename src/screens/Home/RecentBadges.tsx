@@ -10,7 +10,6 @@ import {
   SectionHeader,
 } from '../../components';
 import type { Badge } from '../../api';
-import { colors } from '../../theme';
 import { listWonBadges } from '../../domain/progress';
 
 const SHOWN_BADGE_COUNT = 3;
@@ -54,7 +53,7 @@ export function RecentBadges({ badges }: { badges: Badge[] }) {
                   variant="caption"
                   isBold
                   isCentered
-                  color={isLocked ? colors.textSecondary : colors.text}
+                  color={isLocked ? 'textSecondary' : 'text'}
                 >
                   {title}
                 </AppText>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import styled from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native';
 
 import { rules } from '../../catalog/rules';
 import {
@@ -12,22 +12,22 @@ import {
   type IconName,
 } from '../../components';
 import { useRevisionSchedule } from '../../hooks/useRevisionSchedule';
-import { CARD_GAP, cardShadow, colors, radii, tones } from '../../theme';
+import { CARD_GAP, radii, tones, type ColorName } from '../../theme';
 
 const APPEARANCES = {
   light: {
-    fill: colors.surface,
-    title: colors.text,
-    detail: colors.textSecondary,
+    fill: 'surface',
+    title: 'text',
+    detail: 'textSecondary',
     tone: tones.warning,
   },
   dark: {
-    fill: colors.surfaceInverse,
-    title: colors.textInverse,
-    detail: colors.primarySoft,
-    tone: { text: colors.accent, tint: colors.overlayLight },
+    fill: 'surfaceInverse',
+    title: 'textInverse',
+    detail: 'textInverseSecondary',
+    tone: { text: 'accent', tint: 'overlayLight' },
   },
-};
+} as const;
 
 type TileProps = {
   appearance: keyof typeof APPEARANCES;
@@ -38,6 +38,7 @@ type TileProps = {
 };
 
 function Tile({ appearance, icon, title, detail, onPress }: TileProps) {
+  const { cardShadow } = useTheme();
   const palette = APPEARANCES[appearance];
   return (
     <TileFrame style={cardShadow} $fill={palette.fill} onPress={onPress}>
@@ -84,10 +85,10 @@ export function ShortcutTiles() {
   );
 }
 
-const TileFrame = styled(Touchable)<{ $fill: string }>`
+const TileFrame = styled(Touchable)<{ $fill: ColorName }>`
   flex: 1;
   gap: 8px;
   padding: 14px;
   border-radius: ${radii.card}px;
-  background-color: ${({ $fill }) => $fill};
+  background-color: ${({ theme, $fill }) => theme.colors[$fill]};
 `;

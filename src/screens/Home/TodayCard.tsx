@@ -5,7 +5,6 @@ import { Icon, ListCard, ListRow, ProgressRing } from '../../components';
 import type { Progress } from '../../api';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/selectors';
-import { colors } from '../../theme';
 import { toMinutes } from '../../utils/durations';
 import {
   describeDailyActivity,
@@ -39,13 +38,11 @@ export function TodayCard({ progress }: { progress: Progress }) {
             fraction={getStreakDayFraction(activity)}
             size={44}
             thickness={5}
-            color={colors.streak}
+            color="streak"
           >
             <Icon
               name="fire"
-              color={
-                activity.countsForStreak ? colors.streak : colors.iconMuted
-              }
+              color={activity.countsForStreak ? 'streak' : 'iconMuted'}
             />
           </ProgressRing>
         }

@@ -3,7 +3,6 @@ import styled from 'styled-components/native';
 
 import { AppText, Medal } from '../../components';
 import { useAppSelector } from '../../store/hooks';
-import { colors } from '../../theme';
 
 /** Continues the native launch screen while stored data is read. */
 export function LaunchScreen() {
@@ -15,7 +14,7 @@ export function LaunchScreen() {
       <StatusBar barStyle="light-content" />
       <Medal size={96} />
       {hasStorageFailed && (
-        <AppText isCentered color={colors.textInverse}>
+        <AppText isCentered color="textInverse">
           Padak can't read its saved data. Free some space or restart your
           phone.
         </AppText>
@@ -30,5 +29,5 @@ const Backdrop = styled.View`
   justify-content: center;
   gap: 16px;
   padding: 32px;
-  background-color: ${colors.primary};
+  background-color: ${({ theme }) => theme.colors.header};
 `;

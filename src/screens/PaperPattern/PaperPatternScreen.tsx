@@ -20,7 +20,6 @@ import {
   TopBar,
 } from '../../components';
 import { useActiveChild } from '../../hooks/useActiveChild';
-import { colors } from '../../theme';
 import { formatCount } from '../../utils/text';
 
 function PatternDetails({ pattern }: { pattern: PaperPattern }) {
@@ -94,7 +93,7 @@ export function PaperPatternScreen() {
       ) : (
         <Card gap={4}>
           <AppText variant="label">We don't have this paper's pattern</AppText>
-          <AppText color={colors.textSecondary}>
+          <AppText color="textSecondary">
             Ask the organiser or your school for the number of questions and the
             time allowed.
           </AppText>
@@ -103,10 +102,10 @@ export function PaperPatternScreen() {
       <Callout
         icon="creation"
         title="How Padak writes your questions"
-        tone={{ text: colors.primaryText, tint: colors.surface }}
+        tone={{ text: 'primaryText', tint: 'surface' }}
       >
         <AppText>{olympiad.styleProfile.description}</AppText>
-        <AppText color={colors.textSecondary}>
+        <AppText color="textSecondary">
           Questions with figures, and current affairs, are not practised here.
         </AppText>
       </Callout>

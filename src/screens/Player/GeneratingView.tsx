@@ -12,7 +12,7 @@ import {
   SlowCallRetry,
 } from '../../components';
 import type { LocalSession } from '../../store/sessions/localSession';
-import { colors, radii } from '../../theme';
+import { radii } from '../../theme';
 
 export function GeneratingView({
   session,
@@ -38,7 +38,7 @@ export function GeneratingView({
       ))}
       <Column $gap={4} $align="center" role="status" aria-live="polite">
         <Row $gap={4}>
-          <Icon name="creation" color={colors.primary} />
+          <Icon name="creation" color="primaryFill" />
           <AppText variant="heading">
             {session.unsentRequest
               ? 'Picking your questions'
@@ -57,8 +57,8 @@ export function GeneratingView({
 const OptionSkeleton = styled(Row)`
   height: 58px;
   padding: 0px 12px;
-  border: 2px solid ${colors.border};
+  border: 2px solid ${({ theme }) => theme.colors.border};
   border-bottom-width: 4px;
   border-radius: ${radii.option}px;
-  background-color: ${colors.surface};
+  background-color: ${({ theme }) => theme.colors.surface};
 `;

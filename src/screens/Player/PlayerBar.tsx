@@ -8,7 +8,6 @@ import {
 } from '../../components';
 import type { Question } from '../../api';
 import type { LocalSession } from '../../store/sessions/localSession';
-import { colors } from '../../theme';
 import { TestTimer } from './TestTimer';
 
 type PlayerBarProps = {
@@ -25,7 +24,7 @@ export function PlayerBar({ session, question, onTimeUp }: PlayerBarProps) {
         <ProgressBar
           label="Questions"
           fraction={number / session.count}
-          trackColor={colors.primaryTint}
+          trackColor="primaryTint"
         />
       </Column>
       <AppText isBold>{`${number}/${session.count}`}</AppText>

@@ -10,7 +10,7 @@ import {
   type LocalSession,
 } from '../../store/sessions/localSession';
 import { questionOpened } from '../../store/sessions/sessionsSlice';
-import { colors, durations } from '../../theme';
+import { durations } from '../../theme';
 import { QuestionNavigator } from './QuestionNavigator';
 
 type PlayerFooterProps = {
@@ -79,8 +79,8 @@ export function PlayerFooter({
           icon="view-grid-outline"
           label="All questions"
           size={52}
-          color={colors.primaryText}
-          fill={colors.primarySurface}
+          color="primaryText"
+          fill="primarySurface"
           onPress={() => setIsNavigatorOpen(true)}
         />
       )}

@@ -16,7 +16,7 @@ import {
   isAnswered,
   type LocalSession,
 } from '../../store/sessions/localSession';
-import { colors, radii, tones } from '../../theme';
+import { radii } from '../../theme';
 
 type QuestionNavigatorProps = {
   session: LocalSession;
@@ -47,15 +47,12 @@ export function QuestionNavigator({
           $isFilled={hasAnswer}
           $isCurrent={index === session.currentIndex}
         >
-          <AppText
-            variant="label"
-            color={hasAnswer ? colors.textInverse : colors.text}
-          >
+          <AppText variant="label" color={hasAnswer ? 'textInverse' : 'text'}>
             {index + 1}
           </AppText>
           {isMarked && (
             <MarkBadge>
-              <Icon name="bookmark" size={14} color={tones.warning.text} />
+              <Icon name="bookmark" size={14} color="warningText" />
             </MarkBadge>
           )}
         </Cell>
@@ -67,21 +64,17 @@ export function QuestionNavigator({
     <BottomSheet title="All questions" onClose={onClose}>
       <Row $gap={12} $wrap>
         <Row $gap={4}>
-          <Icon name="square-rounded" size={16} color={colors.primary} />
+          <Icon name="square-rounded" size={16} color="primaryFill" />
           <Caption>{answeredCount} answered</Caption>
         </Row>
         <Row $gap={4}>
-          <Icon
-            name="square-rounded-outline"
-            size={16}
-            color={colors.iconMuted}
-          />
+          <Icon name="square-rounded-outline" size={16} color="iconMuted" />
           <Caption>
             {session.questions.length - answeredCount} not answered
           </Caption>
         </Row>
         <Row $gap={4}>
-          <Icon name="bookmark" size={16} color={tones.warning.text} />
+          <Icon name="bookmark" size={16} color="warningText" />
           <Caption>{markedCount} marked</Caption>
         </Row>
       </Row>
@@ -109,9 +102,10 @@ const Cell = styled(Touchable)<{ $isFilled: boolean; $isCurrent: boolean }>`
   height: 48px;
   align-items: center;
   justify-content: center;
-  border: ${({ $isCurrent, $isFilled }) => ($isCurrent ? `3px solid ${colors.accent}` : `2px solid ${$isFilled ? colors.primary : colors.border}`)};
+  border-width: ${({ $isCurrent }) => ($isCurrent ? 3 : 2)}px;
+  border-color: ${({ theme, $isCurrent, $isFilled }) => theme.colors[$isCurrent ? 'accent' : $isFilled ? 'primary' : 'border']};
   border-radius: ${radii.tile}px;
-  background-color: ${({ $isFilled }) => ($isFilled ? colors.primary : colors.surface)};
+  background-color: ${({ theme, $isFilled }) => theme.colors[$isFilled ? 'primary' : 'surface']};
 `;
 
 const MarkBadge = styled.View`
@@ -120,5 +114,5 @@ const MarkBadge = styled.View`
   right: -6px;
   padding: 3px;
   border-radius: ${radii.round}px;
-  background-color: ${tones.warning.soft};
+  background-color: ${({ theme }) => theme.colors.warningSoft};
 `;

@@ -1,11 +1,10 @@
 import { useEffect, useEffectEvent } from 'react';
-import { StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
 
 import { AppText, Icon, Row } from '../../components';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useSecondsUntil } from '../../hooks/useSecondsUntil';
-import { colors, radii, tones } from '../../theme';
+import { radii } from '../../theme';
 import { formatMinutesAndSeconds } from '../../utils/durations';
 
 const WARNING_SEC = 60;
@@ -37,11 +36,11 @@ export function TestTimer({ deadlineAt, onTimeUp }: TestTimerProps) {
       <Icon
         name={isLastMinute ? 'timer-alert-outline' : 'timer-outline'}
         size={18}
-        color={isLastMinute ? colors.textInverse : colors.accent}
+        color={isLastMinute ? 'textInverse' : 'accent'}
       />
-      <AppText isBold color={colors.textInverse} style={styles.digits}>
+      <Digits isBold color="textInverse">
         {formatMinutesAndSeconds(remainingSec)}
-      </AppText>
+      </Digits>
     </TimerContainer>
   );
 }
@@ -51,7 +50,9 @@ const TimerContainer = styled(Row)<{ $isWarning: boolean }>`
   margin-left: 8px;
   padding: 0px 14px 0px 12px;
   border-radius: ${radii.round}px;
-  background-color: ${({ $isWarning }) => ($isWarning ? tones.danger.text : colors.surfaceInverse)};
+  background-color: ${({ theme, $isWarning }) => theme.colors[$isWarning ? 'dangerSolid' : 'surfaceInverse']};
 `;
 
-const styles = StyleSheet.create({ digits: { fontVariant: ['tabular-nums'] } });
+const Digits = styled(AppText)`
+  font-variant: tabular-nums;
+`;

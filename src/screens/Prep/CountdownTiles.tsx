@@ -8,7 +8,7 @@ import {
   Row,
 } from '../../components';
 import { useAppSelector } from '../../store/hooks';
-import { colors, radii } from '../../theme';
+import { radii } from '../../theme';
 import { EXAM_PASSED_MESSAGE, getCountdown } from '../../domain/countdown';
 import type { LocalDate } from '../../utils/dates';
 
@@ -19,11 +19,11 @@ function MessageTile({ title, detail }: { title: string; detail: string }) {
         <AppText
           variant={title === EXAM_PASSED_MESSAGE ? 'heading' : 'title'}
           isCentered
-          color={colors.textInverse}
+          color="textInverse"
         >
           {title}
         </AppText>
-        <Caption isCentered color={colors.textInverseSecondary}>
+        <Caption isCentered color="textInverseSecondary">
           {detail}
         </Caption>
       </Tile>
@@ -82,12 +82,12 @@ export function CountdownTiles({ examDate }: { examDate: LocalDate }) {
         <Tile key={index} $grow $align="center">
           <AppText
             variant="display"
-            color={colors.textInverse}
+            color="textInverse"
             maxFontSizeMultiplier={1.1}
           >
             {value}
           </AppText>
-          <Caption color={colors.textInverseSecondary}>{label}</Caption>
+          <Caption color="textInverseSecondary">{label}</Caption>
         </Tile>
       ))}
     </Row>
@@ -97,5 +97,5 @@ export function CountdownTiles({ examDate }: { examDate: LocalDate }) {
 const Tile = styled(Column)`
   padding: 8px 4px 10px;
   border-radius: ${radii.callout}px;
-  background-color: ${colors.overlayDark};
+  background-color: ${({ theme }) => theme.colors.overlayDark};
 `;

@@ -12,7 +12,6 @@ import {
   Row,
 } from '../../components';
 import type { Progress } from '../../api';
-import { tones } from '../../theme';
 import { countChaptersByStatus } from '../../domain/progress';
 
 export function CoverageCard({
@@ -31,7 +30,7 @@ export function CoverageCard({
           fraction={readyCount / chapters.length}
           size={56}
           thickness={7}
-          color={tones.success.fill}
+          color="successFill"
         >
           <AppText variant="label" aria-hidden>
             {readyCount}

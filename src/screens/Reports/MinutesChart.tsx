@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Rect, Text } from 'react-native-svg';
+import { useTheme } from 'styled-components/native';
 
 import { WEEKDAY_INITIALS } from '../../components';
 import type { DailyActivity } from '../../api';
-import { activityTones, colors, getTextStyle } from '../../theme';
+import { activityTones, getTextStyle, type ColorName } from '../../theme';
 import { formatDate } from '../../utils/dates';
 import { toMinutes } from '../../utils/durations';
 import { formatCount } from '../../utils/text';
@@ -19,18 +20,18 @@ const { fontFamily, fontSize } = getTextStyle('caption');
 const LABEL_PROPS = {
   fontFamily,
   fontSize,
-  fill: colors.textSecondary,
   textAnchor: 'middle',
 } as const;
 
-function getBarColor(minutes: number, maxMinutes: number): string {
+function getBarColor(minutes: number, maxMinutes: number): ColorName {
   if (minutes === 0) {
-    return colors.border;
+    return 'border';
   }
-  return minutes === maxMinutes ? colors.primary : activityTones[2].tint;
+  return minutes === maxMinutes ? 'primaryFill' : activityTones[2].tint;
 }
 
 export function MinutesChart({ days }: { days: DailyActivity[] }) {
+  const { colors } = useTheme();
   const [width, setWidth] = useState(0);
   const maxMinutes = Math.max(
     1,
@@ -53,7 +54,12 @@ export function MinutesChart({ days }: { days: DailyActivity[] }) {
     const top = BASELINE_Y - height;
     return (
       <G key={date}>
-        <Text {...LABEL_PROPS} x={centerX} y={top - 6}>
+        <Text
+          {...LABEL_PROPS}
+          fill={colors.textSecondary}
+          x={centerX}
+          y={top - 6}
+        >
           {minutes}
         </Text>
         <Rect
@@ -62,9 +68,14 @@ export function MinutesChart({ days }: { days: DailyActivity[] }) {
           width={BAR_WIDTH}
           height={height}
           rx={Math.min(8, height / 2)}
-          fill={getBarColor(minutes, maxMinutes)}
+          fill={colors[getBarColor(minutes, maxMinutes)]}
         />
-        <Text {...LABEL_PROPS} x={centerX} y={BASELINE_Y + 18}>
+        <Text
+          {...LABEL_PROPS}
+          fill={colors.textSecondary}
+          x={centerX}
+          y={BASELINE_Y + 18}
+        >
           {WEEKDAY_INITIALS[index]}
         </Text>
       </G>

@@ -18,7 +18,6 @@ import {
 import type { WeeklyReport } from '../../api';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/selectors';
-import { colors } from '../../theme';
 import { formatHoursAndMinutes, toMinutes } from '../../utils/durations';
 import { getCurrentStreak } from '../../domain/progress';
 import { formatCount, formatPercent, toPercent } from '../../utils/text';
@@ -37,7 +36,7 @@ function TimeCard({ report }: ReportProps) {
     <Card gap={4}>
       <Row $gap={8}>
         <Column $grow>
-          <AppText variant="overline" color={colors.textSecondary}>
+          <AppText variant="overline" color="textSecondary">
             Time spent
           </AppText>
           <AppText variant="title">
@@ -81,11 +80,11 @@ function WeakChaptersCard({ report }: ReportProps) {
               attempted={attempted}
             />
           </Column>
-          <Icon name="chevron-right" color={colors.iconMuted} />
+          <Icon name="chevron-right" color="iconMuted" />
         </ChapterButton>
       ))}
       {report.weakChapters.length === 0 && (
-        <AppText color={colors.textSecondary}>
+        <AppText color="textSecondary">
           Too early to tell. A chapter appears here after{' '}
           {rules.weakChapter.minAttemptCount} answers in a week.
         </AppText>

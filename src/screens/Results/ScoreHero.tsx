@@ -8,9 +8,9 @@ import {
   Row,
 } from '../../components';
 import { useActiveChild } from '../../hooks/useActiveChild';
-import { colors } from '../../theme';
+import type { Tone } from '../../theme';
 
-const XP_TONE = { text: colors.textInverse, tint: colors.overlayDark };
+const XP_TONE: Tone = { text: 'textInverse', tint: 'overlayDark' };
 
 /** A longer name would push the greeting past the score ring. */
 const MAX_GREETED_NAME_LENGTH = 12;
@@ -46,12 +46,12 @@ export function ScoreHero({ correctCount, questionCount, xp }: ScoreHeroProps) {
         >
           <AppText
             variant="display"
-            color={colors.textInverse}
+            color="textInverse"
             allowFontScaling={false}
           >
             {correctCount}
           </AppText>
-          <Caption color={colors.textInverseSecondary} allowFontScaling={false}>
+          <Caption color="textInverseSecondary" allowFontScaling={false}>
             out of {questionCount}
           </Caption>
         </Column>
@@ -67,7 +67,7 @@ export function ScoreHero({ correctCount, questionCount, xp }: ScoreHeroProps) {
         <Row>
           <Pill
             icon="star-four-points"
-            iconColor={colors.accent}
+            iconColor="accent"
             tone={XP_TONE}
             label={`+${xp} XP`}
           />

@@ -8,7 +8,7 @@ import {
   Row,
   SectionHeader,
 } from '../../components';
-import { colors, radii } from '../../theme';
+import { radii } from '../../theme';
 import { formatDate } from '../../utils/dates';
 import type { RevisionSchedule } from '../../domain/revision';
 import { formatCount } from '../../utils/text';
@@ -38,9 +38,7 @@ export function UpcomingCard({
               <CountTile $isEmpty={count === 0}>
                 <AppText
                   isBold
-                  color={
-                    count === 0 ? colors.textSecondary : colors.primaryText
-                  }
+                  color={count === 0 ? 'textSecondary' : 'primaryText'}
                   maxFontSizeMultiplier={1.2}
                 >
                   {count === 0 ? '–' : count}
@@ -59,5 +57,5 @@ const CountTile = styled.View<{ $isEmpty: boolean }>`
   align-items: center;
   justify-content: center;
   border-radius: ${radii.tile}px;
-  background-color: ${({ $isEmpty }) => ($isEmpty ? colors.surfaceMuted : colors.primaryTint)};
+  background-color: ${({ theme, $isEmpty }) => theme.colors[$isEmpty ? 'surfaceMuted' : 'primaryTint']};
 `;

@@ -80,7 +80,7 @@ export function SettingsScreen() {
           <ListRow
             leading={<IconTile icon="trash-can-outline" tone={tones.danger} />}
             title="Delete my data"
-            titleColor={tones.danger.text}
+            titleColor="dangerText"
             trailing={null}
             onPress={() => setOpenDialog('deleteAccount')}
           />

@@ -9,7 +9,6 @@ import {
   Row,
   SegmentedControl,
 } from '../../components';
-import { colors } from '../../theme';
 import type { TimeOfDay } from '../../utils/dates';
 
 const MINUTE_STEP = 5;
@@ -27,11 +26,11 @@ type StepperProps = {
 
 function Stepper({ unit, text, onStep }: StepperProps) {
   const appearance = {
-    color: colors.primaryText,
-    fill: colors.primarySurface,
+    color: 'primaryText',
+    fill: 'primarySurface',
     size: 52,
     isRepeatable: true,
-  };
+  } as const;
   return (
     <Column $gap={4} $align="center">
       <IconButton

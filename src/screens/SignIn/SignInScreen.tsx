@@ -18,7 +18,6 @@ import {
 import { useServices } from '../../hooks/useServices';
 import type { SignOutReason } from '../../store/account/accountEvents';
 import { useAppSelector } from '../../store/hooks';
-import { colors } from '../../theme';
 import { EmailForm } from './EmailForm';
 import { GoogleButton } from './GoogleButton';
 
@@ -41,10 +40,10 @@ export function SignInScreen() {
   const hero = (
     <Brand $gap={4} $align="center" $isShort={isShort}>
       <Medal size={isShort ? 56 : 92} />
-      <AppText role="heading" variant="display" color={colors.textInverse}>
+      <AppText role="heading" variant="display" color="textInverse">
         Padak
       </AppText>
-      <AppText variant="reading" isCentered color={colors.textInverseSecondary}>
+      <AppText variant="reading" isCentered color="textInverseSecondary">
         Olympiad practice for Classes 6 to 8.{'\n'}New questions every time.
       </AppText>
     </Brand>
@@ -81,7 +80,7 @@ export function SignInScreen() {
         <Caption isCentered>
           By continuing you confirm that you are the parent or guardian and
           accept the{' '}
-          <Caption isBold color={colors.primaryText}>
+          <Caption isBold color="primaryText">
             privacy notice
           </Caption>
           .

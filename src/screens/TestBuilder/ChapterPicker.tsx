@@ -19,7 +19,6 @@ import {
 } from '../../components';
 import { useActiveChild } from '../../hooks/useActiveChild';
 import { useProgress } from '../../hooks/useProgress';
-import { colors } from '../../theme';
 import { findChapterProgress } from '../../domain/progress';
 import { formatCount, matchesSearch } from '../../utils/text';
 
@@ -60,7 +59,7 @@ export function ChapterPicker({
           <Icon
             name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
             size={26}
-            color={isSelected ? colors.primary : colors.iconMuted}
+            color={isSelected ? 'primaryFill' : 'iconMuted'}
           />
         }
         title={chapter.title}

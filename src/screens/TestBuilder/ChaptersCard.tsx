@@ -12,7 +12,6 @@ import {
   Row,
   TextLink,
 } from '../../components';
-import { colors } from '../../theme';
 import { ChapterPicker } from './ChapterPicker';
 
 type ChaptersCardProps = {
@@ -60,18 +59,18 @@ export function ChaptersCard({
             <ChapterChip
               key={id}
               aria-label={`Remove ${title}`}
-              $tint={colors.primarySurface}
+              $tint="primarySurface"
               onPress={() => toggleChapter(id)}
             >
               <AppText
                 variant="caption"
                 isBold
-                color={colors.primaryText}
+                color="primaryText"
                 numberOfLines={1}
               >
                 {title}
               </AppText>
-              <Icon name="close" size={16} color={colors.primaryText} />
+              <Icon name="close" size={16} color="primaryText" />
             </ChapterChip>
           ))}
         </Row>

@@ -4,7 +4,7 @@ import { difficultyDetails } from '../../catalog/labels';
 import { DIFFICULTIES } from '../../catalog/rules';
 import { AppText, Card, Column, Icon, IconButton, Row } from '../../components';
 import type { Difficulty, Mix } from '../../api';
-import { colors, radii } from '../../theme';
+import { radii, type ColorName } from '../../theme';
 import { stepMix } from './stepMix';
 
 type MixCardProps = {
@@ -20,8 +20,8 @@ export function MixCard({ mix, onChange }: MixCardProps) {
       <IconButton
         icon={direction === 1 ? 'plus' : 'minus'}
         label={`${direction === 1 ? 'More' : 'Fewer'} ${difficulty} questions`}
-        color={colors.primaryText}
-        fill={colors.primarySurface}
+        color="primaryText"
+        fill="primarySurface"
         isRepeatable
         isDisabled={nextMix === null}
         onPress={() => nextMix && onChange(nextMix)}
@@ -66,11 +66,11 @@ export function MixCard({ mix, onChange }: MixCardProps) {
   );
 }
 
-const Segment = styled.View<{ $percent: number; $fill: string }>`
+const Segment = styled.View<{ $percent: number; $fill: ColorName }>`
   flex: ${({ $percent }) => $percent};
   height: 12px;
   border-radius: ${radii.round}px;
-  background-color: ${({ $fill }) => $fill};
+  background-color: ${({ theme, $fill }) => theme.colors[$fill]};
 `;
 
 const Percent = styled(AppText)`

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
-import styled from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native';
 
 import {
   AppText,
@@ -12,7 +11,7 @@ import {
   Row,
 } from '../../components';
 import { usePulseStyle } from '../../hooks/usePulseStyle';
-import { cardShadow, colors, radii } from '../../theme';
+import { radii } from '../../theme';
 
 function TutorFrame({
   children,
@@ -21,11 +20,12 @@ function TutorFrame({
   children: ReactNode;
   aside?: ReactNode;
 }) {
+  const { cardShadow } = useTheme();
   return (
     <Row $gap={8} $align="flex-start">
       <Column $align="center">
         <TutorAvatar>
-          <Icon name="creation" size={18} color={colors.textInverse} />
+          <Icon name="creation" size={18} color="textInverse" />
         </TutorAvatar>
         {aside}
       </Column>
@@ -46,7 +46,7 @@ export function TutorBubble({
       <IconButton
         icon="flag-outline"
         label="Report this reply"
-        color={colors.iconMuted}
+        color="iconMuted"
         onPress={onReport}
       />
     </ReportSlot>
@@ -63,14 +63,14 @@ export function TutorBubble({
 export function StudentBubble({ text }: { text: string }) {
   return (
     <StudentSurface>
-      <AppText color={colors.textInverse}>{text}</AppText>
+      <AppText color="textInverse">{text}</AppText>
     </StudentSurface>
   );
 }
 
 function TypingDot({ delayMs }: { delayMs: number }) {
   const pulse = usePulseStyle(0.25, delayMs);
-  return <Animated.View style={[styles.dot, pulse]} />;
+  return <Dot style={pulse} />;
 }
 
 export function TypingBubble() {
@@ -93,7 +93,7 @@ export function TypingBubble() {
 const TutorAvatar = styled.View`
   padding: 7px;
   border-radius: ${radii.round}px;
-  background-color: ${colors.primary};
+  background-color: ${({ theme }) => theme.colors.primary};
 `;
 
 const ReportSlot = styled.View`
@@ -106,7 +106,7 @@ const TutorSurface = styled.View`
   padding: 12px 14px;
   border-radius: ${radii.callout}px;
   border-top-left-radius: 4px;
-  background-color: ${colors.surface};
+  background-color: ${({ theme }) => theme.colors.surface};
 `;
 
 const StudentSurface = styled.View`
@@ -115,15 +115,13 @@ const StudentSurface = styled.View`
   padding: 12px 16px;
   border-radius: ${radii.callout}px;
   border-bottom-right-radius: 4px;
-  background-color: ${colors.primary};
+  background-color: ${({ theme }) => theme.colors.primary};
 `;
 
-const styles = StyleSheet.create({
-  dot: {
-    width: 8,
-    height: 8,
-    marginVertical: 7,
-    borderRadius: 4,
-    backgroundColor: colors.primary,
-  },
-});
+const Dot = styled(Animated.View)`
+  width: 8px;
+  height: 8px;
+  margin: 7px 0px;
+  border-radius: 4px;
+  background-color: ${({ theme }) => theme.colors.primaryFill};
+`;

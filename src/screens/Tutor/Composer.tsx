@@ -12,7 +12,7 @@ import {
   Row,
   TextBox,
 } from '../../components';
-import { colors, SCREEN_GUTTER } from '../../theme';
+import { SCREEN_GUTTER } from '../../theme';
 
 const { maxMessageLength } = rules.tutor;
 
@@ -42,10 +42,10 @@ export function Composer({
             {suggestions.map(suggestion => (
               <Chip
                 key={suggestion}
-                $tint={colors.surface}
+                $tint="surface"
                 onPress={() => onSend(suggestion)}
               >
-                <AppText isBold color={colors.primaryText}>
+                <AppText isBold color="primaryText">
                   {suggestion}
                 </AppText>
               </Chip>
@@ -80,8 +80,8 @@ export function Composer({
             icon="send"
             label="Send"
             size={52}
-            color={colors.textInverse}
-            fill={colors.primary}
+            color="textInverse"
+            fill="primary"
             isDisabled={!isSendable}
             onPress={() => onSend(message)}
           />

@@ -10,7 +10,7 @@ import {
   Touchable,
 } from '../../components';
 import type { Attempt, Question } from '../../api';
-import { colors, radii, SCREEN_GUTTER } from '../../theme';
+import { radii, SCREEN_GUTTER } from '../../theme';
 import { toPlainPreview } from '../../utils/text';
 
 /** The start of the question above the chat. It opens the whole question in a sheet. */
@@ -29,11 +29,7 @@ export function QuestionPreview({
         onPress={() => setIsOpen(true)}
       >
         <Column $grow>
-          <AppText
-            variant="caption"
-            color={colors.primaryText}
-            numberOfLines={2}
-          >
+          <AppText variant="caption" color="primaryText" numberOfLines={2}>
             {toPlainPreview(question.stem)}
           </AppText>
         </Column>
@@ -60,5 +56,5 @@ const PreviewButton = styled(Touchable)`
   margin: 0px ${SCREEN_GUTTER}px 8px;
   padding: 8px 14px;
   border-radius: ${radii.option}px;
-  background-color: ${colors.primaryTint};
+  background-color: ${({ theme }) => theme.colors.primaryTint};
 `;

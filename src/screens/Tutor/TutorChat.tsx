@@ -23,7 +23,7 @@ import {
   tutorDraftRestored,
   tutorDraftSaved,
 } from '../../store/tutor/tutorDraftsSlice';
-import { colors } from '../../theme';
+import type { Tone } from '../../theme';
 import { describeError, getApiError, OFFLINE_MESSAGE } from '../../api/errors';
 import { formatCount } from '../../utils/text';
 import { StudentBubble, TutorBubble, TypingBubble } from './Bubbles';
@@ -32,7 +32,7 @@ import { QuestionPreview } from './QuestionPreview';
 import { listSuggestions } from './suggestions';
 import { useTutorThread } from './useTutorThread';
 
-const COUNTER_TONE = { text: colors.primaryText, tint: colors.surface };
+const COUNTER_TONE: Tone = { text: 'primaryText', tint: 'surface' };
 
 function getErrorMessage(
   isOnline: boolean,
