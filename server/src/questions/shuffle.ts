@@ -1,5 +1,5 @@
 import { shuffleArray, type Random } from '../random.js';
-import { getCorrectOption, type Item } from './item.js';
+import type { Item } from './item.js';
 
 /** An option that speaks of the others, such as "All the above" or "दोनों". */
 const TRAILING_OPTION_PATTERN =
@@ -14,16 +14,26 @@ export function shuffleOptions(item: Item, random: Random): Item {
     return item;
   }
   const isTrailing = (option: string) => TRAILING_OPTION_PATTERN.test(option);
-  const options = [
+  const entries = [...item.options.entries()];
+  const oldIndexes = [
     ...shuffleArray(
-      item.options.filter(option => !isTrailing(option)),
+      entries.filter(([, option]) => !isTrailing(option)),
       random,
     ),
-    ...item.options.filter(isTrailing),
-  ];
+    ...entries.filter(([, option]) => isTrailing(option)),
+  ].map(([index]) => index);
+  const reorder = <T>(values: T[]) =>
+    oldIndexes.flatMap(index => values.slice(index, index + 1));
+  const { optionFigures, mistakeOptionIndexes } = item;
   return {
     ...item,
-    options,
-    correctIndex: options.indexOf(getCorrectOption(item)),
+    options: reorder(item.options),
+    correctIndex: oldIndexes.indexOf(item.correctIndex),
+    ...(optionFigures && { optionFigures: reorder(optionFigures) }),
+    ...(mistakeOptionIndexes && {
+      mistakeOptionIndexes: mistakeOptionIndexes.map(index =>
+        index === null ? null : oldIndexes.indexOf(index),
+      ),
+    }),
   };
 }

@@ -18,3 +18,23 @@ test.each([
   );
   expect(new Set(lastOptions)).toEqual(new Set([option]));
 });
+
+test('figures and common mistakes follow their options', () => {
+  const item = buildItem({
+    optionFigures: buildItem().options.map(description => ({
+      svg: '',
+      description,
+    })),
+    commonMistakes: ['Finding only 10% gives 8.', 'Misreading the question.'],
+    mistakeOptionIndexes: [0, null],
+  });
+  const random = createRandom();
+  for (let runCount = 0; runCount < 20; runCount++) {
+    const { options, optionFigures, mistakeOptionIndexes } = shuffleOptions(
+      item,
+      random,
+    );
+    expect(optionFigures.map(figure => figure.description)).toEqual(options);
+    expect(mistakeOptionIndexes).toEqual([options.indexOf('8'), null]);
+  }
+});

@@ -150,6 +150,12 @@ test.each([
   { stem: 'Find the total cost:\n- 7 pens at ₹1\n- 5 pins at ₹1' },
   overrideLastStep('So it is 12, while 25% would be 20.'),
   overrideLastStep('Check: 12 ÷ 80 × 100 = 15.'),
+  {
+    stem: 'In the given figure, which lamps glow?',
+    figure: { svg: '<svg/>', description: 'Lamps A and B are in series.' },
+    ...overrideLastOption('Both A and B'),
+  },
+  { format: 'passage', passage: 'Ria had 80 marbles.' },
   { stem: 'A lack of vitamin C causes which disease?' },
   { stem: 'Name the figure of speech in the following figure of speech quiz.' },
   { stem: 'What is the greatest 4-figure number?' },

@@ -21,7 +21,11 @@ function removeQuotations(text: string): string {
   return text.replace(/^>.*$|‘[^\n]*’|“[^”]*”|"[^"]*"/gm, '');
 }
 
+/** Finds a reference to a figure that the item does not have. */
 export function findFigureReference(item: Item): string | null {
+  if (item.figure ?? item.optionFigures) {
+    return null;
+  }
   const stem = removeQuotations(item.stem);
   return (
     FIGURE_PATTERNS.map(pattern => pattern.exec(stem)?.[0]).find(Boolean) ??

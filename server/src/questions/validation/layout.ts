@@ -4,34 +4,34 @@ import { findTables } from './markup.js';
 
 interface LayoutRule {
   requirement: string;
-  isMet: (stem: string) => boolean;
+  isMet: (item: Item) => boolean;
 }
 
 const TABLE_RULE: LayoutRule = {
   requirement: 'a pipe table',
-  isMet: stem => findTables(stem).length > 0,
+  isMet: ({ stem }) => findTables(stem).length > 0,
 };
 
 const LAYOUT_RULES: Partial<Record<QuestionFormat, LayoutRule>> = {
   statements: {
     requirement: 'lines that start with **Statement I:** and **Statement II:**',
-    isMet: stem =>
+    isMet: ({ stem }) =>
       /^\*\*(?:Statement|कथन) I:\*\* /m.test(stem) &&
       /^\*\*(?:Statement|कथन) II:\*\* /m.test(stem),
   },
   assertion_reason: {
     requirement: 'lines that start with **Assertion (A):** and **Reason (R):**',
-    isMet: stem =>
+    isMet: ({ stem }) =>
       /^\*\*(?:Assertion|अभिकथन) \(A\):\*\* /m.test(stem) &&
       /^\*\*(?:Reason|कारण) \(R\):\*\* /m.test(stem),
   },
   fill_in_blank: {
     requirement: 'a blank (_____)',
-    isMet: stem => stem.includes('___'),
+    isMet: ({ stem }) => stem.includes('___'),
   },
   passage: {
-    requirement: 'a block quote',
-    isMet: stem => /^> /m.test(stem),
+    requirement: 'a block quote, unless the item has a passage',
+    isMet: ({ stem, passage }) => passage !== undefined || /^> /m.test(stem),
   },
   matching: TABLE_RULE,
   data_table: TABLE_RULE,
@@ -43,7 +43,7 @@ export function findLayoutProblem(
   language: Language,
 ): string | null {
   const rule = LAYOUT_RULES[item.format];
-  if (rule && !rule.isMet(item.stem)) {
+  if (rule && !rule.isMet(item)) {
     return `the stem of a ${item.format} item must have ${rule.requirement}`;
   }
   const standardOptions = ASSERTION_REASON_OPTIONS[language];

@@ -65,7 +65,9 @@ function findLabelVerdict(item: Item, question: string, explanation: string) {
 
 /** Finds text that would become false once the options are shuffled. */
 export function findOptionReference(item: Item): string | null {
-  const question = item.stem;
+  const question = [item.passage, item.stem, item.figure?.description].join(
+    '\n',
+  );
   const explanation = [item.solution, ...item.commonMistakes]
     .join('\n')
     .replaceAll('**', '');

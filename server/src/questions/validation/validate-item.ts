@@ -13,6 +13,7 @@ import { findContradictedKey, findRepeatedOption } from './option-values.js';
 function findUnsupportedMarkup(item: Item): string | null {
   const fields: [string, TextKind, string[]][] = [
     ['stem', 'rich', [item.stem]],
+    ['passage', 'rich', [item.passage ?? '']],
     ['options', 'plain', item.options],
     ['solution', 'rich', [item.solution]],
     ['commonMistakes', 'plain', item.commonMistakes],
