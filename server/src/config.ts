@@ -18,7 +18,10 @@ export const apiConfigSchema = baseConfigSchema.extend({
   ...modelConfigSchema.shape,
   HOST: z.string().default('0.0.0.0'),
   PORT: createIntegerSchema(0, 65_535, 3000),
-  TRUSTED_PROXY_COUNT: createIntegerSchema(0, 10, 0),
+  // No default is safe: too low shares one sign-in limit, too high trusts the client.
+  TRUSTED_PROXY_COUNT: z
+    .string()
+    .pipe(z.coerce.number<string>().int().min(0).max(10)),
   SIGN_IN_CODE_SECRET: z.string().min(32),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.email(),

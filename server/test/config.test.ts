@@ -9,6 +9,7 @@ import {
 
 const SETTINGS = {
   DATABASE_URL: 'postgres://padak@db.example.com/padak',
+  TRUSTED_PROXY_COUNT: '0',
   SIGN_IN_CODE_SECRET: 's'.repeat(32),
   SMTP_URL: 'smtps://smtp.example.com',
   MAIL_FROM: 'sign-in@example.com',
@@ -17,7 +18,7 @@ const SETTINGS = {
   LLM_API_KEY: 'key',
 };
 
-test('the required settings are enough, and the defaults trust no proxy and no Google client', () => {
+test('the required settings are enough, and the defaults trust no Google client', () => {
   expect(readConfig(apiConfigSchema, SETTINGS)).toMatchObject({
     PORT: 3000,
     TRUSTED_PROXY_COUNT: 0,

@@ -262,7 +262,7 @@ export type ListChildrenApiResponse =
   /** status 200 The account's children, oldest profile first */ Child[];
 export type ListChildrenApiArg = void;
 export type CreateChildApiResponse =
-  /** status 200 The child; a repeated id returns the stored one */ Child;
+  /** status 200 The child; a repeated id updates the stored one */ Child;
 export type CreateChildApiArg = {
   newChild: NewChild;
 };
@@ -374,6 +374,7 @@ export type ErrorCode =
   | 'service_unavailable'
   | 'invalid_code'
   | 'code_expired'
+  | 'code_replaced'
   | 'too_many_code_attempts'
   | 'rate_limited'
   | 'mail_unavailable'

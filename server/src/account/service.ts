@@ -2,6 +2,8 @@ import type { Pool } from 'pg';
 import { deleteCodesOfEmail } from '../auth/codes.js';
 import { revokeAccountTokens } from '../auth/tokens.js';
 import { withTransaction } from '../db/query.js';
+import { logDeletion } from '../deletions/log.js';
+import { insertDeletionReceipt } from '../deletions/receipts.js';
 import type { AppDependencies } from '../dependencies.js';
 import { enqueueJob } from '../db/job-queue.js';
 import {
@@ -11,11 +13,13 @@ import {
 } from './queries.js';
 
 /** Makes the account unreachable at once, and leaves the erasure of its records to a job. */
-export function requestAccountDeletion(
-  { pool, clock, signInCodeSecret }: AppDependencies,
+export async function requestAccountDeletion(
+  { pool, clock, logger, signInCodeSecret }: AppDependencies,
   accountId: string,
+  token: string,
 ): Promise<void> {
-  return withTransaction(pool, async client => {
+  await withTransaction(pool, async client => {
+    await insertDeletionReceipt(client, { token }, clock.now());
     const account = await lockAccount(client, accountId);
     if (!account) {
       return;
@@ -25,6 +29,7 @@ export function requestAccountDeletion(
     await markAccountDeleted(client, accountId, clock.now());
     await enqueueJob(client, 'erase_deleted_accounts');
   });
+  logDeletion(logger, 'account', accountId);
 }
 
 export async function eraseDeletedAccounts(

@@ -26,7 +26,8 @@ const EMAIL_LIMITS: RateLimit[] = [
   { maxCount: 1, windowSec: RESEND_INTERVAL_SEC },
   { maxCount: 5, windowSec: 3600 },
 ];
-const IP_ADDRESS_LIMIT: RateLimit = { maxCount: 300, windowSec: 3600 };
+/** A school, or a mobile carrier's gateway, puts hundreds of parents behind one address. */
+export const IP_ADDRESS_LIMIT: RateLimit = { maxCount: 2000, windowSec: 3600 };
 const MAX_FAILED_ATTEMPTS_PER_CODE = 5;
 /** Counted over the retained codes, so that asking for a new code does not reset it. */
 const MAX_FAILED_ATTEMPTS_PER_EMAIL = 100;
@@ -141,11 +142,19 @@ export async function consumeSignInCode(
       field: 'code',
     });
   }
-  if (!timingSafeEqual(latest.codeHmac, computeHmac(secret, email, code))) {
+  const codeHmac = computeHmac(secret, email, code);
+  const match = codes.find(stored =>
+    timingSafeEqual(stored.codeHmac, codeHmac),
+  );
+  if (match !== latest) {
     await countFailedAttempt(client, latest.id);
-    return new ApiError('invalid_code', 'The code is incorrect', {
-      field: 'code',
-    });
+    return match
+      ? new ApiError('code_replaced', 'A newer code has replaced this one', {
+          field: 'code',
+        })
+      : new ApiError('invalid_code', 'The code is incorrect', {
+          field: 'code',
+        });
   }
   await markCodeUsed(client, latest.id, now);
   return undefined;

@@ -1,3 +1,4 @@
+import type { Context } from 'hono';
 import { createMiddleware } from 'hono/factory';
 import type { AppEnv } from '../http/context.js';
 import { ApiError } from '../http/errors.js';
@@ -7,12 +8,14 @@ export interface AuthenticatedEnv {
   Variables: AppEnv['Variables'] & { accountId: string; token: string };
 }
 
+export function getBearerToken(context: Context): string | undefined {
+  return /^Bearer (\S+)$/i.exec(context.req.header('Authorization') ?? '')?.[1];
+}
+
 const requireAccount = createMiddleware<AuthenticatedEnv>(
   async (context, next) => {
     const { pool, clock } = context.var.dependencies;
-    const token = /^Bearer (\S+)$/i.exec(
-      context.req.header('Authorization') ?? '',
-    )?.[1];
+    const token = getBearerToken(context);
     const accountId =
       token && (await authenticateToken(pool, token, clock.now()));
     if (!token || !accountId) {

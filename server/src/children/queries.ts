@@ -1,6 +1,5 @@
 import type { CalendarDate } from '../dates.js';
 import {
-  executeStatement,
   queryOptionalRow,
   queryRow,
   queryRows,
@@ -77,12 +76,18 @@ export function updateChildProfile(
   );
 }
 
-/** The foreign keys cascade to every record of the child. */
+/** Returns whether the account had the child. The foreign keys cascade to every record of the child. */
 export async function deleteChildRow(
   db: Queryable,
+  accountId: string,
   childId: string,
-): Promise<void> {
-  await executeStatement(db, 'DELETE FROM children WHERE id = $1', [childId]);
+): Promise<boolean> {
+  const row = await queryOptionalRow(
+    db,
+    'DELETE FROM children WHERE id = $1 AND account_id = $2 RETURNING id',
+    [childId, accountId],
+  );
+  return row !== undefined;
 }
 
 export async function findOlympiadClasses(

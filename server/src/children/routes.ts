@@ -43,7 +43,7 @@ childRoutes.openapi(
     responses: {
       200: describeJsonResponse(
         childSchema,
-        'The child; a repeated id returns the stored one',
+        'The child; a repeated id updates the stored one',
       ),
       ...errorResponses,
     },
@@ -91,7 +91,8 @@ childRoutes.openapi(
     request: { params: idParamsSchema },
     responses: {
       204: {
-        description: "The child and all of the child's records are erased",
+        description:
+          "The child and all of the child's records are erased, by this request or an earlier one",
       },
       ...errorResponses,
     },

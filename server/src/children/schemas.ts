@@ -18,8 +18,16 @@ function countLetters(name: string): number {
   return name.match(/\P{M}/gu)?.length ?? 0;
 }
 
+/** Hangul fillers are letters that draw nothing, so they are removed first. */
+function hasVisibleCharacter(name: string): boolean {
+  return /[\p{L}\p{N}\p{Emoji_Presentation}]/u.test(
+    name.replace(/\p{Default_Ignorable_Code_Point}/gu, ''),
+  );
+}
+
 const nameSchema = createTextSchema(maxNameLength * MAX_CODE_UNITS_PER_LETTER)
   .overwrite(name => name.replace(/\s+/g, ' '))
+  .refine(hasVisibleCharacter, 'must have a letter, a digit or an emoji')
   .refine(
     name => countLetters(name) <= maxNameLength,
     `must have at most ${maxNameLength} characters`,

@@ -1,6 +1,11 @@
 import { lockAccount } from '../account/queries.js';
 import { addDays, type CalendarDate } from '../dates.js';
 import { withTransaction, type Queryable } from '../db/query.js';
+import { logDeletion } from '../deletions/log.js';
+import {
+  hasDeletionReceipt,
+  insertDeletionReceipt,
+} from '../deletions/receipts.js';
 import type { AppDependencies } from '../dependencies.js';
 import { DeviceDateRange } from '../http/device-dates.js';
 import {
@@ -50,7 +55,7 @@ async function validateTargetOlympiad(
   }
 }
 
-/** Creates the child, or returns it unchanged if the account already has a child with that id. */
+/** Creates the child. A repeated id stores the request's profile, which may be a correction. */
 export function createChild(
   { pool, clock }: AppDependencies,
   accountId: string,
@@ -66,9 +71,9 @@ export function createChild(
       throw createNotFoundError('Account', accountId);
     }
     const children = await listChildren(client, accountId);
-    const existing = children.find(({ id }) => id === child.id);
-    if (existing) {
-      return existing;
+    await validateTargetOlympiad(client, child);
+    if (children.some(({ id }) => id === child.id)) {
+      return updateChildProfile(client, child.id, child);
     }
     if (children.length >= rules.child.maxCount) {
       throw new ApiError(
@@ -76,7 +81,6 @@ export function createChild(
         `An account holds at most ${rules.child.maxCount} children`,
       );
     }
-    await validateTargetOlympiad(client, child);
     const inserted = await insertChild(client, accountId, {
       ...child,
       createdAt: now,
@@ -108,13 +112,18 @@ export function updateChild(
   });
 }
 
-export function deleteChild(
-  { pool }: AppDependencies,
+/** A repeated request succeeds, so that a retry after a lost response does too. */
+export async function deleteChild(
+  { pool, clock, logger }: AppDependencies,
   accountId: string,
   childId: string,
 ): Promise<void> {
-  return withTransaction(pool, async client => {
-    await lockOwnedChild(client, accountId, childId);
-    await deleteChildRow(client, childId);
+  await withTransaction(pool, async client => {
+    if (await deleteChildRow(client, accountId, childId)) {
+      await insertDeletionReceipt(client, { accountId, childId }, clock.now());
+    } else if (!(await hasDeletionReceipt(client, { accountId, childId }))) {
+      throw createNotFoundError('Child', childId);
+    }
   });
+  logDeletion(logger, 'child', childId);
 }

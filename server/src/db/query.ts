@@ -77,6 +77,10 @@ export async function executeStatement(
   await queryRows(db, text, values);
 }
 
+// The timeout frees the locks of a frozen process. PgBouncer rejects it as a startup parameter.
+const BEGIN_STATEMENT =
+  "BEGIN; SET LOCAL idle_in_transaction_session_timeout = '30s'";
+
 /** Commits if `callback` resolves, and rolls back if it rejects. */
 export async function withTransaction<Result>(
   pool: pg.Pool,
@@ -85,7 +89,7 @@ export async function withTransaction<Result>(
   const client = await pool.connect().catch(rethrowDatabaseError);
   let isBroken = false;
   try {
-    await client.query('BEGIN').catch(rethrowDatabaseError);
+    await client.query(BEGIN_STATEMENT).catch(rethrowDatabaseError);
     const result = await callback(client);
     await client.query('COMMIT').catch(rethrowDatabaseError);
     return result;

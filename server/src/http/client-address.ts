@@ -1,6 +1,11 @@
 import { getConnInfo } from '@hono/node-server/conninfo';
 import type { Context } from 'hono';
 
+/** Some proxies append `192.0.2.1:4711` or `[2001:db8::1]:4711`. */
+function removePort(address: string): string {
+  return address.replace(/^(?:\[(.+)\]|([\d.]+))(?::\d+)?$/, '$1$2');
+}
+
 /**
  * Returns the address that connected to the outermost trusted proxy. Entries of
  * X-Forwarded-For to the left of it come from the client, and are ignored.
@@ -15,5 +20,5 @@ export function getClientAddress(
   const address = [...forwardedAddresses, socketAddress].at(
     -1 - trustedProxyCount,
   );
-  return address?.trim() ?? socketAddress;
+  return removePort(address?.trim() ?? socketAddress);
 }

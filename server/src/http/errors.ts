@@ -10,6 +10,7 @@ const STATUS_BY_ERROR_CODE = {
   service_unavailable: 503,
   invalid_code: 400,
   code_expired: 400,
+  code_replaced: 400,
   too_many_code_attempts: 429,
   rate_limited: 429,
   mail_unavailable: 503,

@@ -2,6 +2,7 @@ import type { CronItem, Task } from 'graphile-worker';
 import { eraseDeletedAccounts } from '../account/service.js';
 import { deleteExpiredCodes } from '../auth/codes.js';
 import { deleteExpiredTokens } from '../auth/tokens.js';
+import { deleteExpiredReceipts } from '../deletions/receipts.js';
 import type { WorkerDependencies } from '../dependencies.js';
 import { runGenerationJob } from '../questions/generation/job.js';
 import { buildWeeklyReports } from '../reports/job.js';
@@ -22,6 +23,7 @@ export function createTasks(
     delete_expired_credentials: async () => {
       await deleteExpiredCodes(pool, clock.now());
       await deleteExpiredTokens(pool, clock.now());
+      await deleteExpiredReceipts(pool, clock.now());
     },
     delete_expired_usage: () => deleteExpiredUsage(pool, clock.now()),
     erase_deleted_accounts: (_payload, { abortSignal }) =>

@@ -146,3 +146,32 @@ test('attempts that race with the deletion of their child get 204 or 404, and le
   expect((await sendAttempt(attempts[0])).status).toBe(404);
   expect(await findTablesContaining(app.pool, [family.child.id])).toEqual([]);
 });
+
+test('a repeated deletion of a child succeeds, at once or later', async () => {
+  const { parent, child } = await createFamily(app);
+  const deleteChild = () => parent.delete(`/children/${child.id}`);
+
+  const responses = [
+    ...(await Promise.all([deleteChild(), deleteChild()])),
+    await deleteChild(),
+  ];
+
+  expect(responses.map(({ status }) => status)).toEqual([204, 204, 204]);
+});
+
+test('a repeated deletion of the account succeeds, and spares a new account of that email', async () => {
+  const { parent } = await createFamily(app);
+  await parent.delete('/account/data');
+  await app.runJobs();
+  const returning = await signIn(app, parent.account.email);
+
+  expect((await parent.delete('/account/data')).status).toBe(204);
+  expect((await returning.get('/children')).status).toBe(200);
+});
+
+test('a token that was only signed out is not told that the account is deleted', async () => {
+  const parent = await signIn(app);
+  await parent.post('/auth/sign-out');
+
+  expect((await parent.delete('/account/data')).status).toBe(401);
+});

@@ -69,6 +69,10 @@ describe('creating', () => {
   test.each([
     ['name', '   '],
     ['name', 'x'.repeat(31)],
+    ['name', '\u200B'],
+    ['name', '\u200D'],
+    ['name', '\u2800'],
+    ['name', '\u3164'],
     ['classLevel', 9],
     ['targetOlympiadId', 'unknown-olympiad'],
     ['examDate', addDays(TODAY, -1)],
@@ -111,6 +115,16 @@ describe('creating', () => {
     expect((await parent.get('/children')).body).toEqual([first.body]);
   });
 
+  test('saving again with the same id stores the correction', async () => {
+    const { parent, child } = await createFamily(app, { name: 'Kabri' });
+
+    await addChild(app, parent, { id: child.id, name: 'Kabir' });
+
+    expect((await parent.get('/children')).body).toEqual([
+      { ...child, name: 'Kabir' },
+    ]);
+  });
+
   test('20 concurrent requests create 6 children', async () => {
     const parent = await signIn(app);
 
@@ -139,6 +153,21 @@ describe('creating', () => {
 });
 
 describe('editing', () => {
+  test('changes to different fields from two phones both hold', async () => {
+    const { parent, child } = await createFamily(app);
+    const changes = [{ examDate: addDays(TODAY, 90) }, { name: 'Anya' }];
+
+    await Promise.all(
+      changes.map(change =>
+        parent.patch(`/children/${child.id}`, { ...change, localDate: TODAY }),
+      ),
+    );
+
+    expect((await parent.get('/children')).body).toEqual([
+      Object.assign(child, ...changes),
+    ]);
+  });
+
   test('omitted fields keep their values', async () => {
     const { parent, child } = await createFamily(app);
 

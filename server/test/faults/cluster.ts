@@ -44,6 +44,7 @@ export async function createCluster() {
     DATABASE_POOL_SIZE: '5',
     HOST: '127.0.0.1',
     PORT: '0',
+    TRUSTED_PROXY_COUNT: '0',
     SIGN_IN_CODE_SECRET: randomBytes(32).toString('hex'),
     SMTP_URL: smtp.url,
     MAIL_FROM: 'sign-in@example.org',
