@@ -539,6 +539,7 @@ export type SessionSummary = {
   timed: boolean;
   submittedAt: string;
   durationSec: number;
+  /** The delivered questions, skipped ones included */
   questionCount: number;
   correctCount: number;
 };
@@ -613,6 +614,8 @@ export type ChapterProgress = {
   correct: number;
   recentAttempted: number;
   recentCorrect: number;
+  /** Whether each recent attempt was correct, oldest first */
+  recentResults: boolean[];
   status: ChapterStatus;
   correctAnswersToReady: number;
   lastAttemptAt: string | null;
@@ -651,7 +654,7 @@ export type NotesRead = {
 export type ActivityVisit = {
   id: string;
   childId: string;
-  kind: 'notes' | 'tutor';
+  kind: 'notes' | 'tutor' | 'solution';
   seconds: number;
   localDate: string;
 };

@@ -38,6 +38,9 @@ const chapterProgressSchema = z
     correct: z.int(),
     recentAttempted: z.int(),
     recentCorrect: z.int(),
+    recentResults: z
+      .array(z.boolean())
+      .describe('Whether each recent attempt was correct, oldest first'),
     status: chapterStatusSchema,
     correctAnswersToReady: z.int(),
     lastAttemptAt: instantSchema.nullable(),
@@ -91,7 +94,7 @@ export const activityVisitSchema = z
   .object({
     id: uuidSchema,
     childId: uuidSchema,
-    kind: z.enum(['notes', 'tutor']),
+    kind: z.enum(['notes', 'tutor', 'solution']),
     seconds: z.int().min(0).max(rules.session.maxSecondsPerVisit),
     localDate: calendarDateSchema,
   })

@@ -33,6 +33,7 @@ function toChapterProgress(row: ChapterProgressRow): ChapterProgress {
     correct: row.correctCount,
     recentAttempted: row.recentResults.length,
     recentCorrect: countCorrect(row.recentResults),
+    recentResults: row.recentResults,
     status: getChapterStatus(row),
     correctAnswersToReady: countCorrectAnswersToReady(row),
     lastAttemptAt: row.lastAttemptAt?.toISOString() ?? null,

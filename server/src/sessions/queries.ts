@@ -135,7 +135,8 @@ export function listSessionSummaries(
   return queryRows(
     db,
     `SELECT id, kind, chapter_ids AS "chapterIds", timed, submitted_at AS "submittedAt",
-       duration_sec AS "durationSec", attempt_count AS "questionCount", correct_count AS "correctCount"
+       duration_sec AS "durationSec", correct_count AS "correctCount",
+       (SELECT count(question_id)::int FROM session_questions WHERE session_id = ranked.id) AS "questionCount"
      FROM (
        SELECT *, row_number() OVER (PARTITION BY kind ORDER BY submitted_at DESC) AS recency_rank
        FROM sessions

@@ -126,7 +126,9 @@ export const sessionSummarySchema = z
     timed: z.boolean(),
     submittedAt: instantSchema,
     durationSec: z.int(),
-    questionCount: z.int(),
+    questionCount: z
+      .int()
+      .describe('The delivered questions, skipped ones included'),
     correctCount: z.int(),
   })
   .openapi('SessionSummary');

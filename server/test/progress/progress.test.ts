@@ -114,6 +114,16 @@ describe('activity', () => {
     ]);
   });
 
+  test('time on a solution counts towards the day', async () => {
+    const family = await createFamily(app);
+
+    await sendVisit(family, { kind: 'solution', seconds: 50 });
+
+    expect((await readChildData(family, '/progress')).recentDays).toMatchObject(
+      [{ seconds: 50 }],
+    );
+  });
+
   test('a visit sent twice at once counts once', async () => {
     const family = await createFamily(app);
     const id = randomUUID();
@@ -223,6 +233,10 @@ describe('chapters', () => {
         correct: 15,
         recentAttempted: 20,
         recentCorrect: 15,
+        recentResults: Array.from(
+          { length: 20 },
+          (_, index) => index < 5 || index >= 10,
+        ),
         status: 'ready',
         correctAnswersToReady: 0,
         lastAttemptAt: '2027-01-10T04:30:09.000Z',

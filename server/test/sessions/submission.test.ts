@@ -79,13 +79,13 @@ test('of several submissions the earliest stands', async () => {
   });
 });
 
-test('leaving a practice early records nothing for the remaining questions', async () => {
+test('leaving a practice early scores it out of 10, and adds nothing to revision', async () => {
   const family = await createFamily(app);
 
   await completePractice(family, CHAPTER_ID, { correct: 3 });
 
   expect(await readChildData(family, '/sessions')).toMatchObject([
-    { questionCount: 3, correctCount: 3 },
+    { questionCount: 10, correctCount: 3 },
   ]);
   expect((await readChildData(family, '/revision')).items).toEqual([]);
 });
