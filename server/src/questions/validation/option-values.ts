@@ -1,3 +1,4 @@
+import { computePictureKey } from '../../figures/picture-key.js';
 import { findDuplicates } from '../../find-duplicates.js';
 import { getCorrectOption, type Item } from '../item.js';
 
@@ -15,7 +16,12 @@ function normalizeValue(text: string): string {
 }
 
 export function findRepeatedOption(item: Item): string | null {
-  return findDuplicates(item.options.map(normalizeValue))[0] ?? null;
+  const pictureKeys = item.optionFigures?.map(({ svg }) =>
+    computePictureKey(svg),
+  );
+  return findDuplicates(pictureKeys ?? []).length > 0
+    ? 'two options draw the same picture'
+    : (findDuplicates(item.options.map(normalizeValue))[0] ?? null);
 }
 
 const QUANTITY_PATTERN = /^[-₹]?\d[\d,./ ]*[^\d\s]*$/;

@@ -1,0 +1,3 @@
+import { bendBetweenParallels } from './bend-between-parallels.js';
+
+export const angleTemplates = [bendBetweenParallels];

@@ -1,0 +1,111 @@
+import { computePictureKey } from '../figures/picture-key.js';
+import { pickSeveral, shuffleArray } from '../random.js';
+import { formatNumber } from './numbers.js';
+import type {
+  Choices,
+  Distractor,
+  Option,
+  TemplateContext,
+} from './template.js';
+
+const DISTRACTOR_COUNT = 3;
+
+function getOptionKey(option: Option): string {
+  return typeof option === 'string' ? option : computePictureKey(option.svg);
+}
+
+/** Drops each distractor that looks the same as `key` or as an earlier distractor. */
+function removeRepeats<Value>(
+  key: Value,
+  distractors: readonly Distractor<Value>[],
+  getKey: (value: Value) => string,
+) {
+  const keys = [key, ...distractors.map(([value]) => value)].map(getKey);
+  return distractors.filter(
+    (_, index) => keys.indexOf(keys[index + 1] ?? '') === index + 1,
+  );
+}
+
+/** Picks three distinct distractors at random. */
+export function chooseOptions(
+  { random }: TemplateContext,
+  key: Option,
+  candidates: readonly Distractor[],
+): Choices | null {
+  const distractors = pickSeveral(
+    removeRepeats(key, candidates, getOptionKey),
+    DISTRACTOR_COUNT,
+    random,
+  );
+  return distractors.length === DISTRACTOR_COUNT ? { key, distractors } : null;
+}
+
+export interface NumberOptions {
+  format?: (value: number) => string;
+  /** Which values a child could take for an answer. By default, positive integers. */
+  isPlausible?: (value: number) => boolean;
+}
+
+export function isPositiveInteger(value: number): boolean {
+  return Number.isInteger(value) && value > 0;
+}
+
+/**
+ * Picks three distractors that give `key` the rank `keyRank`. Some samples of each
+ * difficulty must therefore offer three candidates below the key, and some three above.
+ */
+export function chooseNumbers(
+  { random, keyRank }: TemplateContext,
+  key: number,
+  candidates: readonly Distractor<number>[],
+  {
+    format = formatNumber,
+    isPlausible = isPositiveInteger,
+  }: NumberOptions = {},
+): Choices | null {
+  const plausible = candidates.filter(
+    ([value]) => Number.isFinite(value) && isPlausible(value),
+  );
+  const distinct = shuffleArray(removeRepeats(key, plausible, format), random);
+  const distractors = [
+    ...distinct.filter(([value]) => value < key).slice(0, keyRank),
+    ...distinct
+      .filter(([value]) => value > key)
+      .slice(0, DISTRACTOR_COUNT - keyRank),
+  ];
+  return isPlausible(key) && distractors.length === DISTRACTOR_COUNT
+    ? {
+        key: format(key),
+        distractors: distractors.map(([value, mistake]) => [
+          format(value),
+          mistake,
+        ]),
+      }
+    : null;
+}
+
+export interface GridAttribute<Value> {
+  right: Value;
+  wrong: Value;
+  mistake: string;
+}
+
+/**
+ * Varies two attributes in a 2 × 2 grid. Each value then occurs in two options, so
+ * the key is not the option that shares most with the others.
+ */
+export function chooseGrid<First, Second>(
+  context: TemplateContext,
+  first: GridAttribute<First>,
+  second: GridAttribute<Second>,
+  buildOption: (first: First, second: Second) => Option,
+): Choices | null {
+  return chooseOptions(context, buildOption(first.right, second.right), [
+    [buildOption(first.wrong, second.right), first.mistake],
+    [buildOption(first.right, second.wrong), second.mistake],
+    [
+      buildOption(first.wrong, second.wrong),
+      `${first.mistake} ${second.mistake}`,
+    ],
+  ]);
+}

@@ -1,0 +1,3 @@
+import { repeatingEvents } from './repeating-events.js';
+
+export const factorTemplates = [repeatingEvents];

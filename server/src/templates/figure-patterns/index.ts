@@ -1,0 +1,3 @@
+import { turningSeries } from './turning-series.js';
+
+export const figurePatternTemplates = [turningSeries];

@@ -1,0 +1,3 @@
+import { fractionAchievers } from './fraction-achievers.js';
+
+export const fractionTemplates = [...fractionAchievers];

@@ -1,0 +1,67 @@
+import type { Difficulty, QuestionFormat } from '../catalog/schemas.js';
+import type { RenderedFigure } from '../figures/render.js';
+import type { Random } from '../random.js';
+
+export interface TemplateContext {
+  classLevel: number;
+  /** Sets the number of steps, never the size of the numbers. */
+  difficulty: Difficulty;
+  random: Random;
+  /** How many numeric options must be smaller than the key. It stays fixed over resampling. */
+  keyRank: number;
+}
+
+export type Option = string | RenderedFigure;
+
+/** A wrong option, and the misconception that leads to it, in words for the child. */
+export type Distractor<Value = Option> = readonly [
+  value: Value,
+  mistake: string,
+];
+
+export interface Choices {
+  key: Option;
+  distractors: Distractor[];
+}
+
+export interface Draft {
+  stem: string;
+  figure?: RenderedFigure;
+  /** Null if this sample has too few distinct distractors. */
+  choices: Choices | null;
+  /** The solution, in this question's own values: at least two steps. */
+  steps: string[];
+  solutionFigure?: RenderedFigure;
+}
+
+export interface Template {
+  /** Permanent, because stored questions refer to it. */
+  id: string;
+  format: QuestionFormat;
+  /** Whether every question has a figure in its stem or options. Otherwise none has. */
+  hasFigure: boolean;
+  difficulties: readonly Difficulty[];
+  /** The chapters that the template serves, and its topic in each. */
+  topicIdsByChapterId: Readonly<Record<string, string>>;
+  /** Pure. Returns null to reject the sample, which is then drawn again. */
+  buildDraft: (context: TemplateContext) => Draft | null;
+}
+
+export const ALL_DIFFICULTIES: readonly Difficulty[] = [
+  'easy',
+  'medium',
+  'hard',
+];
+
+/** Maps `reasoning-<class>-<chapterName>` to `topicId`, for each class. */
+export function mapReasoningChapters(
+  chapterName: string,
+  topicId: string,
+): Template['topicIdsByChapterId'] {
+  return Object.fromEntries(
+    [6, 7, 8].map(classLevel => [
+      `reasoning-${classLevel}-${chapterName}`,
+      topicId,
+    ]),
+  );
+}
