@@ -8,6 +8,18 @@ function toPrefixPattern(directory) {
   return new RegExp(`^${prefix.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')}`);
 }
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), {
-  resolver: { blockList: ignoredDirectories.map(toPrefixPattern) },
+const defaultConfig = getDefaultConfig(__dirname);
+const { assetExts, sourceExts } = defaultConfig.resolver;
+
+module.exports = mergeConfig(defaultConfig, {
+  resolver: {
+    blockList: ignoredDirectories.map(toPrefixPattern),
+    assetExts: assetExts.filter(extension => extension !== 'svg'),
+    sourceExts: [...sourceExts, 'svg'],
+  },
+  // Both are for src/services/bundledFigures.ts.
+  transformer: {
+    babelTransformerPath: require.resolve('./scripts/svg-transformer'),
+    unstable_allowRequireContext: true,
+  },
 });

@@ -1,4 +1,5 @@
 import { toInstant } from './builders';
+import { diskFigures } from './diskFigures';
 import { createFakeServer, failConnection } from './fakeServer';
 
 /** Follows Jest's fake timers. `setTime` jumps without firing any, as a suspended app would see it. */
@@ -94,6 +95,7 @@ export function createFakeServices({
     tokenStorage: createMemoryTokenStorage(),
     network: createFakeNetwork(server),
     notifications: createFakeNotifications(),
+    figureFiles: diskFigures,
     googleSignIn: { requestIdToken: jest.fn(async () => null) },
   };
 }

@@ -1,4 +1,5 @@
 import { version } from '../../package.json';
+import { bundledFigures } from '../../src/services/bundledFigures';
 import type {
   GoogleSignIn,
   KeyValueStorage,
@@ -89,6 +90,7 @@ export const browserServices: Services = {
   },
   clock: { now: () => Date.now() },
   storage,
+  figureFiles: bundledFigures,
   tokenStorage,
   network,
   notifications,

@@ -1,7 +1,9 @@
 import chapterList from '../../content/chapters.json';
 import type { Child, ClassLevel, Subject } from '../api';
+import { matchesSearch } from '../utils/text';
 import { getOlympiad } from './olympiads';
 import { CLASS_LEVELS } from './rules';
+import { subjectDetails } from './subjects';
 
 export type Chapter = {
   id: string;
@@ -23,6 +25,10 @@ export type Chapter = {
 const chapters = chapterList as Chapter[];
 
 const chaptersById = new Map(chapters.map(chapter => [chapter.id, chapter]));
+
+export function findChapter(chapterId: string): Chapter | undefined {
+  return chaptersById.get(chapterId);
+}
 
 export function getChapter(chapterId: string): Chapter {
   const chapter = chaptersById.get(chapterId);
@@ -60,7 +66,11 @@ export function formatChapterNumber({
   subject,
   partNumber,
   ncertNo,
+  isBeyondBook,
 }: Chapter): string {
+  if (isBeyondBook) {
+    return 'Beyond the new NCERT book';
+  }
   if (ncertNo === null) {
     return 'Olympiad skill';
   }
@@ -72,4 +82,33 @@ export function formatChapterNumber({
 export function getChapterTopic(chapterId: string): string {
   const { skillFocus, title } = getChapter(chapterId);
   return skillFocus ?? title;
+}
+
+/** The plain words under a title such as "Geometric Twins", if the title needs any. */
+export function getChapterSubtitle({
+  plainTopic,
+  skillFocus,
+}: Chapter): string | null {
+  return plainTopic ?? skillFocus;
+}
+
+/** What a row says under the chapter's title. */
+export function describeChapter(chapter: Chapter): string {
+  const subtitle = getChapterSubtitle(chapter);
+  const source = formatChapterNumber(chapter);
+  if (subtitle === null) {
+    return source;
+  }
+  return chapter.isBeyondBook ? `${subtitle} · ${source}` : subtitle;
+}
+
+export function matchesChapter(query: string, chapter: Chapter): boolean {
+  return matchesSearch(query, [
+    chapter.title,
+    chapter.plainTopic,
+    chapter.skillFocus,
+    subjectDetails[chapter.subject].name,
+    ...chapter.topics.map(({ name }) => name),
+    ...chapter.keywords,
+  ]);
 }

@@ -1,7 +1,10 @@
-import type { ClassLevel, Subject } from '../api';
+import type { ChapterNotes, ClassLevel, Subject } from '../api';
 import type { Chapter } from './chapters';
 
-type BookNotes = Record<string, { markdownBlocks: string[] }>;
+type FigureBlock = { file: string; description: string; caption: string };
+type BookNotes = Record<string, { markdownBlocks: (string | FigureBlock)[] }>;
+
+export type Notes = Pick<ChapterNotes, 'markdownBlocks' | 'figures'>;
 
 /** Each book is required inside a function, so that it is evaluated only when one of its chapters opens. */
 const bookLoaders: Record<`${ClassLevel}-${Subject}`, () => BookNotes> = {
@@ -28,14 +31,27 @@ const bookLoaders: Record<`${ClassLevel}-${Subject}`, () => BookNotes> = {
   '8-gk': () => require('../../content/notes/8-gk.json'),
 };
 
-export function loadBundledNotes({
-  id,
-  classLevel,
-  subject,
-}: Chapter): string[] {
-  const notes = bookLoaders[`${classLevel}-${subject}`]()[id];
-  if (!notes) {
+/** The bundled notes, in the shape in which the server sends them. */
+export function loadBundledNotes(
+  { id, classLevel, subject }: Chapter,
+  readSvg: (file: string) => string,
+): Notes {
+  const blocks = bookLoaders[`${classLevel}-${subject}`]()[id]?.markdownBlocks;
+  if (!blocks) {
     throw new Error(`No bundled notes for chapterId ${id}`);
   }
-  return notes.markdownBlocks;
+  const notes: Notes = { markdownBlocks: [], figures: [] };
+  for (const block of blocks) {
+    if (typeof block === 'string') {
+      notes.markdownBlocks.push(block);
+    } else {
+      notes.figures.push({
+        blockIndex: notes.markdownBlocks.length,
+        svg: readSvg(block.file),
+        description: block.description,
+        caption: block.caption,
+      });
+    }
+  }
+  return notes;
 }

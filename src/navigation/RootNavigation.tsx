@@ -26,6 +26,7 @@ import { SubjectScreen } from '../screens/Subject/SubjectScreen';
 import { TestBuilderScreen } from '../screens/TestBuilder/TestBuilderScreen';
 import { TutorScreen } from '../screens/Tutor/TutorScreen';
 import { useListChildrenQuery } from '../api';
+import { ChapterSearchScreen } from '../screens/ChapterSearch/ChapterSearchScreen';
 import { useAppSelector } from '../store/hooks';
 import { selectAppPhase, type AppPhase } from '../store/selectors';
 import { MainTabs } from './MainTabs';
@@ -54,6 +55,7 @@ const RootStack = createNativeStackNavigator({
         Tabs: MainTabs,
         Subject: SubjectScreen,
         Chapter: ChapterScreen,
+        ChapterSearch: ChapterSearchScreen,
         PaperPattern: PaperPatternScreen,
         TestBuilder: TestBuilderScreen,
         Player: { screen: PlayerScreen, options: { gestureEnabled: false } },

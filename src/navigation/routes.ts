@@ -20,7 +20,8 @@ export type RootParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   ChildForm: { childId?: string } | undefined;
   Subject: { subject: Subject };
-  Chapter: { chapterId: string };
+  Chapter: { chapterId: string; isFromQuestion?: boolean };
+  ChapterSearch: undefined;
   PaperPattern: undefined;
   TestBuilder: undefined;
   Player: { sessionId: string };

@@ -4,6 +4,7 @@ import Config from 'react-native-config';
 
 import { version } from '../../package.json';
 import { createAppAuthGoogleSignIn } from './appAuthGoogleSignIn';
+import { bundledFigures } from './bundledFigures';
 import { keychainTokenStorage } from './keychainTokenStorage';
 import { createNetInfoNetwork } from './netInfoNetwork';
 import { createNotifeeNotifications } from './notifeeNotifications';
@@ -46,6 +47,7 @@ export function createNativeServices(): Services {
     },
     clock: { now: () => Date.now() },
     storage: createAsyncStorage('padak'),
+    figureFiles: bundledFigures,
     tokenStorage: keychainTokenStorage,
     network: createNetInfoNetwork(),
     notifications: createNotifeeNotifications(),

@@ -59,11 +59,17 @@ export interface GoogleSignIn {
   requestIdToken(): Promise<string | null>;
 }
 
+export interface FigureFiles {
+  /** `file` is a figure of the notes, relative to content/figures/. */
+  readSvg(file: string): string;
+}
+
 /** The device capabilities that the app uses. Only an entry point chooses their implementations. */
 export type Services = {
   config: AppConfig;
   clock: Clock;
   storage: KeyValueStorage;
+  figureFiles: FigureFiles;
   tokenStorage: TokenStorage;
   network: Network;
   notifications: Notifications;

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWindowDimensions } from 'react-native';
 
-import { formatChapterNumber, type Chapter } from '../../catalog/chapters';
+import { describeChapter, type Chapter } from '../../catalog/chapters';
 import { statusDetails } from '../../catalog/labels';
 import type { ChapterProgress } from '../../api';
 import { describeReadyGoal, getReadyFraction } from '../../domain/progress';
-import { formatPercent } from '../../utils/text';
 import { Icon } from '../ui/Icon';
 import { Circle } from '../ui/layout';
 import { ListRow } from '../ui/ListRow';
@@ -28,7 +27,8 @@ function describeProgress(
   if (!chapterProgress || chapterProgress.attempted === 0) {
     return chapterProgress?.notesRead ? 'Notes read' : null;
   }
-  const accuracy = `${formatPercent(chapterProgress.recentCorrect, chapterProgress.recentAttempted)} correct`;
+  const { recentCorrect, recentAttempted } = chapterProgress;
+  const accuracy = `${recentCorrect} of last ${recentAttempted} right`;
   return chapterProgress.status === 'ready'
     ? accuracy
     : `${accuracy}\n${describeReadyGoal(chapterProgress)}`;
@@ -64,7 +64,7 @@ export function ChapterRow({ chapter, chapterProgress }: ChapterRowProps) {
   const isPillVisible = width / fontScale >= MIN_WIDTH_FOR_PILL;
   const status = statusDetails[chapterProgress?.status ?? 'not_started'];
   const details = [
-    chapter.skillFocus ?? formatChapterNumber(chapter),
+    describeChapter(chapter),
     isPillVisible ? null : status.label,
     describeProgress(chapterProgress),
   ];

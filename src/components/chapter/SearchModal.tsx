@@ -20,7 +20,7 @@ export const EMPTY_FILTER: SearchFilter = { query: '', subject: null };
 
 type SearchGroup = { title: string; rows: ReactElement[] };
 
-type SearchModalProps = {
+export type SearchPageProps = {
   title: string;
   placeholder: string;
   subjects?: Subject[];
@@ -32,8 +32,8 @@ type SearchModalProps = {
   onClose: () => void;
 };
 
-/** A full-screen picker: a search box, subject chips, and the matching rows in titled groups. */
-export function SearchModal({
+/** A search box, subject chips, and the matching rows in titled groups. */
+export function SearchPage({
   title,
   placeholder,
   subjects = SUBJECTS,
@@ -43,68 +43,75 @@ export function SearchModal({
   listFooter,
   footer,
   onClose,
-}: SearchModalProps) {
+}: SearchPageProps) {
   const subjectChoices = subjects.map(value => ({
     value,
     label: subjectDetails[value].shortName,
   }));
   return (
+    <Screen>
+      <TopBar title={title} onLeadingPress={onClose} />
+      <Filters $gap={12}>
+        <TextBox
+          aria-label={placeholder}
+          placeholder={placeholder}
+          icon="magnify"
+          fill="surface"
+          autoCorrect={false}
+          returnKeyType="search"
+          value={filter.query}
+          onChangeText={query => onFilterChange({ ...filter, query })}
+        />
+        <ChipRow
+          label="Subject"
+          choices={[{ value: null, label: 'All' }, ...subjectChoices]}
+          value={filter.subject}
+          onChange={subject => onFilterChange({ ...filter, subject })}
+        />
+      </Filters>
+      <FlatList
+        data={groups.filter(({ rows }) => rows.length > 0)}
+        keyExtractor={group => group.title}
+        initialNumToRender={3}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={useContentStyle()}
+        renderItem={({ item: group }) => (
+          <Column $gap={12}>
+            <GroupLabel title={group.title} />
+            <ListCard>{group.rows}</ListCard>
+          </Column>
+        )}
+        ListFooterComponent={listFooter}
+        ListEmptyComponent={
+          <EmptyState
+            icon="magnify"
+            title="Nothing matches that"
+            message="Check the spelling, or try a shorter word."
+            action={{
+              label: 'Show everything',
+              onPress: () => onFilterChange(EMPTY_FILTER),
+            }}
+          />
+        }
+      />
+      {footer}
+    </Screen>
+  );
+}
+
+/** A full-screen picker over the current screen. */
+export function SearchModal(props: SearchPageProps) {
+  return (
     <Modal
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
+      aria-label={props.title}
+      onRequestClose={props.onClose}
     >
-      <Screen>
-        <TopBar title={title} onLeadingPress={onClose} />
-        <Filters $gap={12}>
-          <TextBox
-            aria-label={placeholder}
-            placeholder={placeholder}
-            icon="magnify"
-            fill="surface"
-            autoCorrect={false}
-            returnKeyType="search"
-            value={filter.query}
-            onChangeText={query => onFilterChange({ ...filter, query })}
-          />
-          <ChipRow
-            label="Subject"
-            choices={[{ value: null, label: 'All' }, ...subjectChoices]}
-            value={filter.subject}
-            onChange={subject => onFilterChange({ ...filter, subject })}
-          />
-        </Filters>
-        <FlatList
-          data={groups.filter(({ rows }) => rows.length > 0)}
-          keyExtractor={group => group.title}
-          initialNumToRender={3}
-          windowSize={5}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          contentContainerStyle={useContentStyle()}
-          renderItem={({ item: group }) => (
-            <Column $gap={12}>
-              <GroupLabel title={group.title} />
-              <ListCard>{group.rows}</ListCard>
-            </Column>
-          )}
-          ListFooterComponent={listFooter}
-          ListEmptyComponent={
-            <EmptyState
-              icon="magnify"
-              title="Nothing matches that"
-              message="Check the spelling, or try a shorter word."
-              action={{
-                label: 'Show everything',
-                onPress: () => onFilterChange(EMPTY_FILTER),
-              }}
-            />
-          }
-        />
-        {footer}
-      </Screen>
+      <SearchPage {...props} />
     </Modal>
   );
 }

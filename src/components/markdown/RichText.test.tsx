@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { listBrowserOnlyStyles, listTexts } from '../../../test/renderedTree';
 import { renderThemed } from '../../../test/renderThemed';
@@ -123,4 +123,30 @@ test('every kind of block has native styles', () => {
     '## H\n\n- a\n\n1. b\n\n> c\n\n> [!TIP] d\n\n|a|b|c|d|e|\n|-|-|-|-|-|\n|1|2|3|4|5|',
   );
   expect(listBrowserOnlyStyles(screen.toJSON())).toEqual([]);
+});
+
+test.each([
+  [200, true],
+  [600, false],
+])(
+  'with %i points of width, the swipe hint of a table is shown: %s',
+  (width, isExpected) => {
+    renderTexts(
+      'stem',
+      '| Temperature | Evaporation | Condensation |\n|-|-|-|\n|1|2|3|',
+    );
+    fireEvent(screen.getByText('Temperature'), 'layout', {
+      nativeEvent: { layout: { width } },
+    });
+    expect(screen.queryByText(/^Swipe/, { hidden: true }) !== null).toBe(
+      isExpected,
+    );
+  },
+);
+
+test('a stem is not bold, so that its bold words stand out', () => {
+  renderTexts('stem', 'Which is **not** prime?');
+  expect(screen.getByText('Which is not prime?')).toHaveStyle({
+    fontFamily: 'Nunito-SemiBold',
+  });
 });

@@ -3,6 +3,9 @@ import { ScrollView, View } from 'react-native';
 import styled from 'styled-components/native';
 
 import { radii } from '../../theme';
+import { Caption } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { Column, Row } from '../ui/layout';
 import { CELL_PADDING } from './tableLayout';
 
 /** Fills the available width, and scrolls sideways when that is less than `minWidth`. */
@@ -27,9 +30,15 @@ export function Table({
       }
     >
       {isScrolling ? (
-        <ScrollView horizontal tabIndex={0}>
-          {frame}
-        </ScrollView>
+        <Column $gap={4}>
+          <Row aria-hidden $gap={4} $justify="flex-end">
+            <Caption>Swipe to see the whole table</Caption>
+            <Icon name="arrow-right" size={16} color="textSecondary" />
+          </Row>
+          <ScrollView horizontal persistentScrollbar tabIndex={0}>
+            {frame}
+          </ScrollView>
+        </Column>
       ) : (
         frame
       )}

@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { render } from '@testing-library/react-native';
+import { diskFigures } from '../../../test/diskFigures';
 import { listTexts } from '../../../test/renderedTree';
 import { renderThemed } from '../../../test/renderThemed';
 import { listChapters } from '../../catalog/chapters';
@@ -20,7 +21,7 @@ const BOOKS = CLASS_LEVELS.flatMap(classLevel =>
 function loadSeedQuestions({ id }) {
   return JSON.parse(
     readFileSync(path.join(SEED_DIRECTORY, `${id}.json`), 'utf8'),
-  );
+  ).flatMap(entry => entry.questions ?? entry);
 }
 
 function extractLetters(text) {
@@ -54,7 +55,12 @@ describe.each(BOOKS)('Class %i %s', (classLevel, subject) => {
   test('notes render whole, without leftover markup', () => {
     expect(
       chapters.flatMap(chapter =>
-        listRenderingFaults('notes', loadBundledNotes(chapter).join('\n\n')),
+        listRenderingFaults(
+          'notes',
+          loadBundledNotes(chapter, diskFigures.readSvg).markdownBlocks.join(
+            '\n\n',
+          ),
+        ),
       ),
     ).toEqual([]);
   });

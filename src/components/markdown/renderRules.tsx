@@ -14,11 +14,12 @@ import {
   type TextVariant,
 } from '../../theme';
 import { containsDevanagari } from '../../utils/text';
-import { AppText } from '../ui/AppText';
 import { Callout } from '../ui/Callout';
 import { Column } from '../ui/layout';
 import { BulletItem, StepItem } from '../ui/ListItem';
-import { getNodeText, joinExpressions } from './astText';
+import { getNodeText } from './astText';
+import type { Run } from './fractions';
+import { InlineText } from './InlineText';
 import { Table, TableCell, TableRow } from './Table';
 import {
   getCellVariant,
@@ -101,7 +102,6 @@ function getTextProps(
     variant: getVariant(textGroup, ancestors, appearance),
     color: findCallout(findAncestor(ancestors, 'blockquote'))?.textColor,
     isBold: ancestors[0]?.type === 'th',
-    isDevanagari: containsDevanagari(getNodeText(textGroup)),
   };
 }
 
@@ -109,24 +109,24 @@ function getTextProps(
 const ROW_LABEL_PATTERN = /^[P-S1-4]\.(?= )/;
 
 /** A row label is set apart, so that "2. 18" does not read as a decimal. */
-const renderText: RenderFunction = (node, _children, ancestors) => {
-  const text = joinExpressions(node.content);
-  const isCellStart = node.index === 0 && ancestors[1]?.type === 'td';
-  const label = isCellStart ? ROW_LABEL_PATTERN.exec(text)?.[0] : undefined;
-  if (label === undefined) {
-    return text;
-  }
-  return (
-    <Fragment key={node.key}>
-      <AppText
-        isBold
-        color="primaryText"
-        isDevanagari={containsDevanagari(text)}
-      >{`${label}\u00A0`}</AppText>
-      {text.slice(label.length)}
-    </Fragment>
-  );
-};
+function listRuns(textGroup: ASTNode, [parent]: ASTNode[]): Run[] {
+  return textGroup.children.flatMap<Run>(({ type, content }, index) => {
+    if (type === 'bold') {
+      return { text: content, isBold: true };
+    }
+    if (type === 'softbreak') {
+      return { text: '\n' };
+    }
+    const isCellStart = index === 0 && parent?.type === 'td';
+    const label = isCellStart && ROW_LABEL_PATTERN.exec(content)?.[0];
+    return label
+      ? [
+          { text: `${label}\u00A0`, isBold: true, color: 'primaryText' },
+          { text: content.slice(label.length) },
+        ]
+      : { text: content };
+  });
+}
 
 const renderChildren: RenderFunction = (node, children) => (
   <Fragment key={node.key}>{children}</Fragment>
@@ -208,22 +208,17 @@ export function createRenderRules(appearance: MarkdownAppearance): RenderRules {
     ),
     paragraph: renderChildren,
     inline: () => null,
-    textgroup: (node, children, ancestors) => (
-      <AppText key={node.key} {...getTextProps(node, ancestors, appearance)}>
-        {children}
-      </AppText>
-    ),
-    text: renderText,
-    bold: (node, _children, [textGroup = node, ...ancestors]) => (
-      <AppText
+    textgroup: (node, _children, ancestors) => (
+      <InlineText
         key={node.key}
-        {...getTextProps(textGroup, ancestors, appearance)}
-        isBold
-      >
-        {node.content}
-      </AppText>
+        runs={listRuns(node, ancestors)}
+        {...getTextProps(node, ancestors, appearance)}
+      />
     ),
-    softbreak: () => '\n',
+    // `textgroup` draws these three from its own children.
+    text: () => null,
+    bold: () => null,
+    softbreak: () => null,
     hardbreak: () => null,
     heading1: renderHeading,
     heading2: renderHeading,

@@ -7,12 +7,57 @@ import {
   terminateApp,
 } from '../../../test/appDriver';
 import { createFakeServices } from '../../../test/fakeServices';
+import { listTexts } from '../../../test/renderedTree';
+
+function buildNotesFigure(blockIndex) {
+  return {
+    blockIndex,
+    svg: '<svg viewBox="0 0 300 100"><circle r="9"/></svg>',
+    description: 'A circle.',
+    caption: `Caption ${blockIndex}`,
+  };
+}
+
+async function openNotes(markdownBlocks, figures) {
+  const services = createFakeServices();
+  services.server.handlers['GET /chapters/:id'] = ({ id }) => ({
+    chapterId: id,
+    markdownBlocks,
+    figures,
+  });
+  await launchSignedInApp(services);
+  await pressControls('Start this chapter');
+}
+
+test('each figure stands before its block', async () => {
+  await openNotes(
+    ['Block 0', 'Block 1', 'Block 2'],
+    [0, 2, 3].map(buildNotesFigure),
+  );
+  expect(
+    listTexts(screen.toJSON()).filter(text => /^(Block|Caption)/.test(text)),
+  ).toEqual([
+    'Caption 0',
+    'Block 0',
+    'Block 1',
+    'Caption 2',
+    'Block 2',
+    'Caption 3',
+  ]);
+});
+
+test('a tap enlarges a figure', async () => {
+  await openNotes(['Block 0'], [buildNotesFigure(0)]);
+  await pressControls(/^Figure: A circle/);
+  expect(screen.getByRole('img', { name: 'A circle.' })).toBeOnTheScreen();
+});
 
 test('fetched notes are shown again after an offline restart', async () => {
   const services = createFakeServices();
   services.server.handlers['GET /chapters/:id'] = ({ id }) => ({
     chapterId: id,
     markdownBlocks: ['Revised notes'],
+    figures: [buildNotesFigure(1)],
   });
   await launchSignedInApp(services);
   await pressControls('Start this chapter');
@@ -21,6 +66,7 @@ test('fetched notes are shown again after an offline restart', async () => {
   await launchApp(services);
   await pressControls('Start this chapter');
   expect(screen.getByText('Revised notes')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Figure: A circle/)).toBeOnTheScreen();
 });
 
 test("a visit's foreground time is recorded, up to 10 minutes in all", async () => {

@@ -1,6 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { formatChapterNumber, getChapter } from '../../catalog/chapters';
+import {
+  formatChapterNumber,
+  getChapter,
+  getChapterSubtitle,
+} from '../../catalog/chapters';
 import { statusDetails } from '../../catalog/labels';
 import { subjectDetails } from '../../catalog/subjects';
 import {
@@ -10,10 +15,10 @@ import {
   Caption,
   Column,
   Footer,
+  FractionScope,
   HeroScreen,
   HeroText,
   Pill,
-  RichText,
   ScrolledTitle,
   TopBar,
 } from '../../components';
@@ -27,7 +32,8 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectOpenPractice } from '../../store/sessions/sessionSelectors';
 import { markNotesRead } from '../../store/sync/syncThunks';
 import { describeReadyGoal, findChapterProgress } from '../../domain/progress';
-import { formatPercent } from '../../utils/text';
+import { formatCount, formatPercent } from '../../utils/text';
+import { NotesContent } from './NotesContent';
 import { useChapterNotes } from './useChapterNotes';
 
 const WORDS_PER_MINUTE = 130;
@@ -38,7 +44,7 @@ function describeReading(
 ): string {
   const readingTime = `${Math.ceil(markdown.split(/\s+/).length / WORDS_PER_MINUTE)} min read`;
   return chapterProgress && chapterProgress.attempted > 0
-    ? `${readingTime} · ${chapterProgress.attempted} answered · ${formatPercent(chapterProgress.correct, chapterProgress.attempted)} correct`
+    ? `${readingTime} · ${formatPercent(chapterProgress.correct, chapterProgress.attempted)} right over ${formatCount(chapterProgress.attempted, 'answer')}`
     : readingTime;
 }
 
@@ -51,7 +57,8 @@ export function ChapterScreen({ route }: ScreenProps<'Chapter'>) {
   const chapter = getChapter(route.params.chapterId);
   const dispatch = useAppDispatch();
   const child = useActiveChild();
-  const markdown = useChapterNotes(chapter);
+  const navigation = useNavigation();
+  const notes = useChapterNotes(chapter);
   const chapterProgress = findChapterProgress(
     useProgress().currentData,
     chapter.id,
@@ -69,19 +76,20 @@ export function ChapterScreen({ route }: ScreenProps<'Chapter'>) {
   );
 
   const source = `${chapter.ncertNo === null ? '' : 'NCERT '}${formatChapterNumber(chapter)}`;
+  const subtitle = getChapterSubtitle(chapter);
   const hero = (
     <Column $gap={2}>
       <AppText variant="overline" color="textInverseSecondary">
         {`${subjectDetails[chapter.subject].shortName} · Class ${chapter.classLevel} · ${source}`}
       </AppText>
       <HeroText title={chapter.title} />
-      {chapter.skillFocus !== null && (
+      {subtitle !== null && (
         <AppText variant="label" color="textInverse">
-          {chapter.skillFocus}
+          {subtitle}
         </AppText>
       )}
       <Caption color="textInverseSecondary">
-        {describeReading(markdown, chapterProgress)}
+        {describeReading(notes.markdownBlocks.join(' '), chapterProgress)}
       </Caption>
     </Column>
   );
@@ -102,18 +110,28 @@ export function ChapterScreen({ route }: ScreenProps<'Chapter'>) {
       hero={hero}
       footer={
         <Footer>
-          <Button
-            isFlexible
-            label={isResuming ? 'Continue practice' : 'Practise this chapter'}
-            onPress={() => startPractice(chapter.id)}
-          />
+          {route.params.isFromQuestion ? (
+            <Button
+              isFlexible
+              label="Back to the question"
+              onPress={navigation.goBack}
+            />
+          ) : (
+            <Button
+              isFlexible
+              label={isResuming ? 'Continue practice' : 'Practise this chapter'}
+              onPress={() => startPractice(chapter.id)}
+            />
+          )}
         </Footer>
       }
     >
       {chapterProgress?.status === 'in_progress' && (
         <Banner icon="flag-outline" message={describeGoal(chapterProgress)} />
       )}
-      <RichText kind="notes" markdown={markdown} />
+      <FractionScope chapterId={chapter.id}>
+        <NotesContent {...notes} />
+      </FractionScope>
     </HeroScreen>
   );
 }

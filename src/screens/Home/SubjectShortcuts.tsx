@@ -23,7 +23,13 @@ export function SubjectShortcuts() {
   const navigation = useNavigation();
   return (
     <>
-      <SectionHeader title="Subjects" />
+      <SectionHeader
+        title="Subjects"
+        action={{
+          label: 'Search',
+          onPress: () => navigation.navigate('ChapterSearch'),
+        }}
+      />
       <EdgeToEdgeRow>
         {SUBJECTS.map(subject => (
           <Shortcut

@@ -7,6 +7,7 @@ import { subjectDetails } from '../../catalog/subjects';
 import {
   Button,
   ChapterRow,
+  ChapterSearchButton,
   ChildBar,
   HeroScreen,
   HeroText,
@@ -62,6 +63,7 @@ export function PrepScreen() {
             chapters={listTargetChapters(child)}
             progress={progress}
           />
+          <ChapterSearchButton />
           {olympiad.coveredSubjects.map((subject, index) => (
             <Fragment key={subject}>
               <SectionHeader

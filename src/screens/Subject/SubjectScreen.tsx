@@ -5,6 +5,7 @@ import { subjectDetails } from '../../catalog/subjects';
 import {
   Caption,
   ChapterRow,
+  ChapterSearchButton,
   ChipRow,
   Column,
   HeroScreen,
@@ -75,6 +76,7 @@ export function SubjectScreen({ route }: ScreenProps<'Subject'>) {
           Olympiad papers often ask about the class below, too.
         </Caption>
       )}
+      <ChapterSearchButton />
       <ListCard>
         {chapters.map(chapter => (
           <ChapterRow

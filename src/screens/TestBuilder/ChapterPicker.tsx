@@ -1,26 +1,16 @@
-import { useState } from 'react';
-
-import {
-  formatChapterNumber,
-  listChapters,
-  listOfferedClasses,
-  type Chapter,
-} from '../../catalog/chapters';
+import { describeChapter, type Chapter } from '../../catalog/chapters';
 import { statusDetails } from '../../catalog/labels';
-import { getOlympiad } from '../../catalog/olympiads';
-import { subjectDetails, SUBJECTS } from '../../catalog/subjects';
 import {
   Button,
-  EMPTY_FILTER,
   Footer,
   Icon,
   ListRow,
   SearchModal,
+  useChapterSearch,
 } from '../../components';
-import { useActiveChild } from '../../hooks/useActiveChild';
 import { useProgress } from '../../hooks/useProgress';
 import { findChapterProgress } from '../../domain/progress';
-import { formatCount, matchesSearch } from '../../utils/text';
+import { formatCount } from '../../utils/text';
 
 type ChapterPickerProps = {
   selectedIds: string[];
@@ -33,15 +23,8 @@ export function ChapterPicker({
   onToggle,
   onClose,
 }: ChapterPickerProps) {
-  const child = useActiveChild();
   const progress = useProgress().currentData;
-  const [filter, setFilter] = useState(EMPTY_FILTER);
-  const subjects = [
-    ...new Set([
-      ...getOlympiad(child.targetOlympiadId).coveredSubjects,
-      ...SUBJECTS,
-    ]),
-  ];
+  const search = useChapterSearch(renderRow);
 
   function renderRow(chapter: Chapter) {
     const isSelected = selectedIds.includes(chapter.id);
@@ -63,37 +46,17 @@ export function ChapterPicker({
           />
         }
         title={chapter.title}
-        subtitle={`${chapter.skillFocus ?? formatChapterNumber(chapter)} · ${status.label}`}
+        subtitle={`${describeChapter(chapter)} · ${status.label}`}
         trailing={null}
         onPress={() => onToggle(chapter.id)}
       />
     );
   }
 
-  const groups = listOfferedClasses(child.classLevel).flatMap(classLevel =>
-    (filter.subject === null ? subjects : [filter.subject]).map(subject => ({
-      title: `${subjectDetails[subject].name} · Class ${classLevel}`,
-      rows: listChapters(classLevel, subject)
-        .filter(({ title, skillFocus, topics }) =>
-          matchesSearch(filter.query, [
-            title,
-            skillFocus,
-            subjectDetails[subject].name,
-            ...topics.map(topic => topic.name),
-          ]),
-        )
-        .map(renderRow),
-    })),
-  );
-
   return (
     <SearchModal
       title="Choose chapters"
-      placeholder="Search chapters and topics"
-      subjects={subjects}
-      filter={filter}
-      onFilterChange={setFilter}
-      groups={groups}
+      {...search}
       onClose={onClose}
       footer={
         <Footer>

@@ -1,0 +1,55 @@
+import type { ColorName } from '../../theme';
+
+export type Run = { text: string; isBold?: boolean; color?: ColorName };
+
+/** A run that is plain text, or one fraction when it has a `denominator`. */
+export type Piece = Run & { denominator?: string };
+
+/** Two whole numbers round a slash that are no part of a date, a decimal, a power, a root or a term such as 1/2x. */
+const FRACTION_PATTERN =
+  /(?<![\p{L}\p{N}/^√]|\d[.,:])(0|[1-9]\d*)\/(0|[1-9]\d*)(?![\p{L}\p{N}/^⁻]|[.,:]\d)/u;
+
+export function containsFraction(runs: Run[]): boolean {
+  return runs.some(({ text }) => FRACTION_PATTERN.test(text));
+}
+
+/** Groups `runs` into the parts between occurrences of `separator`. */
+export function splitRuns<Part extends Run>(
+  runs: Part[],
+  separator: string,
+): Part[][] {
+  let group: Part[] = [];
+  const groups = [group];
+  for (const run of runs) {
+    run.text.split(separator).forEach((text, index) => {
+      if (index > 0) {
+        group = [];
+        groups.push(group);
+      }
+      group.push({ ...run, text });
+    });
+  }
+  return groups;
+}
+
+function splitFractions(run: Run): Piece[] {
+  const match = FRACTION_PATTERN.exec(run.text);
+  if (!match?.[1]) {
+    return [run];
+  }
+  return [
+    { ...run, text: run.text.slice(0, match.index) },
+    { ...run, text: match[1], denominator: match[2] },
+    ...splitFractions({
+      ...run,
+      text: run.text.slice(match.index + match[0].length),
+    }),
+  ];
+}
+
+/** The words of one line. A line may break only between two of them. */
+export function splitWords(line: Run[]): Piece[][] {
+  return splitRuns(line.flatMap(splitFractions), ' ')
+    .map(word => word.filter(({ text }) => text !== ''))
+    .filter(word => word.length > 0);
+}
