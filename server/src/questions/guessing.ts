@@ -102,6 +102,14 @@ export function hasListOptions({ options }: Choices): boolean {
   return options.every(option => listParts(option).length > 1);
 }
 
+/** Whether the option that shares most parts with the others is too likely to be the key. */
+export function isKeyConsensus(item: Choices): boolean {
+  return (
+    100 * computeSuccessChance(countShared(listParts), item) >
+    MAX_GUESSING_PERCENT
+  );
+}
+
 export interface GuessingScore {
   strategy: string;
   percent: number;

@@ -79,7 +79,7 @@ describe('verification', () => {
   test.each([
     ['B', 'malformed'],
     [4, 'malformed'],
-    [2, 'key_disputed'],
+    [2, 'contradicted_key'],
   ])(
     '15%% of 80 with correctIndex %j is dropped as %s',
     async (correctIndex, reason) => {
@@ -90,6 +90,18 @@ describe('verification', () => {
       });
     },
   );
+
+  test('a wrong key that its own solution supports is dropped as key_disputed', async () => {
+    const model = createModelWriting(
+      buildItem({
+        correctIndex: 2,
+        solution: '1. Take the percentage.\n2. It is 15.',
+      }),
+    );
+    expect((await runPipeline(model, {}, { count: 1 })).dropReasons).toEqual([
+      'key_disputed',
+    ]);
+  });
 
   test('an item that the solver agrees with keeps its answer', async () => {
     const { items } = await runPipeline(

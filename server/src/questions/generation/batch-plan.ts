@@ -7,6 +7,8 @@ import {
   type StyleProfile,
 } from '../../catalog/schemas.js';
 import type { Random } from '../../random.js';
+import { getLanguage } from '../item.js';
+import { planAnswer, type AnswerPlan } from './answer-plan.js';
 
 /** The input of a batch's prompts. It holds no user data. */
 export interface BatchContext {
@@ -18,7 +20,7 @@ export interface BatchContext {
   difficulty: Difficulty;
 }
 
-export interface ItemPlan {
+export interface ItemPlan extends AnswerPlan {
   topic: string;
   format: QuestionFormat;
 }
@@ -44,7 +46,7 @@ export function drawFormats(
 
 /** `topicOffset` advances with the pool, so that successive batches rotate over the topics. */
 export function planBatch(
-  { chapter, style }: BatchContext,
+  { chapter, style, difficulty }: BatchContext,
   { count, topicOffset }: { count: number; topicOffset: number },
   random: Random,
 ): ItemPlan[] {
@@ -54,6 +56,7 @@ export function planBatch(
         chapter.topics[(topicOffset + index) % chapter.topics.length]?.name ??
         chapter.title,
       format,
+      ...planAnswer(format, difficulty, getLanguage(chapter.subject), random),
     }),
   );
 }

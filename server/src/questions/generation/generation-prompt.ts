@@ -12,13 +12,14 @@ import {
   MAX_LENGTHS,
   type Language,
 } from '../item.js';
+import { STATEMENT_OPTIONS } from './answer-plan.js';
 import type { BatchContext, ItemPlan } from './batch-plan.js';
 
 const TIMEOUT_MS = 90_000;
 
 const INSTRUCTIONS = `You set multiple-choice questions for school Olympiads in India. Children of 11 to 14 answer them on a phone without a calculator, and are marked against your key. A wrong key or a second right option teaches a child something false, so correctness comes before cleverness.
 
-The input is JSON. Write one item for each entry of "plan", on that entry's topic and in its format, in the manner of "paper" and at the given "difficulty". The chapter decides the content: where the paper's style speaks of another subject, take only its manner. If a topic cannot honestly carry its format, use "direct" or "statements" and label the item so.
+The input is JSON. Write one item for each entry of "plan", in order, on that entry's topic and in its format, in the manner of "paper" and at the given "difficulty". The chapter decides the content: where the paper's style speaks of another subject, take only its manner. If a topic cannot honestly carry its format, use "direct" and label the item so. Where an entry has "correctOption", write the item so that exactly that text is its right option.
 
 SCOPE
 - Stay within "chapter.summary" and what a child of that class already knows. Use only facts that you are sure of and that will not change: no current affairs.
@@ -36,6 +37,7 @@ OPTIONS
 - Exactly four, and exactly one that an expert would accept. No two are equal in value or meaning, as 1/2 and 0.5 are.
 - Each wrong option is what a child really gets from one particular misconception or slip. For a calculation, carry out that slip and use its result.
 - All four match in form, units and detail. The right one must not stand out as the longest or most carefully worded: in most items, let a wrong option be the longest.
+- Where each option is a list or has several parts, do not make the wrong ones by changing one part of the right one, which gives it away. Every value of a part must occur in exactly two options.
 - The options will be shuffled. Give them no labels, and never mention an option's letter or position anywhere. No "All of the above" and no "Both (A) and (B)".
 
 SOLUTION
@@ -64,20 +66,15 @@ const LABELS = {
   Hindi: { statement: 'कथन', assertion: 'अभिकथन', reason: 'कारण' },
 };
 
-const STATEMENT_OPTIONS: Record<Language, string> = {
-  English: 'Only I; Only II; Both I and II; Neither I nor II',
-  Hindi: 'केवल I; केवल II; I और II दोनों; न I, न II',
-};
-
 function describeLayouts(language: Language): Record<QuestionFormat, string> {
   const { statement, assertion, reason } = LABELS[language];
   return {
     direct: 'One clear question, in a sentence or two.',
     word_problem: 'A short real-life situation, then one question about it.',
-    statements: `A question line that names the subject matter, a blank line, then "**${statement} I:** ..." and "**${statement} II:** ..." (and III if needed), each on its own line. Each is plainly true or plainly false. Options are combinations, such as: ${STATEMENT_OPTIONS[language]}. Write the statements first, then order them so that Statement I is false in about half of such items; do not favour all being true.`,
-    assertion_reason: `"**${assertion} (A):** ..." and "**${reason} (R):** ...", each on its own line. Whether R explains A must be beyond dispute. The options are exactly these, in this order: ${ASSERTION_REASON_OPTIONS[language].join('; ')}. Do not favour the first.`,
+    statements: `A question line that names the subject matter, a blank line, then "**${statement} I:** ..." and "**${statement} II:** ..." (and III, if "truthValues" has three), each on its own line. Each is plainly true or plainly false, as "truthValues" says in order. For two statements, the options are exactly these: ${STATEMENT_OPTIONS[language].join('; ')}. For three, ask the child to mark each as true (T) or false (F); options look like "T, F, T", and the wrong ones will be replaced, so each common mistake names a misjudged statement and quotes no option.`,
+    assertion_reason: `"**${assertion} (A):** ..." and "**${reason} (R):** ...", each on its own line. Whether R explains A must be beyond dispute. The options are exactly these, in this order: ${ASSERTION_REASON_OPTIONS[language].join('; ')}.`,
     matching:
-      'An instruction line, a blank line, then a two-column pipe table: a header row, the row "| --- | --- |", and rows "| P. ... | 1. ... |" to "| S. ... | 4. ... |". Cells are short, each fits exactly one partner, and the second column is scrambled. Options look like "P-2, Q-4, R-1, S-3"; knowing one pair must not settle the answer.',
+      'An instruction line, a blank line, then a two-column pipe table: a header row, the row "| --- | --- |", and rows "| P. ... | 1. ... |" to "| S. ... | 4. ... |". Cells are short, each fits exactly one partner, and the second column is scrambled. Options look like "P-2, Q-4, R-1, S-3". The wrong ones will be replaced, so each common mistake names two things that get confused and quotes no option.',
     fill_in_blank:
       'A sentence with one blank, written _____, that only one option can fill.',
     odd_one_out:
@@ -117,7 +114,6 @@ export function buildGenerationRequest(
   const formats = new Set([
     ...plan.map(({ format }) => format),
     'direct',
-    'statements',
   ] as const);
   return {
     purpose: 'generation',

@@ -8,17 +8,21 @@ import {
   validateItem,
   type ValidationReason,
 } from '../validation/validate-item.js';
-import { planBatch, type BatchContext } from './batch-plan.js';
+import { planBatch, type BatchContext, type ItemPlan } from './batch-plan.js';
 import {
   buildGenerationRequest,
   generationReplySchema,
 } from './generation-prompt.js';
+import { applyGuessingLimit, type GuessingReason } from './guessing-limit.js';
 import { verifyItems, type Verdict } from './verification.js';
 
 const MAX_RECENT_STEM_LENGTH = 200;
 
 export type DropReason =
-  ValidationReason | 'duplicate' | Exclude<Verdict, 'verified'>;
+  | ValidationReason
+  | GuessingReason
+  | 'duplicate'
+  | Exclude<Verdict, 'verified'>;
 
 export interface GenerationOptions {
   count: number;
@@ -52,9 +56,9 @@ export async function removeDuplicates(
 async function requestCandidates(
   model: LanguageModel,
   context: BatchContext,
+  plan: ItemPlan[],
   options: GenerationOptions,
 ): Promise<unknown[]> {
-  const plan = planBatch(context, options, options.random);
   const recentStems = options.recentStems.map(stem =>
     stem.slice(0, MAX_RECENT_STEM_LENGTH),
   );
@@ -68,7 +72,7 @@ async function requestCandidates(
 }
 
 /**
- * One try: ask, validate, drop duplicates, shuffle and verify. It rejects with a
+ * One try: ask, validate, balance the options, drop duplicates, shuffle and verify. It rejects with a
  * `ModelError` if either model call fails, so it returns no unverified item.
  */
 export async function generateItems(
@@ -76,10 +80,16 @@ export async function generateItems(
   context: BatchContext,
   options: GenerationOptions,
 ): Promise<GenerationResult> {
-  const candidates = await requestCandidates(model, context, options);
+  const plan = planBatch(context, options, options.random);
+  const candidates = await requestCandidates(model, context, plan, options);
 
   const language = getLanguage(context.chapter.subject);
-  const results = candidates.map(item => validateItem(item, language));
+  const results = candidates.map((candidate, index) => {
+    const result = validateItem(candidate, language);
+    return result.isValid
+      ? applyGuessingLimit(result.item, plan[index], options.random)
+      : result;
+  });
   const validItems = results.flatMap(result =>
     result.isValid ? [result.item] : [],
   );

@@ -1,19 +1,7 @@
 import { computePictureKey } from '../../figures/picture-key.js';
 import { findDuplicates } from '../../find-duplicates.js';
 import { getCorrectOption, type Item } from '../item.js';
-
-/**
- * Removes differences that a reader does not see as one. A space between two
- * digits or two letters is kept: "1 1/2" is not "11/2".
- */
-function normalizeValue(text: string): string {
-  return text
-    .replace(/\p{Cf}|\*\*/gu, '')
-    .replace(/−|–(?= ?\d)/g, '-')
-    .replace(/\s+/g, ' ')
-    .replace(/(?<=\d) (?=[\p{L}%°])| ?([-+×÷=₹]) ?/gu, '$1')
-    .trim();
-}
+import { normalizeText } from '../normalize.js';
 
 export function findRepeatedOption(item: Item): string | null {
   const pictureKeys = item.optionFigures?.map(({ svg }) =>
@@ -21,22 +9,18 @@ export function findRepeatedOption(item: Item): string | null {
   );
   return findDuplicates(pictureKeys ?? []).length > 0
     ? 'two options draw the same picture'
-    : (findDuplicates(item.options.map(normalizeValue))[0] ?? null);
+    : (findDuplicates(item.options.map(normalizeText))[0] ?? null);
 }
 
-const QUANTITY_PATTERN = /^[-₹]?\d[\d,./ ]*[^\d\s]*$/;
+// These match normalised text, which has one space between tokens.
+const QUANTITY_PATTERN = /^(?:[-₹] )?\d[\d,./ ]*(?:[^\d\s]+ ?){0,2}$/;
 const RESULT_INTRODUCTION_PATTERN =
-  /(?:=|\b(?:is|are|be|gets?|gives?|makes?|equals?|to|so) ?)$/i;
-const ANSWER_INTRODUCTION_PATTERN = /(?:\banswer(?: is|:)|उत्तर(?: है)?:?) ?$/i;
+  /(?:=|\b(?:is|are|be|gets?|gives?|makes?|equals?|to|so)) $/i;
+const ANSWER_INTRODUCTION_PATTERN =
+  /(?:\banswer (?:is|:)|उत्तर(?: है)?(?: :)?) $/i;
 
 function normalizeSentence(text: string): string {
-  return normalizeValue(text).replace(/(?: ?है)?[.।]?$/, '');
-}
-
-function containsValue(text: string, value: string): boolean {
-  const listTokens = (source: string) =>
-    ` ${source.match(/\d+(?:[.,/]\d+)*|[\p{L}\p{M}]+/gu)?.join(' ') ?? source} `;
-  return listTokens(text).includes(listTokens(value));
+  return normalizeText(text).replace(/(?: है)?(?: [.।])?$/, '');
 }
 
 /**
@@ -44,31 +28,30 @@ function containsValue(text: string, value: string): boolean {
  * answer, or its last step arrives at that quantity and never mentions the key.
  */
 export function findContradictedKey(item: Item): string | null {
-  const key = getCorrectOption(item);
+  const key = normalizeSentence(getCorrectOption(item));
   const lastStep = normalizeSentence(
     item.solution
       .split('\n')
       .at(-1)
       ?.replace(/^\d+\. /, '') ?? '',
   );
+  const isFinalResult =
+    !` ${lastStep} `.includes(` ${key} `) && !/^check\b/i.test(lastStep);
   const isConclusion = (value: string) => {
     const introduction = lastStep.slice(0, -value.length);
     const isResult =
+      isFinalResult &&
       QUANTITY_PATTERN.test(value) &&
-      RESULT_INTRODUCTION_PATTERN.test(introduction) &&
-      !containsValue(lastStep, normalizeSentence(key)) &&
-      !/^check\b/i.test(lastStep);
+      RESULT_INTRODUCTION_PATTERN.test(introduction);
     return (
       lastStep.endsWith(value) &&
       (isResult || ANSWER_INTRODUCTION_PATTERN.test(introduction))
     );
   };
-  const option = item.options.find(
-    text =>
-      normalizeSentence(text) !== normalizeSentence(key) &&
-      isConclusion(normalizeSentence(text)),
-  );
-  return option === undefined
+  const value = item.options
+    .map(normalizeSentence)
+    .find(option => option !== key && isConclusion(option));
+  return value === undefined
     ? null
-    : `the solution ends in ${JSON.stringify(option)}, but the key is ${JSON.stringify(key)}`;
+    : `the solution ends in "${value}", but the key is "${key}"`;
 }
