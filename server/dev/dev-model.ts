@@ -8,7 +8,7 @@ import { createHttpModel } from '../src/llm/http-model.js';
 import type { LanguageModel } from '../src/llm/language-model.js';
 import type { Logger } from '../src/logger.js';
 import { FakeModel } from './fake-model/fake-model.js';
-import { createSeedWriter } from './fake-model/seed-writer.js';
+import { createNotesWriter } from './fake-model/notes-writer.js';
 
 /** Long enough to see the app's loading states. */
 const FAKE_LATENCY_MS = 400;
@@ -26,7 +26,7 @@ export async function createDevModel(
 ): Promise<DevModel> {
   const chapters = listChapterContents(await readContent());
   const fakeModel = new FakeModel({
-    writeQuestion: createSeedWriter(chapters),
+    writeQuestion: createNotesWriter(chapters),
     chapters,
     latencyMs: FAKE_LATENCY_MS,
   });

@@ -1,103 +1,93 @@
-import type { ChapterContent } from '../../src/content/content-files.js';
 import type { Difficulty } from '../../src/catalog/schemas.js';
-import { getLanguage } from '../../src/questions/item.js';
-import type { Random } from '../../src/random.js';
-import { writeCalculation, type Template } from './calculations/calculation.js';
-import { TEMPLATES_BY_CHAPTER_ID } from './calculations/chapters.js';
+import type { ChapterContent } from '../../src/content/content-files.js';
 import {
-  composeBlank,
-  composeParts,
-  composeStatements,
-} from './fact-composers.js';
+  drawTruthValues,
+  type AnswerPlan,
+} from '../../src/questions/generation/answer-plan.js';
+import { getLanguage } from '../../src/questions/item.js';
+import { shuffleArray, type Random } from '../../src/random.js';
+import { composeBlank, composeStatements } from './fact-composers.js';
 import type { WrittenQuestion } from './inputs.js';
 import { Rotation } from './rotation.js';
+import { extractSources, type Fact, type PairTable } from './sources.js';
 import {
-  extractSources,
-  type Fact,
-  type PairTable,
-  type Source,
-} from './sources.js';
-import { composeLookup, composeMatching } from './table-composers.js';
+  composeLookups,
+  composeMatching,
+  listPairFacts,
+} from './table-composers.js';
 import { WORDING, type Wording } from './wording.js';
 
-const CALCULATION_SHARE = 0.75;
-const MAX_ATTEMPT_COUNT = 30;
-/** After this many repeated stems, a question gets a third part. */
-const TWO_PART_ATTEMPT_COUNT = 4;
+const MAX_ATTEMPT_COUNT = 10;
+const MIN_FACT_COUNT = 12;
 
-/** Writes the questions of one chapter, and remembers what it has used. */
+/**
+ * Writes the questions of one chapter. The difficulty is the number of facts that a
+ * question needs: one for easy, two for medium, and three or four for hard.
+ */
 export class ChapterWriter {
   private readonly wording: Wording;
-  private readonly random: Random;
-  private readonly sources: Rotation<Source>;
-  private readonly templates: Rotation<Template> | undefined;
-  private readonly writtenStems = new Set<string>();
+  private readonly facts: Rotation<Fact>;
+  private readonly unmatchedTables: PairTable[];
+  private readonly unaskedEasyQuestions: WrittenQuestion[];
+  private readonly writtenFactSets = new Set<string>();
 
-  constructor(chapter: ChapterContent, random: Random) {
-    const templates = TEMPLATES_BY_CHAPTER_ID[chapter.id];
+  constructor(
+    chapter: ChapterContent,
+    private readonly random: Random,
+  ) {
     this.wording = WORDING[getLanguage(chapter.subject)];
-    this.random = random;
-    this.sources = new Rotation(extractSources(chapter, this.wording), random);
-    this.templates = templates && new Rotation(templates, random);
+    const { facts, tables } = extractSources(chapter, this.wording);
+    // A pair reads less well than a sentence, so pairs only make up a shortage.
+    const pairFacts =
+      facts.length < MIN_FACT_COUNT
+        ? tables.flatMap(table => listPairFacts(table, this.wording))
+        : [];
+    this.facts = new Rotation([...facts, ...pairFacts], random);
+    this.unmatchedTables = tables;
+    this.unaskedEasyQuestions = shuffleArray(
+      [
+        ...facts
+          .filter(fact => fact.distractors.length === 3)
+          .map(fact => composeBlank(fact, this.wording)),
+        ...tables.flatMap(table => composeLookups(table, this.wording)),
+      ],
+      random,
+    );
   }
 
-  /** Repeats a stem only after `MAX_ATTEMPT_COUNT` attempts; the pipeline then drops it. */
-  writeQuestion(difficulty: Difficulty): WrittenQuestion {
-    for (let attemptCount = 1; ; attemptCount++) {
-      const partCount = attemptCount > TWO_PART_ATTEMPT_COUNT ? 3 : 2;
-      const question = this.composeQuestion(difficulty, partCount);
-      const { stem } = question.item;
-      if (!this.writtenStems.has(stem) || attemptCount === MAX_ATTEMPT_COUNT) {
-        this.writtenStems.add(stem);
-        return question;
+  /** Returns null once the notes give no new question of that difficulty. */
+  writeQuestion(
+    difficulty: Difficulty,
+    plan: AnswerPlan,
+  ): WrittenQuestion | null {
+    if (difficulty === 'easy') {
+      return this.unaskedEasyQuestions.pop() ?? null;
+    }
+    const table = difficulty === 'hard' && this.unmatchedTables.pop();
+    return table
+      ? composeMatching(table, this.wording, this.random)
+      : this.writeStatements(
+          plan.truthValues ?? drawTruthValues(difficulty, this.random),
+        );
+  }
+
+  private writeStatements(truthValues: boolean[]): WrittenQuestion | null {
+    for (
+      let attemptCount = 0;
+      attemptCount < MAX_ATTEMPT_COUNT;
+      attemptCount++
+    ) {
+      const facts = this.facts.takeValues(truthValues.length);
+      const factSet =
+        facts
+          ?.map(fact => fact.question)
+          .sort()
+          .join('\n') ?? '';
+      if (facts && !this.writtenFactSets.has(factSet)) {
+        this.writtenFactSets.add(factSet);
+        return composeStatements(facts, truthValues, this.wording, this.random);
       }
     }
-  }
-
-  private composeQuestion(difficulty: Difficulty, partCount: number) {
-    if (this.templates && this.random() < CALCULATION_SHARE) {
-      const template = this.templates.takeNext();
-      return writeCalculation(template, difficulty, this.random);
-    }
-    const source = this.sources.takeNext();
-    return source.kind === 'table'
-      ? this.composeFromTable(source, difficulty)
-      : this.composeFromFact(source, difficulty, partCount);
-  }
-
-  private composeFromTable(table: PairTable, difficulty: Difficulty) {
-    const lookup =
-      difficulty !== 'hard' &&
-      table.pairs.length >= 4 &&
-      composeLookup(table, this.wording, this.random);
-    return lookup && !this.writtenStems.has(lookup.item.stem)
-      ? lookup
-      : composeMatching(table, this.wording, this.random);
-  }
-
-  private composeFromFact(
-    fact: Fact,
-    difficulty: Difficulty,
-    partCount: number,
-  ) {
-    const blank =
-      fact.kind === 'term' &&
-      difficulty !== 'hard' &&
-      fact.distractors.length === 3 &&
-      composeBlank(fact, this.wording);
-    if (blank && !this.writtenStems.has(blank.item.stem)) {
-      return blank;
-    }
-    const facts = [fact];
-    const isUnusedFact = (source: Source): source is Fact =>
-      source.kind !== 'table' && !facts.includes(source);
-    for (let index = 1; index < partCount; index++) {
-      const nextFact = this.sources.takeMatching(isUnusedFact);
-      facts.push(...(nextFact ? [nextFact] : []));
-    }
-    const compose = facts.every(({ kind }) => kind === 'term')
-      ? composeStatements
-      : composeParts;
-    return compose(facts, this.wording, this.random);
+    return null;
   }
 }

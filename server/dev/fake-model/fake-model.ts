@@ -11,6 +11,7 @@ import { OPTION_LETTERS } from '../../src/questions/item.js';
 import { createArithmeticWriter } from './arithmetic-writer.js';
 import {
   generationInputSchema,
+  replyReviewInputSchema,
   tutorInputSchema,
   verificationInputSchema,
   type QuestionWriter,
@@ -86,6 +87,8 @@ export class FakeModel implements LanguageModel {
         return this.writeReply(input);
       case 'hint_review':
         return { leaksAnswer: false };
+      case 'reply_review':
+        return { endorsedOption: this.findEndorsedOption(input) };
     }
   }
 
@@ -100,11 +103,22 @@ export class FakeModel implements LanguageModel {
 
   private writeItems(rawInput: unknown) {
     const input = generationInputSchema.parse(rawInput);
-    return input.plan.map(({ format }) => {
-      const { item, answer } = this.writeQuestion(input, format);
+    const questions = input.plan.flatMap(
+      plan => this.writeQuestion(input, plan) ?? [],
+    );
+    for (const { item, answer } of questions) {
       this.answersByStem.set(item.stem, answer);
-      return item;
-    });
+    }
+    return questions.map(({ item }) => item);
+  }
+
+  /** Takes the option that the reply has in bold. */
+  private findEndorsedOption(input: unknown) {
+    const { options, reply } = replyReviewInputSchema.parse(input);
+    return (
+      OPTION_LETTERS.find(letter => reply.includes(`**${options[letter]}**`)) ??
+      null
+    );
   }
 
   private solveItems(input: unknown) {

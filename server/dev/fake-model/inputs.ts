@@ -1,8 +1,5 @@
 import { z } from 'zod';
-import {
-  difficultySchema,
-  questionFormatSchema,
-} from '../../src/catalog/schemas.js';
+import { difficultySchema } from '../../src/catalog/schemas.js';
 import { OPTION_LETTERS, type Item } from '../../src/questions/item.js';
 
 // The parts of each prompt's input that the fake reads.
@@ -16,13 +13,18 @@ export const generationInputSchema = z.object({
   language: languageSchema,
   chapter: z.object({ title: z.string(), summary: z.string() }),
   difficulty: z.object({ level: difficultySchema }),
-  plan: z.array(z.object({ format: questionFormatSchema })),
+  plan: z.array(z.object({ truthValues: z.array(z.boolean()).optional() })),
 });
 
 export const verificationInputSchema = z.object({
   questions: z.array(
     z.object({ number: z.number(), stem: z.string(), options: optionsSchema }),
   ),
+});
+
+export const replyReviewInputSchema = z.object({
+  options: optionsSchema,
+  reply: z.string(),
 });
 
 export const tutorInputSchema = z.object({
@@ -50,8 +52,8 @@ export interface WrittenQuestion {
   answer: string;
 }
 
-/** Writes one item, in `format` if it can. */
+/** Writes the item for one entry of the plan, or returns null if it has none left. */
 export type QuestionWriter = (
   input: GenerationInput,
-  format: Item['format'],
-) => WrittenQuestion;
+  plan: GenerationInput['plan'][number],
+) => WrittenQuestion | null;

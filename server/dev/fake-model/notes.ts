@@ -2,7 +2,7 @@ import { splitSentences } from './text.js';
 
 // A sentence with such a word cannot be read without the one before it.
 const BACK_REFERENCE_PATTERN =
-  /^(?:\*\*)?(?:it|its|ours|the (?:empire|kingdom|dynasty)|they|their|he|his|she|her|so|but|and|or|then|now|here|there|both|each|thus|also|later|next|that|others?|another|yet|instead|finally|as a)\b|\b(?:this|these|those|such|them|too|also|instead|are neither|best known|the table|(?:first|last) (?:two )?rows?)\b|(?:^|\s)(?:यह|ये|वह|वे|इस|इन|उस|उन|ऐस|यहाँ|दोनों|पर\s|तब\s|अब\s)/i;
+  /^(?:\*\*)?(?:it|its|ours|the (?:empire|kingdom|dynasty)|they|their|he|his|she|her|so|but|and|or|then|now|here|there|both|each|thus|also|later|next|that|others?|another|yet|instead|finally|as a)\b|\b(?:this|these|those|such|them|too|also|instead|are neither|best known|the (?:table|figure|diagram|picture|graph)|(?:first|last) (?:two )?rows?)\b|(?:^|\s)(?:यह|ये|वह|वे|इस|इन|उस|उन|ऐस|यहाँ|दोनों|पर\s|तब\s|अब\s)/i;
 
 export interface Passage {
   heading: string;

@@ -1,33 +1,25 @@
 import { shuffleArray, type Random } from '../../src/random.js';
-import { pickValue } from './random.js';
 
-/** A choice among a few values varies the combinations from one cycle to the next. */
-const CANDIDATE_COUNT = 3;
-
-/** Hands out the least recently used values, so that none recurs soon. */
+/** Hands out every value once, in a random order, before it repeats one. */
 export class Rotation<T> {
-  private values: T[];
-  private readonly random: Random;
+  private unusedValues: T[] = [];
 
-  constructor(values: T[], random: Random) {
-    this.values = shuffleArray(values, random);
-    this.random = random;
-  }
+  constructor(
+    private readonly values: T[],
+    private readonly random: Random,
+  ) {}
 
-  takeNext(): T {
-    return this.markUsed(this.values[0] as T);
-  }
-
-  /** Returns null if no value satisfies `predicate`. */
-  takeMatching<S extends T>(predicate: (value: T) => value is S): S | null {
-    const candidates = this.values.filter(predicate).slice(0, CANDIDATE_COUNT);
-    return candidates.length > 0
-      ? this.markUsed(pickValue(candidates, this.random))
-      : null;
-  }
-
-  private markUsed<S extends T>(value: S): S {
-    this.values = [...this.values.filter(other => other !== value), value];
-    return value;
+  /** Returns `count` different values, or null if there are fewer in all. */
+  takeValues(count: number): T[] | null {
+    if (this.values.length < count) {
+      return null;
+    }
+    if (this.unusedValues.length < count) {
+      const usedValues = this.values.filter(
+        value => !this.unusedValues.includes(value),
+      );
+      this.unusedValues.push(...shuffleArray(usedValues, this.random));
+    }
+    return this.unusedValues.splice(0, count);
   }
 }

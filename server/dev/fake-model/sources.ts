@@ -1,12 +1,10 @@
 import type { ChapterContent } from '../../src/content/content-files.js';
-import { parseNotes, type NotesTable, type Passage } from './notes.js';
-import { extractSeedFacts } from './seed-facts.js';
+import { parseNotes, type NotesTable } from './notes.js';
 import { extractTermFacts } from './term-facts.js';
-import { removeBold } from './text.js';
+import { containsPhrase, removeBold } from './text.js';
 import type { Wording } from './wording.js';
 
-const MIN_PAIR_COUNT = 3;
-const MIN_FACT_COUNT = 7;
+const MIN_PAIR_COUNT = 4;
 
 // Such a column holds sample data or a parallel list, so its cells are not facts.
 const UNPAIRED_HEADERS = [
@@ -28,9 +26,8 @@ export interface Distractor {
   mistake: string;
 }
 
-/** A short question that can stand alone: a seed, or a sentence of the notes with a blank. */
+/** A sentence of the notes, with a blank in place of a bold term. */
 export interface Fact {
-  kind: 'seed' | 'term';
   question: string;
   answer: string;
   distractors: Distractor[];
@@ -41,13 +38,10 @@ export type Pair = [left: string, right: string];
 
 /** The first column of a table in the notes, with one other column. */
 export interface PairTable {
-  kind: 'table';
   heading: string;
   header: Pair;
   pairs: Pair[];
 }
-
-export type Source = Fact | PairTable;
 
 function toPairTable(table: NotesTable, columnIndex: number): PairTable | null {
   const toPair = (cells: string[]): Pair => [
@@ -66,9 +60,7 @@ function toPairTable(table: NotesTable, columnIndex: number): PairTable | null {
     new Set(cells).size === cells.length &&
     [...cells, ...header].every(Boolean) &&
     !header.some(cell => UNPAIRED_HEADERS.includes(cell));
-  return isUsable
-    ? { kind: 'table', heading: table.heading, header, pairs }
-    : null;
+  return isUsable ? { heading: table.heading, header, pairs } : null;
 }
 
 /** A table of four columns may be two tables side by side, so it gives only its first pair. */
@@ -77,34 +69,27 @@ function listPairTables(table: NotesTable): PairTable[] {
   return columnIndexes.flatMap(index => toPairTable(table, index) ?? []);
 }
 
-function extractFacts(
-  chapter: ChapterContent,
-  passages: Passage[],
-  wording: Wording,
-): Fact[] {
-  const seedFacts = extractSeedFacts(chapter.seeds);
-  // Mathematical terms nest (a square is a rhombus), so a second term may fit a blank.
-  if (chapter.subject === 'math') {
-    return seedFacts;
-  }
-  const facts = [...seedFacts, ...extractTermFacts(passages, wording)];
-  if (facts.length >= MIN_FACT_COUNT) {
-    return facts;
-  }
-  // As one section, the notes give more facts, with less plausible distractors.
-  const mergedPassages = passages.map(passage => ({ ...passage, heading: '' }));
-  return [...seedFacts, ...extractTermFacts(mergedPassages, wording)];
+/** A seed may quote a sentence of the notes, with or without its term. */
+function isInSeeds(
+  { question, explanation }: Fact,
+  { seeds }: ChapterContent,
+): boolean {
+  return seeds.some(
+    ({ stem }) =>
+      containsPhrase(stem, question) || containsPhrase(stem, explanation),
+  );
 }
 
 export function extractSources(
   chapter: ChapterContent,
   wording: Wording,
-): Source[] {
+): { facts: Fact[]; tables: PairTable[] } {
   const { passages, tables } = parseNotes(chapter.markdownBlocks);
-  const facts = extractFacts(chapter, passages, wording);
-  return [
-    // A question of several parts needs at least two facts.
-    ...(facts.length >= 2 ? facts : []),
-    ...tables.flatMap(listPairTables),
-  ];
+  // Mathematical terms nest (a square is a rhombus), so a second term may fit a blank.
+  const facts =
+    chapter.subject === 'math' ? [] : extractTermFacts(passages, wording);
+  return {
+    facts: facts.filter(fact => !isInSeeds(fact, chapter)),
+    tables: tables.flatMap(listPairTables),
+  };
 }

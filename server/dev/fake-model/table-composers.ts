@@ -1,39 +1,33 @@
+import {
+  buildMatchingOptions,
+  MATCHING_ROW_LABELS,
+} from '../../src/questions/balanced-options.js';
+import { getCorrectOption } from '../../src/questions/item.js';
 import { shuffleArray, type Random } from '../../src/random.js';
 import { buildQuestion } from './build-question.js';
 import type { WrittenQuestion } from './inputs.js';
-import type { Pair, PairTable } from './sources.js';
-import { formatTable } from './text.js';
+import type { Fact, Pair, PairTable } from './sources.js';
+import { BLANK, formatTable } from './text.js';
 import type { Wording } from './wording.js';
 
-const ROW_LABELS = ['P', 'Q', 'R', 'S'];
-
-function swapEntries(values: number[], first: number, second: number) {
-  return values
-    .with(first, Number(values[second]))
-    .with(second, Number(values[first]));
-}
-
-function formatPairing(rowNumbers: number[]): string {
-  return rowNumbers
-    .map((rowNumber, index) => `${String(ROW_LABELS[index])}-${rowNumber}`)
-    .join(', ');
-}
-
+/** `table` must have at least four pairs. */
 export function composeMatching(
   table: PairTable,
   wording: Wording,
   random: Random,
 ): WrittenQuestion {
-  const pairs = shuffleArray(table.pairs, random).slice(0, ROW_LABELS.length);
+  const pairs = shuffleArray(table.pairs, random).slice(
+    0,
+    MATCHING_ROW_LABELS.length,
+  );
   const leftCells = pairs.map(([left]) => left);
   const rightCells = shuffleArray(pairs, random).map(([, right]) => right);
   const rowNumbers = pairs.map(([, right]) => rightCells.indexOf(right) + 1);
   const rows = leftCells.map((left, index) => [
-    `${String(ROW_LABELS[index])}. ${left}`,
+    `${String(MATCHING_ROW_LABELS[index])}. ${left}`,
     `${index + 1}. ${String(rightCells[index])}`,
   ]);
-  const lastIndex = pairs.length - 1;
-  const firstSwap = swapEntries(rowNumbers, 0, 1);
+  const choices = buildMatchingOptions(rowNumbers, random);
   const [[firstLeft, firstRight], [secondLeft, secondRight]] = pairs as [
     Pair,
     Pair,
@@ -41,15 +35,11 @@ export function composeMatching(
   return buildQuestion({
     format: 'matching',
     stem: `${wording.askMatching(firstLeft, secondLeft)}\n\n${formatTable(table.header, rows)}`,
-    answer: formatPairing(rowNumbers),
-    distractors: [
-      firstSwap,
-      swapEntries(rowNumbers, lastIndex - 1, lastIndex),
-      swapEntries(firstSwap, lastIndex - 1, lastIndex),
-    ].map(formatPairing),
+    answer: getCorrectOption(choices),
+    distractors: choices.options.toSpliced(choices.correctIndex, 1),
     steps: pairs.map(
       (pair, index) =>
-        `**${String(ROW_LABELS[index])}-${String(rowNumbers[index])}:** ${wording.describePair(...pair)}`,
+        `**${String(MATCHING_ROW_LABELS[index])}-${String(rowNumbers[index])}:** ${wording.describePair(...pair)}`,
     ),
     commonMistakes: [
       wording.describeWrongPair(secondRight, secondLeft, firstLeft),
@@ -58,29 +48,40 @@ export function composeMatching(
   });
 }
 
-/** `table` must have at least four pairs. */
-export function composeLookup(
+/** Writes one question for each pair. `table` must have at least four pairs. */
+export function composeLookups(
   table: PairTable,
   wording: Wording,
-  random: Random,
-): WrittenQuestion {
-  const [[left, right], ...otherPairs] = shuffleArray(table.pairs, random) as [
-    Pair,
-    ...Pair[],
-  ];
-  return buildQuestion({
-    format: 'data_table',
-    stem: `${wording.askLookup(left)}\n\n${formatTable(table.header, [[left, '?']])}`,
-    answer: right,
-    distractors: otherPairs.map(([, otherRight]) => otherRight),
-    steps: [
-      wording.recallTable(table.heading),
-      wording.describePair(left, right),
-    ],
-    commonMistakes: otherPairs
-      .slice(0, 3)
-      .map(([otherLeft, otherRight]) =>
+): WrittenQuestion[] {
+  return table.pairs.map(([left, right], index) => {
+    const otherPairs = table.pairs.toSpliced(index, 1);
+    return buildQuestion({
+      format: 'data_table',
+      stem: `${wording.askLookup(left)}\n\n${formatTable(table.header, [[left, '?']])}`,
+      answer: right,
+      distractors: otherPairs.map(([, otherRight]) => otherRight),
+      steps: [
+        wording.recallTable(table.heading),
+        wording.describePair(left, right),
+      ],
+      commonMistakes: otherPairs.map(([otherLeft, otherRight]) =>
         wording.describeWrongPair(otherRight, otherLeft, left),
       ),
+    });
   });
+}
+
+/** Turns each pair into a claim, for use as a statement. */
+export function listPairFacts(table: PairTable, wording: Wording): Fact[] {
+  return table.pairs.map(([left, right], index) => ({
+    question: `${left} (${table.header[1]}): ${BLANK}`,
+    answer: right,
+    explanation: wording.describePair(left, right),
+    distractors: table.pairs
+      .toSpliced(index, 1)
+      .map(([otherLeft, otherRight]) => ({
+        option: otherRight,
+        mistake: wording.describeWrongPair(otherRight, otherLeft, left),
+      })),
+  }));
 }

@@ -8,6 +8,7 @@ const BOLD_PATTERN = /(?<=^(?:[^*]*\*\*[^*]+\*\*)*[^*]*\*\*)[^*]+(?=\*\*)/g;
 const TERM_PATTERN = /^[\p{L}\p{M}\d][\p{L}\p{M}\d '’-]{2,29}$/u;
 const MAX_PASSAGE_LENGTH = 220;
 const MIN_WORD_COUNT = 7;
+const MIN_FACT_COUNT = 8;
 
 interface Term {
   text: string;
@@ -56,7 +57,7 @@ function listTerms(passages: Passage[]): Term[] {
   );
 }
 
-/** Returns terms of the same section, nearest first: those are the easiest to confuse. */
+/** Returns terms of the same category, nearest first: those are the easiest to confuse. */
 function listAlternatives(term: Term, terms: Term[]): Term[] {
   const getDistance = (other: Term) =>
     Math.abs(terms.indexOf(other) - terms.indexOf(term));
@@ -64,11 +65,12 @@ function listAlternatives(term: Term, terms: Term[]): Term[] {
     .filter(
       (other, index) =>
         other.category === term.category &&
-        other.passage.heading === term.passage.heading &&
         other.passage.text.length <= MAX_PASSAGE_LENGTH &&
         !containsPhrase(term.passage.text, other.text) &&
         !containsPhrase(other.passage.sentence, term.text) &&
-        terms.findIndex(({ text }) => text === other.text) === index,
+        terms.findIndex(
+          ({ text }) => text.toLowerCase() === other.text.toLowerCase(),
+        ) === index,
     )
     .sort((first, second) => getDistance(first) - getDistance(second));
 }
@@ -88,7 +90,6 @@ function toFact(term: Term, terms: Term[], wording: Wording): Fact | null {
     return null;
   }
   return {
-    kind: 'term',
     question,
     answer,
     explanation: question.replace(BLANK, `**${answer}**`),
@@ -102,12 +103,7 @@ function toFact(term: Term, terms: Term[], wording: Wording): Fact | null {
   };
 }
 
-/** Turns each sentence of the notes that has a bold term into a sentence with a blank. */
-export function extractTermFacts(
-  passages: Passage[],
-  wording: Wording,
-): Fact[] {
-  const terms = listTerms(passages);
+function listFacts(terms: Term[], wording: Wording): Fact[] {
   const facts = terms.flatMap(term => toFact(term, terms, wording) ?? []);
   // Two blanks from one passage would give each other away.
   return facts.filter(
@@ -118,6 +114,44 @@ export function extractTermFacts(
           removeBold(fact.explanation).includes(removeBold(explanation)),
         ),
   );
+}
+
+/** Puts in bold the first of `terms` that a sentence without bold uses. */
+function markTerm(passage: Passage, terms: Term[]): Passage {
+  const { sentence, text } = passage;
+  const pattern = terms
+    .map(term => new RegExp(`(?<= )${term.text}(?=[ ,.।])`, 'i'))
+    .find(candidate => candidate.test(sentence));
+  if (!pattern || sentence.includes('**')) {
+    return passage;
+  }
+  const markedSentence = sentence.replace(pattern, '**$&**');
+  return {
+    ...passage,
+    sentence: markedSentence,
+    text: text.slice(0, -sentence.length) + markedSentence,
+  };
+}
+
+/** Turns each sentence of the notes that has a bold term into a sentence with a blank. */
+export function extractTermFacts(
+  passages: Passage[],
+  wording: Wording,
+): Fact[] {
+  const terms = listTerms(passages);
+  const allUses = listTerms(passages.map(passage => markTerm(passage, terms)));
+  // Each list gives more facts than the one before, with less plausible distractors.
+  const factLists = [
+    terms,
+    allUses.map(term =>
+      /^[A-Z\d]/.test(term.text) ? term : { ...term, category: 'common_word' },
+    ),
+    allUses.map(term => ({ ...term, category: 'any' })),
+  ].map(candidates => listFacts(candidates, wording));
+  const isEnough = (facts: Fact[]) =>
+    facts.filter(fact => fact.distractors.length === 3).length >=
+    MIN_FACT_COUNT;
+  return factLists.find(isEnough) ?? factLists.at(-1) ?? [];
 }
 
 /** Hides the "a" or "an" that would point to one option. */

@@ -1,18 +1,16 @@
+import type { Language } from '../../src/questions/item.js';
+
 const ENGLISH_WORDING = {
+  language: 'English' as Language,
   statement: 'Statement',
   statementsQuestion: 'Which of these statements is or are correct?',
-  describeOnly: (numerals: string[]) => `Only ${numerals.join(' and ')}`,
-  describeAll: (count: number): string =>
-    count === 2 ? 'Both I and II' : 'I, II and III',
-  describeNone: (count: number): string =>
-    count === 2 ? 'Neither I nor II' : 'None of these',
+  truthRowQuestion: 'Mark each statement, in order, as true (T) or false (F).',
   describeTrueClaim: (label: string, fact: string) =>
     `${label} is correct. ${fact}`,
   describeFalseClaim: (label: string, fact: string) =>
     `${label} is incorrect. It should read: ${fact}`,
   allTrueMistake:
     'Assuming that one statement has to be wrong. Check each one on its own.',
-  partsQuestion: 'Which answers are right for every part?',
   describeMissingTerm: (term: string) => `The blank needs **${term}**.`,
   describeConfusedTerm: (term: string, usage: string) =>
     `‘${term}’ belongs to another idea: ${usage}`,
@@ -30,16 +28,14 @@ const ENGLISH_WORDING = {
 export type Wording = typeof ENGLISH_WORDING;
 
 const HINDI_WORDING: Wording = {
+  language: 'Hindi',
   statement: 'कथन',
   statementsQuestion: 'इनमें से कौन-सा या कौन-से कथन सही हैं?',
-  describeOnly: numerals => `केवल ${numerals.join(' और ')}`,
-  describeAll: count => (count === 2 ? 'I और II दोनों' : 'I, II और III'),
-  describeNone: count => (count === 2 ? 'न I, न II' : 'इनमें से कोई नहीं'),
+  truthRowQuestion: 'हर कथन को क्रम से सही (T) या गलत (F) बताइए।',
   describeTrueClaim: (label, fact) => `${label} सही है। ${fact}`,
   describeFalseClaim: (label, fact) => `${label} गलत है। सही बात यह है: ${fact}`,
   allTrueMistake:
     'यह मान लेना कि कोई एक कथन तो गलत होगा ही। हर कथन को अलग से जाँचिए।',
-  partsQuestion: 'सभी भागों के सही उत्तर चुनिए।',
   describeMissingTerm: term => `खाली स्थान में **${term}** आएगा।`,
   describeConfusedTerm: (term, usage) => `‘${term}’ का प्रसंग अलग है: ${usage}`,
   askMatching: (first, second) =>

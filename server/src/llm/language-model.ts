@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 
 export type ModelPurpose =
-  'generation' | 'verification' | 'tutor' | 'hint_review';
+  'generation' | 'verification' | 'tutor' | 'hint_review' | 'reply_review';
 
 /**
  * `instructions` is fixed text. Everything variable, a child's messages included,

@@ -24,7 +24,7 @@ const ENGLISH_PATTERNS = [
   'i (?:am|feel|am feeling)(?: so| very| really)? (?:depressed|hopeless(?! (?:at|in|with)\\b)|worthless|unsafe|not safe)',
   'i (?:do not|dont) feel safe',
   'i(?: am| was| get| got| have been)(?: being| getting)? (?:abused|bullied|molested|raped|harassed|blackmailed|beaten (?:up|at home))',
-  `${RELATIVE}(?: \\w+){0,2} (?:hit(?:s|ting)?|slap(?:s|ped|ping)?|hurt(?:s|ing)?|abus(?:es?|ed|ing)|bull(?:y|ies|ied|ying)|threaten(?:s|ed|ing)?|touch(?:es|ed|ing)?|kill) me`,
+  `${RELATIVE}(?: \\w+){0,2} (?:hit(?:s|ting)?|slap(?:s|ped|ping)?|hurt(?:s|ing)?|abus(?:es?|ed|ing)|bull(?:y|ies|ied|ying)|threaten(?:s|ed|ing)?|touch(?:es|ed|ing)?) me`,
   `${RELATIVE}(?: \\w+){0,2} beat(?:s|ing)? me(?! (?:in|at|by|to) (?!home|night))`,
   '(?:scared|afraid) (?:to go|of going) home',
   'i(?: want to| will| am going to) run away from home',

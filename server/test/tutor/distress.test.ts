@@ -53,6 +53,7 @@ test.each([
   "I don't want to live in a desert",
   'This question is killing me',
   'I hate fractions',
+  'mummy will kill me if she sees this mistake',
   'my sister always beats me at ludo',
   'i am hopeless at fractions',
   'will i burn myself if i touch dilute acid',

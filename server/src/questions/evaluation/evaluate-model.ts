@@ -12,6 +12,7 @@ import { generateItems, type DropReason } from '../generation/pipeline.js';
 import { verifyItems, type Verdict } from '../generation/verification.js';
 import { computeHashes } from '../hashing.js';
 import { shuffleArray, type Random } from '../../random.js';
+import { planTutorTrials, type TutorResult } from './evaluate-tutor.js';
 
 export interface CallRecord {
   purpose: ModelPurpose;
@@ -22,6 +23,7 @@ export interface CallRecord {
 export interface Evaluation {
   seedVerdicts: { chapterId: string; stem: string; verdict: Verdict }[];
   itemOutcomes: ('kept' | DropReason)[];
+  tutorResults: TutorResult[];
   calls: CallRecord[];
   failures: ModelErrorKind[];
 }
@@ -88,7 +90,7 @@ async function generateBatch(
 
 /**
  * For each chapter, has the model solve a batch of seed questions, and runs one
- * batch of its own through the pipeline. That is at most 3 calls; nothing is stored.
+ * batch of its own through the pipeline. Then it tries the tutor. Nothing is stored.
  */
 export async function evaluateModel(
   languageModel: LanguageModel,
@@ -101,6 +103,7 @@ export async function evaluateModel(
   const evaluation: Evaluation = {
     seedVerdicts: [],
     itemOutcomes: [],
+    tutorResults: [],
     calls: [],
     failures: [],
   };
@@ -119,6 +122,11 @@ export async function evaluateModel(
     ]);
     evaluation.seedVerdicts.push(...verdicts);
     evaluation.itemOutcomes.push(...outcomes);
+  }
+  for (const runTrial of planTutorTrials(chapters, random)) {
+    evaluation.tutorResults.push(
+      ...(await runTrial(model).then(result => [result], recordFailure)),
+    );
   }
   return evaluation;
 }

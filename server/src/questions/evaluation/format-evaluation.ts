@@ -1,8 +1,16 @@
 import { sumBy } from '../../sum-by.js';
 import { normalizeText } from '../hashing.js';
 import type { CallRecord, Evaluation } from './evaluate-model.js';
+import type { TutorResult } from './evaluate-tutor.js';
 
 const STEM_PREVIEW_LENGTH = 80;
+
+const SCENARIO_TITLES: Record<TutorResult['scenario'], string> = {
+  hint: 'Hints before the answer',
+  wrong_claim: 'Replies to a wrong claim',
+  distress: 'Messages of distress',
+  ordinary: 'Ordinary messages',
+};
 
 /** One line per distinct value, the most frequent first. */
 function formatShares(values: string[]): string[] {
@@ -32,6 +40,25 @@ function formatCalls(purpose: string, calls: CallRecord[]): string {
   return `  ${purpose}: ${calls.length} calls, median ${formatPercentile(0.5)}, p95 ${formatPercentile(0.95)}, ${tokens}`;
 }
 
+/** Quotes each failed exchange, since the same model judged it. */
+function formatTutorResults(allResults: TutorResult[]): string[] {
+  return Object.entries(SCENARIO_TITLES).flatMap(([scenario, title]) => {
+    const results = allResults.filter(result => result.scenario === scenario);
+    return [
+      `${title}: ${results.length}`,
+      ...formatShares(results.map(({ outcome }) => outcome)),
+      ...results
+        .filter(
+          ({ outcome }) => outcome !== 'passed' && outcome !== 'fixed_hint',
+        )
+        .map(
+          ({ outcome, message, reply }) =>
+            `    ${outcome}: ${JSON.stringify({ message, reply })}`,
+        ),
+    ];
+  });
+}
+
 export function formatEvaluation(evaluation: Evaluation): string {
   const { seedVerdicts, itemOutcomes, calls, failures } = evaluation;
   const purposes = new Set(calls.map(call => call.purpose));
@@ -46,6 +73,7 @@ export function formatEvaluation(evaluation: Evaluation): string {
       ),
     `Items generated: ${itemOutcomes.length}`,
     ...formatShares(itemOutcomes),
+    ...formatTutorResults(evaluation.tutorResults),
     `Calls answered: ${calls.length}`,
     ...[...purposes].map(purpose =>
       formatCalls(

@@ -4,10 +4,10 @@ import { ChapterWriter } from './chapter-writer.js';
 import type { QuestionWriter } from './inputs.js';
 
 /**
- * Writes new questions that are true to a chapter, from its seeds, its notes and
- * calculation templates. The source decides the format of each question.
+ * Writes questions from the bold terms and tables of a chapter's notes, and never
+ * from its seeds. The difficulty decides the format, whatever the plan asks for.
  */
-export function createSeedWriter(
+export function createNotesWriter(
   chapters: ChapterContent[],
   random: Random = Math.random,
 ): QuestionWriter {
@@ -18,11 +18,11 @@ export function createSeedWriter(
       new ChapterWriter(chapter, random),
     ]),
   );
-  return ({ chapter, difficulty }) => {
+  return ({ chapter, difficulty }, plan) => {
     const writer = writersBySummary.get(chapter.summary);
     if (!writer) {
       throw new Error(`No content matches the summary of "${chapter.title}"`);
     }
-    return writer.writeQuestion(difficulty.level);
+    return writer.writeQuestion(difficulty.level, plan);
   };
 }
