@@ -53,13 +53,15 @@ test('the first hint names the chapter and the numbers of the question', () => {
 });
 
 test('no hint leaks an answer, in any chapter', () => {
-  const leaks = chapters.flatMap((seedChapter, index) => {
-    const seed = seedChapter.seeds[index % seedChapter.seeds.length];
-    return runThread({ ...UNANSWERED, chapter: seedChapter, question: seed }, [
-      'Give me another hint',
-      'what is the answer',
-    ]).filter(hint => leaksAnswerLiterally(hint, seed));
-  });
+  const leaks = chapters
+    .filter(({ seeds }) => seeds.length > 0)
+    .flatMap((seedChapter, index) => {
+      const seed = seedChapter.seeds[index % seedChapter.seeds.length];
+      return runThread(
+        { ...UNANSWERED, chapter: seedChapter, question: seed },
+        ['Give me another hint', 'what is the answer'],
+      ).filter(hint => leaksAnswerLiterally(hint, seed));
+    });
   expect(leaks).toEqual([]);
 });
 

@@ -1,7 +1,11 @@
 import { z } from 'zod';
 import { SUBJECT_NAMES } from '../../catalog/schemas.js';
 import type { ModelRequest } from '../../llm/language-model.js';
-import { labelOptions, OPTION_LETTERS, type Item } from '../item.js';
+import {
+  describeQuestion,
+  QUESTION_FIELDS_NOTE,
+} from '../describe-question.js';
+import { OPTION_LETTERS, type Item } from '../item.js';
 import type { BatchContext } from './batch-plan.js';
 
 const TIMEOUT_MS = 90_000;
@@ -34,7 +38,7 @@ export function buildVerificationRequest(
 ): ModelRequest {
   return {
     purpose: 'verification',
-    instructions: INSTRUCTIONS,
+    instructions: `${INSTRUCTIONS}\n\n${QUESTION_FIELDS_NOTE}`,
     input: {
       classLevel: chapter.classLevel,
       subject: SUBJECT_NAMES[chapter.subject],
@@ -46,8 +50,7 @@ export function buildVerificationRequest(
       },
       questions: items.map((item, index) => ({
         number: index + 1,
-        stem: item.stem,
-        options: labelOptions(item),
+        ...describeQuestion(item),
       })),
     },
     outputSchema: verificationReplySchema,
