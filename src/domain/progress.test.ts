@@ -1,6 +1,11 @@
-import { buildDailyActivity } from '../../test/builders';
+import {
+  buildChapterProgress,
+  buildDailyActivity,
+  FRACTIONS,
+} from '../../test/builders';
 import {
   describeDailyActivity,
+  describeReadyGoal,
   getAccuracyTone,
   getCurrentStreak,
   getStreakDayFraction,
@@ -65,4 +70,17 @@ test('won badges are listed newest first', () => {
     '2027-01-09T00:00:00Z',
   ].map(earnedAt => ({ earnedAt }));
   expect(listWonBadges([older, locked, newer])).toEqual([newer, older]);
+});
+
+test('after 15 wrong and then 20 right, the goal names the all-time accuracy', () => {
+  const chapterProgress = buildChapterProgress(FRACTIONS, {
+    attempted: 35,
+    correct: 20,
+    recentAttempted: 20,
+    recentCorrect: 20,
+    correctAnswersToReady: 25,
+  });
+  expect(describeReadyGoal(chapterProgress)).toBe(
+    'Lift your all-time 57% to 75% to be Ready',
+  );
 });

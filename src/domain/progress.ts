@@ -104,12 +104,17 @@ export function countChaptersByStatus(
   ).length;
 }
 
-/** What an in-progress chapter still needs. A long way from Ready, the count of answers would only discourage. */
+/**
+ * What an in-progress chapter still needs. More than `minAttemptCount` right answers can be missing only
+ * from the all-time accuracy, and so large a count would discourage.
+ */
 export function describeReadyGoal({
+  correct,
+  attempted,
   correctAnswersToReady,
 }: ChapterProgress): string {
   const { minAttemptCount, minAccuracy } = rules.chapterReady;
   return correctAnswersToReady > minAttemptCount
-    ? `Reach ${formatPercent(minAccuracy, 1)} to be Ready`
+    ? `Lift your all-time ${formatPercent(correct, attempted)} to ${formatPercent(minAccuracy, 1)} to be Ready`
     : `${formatCount(correctAnswersToReady, 'more right answer')} to be Ready`;
 }

@@ -9,6 +9,8 @@ export type RevisionSchedule = {
   dueCount: number;
   /** The seven days after today. */
   upcomingDays: { date: LocalDate; count: number }[];
+  /** The first day after today on which anything is due, however far away. */
+  nextDay: { date: LocalDate; count: number } | null;
 };
 
 /** What happened on this device, which the cached `Revision` may not reflect yet. */
@@ -43,17 +45,23 @@ export function buildRevisionSchedule(
     item => !isAnsweredOrReported(item, localChanges),
   );
   const excludedCount = cachedDueItems.length - dueItems.length;
+  const countDueOn = (date: LocalDate) => ({
+    date,
+    count: sumCounts(
+      revision.dueCounts.filter(({ dueDate }) => dueDate === date),
+    ),
+  });
+  const [nextDate] = revision.dueCounts
+    .map(({ dueDate }) => dueDate)
+    .filter(dueDate => dueDate > today)
+    .sort();
   return {
     dueItems,
     dueCount:
       sumCounts(revision.dueCounts.filter(({ dueDate }) => dueDate <= today)) -
       excludedCount,
-    upcomingDays: listDates(addDays(today, 1), 7).map(date => ({
-      date,
-      count: sumCounts(
-        revision.dueCounts.filter(({ dueDate }) => dueDate === date),
-      ),
-    })),
+    upcomingDays: listDates(addDays(today, 1), 7).map(countDueOn),
+    nextDay: nextDate === undefined ? null : countDueOn(nextDate),
   };
 }
 

@@ -14,12 +14,11 @@ export function createFormikValidator(schema: v.GenericSchema) {
 /** For the footer of a refused form, whose invalid field may be scrolled out of view. */
 export function describeRefusal({
   submitCount,
-  isValid,
+  errors,
 }: {
   submitCount: number;
-  isValid: boolean;
+  errors: object;
 }): string | undefined {
-  return submitCount > 0 && !isValid
-    ? 'Please check the details above.'
-    : undefined;
+  const [firstError] = Object.values(errors);
+  return submitCount > 0 && firstError ? `To fix: ${firstError}` : undefined;
 }

@@ -9,6 +9,7 @@ import {
   type LocalDate,
 } from '../../utils/dates';
 import { AppText, Caption } from './AppText';
+import { Icon, type IconName } from './Icon';
 import { Column, Row } from './layout';
 import { Pager } from './Pager';
 import { Touchable } from './Touchable';
@@ -23,7 +24,11 @@ type MonthGridProps = {
   minDate: LocalDate;
   maxDate: LocalDate;
   outlinedDate: LocalDate;
-  getDayAppearance: (date: LocalDate) => { tone: Tone; label: string };
+  getDayAppearance: (date: LocalDate) => {
+    tone: Tone;
+    label: string;
+    icon?: IconName;
+  };
   onDayPress: (date: LocalDate) => void;
 };
 
@@ -39,7 +44,7 @@ export function MonthGrid({
 }: MonthGridProps) {
   function renderDay(date: LocalDate) {
     const isDisabled = date < minDate || date > maxDate;
-    const { tone, label } = getDayAppearance(date);
+    const { tone, label, icon } = getDayAppearance(date);
     const { text, tint } = isDisabled ? DISABLED_TONE : tone;
     return (
       <Day
@@ -53,6 +58,11 @@ export function MonthGrid({
         <AppText isBold color={text} maxFontSizeMultiplier={1.3}>
           {formatDate(date, 'day')}
         </AppText>
+        {icon && (
+          <DayMark>
+            <Icon name={icon} size={12} color="streak" />
+          </DayMark>
+        )}
       </Day>
     );
   }
@@ -93,4 +103,13 @@ const Day = styled(Touchable)<{ $tint: ColorName; $border: ColorName }>`
   border: 3px solid ${({ theme, $border }) => theme.colors[$border]};
   border-radius: 12px;
   background-color: ${({ theme, $tint }) => theme.colors[$tint]};
+`;
+
+const DayMark = styled.View`
+  position: absolute;
+  top: -6px;
+  right: -6px;
+  padding: 2px;
+  border-radius: 8px;
+  background-color: ${({ theme }) => theme.colors.surface};
 `;

@@ -59,7 +59,11 @@ function StreakHero() {
 
 function ShadeLegend() {
   return (
-    <Row aria-hidden $gap={2} $justify="flex-end">
+    <Row aria-hidden $gap={2} $wrap>
+      <Icon name="fire" size={16} color="streak" />
+      <Column $grow>
+        <Caption numberOfLines={1}>Streak day</Caption>
+      </Column>
       <Caption>0 min </Caption>
       {activityTones.map(({ tint }) => (
         <Icon key={tint} name="square-rounded" size={20} color={tint} />
@@ -103,7 +107,8 @@ export function ActivityScreen() {
     const activity = findDailyActivity(days ?? [], date);
     return {
       tone: getActivityTone(activity),
-      label: `${formatDate(date, 'long')}: ${describeDailyActivity(activity)}`,
+      label: `${formatDate(date, 'long')}: ${describeDailyActivity(activity)}${activity.countsForStreak ? '. Counts for the streak' : ''}`,
+      icon: activity.countsForStreak ? ('fire' as const) : undefined,
     };
   }
 

@@ -79,17 +79,25 @@ export function PastResultsScreen() {
       )}
     </Column>
   );
-  const emptyState = (
-    <EmptyState
-      icon="clipboard-text-outline"
-      title="No results yet"
-      message="Whatever you finish appears here, with every question to review."
-      action={{
-        label: 'Build a test',
-        onPress: () => navigation.navigate('TestBuilder'),
-      }}
-    />
-  );
+  const emptyState =
+    kind !== null ? (
+      <EmptyState
+        icon={KIND_ICONS[kind]}
+        title={`No ${kind} results yet`}
+        message="Your other results are under All."
+        action={{ label: 'Show all results', onPress: () => setKind(null) }}
+      />
+    ) : (
+      <EmptyState
+        icon="clipboard-text-outline"
+        title="No results yet"
+        message="Whatever you finish appears here, with every question to review."
+        action={{
+          label: 'Build a test',
+          onPress: () => navigation.navigate('TestBuilder'),
+        }}
+      />
+    );
 
   return (
     <Screen>

@@ -25,17 +25,6 @@ export function GeneratingView({
   const style = findOlympiad(session.styleOlympiadId)?.shortName;
   return (
     <>
-      <Card>
-        <Skeleton width={96} height={24} />
-        <Skeleton />
-        <Skeleton width="55%" />
-      </Card>
-      {(['55%', '40%', '65%', '45%'] as const).map(width => (
-        <OptionSkeleton key={width} $gap={12}>
-          <Skeleton width={32} height={32} />
-          <Skeleton width={width} />
-        </OptionSkeleton>
-      ))}
       <Column $gap={4} $align="center" role="status" aria-live="polite">
         <Row $gap={4}>
           <Icon name="creation" color="primaryFill" />
@@ -50,6 +39,17 @@ export function GeneratingView({
         </Caption>
       </Column>
       <SlowCallRetry onRetry={onRetry} />
+      <Card>
+        <Skeleton width={96} height={24} />
+        <Skeleton />
+        <Skeleton width="55%" />
+      </Card>
+      {(['55%', '40%', '65%', '45%'] as const).map(width => (
+        <OptionSkeleton key={width} $gap={12}>
+          <Skeleton width={32} height={32} />
+          <Skeleton width={width} />
+        </OptionSkeleton>
+      ))}
     </>
   );
 }

@@ -70,27 +70,32 @@ export function CountdownTiles({ examDate }: { examDate: LocalDate }) {
     { value: minutes, label: minutes === 1 ? 'minute' : 'minutes' },
   ];
   return (
-    <Row
-      accessible
-      role="timer"
-      aria-label={units
-        .map(({ value, label }) => `${value} ${label}`)
-        .join(', ')}
-      $gap={8}
-    >
-      {units.map(({ value, label }, index) => (
-        <Tile key={index} $grow $align="center">
-          <AppText
-            variant="display"
-            color="textInverse"
-            maxFontSizeMultiplier={1.1}
-          >
-            {value}
-          </AppText>
-          <Caption color="textInverseSecondary">{label}</Caption>
-        </Tile>
-      ))}
-    </Row>
+    <Column $gap={8}>
+      <Row
+        accessible
+        role="timer"
+        aria-label={units
+          .map(({ value, label }) => `${value} ${label}`)
+          .join(', ')}
+        $gap={8}
+      >
+        {units.map(({ value, label }, index) => (
+          <Tile key={index} $grow $align="center">
+            <AppText
+              variant="display"
+              color="textInverse"
+              maxFontSizeMultiplier={1.1}
+            >
+              {value}
+            </AppText>
+            <Caption color="textInverseSecondary">{label}</Caption>
+          </Tile>
+        ))}
+      </Row>
+      <Caption isCentered color="textInverseSecondary">
+        Until the end of exam day
+      </Caption>
+    </Column>
   );
 }
 

@@ -31,7 +31,10 @@ export function ReportsScreen({ route }: ScreenProps<'Reports'>) {
   const child = useActiveChild();
   const children = useAppSelector(selectChildren) ?? [];
   const currentWeek = getWeekStart(useAppSelector(selectToday));
-  const week = route.params?.week ?? currentWeek;
+  const firstWeek = getWeekStart(toLocalDate(child.createdAt));
+  // The route keeps its week across a switch to a child who was added later.
+  const chosenWeek = route.params?.week;
+  const week = chosenWeek && chosenWeek >= firstWeek ? chosenWeek : currentWeek;
   const query = useGetWeeklyReportQuery({ childId: child.id, week });
   const report = query.currentData;
 
@@ -90,7 +93,7 @@ export function ReportsScreen({ route }: ScreenProps<'Reports'>) {
       <Pager
         title={`${formatDate(week, 'short')} – ${formatDate(addDays(week, 6), 'short')}`}
         unit="week"
-        canGoBack={week > toLocalDate(child.createdAt)}
+        canGoBack={week > firstWeek}
         canGoForward={week < currentWeek}
         onStep={step => openWeek(addDays(week, 7 * step))}
       />

@@ -59,12 +59,22 @@ function TimeCard({ report }: ReportProps) {
 }
 
 function WeakChaptersCard({ report }: ReportProps) {
+  const isEveryChapterWeak = report.weakChapters.every(
+    ({ correct, attempted }) =>
+      correct / attempted < rules.chapterReady.minAccuracy,
+  );
   const navigation = useNavigation();
   return (
     <Card gap={4}>
       <AppText role="heading" variant="label">
-        Chapters that need work
+        {isEveryChapterWeak ? 'Chapters that need work' : 'Accuracy by chapter'}
       </AppText>
+      {report.weakChapters.length > 0 && (
+        <Caption>
+          The week's lowest, among chapters with{' '}
+          {rules.weakChapter.minAttemptCount} or more answers
+        </Caption>
+      )}
       {report.weakChapters.map(({ chapterId, correct, attempted }) => (
         <ChapterButton
           $gap={4}
@@ -75,7 +85,7 @@ function WeakChaptersCard({ report }: ReportProps) {
           <Column aria-hidden $grow>
             <AccuracyBar
               title={getChapterTopic(chapterId)}
-              value={formatPercent(correct, attempted)}
+              value={`${correct} of ${attempted}`}
               correct={correct}
               attempted={attempted}
             />

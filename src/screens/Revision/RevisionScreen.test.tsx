@@ -38,3 +38,12 @@ test('a double tap on Start creates one revision', async () => {
     { body: { questionIds: ['question-1', 'question-2'] } },
   ]);
 });
+
+test('when everything is over 7 days away, the next date is named', async () => {
+  services.server.handlers['GET /revision'] = () =>
+    buildRevision(['2027-01-25']);
+  await applyChange(() => services.network.setOnline(true));
+  expect(
+    screen.getByText(/1 question comes back on .*25 Jan/),
+  ).toBeOnTheScreen();
+});

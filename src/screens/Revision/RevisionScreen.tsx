@@ -14,13 +14,12 @@ import { formatCount } from '../../utils/text';
 import { DueRevision } from './DueRevision';
 import { UpcomingCard } from './UpcomingCard';
 
-function describeUpcoming({ upcomingDays }: RevisionSchedule): string {
-  const nextDay = upcomingDays.find(({ count }) => count > 0);
+function describeUpcoming({ upcomingDays, nextDay }: RevisionSchedule): string {
   if (!nextDay) {
     return 'Questions you get wrong come back here.';
   }
   const dueLabel =
-    nextDay === upcomingDays[0]
+    nextDay.date === upcomingDays[0]?.date
       ? 'tomorrow'
       : `on ${formatDate(nextDay.date, 'long')}`;
   return `${formatCount(nextDay.count, 'question comes', 'questions come')} back ${dueLabel}.`;

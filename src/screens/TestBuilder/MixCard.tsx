@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import styled from 'styled-components/native';
 
 import { difficultyDetails } from '../../catalog/labels';
@@ -5,7 +6,7 @@ import { DIFFICULTIES } from '../../catalog/rules';
 import { AppText, Card, Column, Icon, IconButton, Row } from '../../components';
 import type { Difficulty, Mix } from '../../api';
 import { radii, type ColorName } from '../../theme';
-import { stepMix } from './stepMix';
+import { applyStepRun, type StepRun } from './stepMix';
 
 type MixCardProps = {
   mix: Mix;
@@ -14,8 +15,15 @@ type MixCardProps = {
 };
 
 export function MixCard({ mix, onChange }: MixCardProps) {
+  const [lastRun, setLastRun] = useState<StepRun>();
+
   function renderStepButton(difficulty: Difficulty, direction: -1 | 1) {
-    const nextMix = stepMix(mix, difficulty, direction);
+    const run =
+      lastRun?.difficulty === difficulty
+        ? lastRun
+        : { startMix: mix, difficulty, stepCount: 0 };
+    const nextRun = { ...run, stepCount: run.stepCount + direction };
+    const nextMix = applyStepRun(nextRun);
     return (
       <IconButton
         icon={direction === 1 ? 'plus' : 'minus'}
@@ -24,7 +32,10 @@ export function MixCard({ mix, onChange }: MixCardProps) {
         fill="primarySurface"
         isRepeatable
         isDisabled={nextMix === null}
-        onPress={() => nextMix && onChange(nextMix)}
+        onPress={() => {
+          setLastRun(nextRun);
+          onChange(nextMix ?? mix);
+        }}
       />
     );
   }

@@ -3,8 +3,13 @@ import {
   doubleTapControl,
   launchSignedInApp,
   pressControls,
+  setAppState,
 } from '../../../test/appDriver';
-import { buildTestChoices, NUMBER_PLAY } from '../../../test/builders';
+import {
+  buildChild,
+  buildTestChoices,
+  NUMBER_PLAY,
+} from '../../../test/builders';
 import { createFakeServices } from '../../../test/fakeServices';
 
 let server;
@@ -45,4 +50,30 @@ test("the child's last choices are offered again", async () => {
   await pressControls('Timed', 'Start test', 'Close', 'Build a test');
   expect(screen.getByLabelText('Remove Number Play')).toBeOnTheScreen();
   expect(screen.getByText('No timer · answers as you go')).toBeOnTheScreen();
+});
+
+test('a step back undoes the step before it', async () => {
+  await pressControls(
+    'More easy questions',
+    'Fewer easy questions',
+    'Start test',
+  );
+  expect(server.listRequests('POST /sessions')).toMatchObject([
+    { body: { mix: { easy: 40, medium: 40, hard: 20 } } },
+  ]);
+});
+
+test('the footer gives the reason for a refusal', async () => {
+  await pressControls('Remove Number Play', 'Start test');
+  expect(
+    screen.getByText('To fix: Choose at least one chapter.'),
+  ).toBeOnTheScreen();
+});
+
+test("after a change to Class 6, the last test's Class 7 chapter is not offered", async () => {
+  await pressControls('Timed', 'Start test', 'Close');
+  server.handlers['GET /children'] = () => [buildChild({ classLevel: 6 })];
+  await setAppState('active');
+  await pressControls('Build a test');
+  expect(screen.getByText('Choose chapters')).toBeOnTheScreen();
 });

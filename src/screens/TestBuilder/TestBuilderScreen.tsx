@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useFormik } from 'formik';
 
+import type { ClassLevel } from '../../api';
 import { rules } from '../../catalog/rules';
 import {
   Banner,
@@ -24,6 +25,7 @@ import { getTimeLimitSec } from '../../store/sessions/localSession';
 import { startTest } from '../../store/sessions/startThunks';
 import { toMinutes } from '../../utils/durations';
 import { OFFLINE_MESSAGE } from '../../api/errors';
+import { findChapter, listOfferedClasses } from '../../catalog/chapters';
 import { createFormikValidator, describeRefusal } from '../../utils/forms';
 import { ChaptersCard } from './ChaptersCard';
 import { MixCard } from './MixCard';
@@ -43,6 +45,18 @@ const COUNT_CHOICES = testQuestionCounts.map(value => ({
   label: `${value} questions`,
 }));
 
+/** The last test's chapters can be of a class that the child has since left. */
+function keepOfferedChapters(
+  choices: TestChoices,
+  classLevel: ClassLevel,
+): TestChoices {
+  const offeredClasses = listOfferedClasses(classLevel);
+  const chapterIds = choices.chapterIds.filter(chapterId =>
+    offeredClasses.some(level => level === findChapter(chapterId)?.classLevel),
+  );
+  return { ...choices, chapterIds };
+}
+
 export function TestBuilderScreen() {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
@@ -53,7 +67,10 @@ export function TestBuilderScreen() {
   );
 
   const form = useFormik({
-    initialValues: lastChoices ?? DEFAULT_CHOICES,
+    initialValues: keepOfferedChapters(
+      lastChoices ?? DEFAULT_CHOICES,
+      child.classLevel,
+    ),
     validate: createFormikValidator(testSchema),
     onSubmit(choices) {
       const sessionId = dispatch(startTest(child.id, choices));

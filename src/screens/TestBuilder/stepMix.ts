@@ -26,3 +26,23 @@ export function stepMix(
     [counterpart]: mix[counterpart] - change,
   };
 }
+
+/** A run of steps on one difficulty, counted from the mix before the first. */
+export type StepRun = {
+  startMix: Mix;
+  difficulty: Difficulty;
+  stepCount: number;
+};
+
+/** Replays the run's net steps from its start, so that a step back undoes the step before it. */
+export function applyStepRun({
+  startMix,
+  difficulty,
+  stepCount,
+}: StepRun): Mix | null {
+  let mix: Mix | null = startMix;
+  for (let index = 0; mix && index < Math.abs(stepCount); index += 1) {
+    mix = stepMix(mix, difficulty, stepCount > 0 ? 1 : -1);
+  }
+  return mix;
+}

@@ -18,6 +18,7 @@ const { maxMessageLength } = rules.tutor;
 
 type ComposerProps = {
   draft: string;
+  placeholder: string;
   suggestions: string[];
   canSend: boolean;
   onDraftChange: (draft: string) => void;
@@ -26,6 +27,7 @@ type ComposerProps = {
 
 export function Composer({
   draft,
+  placeholder,
   suggestions,
   canSend,
   onDraftChange,
@@ -36,7 +38,7 @@ export function Composer({
   const isSendable = canSend && message !== '' && excessLength <= 0;
   return (
     <>
-      {canSend && draft === '' && (
+      {canSend && draft === '' && suggestions.length > 0 && (
         <AccessoryArea>
           <EdgeToEdgeRow>
             {suggestions.map(suggestion => (
@@ -67,7 +69,7 @@ export function Composer({
               isRound
               multiline
               aria-label="Ask about this question"
-              placeholder="Ask about this question"
+              placeholder={placeholder}
               returnKeyType="send"
               submitBehavior="submit"
               hasError={excessLength > 0}

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
 import {
   Banner,
   Button,
   Caption,
-  Column,
   EmptyState,
-  Footer,
+  FractionScope,
   Pill,
   ReportSheet,
   ScrollContent,
@@ -28,6 +28,7 @@ import { describeError, getApiError, OFFLINE_MESSAGE } from '../../api/errors';
 import { formatCount } from '../../utils/text';
 import { StudentBubble, TutorBubble, TypingBubble } from './Bubbles';
 import { Composer } from './Composer';
+import { HelplineLink } from './HelplineLink';
 import { QuestionPreview } from './QuestionPreview';
 import { listSuggestions } from './suggestions';
 import { useTutorThread } from './useTutorThread';
@@ -95,9 +96,9 @@ export function TutorChat({
 
   const retryRequest = () =>
     outgoingMessage === undefined ? loadThread() : sendMessage(outgoingMessage);
-  const isFinished =
-    thread?.remainingMessageCount === 0 ||
-    getApiError(error)?.code === 'tutor_turn_limit_reached';
+  const isRefused = getApiError(error)?.code === 'tutor_turn_limit_reached';
+  // The input stays at the limit: the server still answers a message that shows distress.
+  const isFinished = thread?.remainingMessageCount === 0 || isRefused;
   const errorMessage = getErrorMessage(isOnline, error);
   const errorIcon = isOnline ? 'cloud-alert-outline' : 'wifi-off';
 
@@ -121,6 +122,9 @@ export function TutorChat({
             }}
           />
         </ScrollContent>
+        <SafeAreaView edges={['bottom']}>
+          <HelplineLink />
+        </SafeAreaView>
       </>
     );
   }
@@ -144,17 +148,20 @@ export function TutorChat({
         onContentSizeChange={scrollToLatest}
         onLayout={scrollToLatest}
       >
-        {thread?.turns.map(({ id, role, text }) =>
-          role === 'tutor' ? (
-            <TutorBubble
-              key={id}
-              markdown={text}
-              onReport={() => setReportedTurnId(id)}
-            />
-          ) : (
-            <StudentBubble key={id} text={text} />
-          ),
-        )}
+        <FractionScope chapterId={question.chapterId}>
+          {' '}
+          {thread?.turns.map(({ id, role, text }) =>
+            role === 'tutor' ? (
+              <TutorBubble
+                key={id}
+                markdown={text}
+                onReport={() => setReportedTurnId(id)}
+              />
+            ) : (
+              <StudentBubble key={id} text={text} />
+            ),
+          )}
+        </FractionScope>
         {isWaiting && (
           <>
             {outgoingMessage !== undefined && (
@@ -164,36 +171,43 @@ export function TutorChat({
             <SlowCallRetry onRetry={retryRequest} />
           </>
         )}
-        {errorMessage && !isFinished && (
+        {errorMessage && (
           <Banner
             tone="warning"
             icon={errorIcon}
             message={errorMessage}
             action={
-              isOnline ? { label: 'Retry', onPress: retryRequest } : undefined
+              isOnline && !isRefused
+                ? { label: 'Retry', onPress: retryRequest }
+                : undefined
             }
           />
         )}
-      </ScrollContent>
-      {isFinished ? (
-        <Footer>
-          <Column $grow $gap={8}>
+        {isFinished && !isWaiting && (
+          <>
             <Caption isCentered>
               That's all the messages for this question. Good work sticking with
               it!
             </Caption>
-            <Button label="Back to the question" onPress={navigation.goBack} />
-          </Column>
-        </Footer>
-      ) : (
-        <Composer
-          draft={draft}
-          suggestions={listSuggestions(question, attempt)}
-          canSend={thread !== undefined && isOnline && !isWaiting}
-          onDraftChange={saveDraft}
-          onSend={sendMessage}
-        />
-      )}
+            <Button
+              variant="outline"
+              label="Back to the question"
+              onPress={navigation.goBack}
+            />
+          </>
+        )}
+      </ScrollContent>
+      {(isFinished || errorMessage !== undefined) && <HelplineLink />}
+      <Composer
+        draft={draft}
+        placeholder={
+          isFinished ? 'Is something worrying you?' : 'Ask about this question'
+        }
+        suggestions={isFinished ? [] : listSuggestions(question, attempt)}
+        canSend={thread !== undefined && isOnline && !isWaiting}
+        onDraftChange={saveDraft}
+        onSend={sendMessage}
+      />
       {reportedTurnId !== undefined && (
         <ReportSheet
           questionId={question.id}

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import {
+  applyChange,
   enterText,
   launchSignedInApp,
   pressControls,
@@ -56,13 +58,59 @@ test.each([
   },
 );
 
-test('a thread with no messages left has no input', async () => {
-  await launchTutor({
-    'POST /tutor/threads': () => ({
-      ...buildTutorThread(),
-      remainingMessageCount: 0,
-    }),
+const HELPLINE_PATTERN = /Child Helpline on 1098/;
+const buildFinishedThread = () => ({
+  ...buildTutorThread(),
+  remainingMessageCount: 0,
+});
+
+test('at the limit, a message can still be sent, since the server answers distress', async () => {
+  const server = await launchTutor({
+    'POST /tutor/threads': buildFinishedThread,
+    'POST /tutor': buildFinishedThread,
   });
   expect(screen.getByText(/^That's all the messages/)).toBeOnTheScreen();
-  expect(screen.queryByLabelText(INPUT_LABEL)).toBeNull();
+  await enterText(INPUT_LABEL, 'I feel unsafe');
+  await pressControls('Send');
+  expect(server.listRequests('POST /tutor')).toHaveLength(1);
+});
+
+describe('the helpline', () => {
+  test('is not shown while the tutor can reply', async () => {
+    await launchTutor({});
+    expect(screen.queryByText(HELPLINE_PATTERN)).toBeNull();
+  });
+
+  test('is shown at the limit, and a tap dials it', async () => {
+    await launchTutor({ 'POST /tutor/threads': buildFinishedThread });
+    await pressControls(HELPLINE_PATTERN);
+    expect(Linking.openURL).toHaveBeenCalledWith('tel:1098');
+  });
+
+  test('is shown when the thread cannot open', async () => {
+    await launchTutor({
+      'POST /tutor/threads': () =>
+        createErrorResponse(503, 'model_unavailable'),
+    });
+    expect(screen.getByText(HELPLINE_PATTERN)).toBeOnTheScreen();
+  });
+
+  test.each([
+    [503, 'model_unavailable'],
+    [429, 'rate_limited'],
+  ])('is shown when a reply fails with %i', async (status, code) => {
+    await launchTutor({
+      'POST /tutor': () => createErrorResponse(status, code),
+    });
+    await pressControls('Give me another hint');
+    expect(screen.getByText(HELPLINE_PATTERN)).toBeOnTheScreen();
+  });
+
+  test('is shown offline', async () => {
+    const services = createFakeServices();
+    await launchSignedInApp(services, openPractice);
+    await pressControls('Continue practice', 'Ask AI Tutor');
+    await applyChange(() => services.network.setOnline(false));
+    expect(screen.getByText(HELPLINE_PATTERN)).toBeOnTheScreen();
+  });
 });
