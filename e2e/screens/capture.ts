@@ -26,22 +26,35 @@ async function emulatePhone({ page, devTools }, viewport, colorScheme) {
   await page.waitForTimeout(RELAYOUT_MS);
 }
 
-/** A browser has no font scale, so a style sheet scales each text. Text that a phone keeps fixed grows too. */
-async function addLargeTextStyle(page) {
-  const content = await page.evaluate(scale => {
-    const texts = document.querySelectorAll<HTMLElement>(
-      '[style*="Nunito"], [style*="Noto"]',
-    );
-    const rules = [...texts].map(
-      ({ style: { fontSize, lineHeight } }) =>
-        `[style*="font-size: ${fontSize}"][style*="line-height: ${lineHeight}"] {
-          font-size: calc(${fontSize} * ${scale}) !important;
-          line-height: calc(${lineHeight} * ${scale}) !important;
-        }`,
-    );
-    return [...new Set(rules)].join('');
+/** A browser has no font scale, so each text is scaled in place. Text that a phone keeps fixed grows too. */
+function enlargeText(page) {
+  return page.evaluateHandle(scale => {
+    const texts = [
+      ...document.querySelectorAll<HTMLElement>(
+        '[dir="auto"], [dir="auto"] span',
+      ),
+    ]
+      .map(element => {
+        const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+        return {
+          element,
+          fontFamily,
+          fontSize,
+          lineHeight,
+          cssText: element.style.cssText,
+        };
+      })
+      .filter(({ fontFamily }) => /Nunito|Noto/.test(fontFamily));
+    for (const { element, fontSize, lineHeight } of texts) {
+      element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
+      element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
+    }
+    return function restoreText() {
+      texts.forEach(
+        ({ element, cssText }) => (element.style.cssText = cssText),
+      );
+    };
   }, LARGE_TEXT_SCALE);
-  return page.addStyleTag({ content: `@media screen { ${content} }` });
 }
 
 /**
@@ -65,9 +78,9 @@ export async function captureScreen(phone, name) {
   await saveScreenshot('320-dark');
 
   await emulatePhone(phone, SMALL_PHONE, 'light');
-  const largeTextStyle = await addLargeTextStyle(page);
+  const restoreHandle = await enlargeText(page);
   await saveScreenshot('320-light-large-text');
-  await largeTextStyle.evaluate(element => element.remove());
+  await restoreHandle.evaluate(restoreText => restoreText());
 
   await emulatePhone(phone, REGULAR_PHONE, 'light');
 }

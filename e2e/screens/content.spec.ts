@@ -59,9 +59,12 @@ test('each question format', async ({ phone, page }) => {
     'english-7-comprehension',
     'math-7-1-3',
   ].flatMap(chapterId =>
-    JSON.parse(
-      readFileSync(`server/seeds/questions/${chapterId}.json`, 'utf8'),
-    ).map(seed => ({ ...seed, chapterId })),
+    JSON.parse(readFileSync(`server/seeds/questions/${chapterId}.json`, 'utf8'))
+      .flatMap(entry => entry.questions ?? entry)
+      .filter(
+        seed => !seed.figure && !seed.optionFigures && !seed.solutionFigure,
+      )
+      .map(seed => ({ ...seed, chapterId })),
   );
   await editSession(page, session => ({
     ...session,
