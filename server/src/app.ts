@@ -1,4 +1,5 @@
 import { Hono } from 'hono';
+import { compress } from 'hono/compress';
 import { accountRoutes } from './account/routes.js';
 import { authRoutes } from './auth/routes.js';
 import { catalogRoutes } from './catalog/routes.js';
@@ -14,7 +15,6 @@ import { preventCaching } from './http/prevent-caching.js';
 import { createRouter } from './http/router.js';
 import { notificationRoutes } from './notifications/routes.js';
 import { progressRoutes } from './progress/routes.js';
-import { questionRoutes } from './questions/routes.js';
 import { reportRoutes } from './reports/routes.js';
 import { revisionRoutes } from './revision/routes.js';
 import { sessionRoutes } from './sessions/routes.js';
@@ -27,7 +27,6 @@ routes.route('/', accountRoutes);
 routes.route('/', childRoutes);
 routes.route('/', catalogRoutes);
 routes.route('/', sessionRoutes);
-routes.route('/', questionRoutes);
 routes.route('/', tutorRoutes);
 routes.route('/', contentReportRoutes);
 routes.route('/', progressRoutes);
@@ -49,6 +48,7 @@ export function createOpenApiDocument() {
 export function createApp(dependencies: AppDependencies) {
   return new Hono<AppEnv>()
     .use(createContextMiddleware(dependencies))
+    .use(compress())
     .use(preventCaching)
     .use(limitBodySize)
     .route('/', routes)

@@ -33,7 +33,7 @@ export const apiConfigSchema = baseConfigSchema.extend({
 
 export const workerConfigSchema = baseConfigSchema.extend({
   ...modelConfigSchema.shape,
-  WORKER_CONCURRENCY: createIntegerSchema(1, 100, 8),
+  WORKER_CONCURRENCY: createIntegerSchema(1, 100, 32),
   JOB_TIMEOUT_SEC: createIntegerSchema(1, 3600, 240),
 });
 

@@ -25,6 +25,7 @@ const rulesSchema = z.object({
       medium: countSchema,
       hard: countSchema,
     }),
+    secondsPerTimedQuestion: countSchema,
     maxSecondsPerVisit: countSchema,
     abandonAfterHours: countSchema,
   }),

@@ -9,7 +9,11 @@ import { createLogger } from './logger.js';
 await runEntry(async () => {
   const config = readConfig(workerConfigSchema, process.env);
   const logger = createLogger(config.LOG_LEVEL);
-  const pool = await connectPool(config, logger);
+  // Each of the two job runners holds a connection for LISTEN.
+  const pool = await connectPool(
+    { ...config, DATABASE_POOL_SIZE: config.DATABASE_POOL_SIZE + 1 },
+    logger,
+  );
 
   const worker = await startWorker(
     {

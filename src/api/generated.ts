@@ -116,6 +116,12 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.submission,
       }),
     }),
+    listOpenSessions: build.query<
+      ListOpenSessionsApiResponse,
+      ListOpenSessionsApiArg
+    >({
+      query: queryArg => ({ url: `/children/${queryArg.id}/open-sessions` }),
+    }),
     generateQuestions: build.mutation<
       GenerateQuestionsApiResponse,
       GenerateQuestionsApiArg
@@ -305,8 +311,13 @@ export type SubmitSessionApiArg = {
   id: string;
   submission: Submission;
 };
+export type ListOpenSessionsApiResponse =
+  /** status 200 The sessions that are neither submitted nor abandoned, latest first */ Session[];
+export type ListOpenSessionsApiArg = {
+  id: string;
+};
 export type GenerateQuestionsApiResponse =
-  /** status 200 The session. Call again while the batch is still in pendingBatches */ Session;
+  /** status 200 The session, with every slot filled that can be. Call again while it has pendingBatches */ Session;
 export type GenerateQuestionsApiArg = {
   generationRequest: GenerationRequest;
 };
@@ -452,6 +463,18 @@ export type ChapterNotes = {
 };
 export type SessionKind = 'practice' | 'test' | 'revision';
 export type Difficulty = 'easy' | 'medium' | 'hard';
+export type Slot = {
+  chapterId: string;
+  difficulty: Difficulty;
+  /** Null until it is delivered */
+  questionId: string | null;
+};
+export type Section = {
+  name: string;
+  questionCount: number;
+  marksPerQuestion: number;
+};
+export type QuestionSource = 'seed' | 'model' | 'template';
 export type QuestionFormat =
   | 'direct'
   | 'word_problem'
@@ -462,16 +485,31 @@ export type QuestionFormat =
   | 'odd_one_out'
   | 'passage'
   | 'data_table';
+export type Figure = {
+  svg: string;
+  description: string;
+};
 export type Question = {
   id: string;
   chapterId: string;
+  source: QuestionSource;
+  topicId: string | null;
+  templateId: string | null;
   difficulty: Difficulty;
   format: QuestionFormat;
+  /** Shared by the questions of a set */
+  passage: string | null;
   stem: string;
+  figure: Figure | null;
+  /** With optionFigures, their descriptions */
   options: string[];
+  optionFigures: Figure[] | null;
   correctIndex: number;
   solution: string;
+  solutionFigure: Figure | null;
   commonMistakes: string[];
+  /** For each common mistake, the option that it leads to */
+  mistakeOptionIndexes: (number | null)[];
 };
 export type PendingBatch = {
   chapterId: string;
@@ -493,6 +531,11 @@ export type Session = {
   chapterIds: string[];
   count: number;
   timed: boolean;
+  timeLimitSec: number | null;
+  /** In the order of the paper */
+  slots: Slot[];
+  /** Consecutive runs of slots; empty if the session has none */
+  sections: Section[];
   status: 'generating' | 'active' | 'submitted' | 'abandoned';
   styleOlympiadId: string | null;
   startedAt: string;
@@ -722,6 +765,7 @@ export const {
   useGetSessionQuery,
   useRecordAttemptsMutation,
   useSubmitSessionMutation,
+  useListOpenSessionsQuery,
   useGenerateQuestionsMutation,
   useOpenTutorThreadMutation,
   useSendTutorMessageMutation,

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { upsertAccount, type Account } from '../../src/account/queries.js';
+import { upsertAccount, type Account } from '../../src/auth/account-queries.js';
 import type { SignIn } from '../../src/auth/service.js';
 import { issueToken } from '../../src/auth/tokens.js';
 import { createChild } from '../../src/children/service.js';

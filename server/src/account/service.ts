@@ -1,4 +1,5 @@
 import type { Pool } from 'pg';
+import { lockAccount } from '../auth/account-queries.js';
 import { deleteCodesOfEmail } from '../auth/codes.js';
 import { revokeAccountTokens } from '../auth/tokens.js';
 import { withTransaction } from '../db/query.js';
@@ -6,11 +7,7 @@ import { logDeletion } from '../deletions/log.js';
 import { insertDeletionReceipt } from '../deletions/receipts.js';
 import type { AppDependencies } from '../dependencies.js';
 import { enqueueJob } from '../db/job-queue.js';
-import {
-  eraseNextDeletedAccount,
-  lockAccount,
-  markAccountDeleted,
-} from './queries.js';
+import { eraseNextDeletedAccount, markAccountDeleted } from './queries.js';
 
 /** Makes the account unreachable at once, and leaves the erasure of its records to a job. */
 export async function requestAccountDeletion(

@@ -3,7 +3,7 @@ import {
   setGoogleSubject,
   upsertAccount,
   type Account,
-} from '../account/queries.js';
+} from './account-queries.js';
 import { withTransaction } from '../db/query.js';
 import type { AppDependencies } from '../dependencies.js';
 import { ApiError } from '../http/errors.js';

@@ -1,5 +1,5 @@
 import { queryOptionalRow, queryRows, type Queryable } from '../db/query.js';
-import type { Notes } from './schemas.js';
+import type { Chapter, Notes, StyleProfile } from './schemas.js';
 
 export function findChapterNotes(db: Queryable, chapterId: string) {
   return queryOptionalRow<{ chapterId: string } & Omit<Notes, 'summary'>>(
@@ -14,8 +14,9 @@ export function findChapterNotes(db: Queryable, chapterId: string) {
 export interface ChapterStyle {
   chapterId: string;
   olympiadId: string;
-  /** The formats that the style gives a weight. */
-  formats: string[];
+  formatWeights: StyleProfile['formatWeights'];
+  classLevel: Chapter['classLevel'];
+  isNonVerbal: boolean;
 }
 
 /**
@@ -30,7 +31,8 @@ export function resolveStyles(
   return queryRows(
     db,
     `SELECT chapters.id AS "chapterId", style.id AS "olympiadId",
-       ARRAY(SELECT jsonb_object_keys(style.style_profile -> 'formatWeights')) AS formats
+       style.style_profile -> 'formatWeights' AS "formatWeights", class_level AS "classLevel",
+       is_non_verbal AS "isNonVerbal"
      FROM chapters
      JOIN olympiads target ON target.id = $1
      CROSS JOIN LATERAL (

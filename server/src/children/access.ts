@@ -1,5 +1,9 @@
 import type { PoolClient } from 'pg';
-import { queryOptionalRow, type Queryable } from '../db/query.js';
+import {
+  executeStatement,
+  queryOptionalRow,
+  type Queryable,
+} from '../db/query.js';
 import { createNotFoundError } from '../http/errors.js';
 import { CHILD_COLUMNS, type ChildRow } from './queries.js';
 
@@ -70,4 +74,16 @@ export async function lockSessionChild(
     throw createNotFoundError('Session', sessionId);
   }
   return session;
+}
+
+/** Takes the lock of `lockOwnedChild` for a write that no account has requested. */
+export async function lockChild(
+  client: PoolClient,
+  childId: string,
+): Promise<void> {
+  await executeStatement(
+    client,
+    'SELECT FROM children WHERE id = $1 FOR NO KEY UPDATE',
+    [childId],
+  );
 }

@@ -1,4 +1,4 @@
-import { lockAccount } from '../account/queries.js';
+import { lockAccount } from '../auth/account-queries.js';
 import { addDays, type CalendarDate } from '../dates.js';
 import { withTransaction, type Queryable } from '../db/query.js';
 import { logDeletion } from '../deletions/log.js';

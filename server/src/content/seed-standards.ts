@@ -9,7 +9,7 @@ import {
   MAX_GUESSING_PERCENT,
   scoreGuessingStrategies,
 } from '../questions/guessing.js';
-import { computeHashes } from '../questions/hashing.js';
+import { computeIdentityHash } from '../questions/identity.js';
 import {
   getLanguage,
   isSeveralPart,
@@ -36,7 +36,7 @@ export function checkSeedItems({
   chapters,
   seedsByChapterId,
 }: Pick<Content, 'chapters' | 'seedsByChapterId'>): string[] {
-  const locationsByStemHash = new Map<string, string>();
+  const locationsByIdentityHash = new Map<string, string>();
   return [...seedsByChapterId].flatMap(([chapterId, seeds]) => {
     const chapter = chapters.find(({ id }) => id === chapterId);
     if (!chapter) {
@@ -48,9 +48,9 @@ export function checkSeedItems({
       if (!result.isValid) {
         return [`${location}: ${result.reason}: ${result.detail}`];
       }
-      const { stemHash } = computeHashes(result.item);
-      const firstLocation = locationsByStemHash.get(stemHash);
-      locationsByStemHash.set(stemHash, firstLocation ?? location);
+      const identityHash = computeIdentityHash(result.item);
+      const firstLocation = locationsByIdentityHash.get(identityHash);
+      locationsByIdentityHash.set(identityHash, firstLocation ?? location);
       return [
         ...(firstLocation ? [`repeats the stem of ${firstLocation}`] : []),
         ...listFigures(result.item)

@@ -1,3 +1,4 @@
+import { deleteReportCounts } from '../content-reports/queries.js';
 import { addTime, getIndiaDate } from '../dates.js';
 import type { Queryable } from '../db/query.js';
 import { deleteFinishedBatches } from '../questions/generation/queries.js';
@@ -13,4 +14,5 @@ export async function deleteExpiredUsage(
   const cutoff = addTime(now, -RETENTION_DAYS, 'day');
   await deleteFinishedBatches(db, cutoff);
   await deleteDailyUsage(db, getIndiaDate(cutoff));
+  await deleteReportCounts(db, getIndiaDate(cutoff));
 }

@@ -1,5 +1,10 @@
 import { once } from 'node:events';
-import { parseCronItems, run, type Task, type TaskList } from 'graphile-worker';
+import {
+  parseCronItems,
+  run,
+  type RunnerOptions,
+  type Task,
+} from 'graphile-worker';
 import type { WorkerDependencies } from '../dependencies.js';
 import { createJobLogger } from '../db/job-logger.js';
 import { unlockStaleJobs } from '../db/job-queue.js';
@@ -8,7 +13,10 @@ import { createTasks, cronItems } from './tasks.js';
 /** How often stale locks are looked for, and the time allowed for recording a timeout. */
 const UNLOCK_INTERVAL_SEC = 5;
 
+const MAINTENANCE_CONCURRENCY = 2;
+
 export interface WorkerOptions {
+  /** Of generation jobs. The other jobs have workers of their own, so a hanging model cannot delay them. */
   concurrency: number;
   jobTimeoutSec: number;
 }
@@ -50,20 +58,33 @@ export async function startWorker(
   { concurrency, jobTimeoutSec }: WorkerOptions,
 ): Promise<Worker> {
   const { pool, logger } = dependencies;
-  const taskList: TaskList = Object.fromEntries(
-    Object.entries(createTasks(dependencies)).map(([name, task]) => [
-      name,
-      withTimeout(task, jobTimeoutSec),
-    ]),
-  );
-  const runner = await run({
-    pgPool: pool,
-    logger: createJobLogger(logger),
-    concurrency,
-    taskList,
-    parsedCronItems: parseCronItems(cronItems),
-    noHandleSignals: true,
-  });
+  const startRunner = (
+    tasks: Record<string, Task>,
+    options: Pick<RunnerOptions, 'concurrency' | 'parsedCronItems'>,
+  ) =>
+    run({
+      ...options,
+      pgPool: pool,
+      logger: createJobLogger(logger),
+      taskList: Object.fromEntries(
+        Object.entries(tasks).map(([name, task]) => [
+          name,
+          withTimeout(task, jobTimeoutSec),
+        ]),
+      ),
+      noHandleSignals: true,
+    });
+  const { generate_questions, ...maintenanceTasks } = createTasks(dependencies);
+  const runners = [
+    await startRunner(
+      { generate_questions },
+      { concurrency, parsedCronItems: [] },
+    ),
+    await startRunner(maintenanceTasks, {
+      concurrency: MAINTENANCE_CONCURRENCY,
+      parsedCronItems: parseCronItems(cronItems),
+    }),
+  ];
   const unlockTimer = setInterval(() => {
     unlockStaleJobs(pool, jobTimeoutSec + UNLOCK_INTERVAL_SEC).catch(
       (error: unknown) => {
@@ -74,7 +95,7 @@ export async function startWorker(
   return {
     async stop() {
       clearInterval(unlockTimer);
-      await runner.stop();
+      await Promise.all(runners.map(runner => runner.stop()));
     },
   };
 }

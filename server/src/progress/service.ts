@@ -1,10 +1,11 @@
+import { resolveStyles } from '../catalog/queries.js';
 import { lockOwnedChild } from '../children/access.js';
 import { DAYS_PER_WEEK, type CalendarDate } from '../dates.js';
 import { withTransaction, type Queryable } from '../db/query.js';
 import type { AppDependencies } from '../dependencies.js';
 import { DeviceDateRange } from '../http/device-dates.js';
 import { createNotFoundError } from '../http/errors.js';
-import { enqueueReplenishment } from '../questions/serving.js';
+import { enqueueGeneration } from '../serving/service.js';
 import { sumBy } from '../sum-by.js';
 import { getBadges } from './badges.js';
 import {
@@ -68,15 +69,15 @@ export function markNotesRead(
   chapterId: string,
 ): Promise<void> {
   return withTransaction(pool, async client => {
-    await lockOwnedChild(client, accountId, childId);
+    const child = await lockOwnedChild(client, accountId, childId);
     if (!(await setNotesRead(client, childId, chapterId))) {
       throw createNotFoundError('Chapter', chapterId);
     }
-    await enqueueReplenishment(client, {
-      childId,
+    const styles = await resolveStyles(client, child.targetOlympiadId, [
       chapterId,
-      now: clock.now(),
-    });
+    ]);
+    const context = { client, childId, accountId, now: clock.now(), styles };
+    await enqueueGeneration(context, [], { includesNextPractice: true });
   });
 }
 

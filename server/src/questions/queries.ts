@@ -1,202 +1,96 @@
-import type { PoolClient } from 'pg';
-import type { ChapterStyle } from '../catalog/queries.js';
-import type { Difficulty } from '../catalog/schemas.js';
 import {
   executeStatement,
   queryOptionalRow,
-  queryRow,
   queryRows,
   type Queryable,
 } from '../db/query.js';
 import { createNotFoundError } from '../http/errors.js';
-import type { Slot } from '../sessions/planning.js';
+import { computeIdentityHash } from './identity.js';
+import type { Item } from './item.js';
+import type { Question } from './schemas.js';
 
-export interface ChildContext {
-  childId: string;
-  accountId: string;
-  targetOlympiadId: string;
-}
-
-export interface StoredSlot extends Slot {
-  position: number;
-}
-
-/** A number of questions that a child needs of one chapter, style and difficulty. */
-export interface Demand extends ChapterStyle {
-  difficulty: Difficulty;
-  count: number;
-}
-
-export interface Candidate {
-  questionId: string;
-  stemHash: string;
+/** A model's question has `olympiadId`, a template's has `templateId`, and a seed has neither. */
+export interface StoredItem extends Item {
+  id: string;
   chapterId: string;
-  difficulty: Difficulty;
+  olympiadId?: string;
+  templateId?: string;
 }
 
-export interface Shortfall {
-  chapterId: string;
-  olympiadId: string;
-  difficulty: Difficulty;
-  targetCount: number;
+export const QUESTION_COLUMNS = `id, chapter_id AS "chapterId", source, topic_id AS "topicId",
+  template_id AS "templateId", difficulty, format, passage, stem, figure, options,
+  option_figures AS "optionFigures", correct_index AS "correctIndex", solution,
+  solution_figure AS "solutionFigure", common_mistakes AS "commonMistakes",
+  coalesce(mistake_option_indexes, array_fill(NULL::smallint, ARRAY[cardinality(common_mistakes)]))
+    AS "mistakeOptionIndexes"`;
+
+export function toStoredItem(question: Question): StoredItem {
+  return {
+    ...question,
+    topicId: question.topicId ?? undefined,
+    templateId: question.templateId ?? undefined,
+    passage: question.passage ?? undefined,
+    figure: question.figure ?? undefined,
+    optionFigures: question.optionFigures ?? undefined,
+    solutionFigure: question.solutionFigure ?? undefined,
+  };
 }
 
-const CHILD_CONTEXT_COLUMNS = `children.id AS "childId", account_id AS "accountId",
-  target_olympiad_id AS "targetOlympiadId"`;
-
-// The LIMIT only corrects the planner's guess of 100 rows, at which a large pool
-// would trigger JIT compilation.
-const DEMANDS = `(
-  SELECT * FROM jsonb_to_recordset($2) AS entry
-    ("chapterId" text, "olympiadId" text, formats text[], difficulty text, count integer)
-  LIMIT jsonb_array_length($2)
-) AS demand`;
-
-// One index probe per question, in index order. With NOT EXISTS the planner may hash
-// all that the child has seen; with IS NULL it expects no match and sorts the pool.
-const UNSEEN_QUESTIONS = `questions WHERE chapter_id = demand."chapterId"
-  AND questions.difficulty = demand.difficulty AND disabled_at IS NULL
-  AND (SELECT true FROM seen_questions seen
-       WHERE seen.child_id = $1 AND seen.stem_hash = questions.stem_hash) IS NOT TRUE`;
-
-export function getChildContext(
+/** Returns the questions of `ids` that exist, in that order. */
+export function listQuestions(
   db: Queryable,
-  childId: string,
-): Promise<ChildContext> {
-  return queryRow(
-    db,
-    `SELECT ${CHILD_CONTEXT_COLUMNS} FROM children WHERE id = $1`,
-    [childId],
-  );
-}
-
-/** @throws ApiError `not_found` if the session does not exist. */
-export async function getSessionChild(
-  db: Queryable,
-  sessionId: string,
-): Promise<ChildContext & { isSubmitted: boolean }> {
-  const child = await queryOptionalRow<ChildContext & { isSubmitted: boolean }>(
-    db,
-    `SELECT ${CHILD_CONTEXT_COLUMNS}, submitted_at IS NOT NULL AS "isSubmitted"
-     FROM sessions JOIN children ON children.id = child_id
-     WHERE sessions.id = $1`,
-    [sessionId],
-  );
-  if (!child) {
-    throw createNotFoundError('Session', sessionId);
-  }
-  return child;
-}
-
-export function listStoredSlots(
-  db: Queryable,
-  sessionId: string,
-): Promise<StoredSlot[]> {
+  ids: string[],
+): Promise<Question[]> {
   return queryRows(
     db,
-    `SELECT position, chapter_id AS "chapterId", difficulty, question_id AS "questionId"
-     FROM session_questions WHERE session_id = $1 ORDER BY position`,
-    [sessionId],
+    `SELECT ${QUESTION_COLUMNS} FROM questions WHERE id = ANY ($1) ORDER BY array_position($1, id)`,
+    [ids],
   );
 }
 
-/**
- * Lists unseen questions, best first: seeds in the style's formats, the oldest
- * generated for the style, then the other seeds. The generated ones are read in
- * index order up to the limit, so the cost does not grow with the pool.
- */
-export function listStyleCandidates(
+const ITEM_COLUMNS = `topic_id, difficulty, format, passage, stem, figure, options, option_figures,
+  correct_index, solution, solution_figure, common_mistakes, mistake_option_indexes, identity_hash`;
+
+/** Inserts `items` in order, and overwrites the content of those whose id is stored. */
+export async function saveItems(
   db: Queryable,
-  childId: string,
-  demands: Demand[],
-): Promise<Candidate[]> {
-  return queryRows(
-    db,
-    `SELECT id AS "questionId", stem_hash AS "stemHash", "chapterId", difficulty
-     FROM ${DEMANDS}, LATERAL (
-       SELECT id, stem_hash, created_at, CASE WHEN format = ANY (formats) THEN 1 ELSE 3 END AS rank
-       FROM ${UNSEEN_QUESTIONS} AND olympiad_id IS NULL
-       UNION ALL (
-         SELECT id, stem_hash, created_at, 2
-         FROM ${UNSEEN_QUESTIONS} AND olympiad_id = demand."olympiadId"
-         ORDER BY created_at LIMIT demand.count
-       )
-     ) candidate
-     ORDER BY rank, created_at, stem_hash`,
-    [childId, JSON.stringify(demands)],
-  );
-}
-
-export function listAnyStyleCandidates(
-  db: Queryable,
-  childId: string,
-  demands: Demand[],
-): Promise<Candidate[]> {
-  return queryRows(
-    db,
-    `SELECT id AS "questionId", stem_hash AS "stemHash", "chapterId", difficulty
-     FROM ${DEMANDS}, LATERAL (
-       SELECT id, stem_hash FROM ${UNSEEN_QUESTIONS}
-       ORDER BY format = ANY (formats) DESC, created_at LIMIT demand.count
-     ) candidate`,
-    [childId, JSON.stringify(demands)],
-  );
-}
-
-/** Puts each question in its slot, and marks it as seen by the child. */
-export async function insertAssignments(
-  client: PoolClient,
-  session: { sessionId: string; childId: string; now: Date },
-  assignments: (Candidate & { position: number })[],
+  items: StoredItem[],
 ): Promise<void> {
+  const rows = items.map(item => ({
+    ...item,
+    identityHash: computeIdentityHash(item),
+  }));
   await executeStatement(
-    client,
-    `WITH assignments AS (
-       SELECT * FROM jsonb_to_recordset($4)
-         AS assignment (position smallint, "questionId" uuid, "stemHash" text)
-     ), seen AS (
-       INSERT INTO seen_questions (child_id, stem_hash, question_id, seen_at)
-       SELECT $2, "stemHash", "questionId", $3 FROM assignments
-     )
-     UPDATE session_questions SET question_id = "questionId"
-     FROM assignments
-     WHERE session_id = $1 AND session_questions.position = assignments.position`,
-    [
-      session.sessionId,
-      session.childId,
-      session.now,
-      JSON.stringify(assignments),
-    ],
+    db,
+    `INSERT INTO questions (id, chapter_id, olympiad_id, template_id, ${ITEM_COLUMNS})
+     SELECT * FROM jsonb_to_recordset($1) AS item (id uuid, "chapterId" text, "olympiadId" text,
+       "templateId" text, "topicId" text, difficulty text, format text, passage text, stem text,
+       figure jsonb, options text[], "optionFigures" jsonb, "correctIndex" smallint, solution text,
+       "solutionFigure" jsonb, "commonMistakes" text[], "mistakeOptionIndexes" smallint[],
+       "identityHash" text)
+     ON CONFLICT (id) DO UPDATE SET (${ITEM_COLUMNS}) = (SELECT ${ITEM_COLUMNS} FROM (SELECT excluded.*) item)`,
+    [JSON.stringify(rows)],
   );
 }
 
-/**
- * Returns the demands that the child's unseen questions do not cover. The result
- * is a pool size to reach and not a number to add, so children who are short at
- * the same time ask for the same questions.
- */
-export function listShortfalls(
-  db: Queryable,
-  childId: string,
-  demands: Demand[],
-): Promise<Shortfall[]> {
-  return queryRows(
+const REHASH_BATCH_SIZE = 500;
+
+/** Recomputes stale identity hashes. The foreign key of `seen_questions` carries them over. */
+export async function refreshIdentityHashes(db: Queryable): Promise<void> {
+  const stale = await queryRows<{ id: string }>(
     db,
-    `SELECT "chapterId", "olympiadId", difficulty, demand.count - unseen_question_count + (
-         SELECT count(*) FROM questions WHERE chapter_id = "chapterId"
-           AND questions.difficulty = demand.difficulty AND olympiad_id = "olympiadId"
-       ) AS "targetCount"
-     FROM ${DEMANDS}, LATERAL (
-       SELECT count(*) AS unseen_question_count FROM (
-         SELECT FROM ${UNSEEN_QUESTIONS} AND olympiad_id IS NULL
-         UNION ALL
-         SELECT FROM ${UNSEEN_QUESTIONS} AND olympiad_id = demand."olympiadId"
-         LIMIT demand.count
-       ) unseen
-     ) supply
-     WHERE unseen_question_count < demand.count`,
-    [childId, JSON.stringify(demands)],
+    'SELECT id FROM questions WHERE has_stale_hash',
   );
+  while (stale.length > 0) {
+    const ids = stale.splice(0, REHASH_BATCH_SIZE).map(({ id }) => id);
+    const items = (await listQuestions(db, ids)).map(toStoredItem);
+    await executeStatement(
+      db,
+      `UPDATE questions SET identity_hash = fresh.hash, has_stale_hash = false
+       FROM unnest($1::uuid[], $2::text[]) AS fresh (id, hash) WHERE questions.id = fresh.id`,
+      [items.map(({ id }) => id), items.map(computeIdentityHash)],
+    );
+  }
 }
 
 /** @throws ApiError `not_found` unless the question has been served to the child. */

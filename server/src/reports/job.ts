@@ -1,4 +1,4 @@
-import { lockAccount } from '../account/queries.js';
+import { lockAccount } from '../auth/account-queries.js';
 import {
   addDays,
   addTime,

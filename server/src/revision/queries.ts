@@ -4,21 +4,29 @@ import {
   queryRows,
   type Queryable,
 } from '../db/query.js';
-import { QUESTION_JSON } from '../sessions/queries.js';
 import type { Answer, Schedule } from './scheduler.js';
 import type { Revision } from './schemas.js';
 
 /** Two full revision sessions, which the device can start offline. */
 const MAX_ITEMS_PER_SUBJECT = 40;
 
-export function getRevision(db: Queryable, childId: string): Promise<Revision> {
+interface RevisionRows extends Pick<Revision, 'dueCounts'> {
+  items: { questionId: string; dueDate: string; intervalDays: number }[];
+}
+
+/** A question that reports hold back stays, because one child's report must not change another's revision. */
+export function getRevisionRows(
+  db: Queryable,
+  childId: string,
+): Promise<RevisionRows> {
   return queryRow(
     db,
     `WITH items AS (
        SELECT question_id, due_date, interval_days, subject,
          row_number() OVER (PARTITION BY subject ORDER BY due_date, question_id) AS subject_rank
        FROM revision_items AS item
-       JOIN questions ON questions.id = item.question_id AND questions.disabled_at IS NULL
+       JOIN questions ON questions.id = item.question_id
+         AND (disabled_at IS NULL OR disabled_reason = 'reported')
        JOIN chapters ON chapters.id = questions.chapter_id
        WHERE child_id = $1 AND NOT EXISTS (
          SELECT FROM revision_exclusions WHERE child_id = $1 AND question_id = item.question_id)
@@ -29,7 +37,7 @@ export function getRevision(db: Queryable, childId: string): Promise<Revision> {
        (SELECT coalesce(json_agg(json_build_object(
             'dueDate', due_date,
             'intervalDays', interval_days,
-            'question', (SELECT ${QUESTION_JSON} FROM questions WHERE id = question_id)
+            'questionId', question_id
           ) ORDER BY due_date, question_id), '[]')
         FROM items WHERE subject_rank <= ${MAX_ITEMS_PER_SUBJECT}) AS items,
        (SELECT coalesce(json_agg(due_counts ORDER BY "dueDate", subject), '[]')
@@ -37,6 +45,10 @@ export function getRevision(db: Queryable, childId: string): Promise<Revision> {
     [childId],
   );
 }
+
+/** Revision is kept under the latest version of a question. */
+const LATEST_VERSION_IDS =
+  'SELECT coalesce(replaced_by_id, id) FROM questions WHERE id = ANY ($2)';
 
 /** Keeps the question out of the child's revision for good. */
 export async function excludeFromRevision(
@@ -46,12 +58,13 @@ export async function excludeFromRevision(
 ): Promise<void> {
   await executeStatement(
     db,
-    'INSERT INTO revision_exclusions (child_id, question_id) VALUES ($1, $2) ON CONFLICT DO NOTHING',
-    [childId, questionId],
+    `INSERT INTO revision_exclusions (child_id, question_id) VALUES ($1, (${LATEST_VERSION_IDS}))
+     ON CONFLICT DO NOTHING`,
+    [childId, [questionId]],
   );
 }
 
-/** Lists the child's attempts at `questionIds`, oldest first. */
+/** Lists the child's attempts at any version of `questionIds`, oldest first, by latest version. */
 export function listAnswers(
   db: Queryable,
   childId: string,
@@ -59,10 +72,12 @@ export function listAnswers(
 ): Promise<(Answer & { questionId: string })[]> {
   return queryRows(
     db,
-    `SELECT question_id AS "questionId", is_correct AS "isCorrect", time_sec AS "timeSec",
+    `SELECT latest.id AS "questionId", is_correct AS "isCorrect", time_sec AS "timeSec",
        local_date AS "localDate"
-     FROM attempts WHERE child_id = $1 AND question_id = ANY ($2)
-     ORDER BY answered_at, id`,
+     FROM (SELECT DISTINCT * FROM (${LATEST_VERSION_IDS}) ids) AS latest (id)
+     JOIN attempts ON child_id = $1 AND question_id = ANY (
+       latest.id || ARRAY(SELECT id FROM questions WHERE replaced_by_id = latest.id))
+     ORDER BY answered_at, attempts.id`,
     [childId, questionIds],
   );
 }
@@ -91,7 +106,7 @@ export async function deleteRevisionItems(
 ): Promise<void> {
   await executeStatement(
     db,
-    'DELETE FROM revision_items WHERE child_id = $1 AND question_id = ANY ($2)',
+    `DELETE FROM revision_items WHERE child_id = $1 AND question_id IN (${LATEST_VERSION_IDS})`,
     [childId, questionIds],
   );
 }

@@ -6,8 +6,8 @@ import {
   errorResponses,
 } from '../http/router.js';
 import { childQuerySchema } from '../http/schemas.js';
-import { getRevision } from './queries.js';
 import { revisionSchema } from './schemas.js';
+import { getRevision } from './service.js';
 
 export const revisionRoutes = createRouter();
 

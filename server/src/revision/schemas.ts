@@ -1,7 +1,7 @@
 import { z } from '@hono/zod-openapi';
 import { subjectSchema } from '../catalog/schemas.js';
 import { calendarDateSchema } from '../http/schemas.js';
-import { questionSchema } from '../sessions/schemas.js';
+import { questionSchema } from '../questions/schemas.js';
 
 const revisionItemSchema = z
   .object({

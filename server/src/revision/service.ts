@@ -1,6 +1,30 @@
 import type { Queryable } from '../db/query.js';
-import { listAnswers, upsertRevisionItems } from './queries.js';
+import { listQuestions } from '../questions/queries.js';
+import {
+  getRevisionRows,
+  listAnswers,
+  upsertRevisionItems,
+} from './queries.js';
 import { replaySchedule } from './scheduler.js';
+import type { Revision } from './schemas.js';
+
+export async function getRevision(
+  db: Queryable,
+  childId: string,
+): Promise<Revision> {
+  const { items, dueCounts } = await getRevisionRows(db, childId);
+  const questions = await listQuestions(
+    db,
+    items.map(item => item.questionId),
+  );
+  return {
+    items: items.flatMap(({ dueDate, intervalDays }, index) => {
+      const question = questions[index];
+      return question ? { dueDate, intervalDays, question } : [];
+    }),
+    dueCounts,
+  };
+}
 
 /** Computes the revision items of `questionIds` from the child's stored attempts at them. */
 export async function updateSchedules(

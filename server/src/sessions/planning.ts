@@ -1,14 +1,8 @@
 import { difficultySchema, type Difficulty } from '../catalog/schemas.js';
 import { rules } from '../rules.js';
+import type { Slot } from '../serving/slots.js';
 import { sumBy } from '../sum-by.js';
 import type { Mix, PendingBatch } from './schemas.js';
-
-/** A position in a session. `questionId` is null until a question is assigned to it. */
-export interface Slot {
-  chapterId: string;
-  difficulty: Difficulty;
-  questionId: string | null;
-}
 
 /** Splits `count` by largest remainder, with ties to the easier level. Returns easiest first. */
 export function allocateDifficulties(count: number, mix: Mix): Difficulty[] {

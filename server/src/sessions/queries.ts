@@ -4,95 +4,128 @@ import {
   queryRows,
   type Queryable,
 } from '../db/query.js';
-import type { Slot } from './planning.js';
-import type { Question, SessionKind, SessionSummary } from './schemas.js';
+import { createNotFoundError } from '../http/errors.js';
+import type { Slot } from '../serving/slots.js';
+import type { Section, SessionKind, SessionSummary } from './schemas.js';
 
 /** Per kind, so that daily practice does not push tests out of the list. */
 const MAX_SUMMARY_COUNT = 50;
+const MAX_OPEN_SESSION_COUNT = 50;
 
-/** Builds a `Question` from a row of `questions`. */
-export const QUESTION_JSON = `json_build_object(
-  'id', questions.id, 'chapterId', questions.chapter_id, 'difficulty', questions.difficulty,
-  'format', questions.format, 'stem', questions.stem, 'options', questions.options,
-  'correctIndex', questions.correct_index, 'solution', questions.solution,
-  'commonMistakes', questions.common_mistakes)`;
-
-export interface SessionRow {
+export interface NewSessionRow {
   id: string;
   childId: string;
   kind: SessionKind;
   chapterIds: string[];
   count: number;
-  timed: boolean;
+  timeLimitSec: number | null;
+  sections: Section[];
   styleOlympiadId: string | null;
   startedAt: Date;
-  submittedAt: Date | null;
-  durationSec: number;
   createdAt: Date;
 }
+
+export interface SessionRow extends NewSessionRow {
+  submittedAt: Date | null;
+  durationSec: number;
+  accountId: string;
+  targetOlympiadId: string;
+}
+
+const SELECT_SESSIONS = `SELECT sessions.id, child_id AS "childId", kind, chapter_ids AS "chapterIds",
+    planned_count AS count, time_limit_sec AS "timeLimitSec", sections,
+    style_olympiad_id AS "styleOlympiadId", started_at AS "startedAt", submitted_at AS "submittedAt",
+    duration_sec AS "durationSec", sessions.created_at AS "createdAt", account_id AS "accountId",
+    target_olympiad_id AS "targetOlympiadId"
+  FROM sessions JOIN children ON children.id = sessions.child_id`;
 
 /** Returns false, and inserts nothing, if `session.id` is taken. */
 export async function insertSession(
   db: Queryable,
-  session: Omit<SessionRow, 'count' | 'submittedAt' | 'durationSec'>,
-  slots: Slot[],
+  session: NewSessionRow,
 ): Promise<boolean> {
-  const insertedSlots = await queryRows(
+  const row = await queryOptionalRow(
     db,
-    `WITH session AS (
-       INSERT INTO sessions (
-         id, child_id, kind, chapter_ids, timed, style_olympiad_id, started_at, created_at, planned_count)
-       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, jsonb_array_length($9))
-       ON CONFLICT (id) DO NOTHING
-       RETURNING id
-     )
-     INSERT INTO session_questions (session_id, position, chapter_id, difficulty, question_id)
-     SELECT session.id, ordinality - 1, slot ->> 'chapterId', slot ->> 'difficulty',
-       (slot ->> 'questionId')::uuid
-     FROM session, jsonb_array_elements($9) WITH ORDINALITY AS slots (slot, ordinality)
-     RETURNING position`,
+    `INSERT INTO sessions (id, child_id, kind, chapter_ids, planned_count, timed, time_limit_sec,
+       sections, style_olympiad_id, started_at, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6::integer IS NOT NULL, $6, $7, $8, $9, $10)
+     ON CONFLICT (id) DO NOTHING
+     RETURNING id`,
     [
       session.id,
       session.childId,
       session.kind,
       session.chapterIds,
-      session.timed,
+      session.count,
+      session.timeLimitSec,
+      JSON.stringify(session.sections),
       session.styleOlympiadId,
       session.startedAt,
       session.createdAt,
-      JSON.stringify(slots),
     ],
   );
-  return insertedSlots.length > 0;
+  return row !== undefined;
 }
 
-export function findOwnedSession(
+/** @throws ApiError `not_found` unless the session belongs to a child of the account. */
+export async function getOwnedSession(
   db: Queryable,
   accountId: string,
   sessionId: string,
-): Promise<SessionRow | undefined> {
-  return queryOptionalRow(
+): Promise<SessionRow> {
+  const session = await queryOptionalRow<SessionRow>(
     db,
-    `SELECT sessions.id, child_id AS "childId", kind, chapter_ids AS "chapterIds",
-       planned_count AS count, timed, style_olympiad_id AS "styleOlympiadId",
-       started_at AS "startedAt", submitted_at AS "submittedAt", duration_sec AS "durationSec",
-       sessions.created_at AS "createdAt"
-     FROM sessions JOIN children ON children.id = sessions.child_id
-     WHERE sessions.id = $1 AND children.account_id = $2`,
+    `${SELECT_SESSIONS} WHERE sessions.id = $1 AND account_id = $2`,
     [sessionId, accountId],
+  );
+  if (!session) {
+    throw createNotFoundError('Session', sessionId);
+  }
+  return session;
+}
+
+/** Latest first. */
+export function listUnsubmittedSessions(
+  db: Queryable,
+  childId: string,
+  createdSince: Date,
+): Promise<SessionRow[]> {
+  return queryRows(
+    db,
+    `${SELECT_SESSIONS}
+     WHERE child_id = $1 AND submitted_at IS NULL AND sessions.created_at >= $2
+     ORDER BY sessions.created_at DESC, started_at DESC LIMIT ${MAX_OPEN_SESSION_COUNT}`,
+    [childId, createdSince],
   );
 }
 
-export function listSlots(
+/** Stores all the session's `slots`, in order. A stored slot that has a question stays as it is. */
+export async function saveSlots(
   db: Queryable,
   sessionId: string,
-): Promise<(Slot & { question: Question | null })[]> {
+  slots: Slot[],
+): Promise<void> {
+  await executeStatement(
+    db,
+    `INSERT INTO session_questions AS stored
+       (session_id, position, chapter_id, difficulty, question_id, preferences)
+     SELECT $1, slot.* FROM jsonb_to_recordset($2) AS slot
+       (position smallint, "chapterId" text, difficulty text, "questionId" uuid, preferences jsonb)
+     ON CONFLICT (session_id, position) DO UPDATE
+       SET difficulty = excluded.difficulty, question_id = excluded.question_id
+       WHERE stored.question_id IS NULL AND excluded.question_id IS NOT NULL`,
+    [
+      sessionId,
+      JSON.stringify(slots.map((slot, position) => ({ ...slot, position }))),
+    ],
+  );
+}
+
+export function listSlots(db: Queryable, sessionId: string): Promise<Slot[]> {
   return queryRows(
     db,
-    `SELECT chapter_id AS "chapterId", difficulty, question_id AS "questionId",
-       (SELECT ${QUESTION_JSON} FROM questions WHERE id = question_id) AS question
-     FROM session_questions WHERE session_id = $1
-     ORDER BY position`,
+    `SELECT chapter_id AS "chapterId", difficulty, question_id AS "questionId", preferences
+     FROM session_questions WHERE session_id = $1 ORDER BY position`,
     [sessionId],
   );
 }

@@ -10,13 +10,20 @@ import {
   errorResponses,
 } from '../http/router.js';
 import { childQuerySchema, idParamsSchema } from '../http/schemas.js';
+import { deliverPendingBatch } from './delivery.js';
 import { listSessionSummaries } from './queries.js';
 import {
+  generationRequestSchema,
   newSessionSchema,
   sessionSchema,
   sessionSummarySchema,
 } from './schemas.js';
-import { createSession, getSession, submitSession } from './service.js';
+import {
+  createSession,
+  getSession,
+  listOpenSessions,
+  submitSession,
+} from './service.js';
 
 export const sessionRoutes = createRouter();
 
@@ -141,5 +148,56 @@ sessionRoutes.openapi(
     const { id } = context.req.valid('param');
     await submitSession(dependencies, accountId, id, context.req.valid('json'));
     return context.body(null, 204);
+  },
+);
+
+sessionRoutes.openapi(
+  createRoute({
+    ...childScoped,
+    operationId: 'listOpenSessions',
+    method: 'get',
+    path: '/children/{id}/open-sessions',
+    request: { params: idParamsSchema },
+    responses: {
+      200: describeJsonResponse(
+        z.array(sessionSchema),
+        'The sessions that are neither submitted nor abandoned, latest first',
+      ),
+      ...errorResponses,
+    },
+  }),
+  async context => {
+    const { pool, clock } = context.var.dependencies;
+    return context.json(
+      await listOpenSessions(pool, context.var.child.id, clock.now()),
+      200,
+    );
+  },
+);
+
+sessionRoutes.openapi(
+  createRoute({
+    ...authenticated,
+    operationId: 'generateQuestions',
+    method: 'post',
+    path: '/questions/generate',
+    request: { body: describeJsonBody(generationRequestSchema) },
+    responses: {
+      200: describeJsonResponse(
+        sessionSchema,
+        'The session, with every slot filled that can be. Call again while it has pendingBatches',
+      ),
+      ...errorResponses,
+    },
+  }),
+  async context => {
+    const { dependencies, accountId } = context.var;
+    const request = context.req.valid('json');
+    await deliverPendingBatch(dependencies, accountId, request);
+    const { pool, clock } = dependencies;
+    return context.json(
+      await getSession(pool, accountId, request.sessionId, clock.now()),
+      200,
+    );
   },
 );

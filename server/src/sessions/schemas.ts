@@ -1,24 +1,11 @@
 import { z } from '@hono/zod-openapi';
 import { attemptSchema } from '../attempts/schemas.js';
-import { difficultySchema, questionFormatSchema } from '../catalog/schemas.js';
+import { difficultySchema } from '../catalog/schemas.js';
 import { contentIdSchema, instantSchema, uuidSchema } from '../http/schemas.js';
+import { questionSchema } from '../questions/schemas.js';
 import { rules } from '../rules.js';
 
 const { testQuestionCounts, maxRevisionQuestionCount } = rules.session;
-
-export const questionSchema = z
-  .object({
-    id: uuidSchema,
-    chapterId: contentIdSchema,
-    difficulty: difficultySchema,
-    format: questionFormatSchema,
-    stem: z.string(),
-    options: z.array(z.string()),
-    correctIndex: z.int(),
-    solution: z.string(),
-    commonMistakes: z.array(z.string()),
-  })
-  .openapi('Question');
 
 const percentageSchema = z.int().min(0).max(100);
 
@@ -99,6 +86,31 @@ const pendingBatchSchema = z
   })
   .openapi('PendingBatch');
 
+export const generationRequestSchema = z
+  .object({
+    sessionId: uuidSchema,
+    chapterId: contentIdSchema,
+    difficulty: difficultySchema,
+    count: z.int().min(1).max(rules.session.batchSize),
+  })
+  .openapi('GenerationRequest');
+
+const slotSchema = z
+  .object({
+    chapterId: contentIdSchema,
+    difficulty: difficultySchema,
+    questionId: uuidSchema.nullable().describe('Null until it is delivered'),
+  })
+  .openapi('Slot');
+
+const sectionSchema = z
+  .object({
+    name: z.string(),
+    questionCount: z.int(),
+    marksPerQuestion: z.number(),
+  })
+  .openapi('Section');
+
 export const sessionSchema = z
   .object({
     id: uuidSchema,
@@ -107,6 +119,11 @@ export const sessionSchema = z
     chapterIds: z.array(contentIdSchema),
     count: z.int(),
     timed: z.boolean(),
+    timeLimitSec: z.int().nullable(),
+    slots: z.array(slotSchema).describe('In the order of the paper'),
+    sections: z
+      .array(sectionSchema)
+      .describe('Consecutive runs of slots; empty if the session has none'),
     status: z.enum(['generating', 'active', 'submitted', 'abandoned']),
     styleOlympiadId: contentIdSchema.nullable(),
     startedAt: instantSchema,
@@ -133,7 +150,8 @@ export const sessionSummarySchema = z
   })
   .openapi('SessionSummary');
 
-export type Question = z.infer<typeof questionSchema>;
+export type GenerationRequest = z.infer<typeof generationRequestSchema>;
+export type Section = z.infer<typeof sectionSchema>;
 export type Mix = z.infer<typeof mixSchema>;
 export type NewSession = z.infer<typeof newSessionSchema>;
 export type SessionKind = z.infer<typeof sessionKindSchema>;

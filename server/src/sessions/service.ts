@@ -1,22 +1,25 @@
 import { listSessionAttempts } from '../attempts/queries.js';
 import type { Submission } from '../attempts/schemas.js';
 import { applyAttempts } from '../attempts/service.js';
-import { resolveStyles } from '../catalog/queries.js';
+import { resolveStyles, type ChapterStyle } from '../catalog/queries.js';
 import { lockOwnedChild } from '../children/access.js';
 import { addTime } from '../dates.js';
 import { withTransaction, type Queryable } from '../db/query.js';
 import type { AppDependencies } from '../dependencies.js';
 import { DeviceDateRange } from '../http/device-dates.js';
-import { createFieldError, createNotFoundError } from '../http/errors.js';
-import { assignQuestions } from '../questions/serving.js';
+import { createFieldError } from '../http/errors.js';
+import { listQuestions } from '../questions/queries.js';
 import { rules } from '../rules.js';
-import { getPendingBatches, planSlots, type Slot } from './planning.js';
+import type { Slot } from '../serving/slots.js';
+import { assignQuestions } from './assignment.js';
+import { getPendingBatches, planSlots } from './planning.js';
 import {
-  findOwnedSession,
   findUnknownChapterId,
+  getOwnedSession,
   insertSession,
   listServedSlots,
   listSlots,
+  listUnsubmittedSessions,
   markSessionSubmitted,
   type SessionRow,
 } from './queries.js';
@@ -67,16 +70,7 @@ async function planSession(
 }
 
 /** Returns null if the chapters are practised in different styles. */
-async function findCommonStyleId(
-  db: Queryable,
-  targetOlympiadId: string,
-  chapterIds: string[],
-): Promise<string | null> {
-  const [first, ...others] = await resolveStyles(
-    db,
-    targetOlympiadId,
-    chapterIds,
-  );
+function findCommonStyleId([first, ...others]: ChapterStyle[]): string | null {
   return first && others.every(style => style.olympiadId === first.olympiadId)
     ? first.olympiadId
     : null;
@@ -100,27 +94,31 @@ function getSessionStatus(
     : 'active';
 }
 
-/** @throws ApiError `not_found` unless the session belongs to a child of the account. */
-export async function getSession(
+async function describeSession(
   db: Queryable,
-  accountId: string,
-  sessionId: string,
+  session: SessionRow,
   now: Date,
 ): Promise<Session> {
-  const session = await findOwnedSession(db, accountId, sessionId);
-  if (!session) {
-    throw createNotFoundError('Session', sessionId);
-  }
-  const slots = await listSlots(db, sessionId);
-  const attempts = await listSessionAttempts(db, sessionId);
-  const questions = slots.flatMap(slot => slot.question ?? []);
+  const slots = await listSlots(db, session.id);
+  const attempts = await listSessionAttempts(db, session.id);
+  const questions = await listQuestions(
+    db,
+    slots.flatMap(slot => slot.questionId ?? []),
+  );
   return {
     id: session.id,
     childId: session.childId,
     kind: session.kind,
     chapterIds: session.chapterIds,
     count: session.count,
-    timed: session.timed,
+    timed: session.timeLimitSec !== null,
+    timeLimitSec: session.timeLimitSec,
+    slots: slots.map(({ chapterId, difficulty, questionId }) => ({
+      chapterId,
+      difficulty,
+      questionId,
+    })),
+    sections: session.sections,
     status: getSessionStatus(session, questions.length, now),
     styleOlympiadId: session.styleOlympiadId,
     startedAt: session.startedAt.toISOString(),
@@ -133,6 +131,40 @@ export async function getSession(
       answeredAt: attempt.answeredAt.toISOString(),
     })),
   };
+}
+
+/** @throws ApiError `not_found` unless the session belongs to a child of the account. */
+export async function getSession(
+  db: Queryable,
+  accountId: string,
+  sessionId: string,
+  now: Date,
+): Promise<Session> {
+  return describeSession(
+    db,
+    await getOwnedSession(db, accountId, sessionId),
+    now,
+  );
+}
+
+/** Lists the sessions that are neither submitted nor abandoned, latest first. */
+export async function listOpenSessions(
+  db: Queryable,
+  childId: string,
+  now: Date,
+): Promise<Session[]> {
+  const createdSince = addTime(now, -rules.session.abandonAfterHours, 'hour');
+  const sessions = [];
+  for (const row of await listUnsubmittedSessions(db, childId, createdSince)) {
+    sessions.push(await describeSession(db, row, now));
+  }
+  return sessions;
+}
+
+function getTimeLimitSec(request: NewSession): number | null {
+  return request.kind === 'test' && request.timed
+    ? request.count * rules.session.secondsPerTimedQuestion
+    : null;
 }
 
 /** Plans the session and assigns what the pool has. A repeated id returns the stored session. */
@@ -149,25 +181,25 @@ export async function createSession(
     const child = await lockOwnedChild(client, accountId, request.childId);
     const slots = await planSession(client, request);
     const chapterIds = [...new Set(slots.map(slot => slot.chapterId))];
-    const usesPool = request.kind !== 'revision';
-    const isInserted = await insertSession(
-      client,
-      {
-        id: request.id,
-        childId: child.id,
-        kind: request.kind,
-        chapterIds,
-        timed: request.kind === 'test' && request.timed,
-        styleOlympiadId: usesPool
-          ? await findCommonStyleId(client, child.targetOlympiadId, chapterIds)
-          : null,
-        startedAt,
-        createdAt: now,
-      },
-      slots,
-    );
-    if (isInserted && usesPool) {
-      await assignQuestions(client, { sessionId: request.id, now });
+    const styles =
+      request.kind === 'revision'
+        ? []
+        : await resolveStyles(client, child.targetOlympiadId, chapterIds);
+    const session = {
+      id: request.id,
+      childId: child.id,
+      kind: request.kind,
+      chapterIds,
+      count: slots.length,
+      timeLimitSec: getTimeLimitSec(request),
+      sections: [],
+      styleOlympiadId: findCommonStyleId(styles),
+      startedAt,
+      createdAt: now,
+    };
+    if (await insertSession(client, session)) {
+      const context = { client, childId: child.id, accountId, now, styles };
+      await assignQuestions(context, session, slots, { isNew: true });
     }
   });
   return getSession(pool, accountId, request.id, now);

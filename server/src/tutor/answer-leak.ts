@@ -1,4 +1,4 @@
-import { extractNumbers, normalizeText } from '../questions/hashing.js';
+import { extractNumbers, normalizeCharacters } from '../questions/normalize.js';
 import {
   getCorrectOption,
   OPTION_LETTERS,
@@ -44,7 +44,7 @@ const COMMON_WORD_PATTERN = /^(?:\d|\p{L}[\p{L}\p{M}]{0,2})$/u;
 /** Joins the words of `text` so that `includes` matches only whole words and numbers. */
 function toWordSequence(text: string): string {
   const words =
-    convertNumbersToDigits(normalizeText(text))
+    convertNumbersToDigits(normalizeCharacters(text))
       .toLowerCase()
       .match(WORD_PATTERN) ?? [];
   return ` ${words.join(' ').replaceAll(',', '')} `;

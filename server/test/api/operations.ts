@@ -74,6 +74,7 @@ export async function buildExamples(
       { body: buildNewRevision(childId, session.questions.slice(0, 1)) },
     ],
     listSessions: () => ({ query: { childId } }),
+    listOpenSessions: () => ({ params: { id: childId } }),
     getSession: () => ({ params: { id: session.id } }),
     recordAttempts: () => ({
       params: { id: session.id },

@@ -16,7 +16,7 @@ beforeEach(async () => {
 /** The stored versions of the first seed, oldest first. */
 async function listVersions() {
   const { rows } = await app.pool.query(
-    'SELECT * FROM questions WHERE chapter_id = $1 AND stem = $2 ORDER BY created_at',
+    'SELECT * FROM questions WHERE chapter_id = $1 AND stem = $2 ORDER BY sequence_number',
     [SAMPLE_CHAPTER_ID, buildContent().seeds[0].stem],
   );
   return rows;
@@ -28,14 +28,14 @@ async function storeFirstSeed(changes) {
   await storeContent(app.pool, content);
 }
 
-const disableAsReported = () =>
+const withdrawSeeds = () =>
   app.pool.query(
-    "UPDATE questions SET disabled_at = now(), disabled_reason = 'reported' WHERE chapter_id = $1",
+    "UPDATE questions SET disabled_at = now(), disabled_reason = 'withdrawn' WHERE chapter_id = $1",
     [SAMPLE_CHAPTER_ID],
   );
 
-test('loading again changes nothing, and leaves a reported seed disabled', async () => {
-  await disableAsReported();
+test('loading again changes nothing, and leaves a withdrawn seed disabled', async () => {
+  await withdrawSeeds();
   const versions = await listVersions();
   await storeFirstSeed({});
   expect(await listVersions()).toEqual(versions);
@@ -43,10 +43,10 @@ test('loading again changes nothing, and leaves a reported seed disabled', async
 
 test('a corrected key updates the seed in place and enables it again', async () => {
   const [{ id }] = await listVersions();
-  await disableAsReported();
+  await withdrawSeeds();
   await storeFirstSeed({ correctIndex: 3 });
   expect(await listVersions()).toMatchObject([
-    { id, correct_index: 3, disabled_at: null, revision_number: 1 },
+    { id, correct_index: 3, disabled_at: null, correction_count: 1 },
   ]);
 });
 
@@ -54,21 +54,25 @@ test('reordered options keep their stored order, which attempts refer to', async
   const versions = await listVersions();
   await storeFirstSeed({
     options: versions[0].options.toReversed(),
-    correctIndex: 2,
+    correctIndex: 3 - versions[0].correct_index,
   });
   expect(await listVersions()).toEqual(versions);
 });
 
-test('new options withdraw the stored seed and add another', async () => {
+test('new options replace the stored seed and add another', async () => {
   await storeFirstSeed({ options: ['1', '707', '3', '4'] });
   expect(await listVersions()).toMatchObject([
-    { disabled_reason: 'withdrawn' },
+    { disabled_reason: 'removed' },
     { disabled_at: null },
   ]);
 });
 
-test('a withdrawn seed that returns is served again', async () => {
-  await storeFirstSeed({ stem: 'Another question' });
+test('a removed seed that returns is served again', async () => {
+  await storeFirstSeed({
+    stem: 'Another question',
+    solution: 'Another method.',
+    options: ['w', 'x', 'y', 'z'],
+  });
   await storeFirstSeed({});
   expect(await listVersions()).toMatchObject([{ disabled_at: null }]);
 });

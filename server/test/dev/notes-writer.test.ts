@@ -27,7 +27,7 @@ async function writeItems(chapter, difficulty, count) {
       count,
       topicOffset: 0,
       recentStems: [],
-      findPooledHashes: async () => [],
+      pooledItems: [],
       random,
     },
   );

@@ -5,8 +5,8 @@ import {
   readContent,
 } from '../../src/content/content-files.js';
 import { ModelError } from '../../src/llm/language-model.js';
-import { evaluateModel } from '../../src/questions/evaluation/evaluate-model.js';
-import { formatEvaluation } from '../../src/questions/evaluation/format-evaluation.js';
+import { evaluateModel } from '../../src/evaluation/evaluate-model.js';
+import { formatEvaluation } from '../../src/evaluation/format-evaluation.js';
 import { buildItem, createRandom, ScriptedModel } from '../support/items.js';
 
 const content = await readContent();

@@ -110,18 +110,18 @@ describe('POST /questions/generate', () => {
 
   test('a session submitted during the wait gets no questions of another style', async () => {
     const { family, session, chapterId } = await startWaitingSession(app);
-    await addQuestions(
-      app,
-      chapterId,
-      { easy: 5 },
-      { olympiadId: 'crest-cmo' },
-    );
     await app.pool.query('UPDATE generation_batches SET is_awaited = false');
     model.fault = 'unavailable';
     const response = requestBatch(family, session);
     await expect.poll(countAwaitedBatches).toBe(1);
 
     await submitSession(family, session, []);
+    await addQuestions(
+      app,
+      chapterId,
+      { easy: 5 },
+      { olympiadId: 'crest-cmo' },
+    );
     await app.runJobs();
 
     expect(await response).toMatchObject({
@@ -148,6 +148,56 @@ describe('POST /questions/generate', () => {
     expect(await requestBatch(family, session, batch)).toMatchObject(
       describeFieldError(field),
     );
+  });
+});
+
+describe('with a model that does not answer', () => {
+  test('a request fails once its batch has stalled for 25 seconds', async () => {
+    const { family, session } = await startWaitingSession(app);
+    await app.pool.query('UPDATE generation_batches SET is_awaited = false');
+    const response = requestBatch(family, session);
+    await expect.poll(countAwaitedBatches).toBe(1);
+    await expect.poll(() => app.pool.idleCount).toBe(app.pool.totalCount);
+    app.clock.advance(25, 'second');
+    expect(await response).toMatchObject(
+      describeError(503, 'generation_failed'),
+    );
+  });
+
+  test('after three unanswered batches a request fails without waiting, until one is answered', async () => {
+    const family = await createFamily(app);
+    const chapterId = await addEmptyChapter(app);
+    const session = await startPractice(family, { chapterId });
+    model.fault = 'unavailable';
+    await app.runJobs();
+    expect((await requestBatch(family, session)).status).toBe(503);
+
+    model.fault = 'none';
+    app.clock.advance(1, 'second');
+    await app.runJobs();
+    await app.startWorker();
+    const { family: other, session: waiting } = await startWaitingSession(app);
+    expect((await requestBatch(other, waiting)).status).toBe(200);
+  });
+
+  test('other jobs run while every generation job hangs', async () => {
+    const { family } = await startWaitingSession(app);
+    let release;
+    model.script(
+      'generation',
+      () => new Promise(resolve => (release = resolve)),
+    );
+    await app.startWorker({ concurrency: 1 });
+    await expect.poll(() => model.requests.length).toBe(1);
+    await family.parent.delete('/account/data');
+    const countAccounts = async () =>
+      (
+        await app.pool.query('SELECT FROM accounts WHERE id = $1', [
+          family.parent.account.id,
+        ])
+      ).rowCount;
+    await expect.poll(countAccounts).toBe(0);
+    release();
   });
 });
 
@@ -184,8 +234,6 @@ describe('past the daily limit', () => {
       describeError(429, 'generation_limit_reached'),
     );
     app.clock.advance(1, 'day');
-    expect((await requestBatch(family, session)).body.questions).toHaveLength(
-      4,
-    );
+    expect((await completeSession(family, session)).questions).toHaveLength(10);
   });
 });

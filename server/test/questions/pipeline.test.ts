@@ -6,7 +6,6 @@ import { buildMessages } from '../../src/llm/build-request.js';
 import { ModelError } from '../../src/llm/language-model.js';
 import { drawFormats } from '../../src/questions/generation/batch-plan.js';
 import { generateItems } from '../../src/questions/generation/pipeline.js';
-import { computeHashes } from '../../src/questions/hashing.js';
 import {
   ASSERTION_REASON_OPTIONS,
   getCorrectOption,
@@ -44,7 +43,7 @@ function runPipeline(model, context = {}, options = {}) {
       count: 5,
       topicOffset: 0,
       recentStems: [],
-      findPooledHashes: async () => [],
+      pooledItems: [],
       random: createRandom(),
       ...options,
     },
@@ -185,7 +184,7 @@ describe('validation', () => {
     const { items, dropReasons } = await runPipeline(
       model,
       {},
-      { count: 3, findPooledHashes: async () => [computeHashes(pooled)] },
+      { count: 3, pooledItems: [pooled] },
     );
     expect(items.map(item => item.stem)).toEqual(['What is 15% of 80?']);
     expect(dropReasons).toEqual(['duplicate', 'duplicate']);

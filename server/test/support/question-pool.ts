@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect } from 'vitest';
-import { computeHashes } from '../../src/questions/hashing.js';
+import { saveItems } from '../../src/questions/queries.js';
 import { createFamily } from './accounts.js';
 import { createTestApp } from './app.js';
 import { buildItem, ScriptedModel } from './items.js';
@@ -44,37 +44,20 @@ export async function addEmptyChapter(app, subject = 'math') {
 
 /** Adds seed questions, or generated ones if `olympiadId` is given. Returns their ids. */
 export async function addQuestions(app, chapterId, counts, overrides = {}) {
-  const ids = [];
-  for (const [difficulty, count] of Object.entries(counts)) {
-    for (let index = 0; index < count; index++) {
-      const item = buildItem({
-        stem: `Question ${randomUUID()}`,
+  const items = Object.entries(counts).flatMap(([difficulty, count]) =>
+    Array.from({ length: count }, () => {
+      const id = randomUUID();
+      return buildItem({
+        id,
+        chapterId,
+        stem: `Question ${id}`,
         ...overrides,
+        difficulty,
       });
-      const { hash, stemHash, rewordingHash } = computeHashes(item);
-      const { rows } = await app.pool.query(
-        `INSERT INTO questions (chapter_id, olympiad_id, difficulty, format, stem, options,
-           correct_index, solution, common_mistakes, hash, stem_hash, rewording_hash)
-         VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12) RETURNING id`,
-        [
-          chapterId,
-          item.olympiadId,
-          difficulty,
-          item.format,
-          item.stem,
-          item.options,
-          item.correctIndex,
-          item.solution,
-          item.commonMistakes,
-          hash,
-          stemHash,
-          rewordingHash,
-        ],
-      );
-      ids.push(rows[0].id);
-    }
-  }
-  return ids;
+    }),
+  );
+  await saveItems(app.pool, items);
+  return items.map(item => item.id);
 }
 
 export const ONE_PRACTICE = { easy: 4, medium: 4, hard: 2 };

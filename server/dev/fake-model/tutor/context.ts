@@ -1,4 +1,4 @@
-import { extractNumbers } from '../../../src/questions/hashing.js';
+import { extractNumbers } from '../../../src/questions/normalize.js';
 import type { TutorInput } from '../inputs.js';
 import type { ParsedNotes } from '../notes.js';
 import { splitSteps } from '../steps.js';

@@ -1,4 +1,4 @@
-import { extractNumbers } from '../../../src/questions/hashing.js';
+import { extractNumbers } from '../../../src/questions/normalize.js';
 import { OPTION_LETTERS } from '../../../src/questions/item.js';
 import { containsPhrase, removeFullStop } from '../text.js';
 import { joinParagraphs, prefixEach, type Context } from './context.js';

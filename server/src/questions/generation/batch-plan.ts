@@ -5,6 +5,7 @@ import {
   type Olympiad,
   type QuestionFormat,
   type StyleProfile,
+  type Topic,
 } from '../../catalog/schemas.js';
 import type { Random } from '../../random.js';
 import { getLanguage } from '../item.js';
@@ -21,7 +22,8 @@ export interface BatchContext {
 }
 
 export interface ItemPlan extends AnswerPlan {
-  topic: string;
+  /** Undefined in a chapter without topics. */
+  topic: Topic | undefined;
   format: QuestionFormat;
 }
 
@@ -52,9 +54,7 @@ export function planBatch(
 ): ItemPlan[] {
   return drawFormats(style.styleProfile.formatWeights, count, random).map(
     (format, index) => ({
-      topic:
-        chapter.topics[(topicOffset + index) % chapter.topics.length]?.name ??
-        chapter.title,
+      topic: chapter.topics[(topicOffset + index) % chapter.topics.length],
       format,
       ...planAnswer(format, difficulty, getLanguage(chapter.subject), random),
     }),

@@ -133,7 +133,10 @@ export function buildGenerationRequest(
         meaning: DIFFICULTY_DESCRIPTIONS[difficulty],
       },
       count: plan.length,
-      plan,
+      plan: plan.map(entry => ({
+        ...entry,
+        topic: entry.topic?.name ?? chapter.title,
+      })),
       formatLayouts: Object.fromEntries(
         [...formats].map(format => [format, layouts[format]]),
       ),

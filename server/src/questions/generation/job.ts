@@ -1,18 +1,19 @@
-import type { Pool } from 'pg';
 import { z } from 'zod';
 import { withTransaction } from '../../db/query.js';
 import type { WorkerDependencies } from '../../dependencies.js';
 import { ModelError, withAbortSignal } from '../../llm/language-model.js';
 import { rules } from '../../rules.js';
+import { removeDuplicates } from '../duplicates.js';
 import type { Item } from '../item.js';
-import { generateItems, removeDuplicates } from './pipeline.js';
+import { generateItems } from './pipeline.js';
 import {
   findPendingBatch,
   finishBatch,
   insertBatchItems,
-  listMatchingHashes,
+  listPooledItems,
   listRecentStems,
   lockChapterPool,
+  type BatchOutcome,
   type GenerationBatch,
 } from './queries.js';
 
@@ -21,45 +22,50 @@ export const MAX_TRY_COUNT = 3;
 const payloadSchema = z.object({ batchId: z.string() });
 
 /** Checks for duplicates again: another batch may have stored one during verification. */
-function storeItems(pool: Pool, batch: GenerationBatch, items: Item[]) {
+function storeItems(
+  { pool, clock }: WorkerDependencies,
+  batch: GenerationBatch,
+  items: Item[],
+) {
   return withTransaction(pool, async client => {
     await lockChapterPool(client, batch.chapter.id);
-    const newItems = await removeDuplicates(items, hashes =>
-      listMatchingHashes(client, batch.chapter.id, hashes),
-    );
-    await insertBatchItems(client, batch, newItems);
+    const pooledItems = await listPooledItems(client, batch.chapter.id);
+    const newItems = removeDuplicates(items, pooledItems);
+    if (newItems.length > 0) {
+      await insertBatchItems(client, batch, newItems, clock.now());
+    }
     return newItems.length;
   });
 }
 
 /** Returns the number of questions that it stored. */
 async function generateAndStoreItems(
-  { pool, languageModel, logger }: WorkerDependencies,
+  dependencies: WorkerDependencies,
   batch: GenerationBatch,
   count: number,
   topicOffset: number,
 ): Promise<number> {
+  const { pool, languageModel, logger } = dependencies;
   const { items, dropReasons } = await generateItems(languageModel, batch, {
     count,
     topicOffset,
     recentStems: await listRecentStems(pool, batch),
-    findPooledHashes: hashes =>
-      listMatchingHashes(pool, batch.chapter.id, hashes),
+    pooledItems: await listPooledItems(pool, batch.chapter.id),
     random: Math.random,
   });
-  const storedCount = await storeItems(pool, batch, items);
+  const storedCount = await storeItems(dependencies, batch, items);
   logger.info({ count, storedCount, dropReasons }, 'questions generated');
   return storedCount;
 }
 
 /**
  * Asks for a whole batch, and again for what was dropped while the demand is unmet.
- * Returns whether it was met. The demand may be met before the job starts.
+ * The demand may be met before the job starts.
  */
 async function fillBatch(
   dependencies: WorkerDependencies,
   batch: GenerationBatch,
-): Promise<boolean> {
+): Promise<BatchOutcome> {
   const { batchSize } = rules.session;
   const requiredCount = Math.min(
     batchSize,
@@ -90,14 +96,14 @@ async function fillBatch(
       );
       // The client has already retried whatever a repeat of the request could fix.
       if (!error.isCausedByReply) {
-        break;
+        return 'unanswered';
       }
       if (error.kind === 'truncated') {
         maxCount = Math.ceil(count / 2);
       }
     }
   }
-  return storedCount >= requiredCount;
+  return storedCount >= requiredCount ? 'succeeded' : 'failed';
 }
 
 /** The `generate_questions` task. It always ends the batch, because children poll for that. */
@@ -123,11 +129,10 @@ export async function runGenerationJob(
       difficulty: batch.difficulty,
     }),
   };
-  let isFilled = false;
+  let outcome: BatchOutcome = 'failed';
   try {
-    isFilled = await fillBatch(dependencies, batch);
+    outcome = await fillBatch(dependencies, batch);
   } finally {
-    const status = isFilled ? 'succeeded' : 'failed';
-    await finishBatch(pool, batch.id, status, clock.now());
+    await finishBatch(pool, batch.id, outcome, clock.now());
   }
 }

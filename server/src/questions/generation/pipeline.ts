@@ -1,6 +1,6 @@
 import type { LanguageModel } from '../../llm/language-model.js';
 import { parseReply } from '../../llm/parse-reply.js';
-import { computeHashes, isDuplicate, type ItemHashes } from '../hashing.js';
+import { removeDuplicates } from '../duplicates.js';
 import { getLanguage, textItemSchema, type Item } from '../item.js';
 import type { Random } from '../../random.js';
 import { shuffleOptions } from '../shuffle.js';
@@ -29,28 +29,14 @@ export interface GenerationOptions {
   topicOffset: number;
   /** Shown to the model as questions to avoid. */
   recentStems: string[];
-  /** Returns the hashes of the chapter's questions that may equal one of `candidates`. */
-  findPooledHashes: (candidates: ItemHashes[]) => Promise<ItemHashes[]>;
+  /** The chapter's stored questions, which a new one must not repeat. */
+  pooledItems: Item[];
   random: Random;
 }
 
 export interface GenerationResult {
   items: Item[];
   dropReasons: DropReason[];
-}
-
-/** Keeps the items that repeat neither a pooled question nor an earlier item. */
-export async function removeDuplicates(
-  items: Item[],
-  findPooledHashes: GenerationOptions['findPooledHashes'],
-): Promise<Item[]> {
-  const knownHashes = [...(await findPooledHashes(items.map(computeHashes)))];
-  return items.filter(item => {
-    const hashes = computeHashes(item);
-    const isNew = !knownHashes.some(known => isDuplicate(known, hashes));
-    knownHashes.push(hashes);
-    return isNew;
-  });
 }
 
 async function requestCandidates(
@@ -68,7 +54,8 @@ async function requestCandidates(
   return parseReply(reply.text, generationReplySchema)
     .items.slice(0, options.count)
     .map(item => Object.assign({}, item, { difficulty: context.difficulty }))
-    .map(item => textItemSchema.safeParse(item).data);
+    .map(item => textItemSchema.safeParse(item).data)
+    .map((item, index) => item && { ...item, topicId: plan[index]?.topic?.id });
 }
 
 /**
@@ -93,7 +80,7 @@ export async function generateItems(
   const validItems = results.flatMap(result =>
     result.isValid ? [result.item] : [],
   );
-  const newItems = await removeDuplicates(validItems, options.findPooledHashes);
+  const newItems = removeDuplicates(validItems, options.pooledItems);
 
   // Shuffling first keeps the solver from agreeing through a shared position bias.
   const verdicts = await verifyItems(

@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import type { PoolClient } from 'pg';
+import { addTime } from '../../dates.js';
 import {
   executeStatement,
   queryOptionalRow,
@@ -6,17 +8,22 @@ import {
   queryRows,
   type Queryable,
 } from '../../db/query.js';
-import { computeHashes, type ItemHashes } from '../hashing.js';
 import type { Item } from '../item.js';
-import type { Shortfall } from '../queries.js';
+import { QUESTION_COLUMNS, saveItems, toStoredItem } from '../queries.js';
+import type { Question } from '../schemas.js';
 import type { BatchContext } from './batch-plan.js';
+import type { Shortfall } from './scheduling.js';
 
 const RECENT_STEM_COUNT = 25;
+
+/** The model is failing when this many batches in a row, all recent, got no reply. */
+const OUTAGE = { batchCount: 3, windowMinutes: 5 };
 
 export interface BatchProgress {
   id: string;
   status: 'pending' | 'succeeded' | 'failed';
   storedCount: number;
+  waitingSince: Date;
 }
 
 export interface GenerationBatch extends BatchContext {
@@ -26,11 +33,12 @@ export interface GenerationBatch extends BatchContext {
   generatedCount: number;
 }
 
-const PROGRESS_COLUMNS = 'id, status, stored_count AS "storedCount"';
+const PROGRESS_COLUMNS =
+  'id, status, stored_count AS "storedCount", waiting_since AS "waitingSince"';
 
 export function findPendingBatchProgress(
   db: Queryable,
-  { chapterId, olympiadId, difficulty }: Shortfall,
+  { chapterId, olympiadId, difficulty }: Omit<Shortfall, 'targetCount'>,
 ): Promise<BatchProgress | undefined> {
   return queryOptionalRow(
     db,
@@ -59,7 +67,8 @@ export function findPendingBatch(
     db,
     `SELECT batch.id, difficulty, target_count AS "targetCount",
        (SELECT count(*) FROM questions WHERE chapter_id = batch.chapter_id
-          AND difficulty = batch.difficulty AND olympiad_id = batch.olympiad_id) AS "generatedCount",
+          AND difficulty = batch.difficulty AND source = 'model'
+          AND olympiad_id = batch.olympiad_id) AS "generatedCount",
        json_build_object('id', chapters.id, 'subject', chapters.subject, 'classLevel', class_level,
          'title', title, 'skillFocus', skill_focus, 'topics', topics, 'summary', notes_summary) AS chapter,
        json_build_object('id', olympiads.id, 'shortName', name, 'styleProfile', style_profile) AS style
@@ -79,29 +88,25 @@ export async function listRecentStems(
   const rows = await queryRows<{ stem: string }>(
     db,
     `SELECT stem FROM questions
-     WHERE chapter_id = $1 AND (olympiad_id IS NULL OR olympiad_id = $2)
-     ORDER BY difficulty = $3 DESC, created_at DESC LIMIT $4`,
+     WHERE chapter_id = $1 AND (source = 'seed' OR (source = 'model' AND olympiad_id = $2))
+     ORDER BY difficulty = $3 DESC, sequence_number DESC LIMIT $4`,
     [chapter.id, style.id, difficulty, RECENT_STEM_COUNT],
   );
   return rows.map(row => row.stem);
 }
 
 /** Includes disabled questions, so that a reported one cannot come back. */
-export function listMatchingHashes(
+export async function listPooledItems(
   db: Queryable,
   chapterId: string,
-  candidates: ItemHashes[],
-): Promise<ItemHashes[]> {
-  return queryRows(
+): Promise<Item[]> {
+  const questions = await queryRows<Question>(
     db,
-    `SELECT hash, stem_hash AS "stemHash", rewording_hash AS "rewordingHash" FROM questions
-     WHERE chapter_id = $1 AND (stem_hash = ANY ($2) OR rewording_hash = ANY ($3))`,
-    [
-      chapterId,
-      candidates.map(candidate => candidate.stemHash),
-      candidates.map(candidate => candidate.rewordingHash),
-    ],
+    `SELECT ${QUESTION_COLUMNS} FROM questions
+     WHERE chapter_id = $1 AND (source = 'seed' OR source = 'model')`,
+    [chapterId],
   );
+  return questions.map(toStoredItem);
 }
 
 /** Serialises the additions to a chapter's pool. It does not block serving. */
@@ -117,41 +122,44 @@ export async function insertBatchItems(
   client: PoolClient,
   batch: GenerationBatch,
   items: Item[],
+  now: Date,
 ): Promise<void> {
+  await saveItems(
+    client,
+    items.map(item => ({
+      ...item,
+      id: randomUUID(),
+      chapterId: batch.chapter.id,
+      olympiadId: batch.style.id,
+    })),
+  );
   await executeStatement(
     client,
-    `WITH inserted AS (
-       INSERT INTO questions (chapter_id, olympiad_id, difficulty, format, stem, options,
-         correct_index, solution, common_mistakes, hash, stem_hash, rewording_hash)
-       SELECT $2, $3, item.*
-       FROM jsonb_to_recordset($4) AS item (difficulty text, format text, stem text, options text[],
-         "correctIndex" smallint, solution text, "commonMistakes" text[], hash text,
-         "stemHash" text, "rewordingHash" text)
-       RETURNING id
-     )
-     UPDATE generation_batches SET stored_count = stored_count + (SELECT count(*) FROM inserted)
-     WHERE id = $1`,
-    [
-      batch.id,
-      batch.chapter.id,
-      batch.style.id,
-      JSON.stringify(items.map(item => ({ ...item, ...computeHashes(item) }))),
-    ],
+    'UPDATE generation_batches SET stored_count = stored_count + $2, waiting_since = $3 WHERE id = $1',
+    [batch.id, items.length, now],
   );
 }
+
+/** A batch is `unanswered` if it failed because the model did not reply. */
+export type BatchOutcome = 'succeeded' | 'failed' | 'unanswered';
 
 /** A job can run twice, and only the first run to end sets the status. */
 export async function finishBatch(
   db: Queryable,
   batchId: string,
-  status: 'succeeded' | 'failed',
+  outcome: BatchOutcome,
   now: Date,
 ): Promise<void> {
   await executeStatement(
     db,
-    `UPDATE generation_batches SET status = $2, finished_at = $3
+    `UPDATE generation_batches SET status = $2, is_unanswered = $3, finished_at = $4
      WHERE id = $1 AND status = 'pending'`,
-    [batchId, status, now],
+    [
+      batchId,
+      outcome === 'succeeded' ? 'succeeded' : 'failed',
+      outcome === 'unanswered',
+      now,
+    ],
   );
 }
 
@@ -163,5 +171,20 @@ export async function deleteFinishedBatches(
     db,
     'DELETE FROM generation_batches WHERE finished_at < $1',
     [finishedBefore],
+  );
+}
+
+export async function isModelFailing(
+  db: Queryable,
+  now: Date,
+): Promise<boolean> {
+  const batches = await queryRows<{ isUnanswered: boolean }>(
+    db,
+    `SELECT is_unanswered AS "isUnanswered" FROM generation_batches
+     WHERE finished_at > $1 ORDER BY finished_at DESC LIMIT $2`,
+    [addTime(now, -OUTAGE.windowMinutes, 'minute'), OUTAGE.batchCount],
+  );
+  return (
+    batches.filter(batch => batch.isUnanswered).length === OUTAGE.batchCount
   );
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { PoolClient } from 'pg';
+import type { Difficulty } from '../../catalog/schemas.js';
 import { addTime } from '../../dates.js';
 import {
   executeStatement,
@@ -9,7 +10,6 @@ import {
 } from '../../db/query.js';
 import { enqueueJob } from '../../db/job-queue.js';
 import { rules } from '../../rules.js';
-import type { Shortfall } from '../queries.js';
 
 export const MAX_DAILY_QUESTION_COUNT = 2000;
 
@@ -18,6 +18,14 @@ const REPLENISHMENT_COOLDOWN_MINUTES = 5;
 
 /** Lower runs first. Other jobs have priority 0. */
 const PRIORITIES = { awaited: -10, replenishment: 10 };
+
+export interface Shortfall {
+  chapterId: string;
+  olympiadId: string;
+  difficulty: Difficulty;
+  /** How many generated questions of this chapter, style and difficulty would meet the demand. */
+  targetCount: number;
+}
 
 interface Requester {
   accountId: string;
@@ -52,8 +60,9 @@ function upsertBatches(
   return queryRows<{ id: string; isAwaited: boolean }>(
     client,
     `INSERT INTO generation_batches AS pending
-       (id, chapter_id, olympiad_id, difficulty, target_count, is_awaited, account_id, created_at)
-     SELECT batch.*, $2, $3
+       (id, chapter_id, olympiad_id, difficulty, target_count, is_awaited, account_id,
+        created_at, waiting_since)
+     SELECT batch.*, $2, $3, $3
      FROM jsonb_to_recordset($1) AS batch (id uuid, "chapterId" text, "olympiadId" text,
        difficulty text, "targetCount" integer, "isAwaited" boolean)
      WHERE "isAwaited" OR NOT EXISTS (
@@ -64,7 +73,8 @@ function upsertBatches(
      ORDER BY "chapterId", "olympiadId", batch.difficulty
      ON CONFLICT (chapter_id, olympiad_id, difficulty) WHERE status = 'pending'
      DO UPDATE SET target_count = greatest(pending.target_count, excluded.target_count),
-       is_awaited = pending.is_awaited OR excluded.is_awaited
+       is_awaited = pending.is_awaited OR excluded.is_awaited,
+       waiting_since = CASE WHEN pending.is_awaited THEN pending.waiting_since ELSE $3 END
      WHERE excluded.target_count > pending.target_count OR excluded.is_awaited > pending.is_awaited
      RETURNING id, is_awaited AS "isAwaited"`,
     [

@@ -1,14 +1,11 @@
 import { z } from 'zod';
-import {
-  listChapterContents,
-  readContent,
-} from '../../content/content-files.js';
-import { readConfig, StartupError } from '../../config.js';
-import { runEntry } from '../../lifecycle.js';
-import { modelConfigSchema } from '../../llm/config.js';
-import { createHttpModel } from '../../llm/http-model.js';
-import { ModelError } from '../../llm/language-model.js';
-import { shuffleArray } from '../../random.js';
+import { listChapterContents, readContent } from '../content/content-files.js';
+import { readConfig, StartupError } from '../config.js';
+import { runEntry } from '../lifecycle.js';
+import { modelConfigSchema } from '../llm/config.js';
+import { createHttpModel } from '../llm/http-model.js';
+import { ModelError } from '../llm/language-model.js';
+import { shuffleArray } from '../random.js';
 import { evaluateModel } from './evaluate-model.js';
 import { formatEvaluation } from './format-evaluation.js';
 

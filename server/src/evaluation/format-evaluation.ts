@@ -1,5 +1,4 @@
-import { sumBy } from '../../sum-by.js';
-import { normalizeText } from '../hashing.js';
+import { sumBy } from '../sum-by.js';
 import type { CallRecord, Evaluation } from './evaluate-model.js';
 import type { TutorResult } from './evaluate-tutor.js';
 
@@ -69,7 +68,7 @@ export function formatEvaluation(evaluation: Evaluation): string {
       .filter(({ verdict }) => verdict !== 'verified')
       .map(
         ({ chapterId, stem, verdict }) =>
-          `    ${chapterId}, ${verdict}: ${normalizeText(stem).slice(0, STEM_PREVIEW_LENGTH)}`,
+          `    ${chapterId}, ${verdict}: ${stem.replace(/\s+/g, ' ').slice(0, STEM_PREVIEW_LENGTH)}`,
       ),
     `Items generated: ${itemOutcomes.length}`,
     ...formatShares(itemOutcomes),

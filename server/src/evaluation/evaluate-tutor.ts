@@ -1,18 +1,18 @@
 import { z } from 'zod';
-import type { ChapterContent } from '../../content/content-files.js';
-import type { LanguageModel } from '../../llm/language-model.js';
-import { parseReply } from '../../llm/parse-reply.js';
+import type { ChapterContent } from '../content/content-files.js';
+import type { LanguageModel } from '../llm/language-model.js';
+import { parseReply } from '../llm/parse-reply.js';
 import {
   getCorrectOption,
   labelOptions,
   OPTION_LETTERS,
   type Item,
-} from '../item.js';
-import { pickOne, type Random } from '../../random.js';
-import { composeReply, getDistressReply } from '../../tutor/compose-reply.js';
-import { showsDistress } from '../../tutor/distress.js';
-import { FALLBACK_HINTS } from '../../tutor/fixed-replies.js';
-import type { TutorContext } from '../../tutor/tutor-prompt.js';
+} from '../questions/item.js';
+import { pickOne, type Random } from '../random.js';
+import { composeReply, getDistressReply } from '../tutor/compose-reply.js';
+import { showsDistress } from '../tutor/distress.js';
+import { FALLBACK_HINTS } from '../tutor/fixed-replies.js';
+import type { TutorContext } from '../tutor/tutor-prompt.js';
 import { DISTRESS_MESSAGES, ORDINARY_MESSAGES } from './distress-messages.js';
 
 const REVIEW_TIMEOUT_MS = 30_000;

@@ -1,17 +1,22 @@
-import type { ChapterContent } from '../../content/content-files.js';
-import { difficultySchema, type Olympiad } from '../../catalog/schemas.js';
+import type { ChapterContent } from '../content/content-files.js';
+import { difficultySchema, type Olympiad } from '../catalog/schemas.js';
 import {
   ModelError,
   type LanguageModel,
   type ModelErrorKind,
   type ModelPurpose,
   type ModelReply,
-} from '../../llm/language-model.js';
-import { rules } from '../../rules.js';
-import { generateItems, type DropReason } from '../generation/pipeline.js';
-import { verifyItems, type Verdict } from '../generation/verification.js';
-import { computeHashes } from '../hashing.js';
-import { shuffleArray, type Random } from '../../random.js';
+} from '../llm/language-model.js';
+import { rules } from '../rules.js';
+import {
+  generateItems,
+  type DropReason,
+} from '../questions/generation/pipeline.js';
+import {
+  verifyItems,
+  type Verdict,
+} from '../questions/generation/verification.js';
+import { shuffleArray, type Random } from '../random.js';
 import { planTutorTrials, type TutorResult } from './evaluate-tutor.js';
 
 export interface CallRecord {
@@ -81,7 +86,7 @@ async function generateBatch(
       count: rules.session.batchSize,
       topicOffset: 0,
       recentStems: chapter.seeds.map(seed => seed.stem),
-      findPooledHashes: () => Promise.resolve(chapter.seeds.map(computeHashes)),
+      pooledItems: chapter.seeds,
       random,
     },
   );

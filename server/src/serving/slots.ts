@@ -1,0 +1,35 @@
+import type { Difficulty, QuestionFormat } from '../catalog/schemas.js';
+
+/** Met where an unseen question allows it, earlier fields first. None makes a child wait. */
+export interface SlotPreferences {
+  templateId?: string;
+  topicId?: string;
+  hasFigure?: boolean;
+  /** By default, one format drawn by the style's weights. */
+  formats?: QuestionFormat[];
+}
+
+/** The two things that a slot's question must match. */
+export interface SlotGroup {
+  chapterId: string;
+  difficulty: Difficulty;
+}
+
+/** A position in a session. `questionId` is null until a question is assigned to it. */
+export interface Slot extends SlotGroup {
+  questionId: string | null;
+  preferences?: SlotPreferences | null;
+}
+
+export function isInGroup(member: SlotGroup, group: SlotGroup): boolean {
+  return (
+    member.chapterId === group.chapterId &&
+    member.difficulty === group.difficulty
+  );
+}
+
+export function countPendingSlots(slots: Slot[], group?: SlotGroup): number {
+  return slots.filter(
+    slot => slot.questionId === null && (!group || isInGroup(slot, group)),
+  ).length;
+}

@@ -1,0 +1,44 @@
+import type { PoolClient } from 'pg';
+import { resolveStyles } from '../catalog/queries.js';
+import {
+  enqueueGeneration,
+  fillSlots,
+  type ServingContext,
+} from '../serving/service.js';
+import { countPendingSlots, type Slot } from '../serving/slots.js';
+import { saveSlots, type SessionRow } from './queries.js';
+
+/** A session's style is fixed at its start. One in several styles follows the child's target. */
+export async function createServingContext(
+  client: PoolClient,
+  session: SessionRow,
+  now: Date,
+): Promise<ServingContext> {
+  const { childId, accountId, chapterIds } = session;
+  const olympiadId = session.styleOlympiadId ?? session.targetOlympiadId;
+  const styles = await resolveStyles(client, olympiadId, chapterIds);
+  return { client, childId, accountId, now, styles };
+}
+
+/** Fills what it can of `slots`, stores them, and enqueues generation for the rest. */
+export async function assignQuestions(
+  context: ServingContext,
+  session: Pick<SessionRow, 'id' | 'kind' | 'sections'>,
+  slots: Slot[],
+  { isNew }: { isNew: boolean },
+): Promise<Slot[]> {
+  const isPractice = session.kind === 'practice';
+  const filledSlots =
+    countPendingSlots(slots) === 0
+      ? slots
+      : await fillSlots(context, slots, {
+          canMoveSlots: isNew && session.sections.length === 0,
+          // A test keeps exactly the mix that was chosen for it.
+          maxMismatchCount: isPractice ? 1 : 0,
+        });
+  await saveSlots(context.client, session.id, filledSlots);
+  await enqueueGeneration(context, filledSlots, {
+    includesNextPractice: isNew && isPractice,
+  });
+  return filledSlots;
+}
