@@ -7,6 +7,8 @@ import {
   queryRows,
   type Queryable,
 } from '../db/query.js';
+import { QUESTION_COLUMNS, toStoredItem } from '../questions/queries.js';
+import type { Question } from '../questions/schemas.js';
 import type { TutorContext } from './tutor-prompt.js';
 import type { Turn } from './turns.js';
 
@@ -81,20 +83,21 @@ export async function insertTurn(
   );
 }
 
-export function getQuestionContext(
+export async function getQuestionContext(
   db: Queryable,
   questionId: string,
 ): Promise<QuestionContext> {
-  return queryRow(
+  const { chapter, ...question } = await queryRow<
+    Question & Pick<TutorContext, 'chapter'>
+  >(
     db,
-    `SELECT json_build_object('subject', subject, 'classLevel', class_level, 'title', title) AS chapter,
-       json_build_object('format', format, 'stem', stem, 'options', options,
-         'correctIndex', correct_index, 'solution', solution,
-         'commonMistakes', common_mistakes) AS question
-     FROM questions JOIN chapters ON chapters.id = chapter_id
-     WHERE questions.id = $1`,
+    `SELECT ${QUESTION_COLUMNS},
+       (SELECT json_build_object('subject', subject, 'classLevel', class_level, 'title', title)
+        FROM chapters WHERE chapters.id = chapter_id) AS chapter
+     FROM questions WHERE id = $1`,
     [questionId],
   );
+  return { chapter, question: toStoredItem(question) };
 }
 
 /** Counts a message unless the account is at `maxCount`. Returns whether it was counted. */

@@ -37,6 +37,28 @@ describe('opening a thread', () => {
     ]);
   });
 
+  test('gives the model the stored passage and the descriptions of the figures', async () => {
+    const { question, openThread } = await createServedQuestion(app);
+    await app.pool.query(
+      'UPDATE questions SET passage = $2, figure = $3, solution_figure = $4 WHERE id = $1',
+      [
+        question.id,
+        'Ria has 80 marbles.',
+        ...['A bar of 80.', 'A bar with 12 shaded.'].map(description => ({
+          svg: '<svg/>',
+          description,
+        })),
+      ],
+    );
+    await openThread(0);
+    expect(model.listInputs('tutor')).toMatchObject([
+      {
+        question: { passage: 'Ria has 80 marbles.', figure: 'A bar of 80.' },
+        answerKey: { solutionFigure: 'A bar with 12 shaded.' },
+      },
+    ]);
+  });
+
   test('from the review of a question left blank explains in full', async () => {
     const { family, question } = await createServedQuestion(app);
     const response = await family.parent.post('/tutor/threads', {
