@@ -40,6 +40,14 @@ export function buildQuestion(number = 1, fields = {}) {
     correctIndex: 0,
     solution: `Solution ${number}`,
     commonMistakes: [`Mistake ${number}`],
+    source: 'seed',
+    topicId: null,
+    templateId: null,
+    passage: null,
+    figure: null,
+    optionFigures: null,
+    solutionFigure: null,
+    mistakeOptionIndexes: [null],
     ...fields,
   };
 }

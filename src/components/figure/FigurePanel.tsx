@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import styled from 'styled-components/native';
 
-import type { NotesFigure } from '../../api';
+import type { Figure } from '../../api';
 import { radii } from '../../theme';
 import { InlineText } from '../markdown/InlineText';
 import { Icon } from '../ui/Icon';
@@ -13,7 +13,7 @@ import { FigureViewer } from './FigureViewer';
 const MAX_SCALE = 1.1;
 
 type FigurePanelProps = {
-  figure: Pick<NotesFigure, 'svg' | 'description'>;
+  figure: Figure;
   caption?: string;
   /** Reaches into the card's padding, which keeps a label at 12 points on a 320-point screen. */
   isInCard?: boolean;

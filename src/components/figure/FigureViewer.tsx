@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Modal, ScrollView, useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 
-import type { NotesFigure } from '../../api';
+import type { Figure } from '../../api';
 import { SCREEN_GUTTER } from '../../theme';
 import { Caption } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -20,7 +20,7 @@ const MIN_OPENING_SCALE = 1.5;
 const SCROLL_CONTENT_STYLE = { flexGrow: 1 };
 
 type FigureViewerProps = {
-  figure: Pick<NotesFigure, 'svg' | 'description'>;
+  figure: Figure;
   title?: string;
   onClose: () => void;
 };

@@ -20,7 +20,7 @@ const KINDS = {
       blockGap: 12,
     }),
   },
-  longStem: {
+  reading: {
     markdownit: textParser,
     rules: createRenderRules({
       paragraphVariant: 'reading',

@@ -1,17 +1,21 @@
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useNavigation } from '@react-navigation/native';
+
 import type { Question } from '../../api';
+import { findChapter } from '../../catalog/chapters';
 import { CARD_GAP, tones } from '../../theme';
-import { getOutcome } from '../../domain/results';
-import { AppText, Caption } from '../ui/AppText';
+import { containsDevanagari } from '../../utils/text';
+import { FigurePanel } from '../figure/FigurePanel';
+import type { Run } from '../markdown/fractions';
+import { FractionScope, InlineText } from '../markdown/InlineText';
+import { RichText } from '../markdown/RichText';
+import { Caption } from '../ui/AppText';
 import { Callout } from '../ui/Callout';
 import { Card } from '../ui/Card';
 import { Icon, type IconName } from '../ui/Icon';
 import { Column, Row } from '../ui/layout';
 import { BulletItem } from '../ui/ListItem';
-import { RichText } from '../markdown/RichText';
-
-/** A longer answer is not repeated in the verdict; its option is marked just above. */
-const MAX_QUOTED_ANSWER_LENGTH = 24;
+import { TextLink } from '../ui/TextLink';
+import { Verdict } from './Verdict';
 
 export type Footnote = { icon: IconName; text: string };
 
@@ -21,59 +25,77 @@ type FeedbackProps = {
   footnote: Footnote;
 };
 
-function getVerdict(question: Question, chosenIndex: number | null): string {
-  const outcome = getOutcome(question, chosenIndex);
-  if (outcome === 'correct') {
-    return "That's right!";
+/** The mistake that leads to the child's own choice comes first, and says so. */
+function listMistakes(
+  { commonMistakes, mistakeOptionIndexes }: Question,
+  chosenIndex: number | null,
+): Run[][] {
+  const ownIndex =
+    chosenIndex === null ? -1 : mistakeOptionIndexes.indexOf(chosenIndex);
+  const ownMistake = commonMistakes[ownIndex];
+  const otherMistakes = commonMistakes
+    .filter((_text, index) => index !== ownIndex)
+    .map(text => [{ text }]);
+  if (ownMistake === undefined) {
+    return otherMistakes;
   }
-  const answer = question.options[question.correctIndex] ?? '';
-  const opening = outcome === 'wrong' ? 'Not quite.' : 'Not answered.';
-  if (answer.length > MAX_QUOTED_ANSWER_LENGTH) {
-    return `${opening} Here's why.`;
-  }
-  const answerText = answer.replace(/[.।]$/, '');
-  const isQuantity = /^[\d₹−-]/.test(answerText);
-  return `${opening} It's ${isQuantity ? answerText : `‘${answerText}’`}.`;
+  const label = containsDevanagari(ownMistake)
+    ? 'आपका उत्तर: '
+    : 'Your answer: ';
+  return [
+    [{ text: label, isBold: true }, { text: ownMistake }],
+    ...otherMistakes,
+  ];
 }
 
 /** The verdict, the solution and the common mistakes of an answered question. */
 export function Feedback({ question, chosenIndex, footnote }: FeedbackProps) {
-  const tone =
-    chosenIndex === question.correctIndex ? tones.success : tones.danger;
-  const verdict = getVerdict(question, chosenIndex);
-  useAnnouncement(verdict);
-  return (
-    <Column $gap={CARD_GAP}>
-      <Card gap={8}>
-        <AppText
-          role="alert"
+  const navigation = useNavigation();
+  const { chapterId, solutionFigure } = question;
 
-          variant="heading"
-          color={tone.text}
+  return (
+    <FractionScope chapterId={chapterId}>
+      <Column $gap={CARD_GAP}>
+        <Card>
+          <Verdict question={question} chosenIndex={chosenIndex} />
+          {solutionFigure && <FigurePanel figure={solutionFigure} isInCard />}
+          <Column testID="solution">
+            <RichText kind="explanation" markdown={question.solution} />
+          </Column>
+          <Row $gap={4}>
+            <Icon name={footnote.icon} size={16} color="textSecondary" />
+            <Caption>{footnote.text}</Caption>
+          </Row>
+        </Card>
+        <Callout
+          icon="alert-outline"
+          title="Common mistakes"
+          tone={tones.warning}
         >
-          {verdict}
-        </AppText>
-        <Column testID="solution">
-          <RichText kind="explanation" markdown={question.solution} />
-        </Column>
-        <Row $gap={4}>
-          <Icon name={footnote.icon} size={16} color="textSecondary" />
-          <Caption>{footnote.text}</Caption>
-        </Row>
-      </Card>
-      <Callout
-        icon="alert-outline"
-        title="Common mistakes"
-        tone={tones.warning}
-      >
-        {question.commonMistakes.map((mistake, index) => (
-          <BulletItem key={index} color="warningText">
-            <AppText testID="common-mistake" color="warningText">
-              {mistake}
-            </AppText>
-          </BulletItem>
-        ))}
-      </Callout>
-    </Column>
+          {listMistakes(question, chosenIndex).map((runs, index) => (
+            <BulletItem key={index} color="warningText">
+              <InlineText
+                testID="common-mistake"
+                color="warningText"
+                runs={runs}
+              />
+            </BulletItem>
+          ))}
+          {findChapter(chapterId) && (
+            <Row>
+              <TextLink
+                label="Read this chapter's notes"
+                onPress={() =>
+                  navigation.navigate('Chapter', {
+                    chapterId,
+                    isFromQuestion: true,
+                  })
+                }
+              />
+            </Row>
+          )}
+        </Callout>
+      </Column>
+    </FractionScope>
   );
 }

@@ -42,7 +42,7 @@ describe('practice', () => {
     await launchPractice();
     services.network.fetch = withholdResponse;
     await pressControls('B: two', 'Check');
-    expect(screen.getByText("Not quite. It's ‘one’.")).toBeOnTheScreen();
+    expect(screen.getByText("Not quite. It's A, ‘one’.")).toBeOnTheScreen();
     expect(screen.getByText('Solution 1')).toBeOnTheScreen();
     expect(screen.getByText('Mistake 1')).toBeOnTheScreen();
   });

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -21,8 +21,8 @@ import { getDraft, type LocalSession } from '../../store/sessions/localSession';
 import { choiceChanged, markToggled } from '../../store/sessions/sessionsSlice';
 import { findAttempt } from '../../domain/results';
 
-/** How much of the options stays visible above the feedback, in points. */
-const FEEDBACK_SCROLL_MARGIN = 220;
+/** After Check, the scroll shows this many points of the feedback and no more, so that the options stay in view. */
+const FEEDBACK_PEEK_HEIGHT = 180;
 
 function getFootnote(isCorrect: boolean, isReported: boolean): Footnote {
   if (isCorrect) {
@@ -44,33 +44,45 @@ export function QuestionView({ session, question }: QuestionViewProps) {
   const { clock } = useServices();
   const isMotionReduced = useReducedMotion();
   const scrollView = useRef<ScrollView>(null);
+  const viewportHeight = useRef(0);
   const ids = { sessionId: session.id, questionId: question.id };
   const { chosenIndex, isMarked } = getDraft(session, question.id);
   const isChecked = findAttempt(session, question.id) !== undefined;
   const isReported = useAppSelector(state =>
     selectReportedIds(state, session.childId).includes(question.id),
   );
-  const [wasCheckedOnMount] = useState(isChecked);
+  // A later layout, as when the passage opens, must not scroll again.
+  const hasShownFeedback = useRef(isChecked);
 
   function chooseOption(index: number | null) {
     dispatch(choiceChanged({ ...ids, chosenIndex: index, now: clock.now() }));
   }
 
   function scrollToFeedback({ nativeEvent }: LayoutChangeEvent) {
-    if (!wasCheckedOnMount) {
+    if (!hasShownFeedback.current) {
+      hasShownFeedback.current = true;
       scrollView.current?.scrollTo({
-        y: Math.max(0, nativeEvent.layout.y - FEEDBACK_SCROLL_MARGIN),
+        y: Math.max(
+          0,
+          nativeEvent.layout.y + FEEDBACK_PEEK_HEIGHT - viewportHeight.current,
+        ),
         animated: !isMotionReduced,
       });
     }
   }
 
   return (
-    <ScrollContent ref={scrollView}>
+    <ScrollContent
+      ref={scrollView}
+      onLayout={({ nativeEvent }) => {
+        viewportHeight.current = nativeEvent.layout.height;
+      }}
+    >
       <QuestionCard
         question={question}
         chosenIndex={chosenIndex}
         isRevealed={isChecked}
+        sessionQuestions={session.questions}
         onChoose={chooseOption}
       />
       {isChecked && (

@@ -56,6 +56,7 @@ export function ReviewScreen({ route }: ScreenProps<'Review'>) {
           question={question}
           chosenIndex={attempt.chosenIndex}
           isRevealed
+          sessionQuestions={items.map(item => item.question)}
         />
         <Feedback
           question={question}

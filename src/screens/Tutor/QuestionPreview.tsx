@@ -5,6 +5,8 @@ import {
   AppText,
   BottomSheet,
   Column,
+  FigureDrawing,
+  getViewBoxSize,
   Icon,
   QuestionCard,
   Touchable,
@@ -12,6 +14,8 @@ import {
 import type { Attempt, Question } from '../../api';
 import { radii, SCREEN_GUTTER } from '../../theme';
 import { toPlainPreview } from '../../utils/text';
+
+const THUMBNAIL_SIZE = 40;
 
 /** The start of the question above the chat. It opens the whole question in a sheet. */
 export function QuestionPreview({
@@ -28,6 +32,16 @@ export function QuestionPreview({
         aria-label="Show the whole question"
         onPress={() => setIsOpen(true)}
       >
+        {question.figure && (
+          <Thumbnail>
+            <FigureDrawing
+              svg={question.figure.svg}
+              maxScale={
+                THUMBNAIL_SIZE / getViewBoxSize(question.figure.svg).height
+              }
+            />
+          </Thumbnail>
+        )}
         <Column $grow>
           <AppText variant="caption" color="primaryText" numberOfLines={2}>
             {toPlainPreview(question.stem)}
@@ -57,4 +71,13 @@ const PreviewButton = styled(Touchable)`
   padding: 8px 14px;
   border-radius: ${radii.option}px;
   background-color: ${({ theme }) => theme.colors.primaryTint};
+`;
+
+const Thumbnail = styled.View`
+  justify-content: center;
+  width: 64px;
+  height: ${THUMBNAIL_SIZE + 4}px;
+  padding: 2px;
+  border-radius: 8px;
+  background-color: ${({ theme }) => theme.colors.paper};
 `;

@@ -1,9 +1,10 @@
+import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 import styled from 'styled-components/native';
 
 import { radii, type ColorName } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
-import { Column } from '../ui/layout';
 import { Touchable } from '../ui/Touchable';
 
 const APPEARANCES = {
@@ -39,8 +40,9 @@ const APPEARANCES = {
 
 export type OptionState = keyof typeof APPEARANCES;
 
-type OptionButtonProps = {
+export type OptionProps = {
   index: number;
+  /** For a figure, its description. */
   text: string;
   state: OptionState;
   isChosen: boolean;
@@ -48,46 +50,56 @@ type OptionButtonProps = {
   onPress: () => void;
 };
 
-export function OptionButton({
+export function getOptionLetter(index: number): string {
+  return 'ABCD'.charAt(index);
+}
+
+/** The radio button round an option's text or figure. */
+export function OptionFrame({
   index,
   text,
   state,
   isChosen,
   isLocked,
-  onPress,
-}: OptionButtonProps) {
-  const { border, fill, badge, letter, mark } = APPEARANCES[state];
-  const optionLetter = 'ABCD'.charAt(index);
+  ...frameProps
+}: OptionProps & { children: ReactNode; style?: StyleProp<ViewStyle> }) {
+  const { border, fill, mark } = APPEARANCES[state];
   return (
-    <OptionFrame
+    <Frame
       role="radio"
-      aria-label={`${optionLetter}: ${text}${mark ? `, ${mark.label}` : ''}`}
+      aria-label={`${getOptionLetter(index)}: ${text}${mark ? `, ${mark.label}` : ''}`}
       aria-checked={isChosen}
       disabled={isLocked}
       isRepeatable
-      onPress={onPress}
       $border={border}
       $fill={fill}
-    >
-      <LetterBadge $fill={badge}>
-        <AppText isBold color={letter} allowFontScaling={false}>
-          {optionLetter}
-        </AppText>
-      </LetterBadge>
-      <Column $grow>
-        <AppText variant="option">{text}</AppText>
-      </Column>
-      {mark && <Icon name={mark.icon} size={24} color={border} />}
-    </OptionFrame>
+      {...frameProps}
+    />
   );
 }
 
-const OptionFrame = styled(Touchable)<{ $border: ColorName; $fill: ColorName }>`
+export function OptionLetter({
+  index,
+  state,
+}: Pick<OptionProps, 'index' | 'state'>) {
+  const { badge, letter } = APPEARANCES[state];
+  return (
+    <LetterBadge $fill={badge}>
+      <AppText isBold color={letter} allowFontScaling={false}>
+        {getOptionLetter(index)}
+      </AppText>
+    </LetterBadge>
+  );
+}
+
+/** The tick or cross of a revealed option. */
+export function OptionMark({ state }: Pick<OptionProps, 'state'>) {
+  const { border, mark } = APPEARANCES[state];
+  return mark && <Icon name={mark.icon} size={24} color={border} />;
+}
+
+const Frame = styled(Touchable)<{ $border: ColorName; $fill: ColorName }>`
   flex-direction: row;
-  align-items: center;
-  gap: 12px;
-  min-height: 58px;
-  padding: 8px 12px;
   border: 2px solid ${({ theme, $border }) => theme.colors[$border]};
   border-bottom-width: 4px;
   border-radius: ${radii.option}px;

@@ -1,0 +1,29 @@
+import styled from 'styled-components/native';
+
+import { InlineText } from '../markdown/InlineText';
+import { Column } from '../ui/layout';
+import {
+  OptionFrame,
+  OptionLetter,
+  OptionMark,
+  type OptionProps,
+} from './optionParts';
+
+export function TextOption(option: OptionProps) {
+  return (
+    <Frame {...option}>
+      <OptionLetter {...option} />
+      <Column $grow>
+        <InlineText variant="option" runs={[{ text: option.text }]} />
+      </Column>
+      <OptionMark {...option} />
+    </Frame>
+  );
+}
+
+const Frame = styled(OptionFrame)`
+  align-items: center;
+  gap: 12px;
+  min-height: 58px;
+  padding: 8px 12px;
+`;

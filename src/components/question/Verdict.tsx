@@ -1,0 +1,78 @@
+import styled from 'styled-components/native';
+
+import type { Question } from '../../api';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { InlineText } from '../markdown/InlineText';
+import { Column, Row } from '../ui/layout';
+import { OptionDrawing } from './FigureOption';
+import { getOptionLetter } from './optionParts';
+
+/** A longer answer gets a line of its own under the heading. */
+const MAX_QUOTED_ANSWER_LENGTH = 24;
+
+function isQuotable(
+  { options, optionFigures }: Question,
+  index: number,
+): boolean {
+  return (
+    !optionFigures && (options[index] ?? '').length <= MAX_QUOTED_ANSWER_LENGTH
+  );
+}
+
+/** For example "B, 105°" or "C, ‘brave’"; only the letter for a figure or a long option. */
+function nameOption(question: Question, index: number): string {
+  const letter = getOptionLetter(index);
+  if (!isQuotable(question, index)) {
+    return letter;
+  }
+  const text = (question.options[index] ?? '').replace(/[.।]$/, '');
+  const isQuantity = /^[\d₹−-]/.test(text);
+  return `${letter}, ${isQuantity ? text : `‘${text}’`}`;
+}
+
+type VerdictProps = { question: Question; chosenIndex: number | null };
+
+/** Right or wrong. A wrong verdict shows the answer, whose option may be scrolled out of view. */
+export function Verdict({ question, chosenIndex }: VerdictProps) {
+  const { correctIndex, options, optionFigures } = question;
+  const isCorrect = chosenIndex === correctIndex;
+  const opening = chosenIndex === null ? 'Not answered.' : 'Not quite.';
+  const heading = isCorrect
+    ? "That's right!"
+    : `${opening} It's ${nameOption(question, correctIndex)}.`;
+  const answerFigure = isCorrect ? undefined : optionFigures?.[correctIndex];
+  const hasAnswerLine =
+    !isCorrect && !optionFigures && !isQuotable(question, correctIndex);
+  useAnnouncement(heading);
+
+  return (
+    <Row role="alert" $gap={12}>
+      <Column $grow $gap={2}>
+        <InlineText
+          variant="heading"
+          color={isCorrect ? 'successText' : 'dangerText'}
+          runs={[{ text: heading }]}
+        />
+        {hasAnswerLine && (
+          <InlineText isBold runs={[{ text: options[correctIndex] ?? '' }]} />
+        )}
+        {!isCorrect && chosenIndex !== null && (
+          <InlineText
+            variant="caption"
+            color="textSecondary"
+            runs={[{ text: `You chose ${nameOption(question, chosenIndex)}.` }]}
+          />
+        )}
+      </Column>
+      {answerFigure && (
+        <Thumbnail>
+          <OptionDrawing svg={answerFigure.svg} />
+        </Thumbnail>
+      )}
+    </Row>
+  );
+}
+
+const Thumbnail = styled.View`
+  width: 82px;
+`;
