@@ -17,6 +17,7 @@ import { startHttpServer } from '../src/http/server.js';
 import { startWorker } from '../src/jobs/runner.js';
 import { runEntry, waitForShutdownSignal } from '../src/lifecycle.js';
 import { createLogger } from '../src/logger.js';
+import { TEMPLATES } from '../src/templates/registry.js';
 import {
   createDatabase,
   DEFAULT_DATABASE_URL,
@@ -75,6 +76,7 @@ await runEntry(async () => {
     logger,
     languageModel,
     mailer,
+    templates: TEMPLATES,
     googleKeySet: google.keySet,
     googleClientIds: [google.clientId],
     signInCodeSecret: 'padak-dev-secret',

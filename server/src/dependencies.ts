@@ -4,6 +4,7 @@ import type { Mailer } from './auth/mailer.js';
 import type { Clock } from './clock.js';
 import type { LanguageModel } from './llm/language-model.js';
 import type { Logger } from './logger.js';
+import type { Template } from './templates/template.js';
 
 /** What jobs need from outside. Only an entry point chooses implementations. */
 export interface WorkerDependencies {
@@ -15,6 +16,7 @@ export interface WorkerDependencies {
 
 /** What routes need from outside. */
 export interface AppDependencies extends WorkerDependencies {
+  templates: readonly Template[];
   mailer: Mailer;
   googleKeySet: JWTVerifyGetKey;
   googleClientIds: string[];

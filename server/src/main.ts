@@ -8,6 +8,7 @@ import { startHttpServer } from './http/server.js';
 import { runEntry, waitForShutdownSignal } from './lifecycle.js';
 import { createHttpModel } from './llm/http-model.js';
 import { createLogger } from './logger.js';
+import { TEMPLATES } from './templates/registry.js';
 
 const GOOGLE_KEY_SET_URL = new URL(
   'https://www.googleapis.com/oauth2/v3/certs',
@@ -24,6 +25,7 @@ await runEntry(async () => {
     logger,
     languageModel: createHttpModel(config),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    templates: TEMPLATES,
     googleKeySet: createRemoteJWKSet(GOOGLE_KEY_SET_URL),
     googleClientIds: config.GOOGLE_CLIENT_IDS,
     signInCodeSecret: config.SIGN_IN_CODE_SECRET,

@@ -4,7 +4,3 @@ export type Check = [isMet: boolean, problem: string];
 export function listFailures(checks: Check[]): string[] {
   return checks.filter(([isMet]) => !isMet).map(([, problem]) => problem);
 }
-
-export function countWords(text: string): number {
-  return text.split(/\s+/).filter(word => /[\p{L}\p{N}]/u.test(word)).length;
-}

@@ -2,7 +2,8 @@ import type { Chapter, Notes } from '../catalog/schemas.js';
 import { listSvgProblems } from '../figures/svg-rules.js';
 import { getLanguage } from '../questions/item.js';
 import { findMarkupProblem } from '../questions/validation/markup.js';
-import { countWords, listFailures } from './checks.js';
+import { countWords } from '../questions/normalize.js';
+import { listFailures } from './checks.js';
 
 const WORD_COUNT = { min: 400, max: 800 };
 const MIN_CALLOUT_COUNTS = { EXAMPLE: 2, WARNING: 1, TIP: 1 };

@@ -12,13 +12,15 @@ import {
 import { computeIdentityHash } from '../questions/identity.js';
 import {
   getLanguage,
+  hasPassageLength,
   isSeveralPart,
   listFigures,
   PASSAGE_SET,
   type Item,
 } from '../questions/item.js';
 import { validateItem } from '../questions/validation/validate-item.js';
-import { countWords, listFailures, type Check } from './checks.js';
+import { countWords } from '../questions/normalize.js';
+import { listFailures, type Check } from './checks.js';
 import type { Content } from './content-files.js';
 
 const MIN_SEED_COUNTS = {
@@ -116,7 +118,7 @@ function listPassageChecks(seeds: Item[]): Check[] {
     const setSize = seeds.filter(seed => seed.passage === passage).length;
     return [
       [
-        wordCount >= minWordCount && wordCount <= maxWordCount,
+        hasPassageLength(passage),
         `passage ${index + 1} has ${wordCount} words, expected ${minWordCount} to ${maxWordCount}`,
       ],
       [

@@ -1,10 +1,10 @@
-import { resolveStyles } from '../catalog/queries.js';
 import { lockOwnedChild } from '../children/access.js';
 import { DAYS_PER_WEEK, type CalendarDate } from '../dates.js';
 import { withTransaction, type Queryable } from '../db/query.js';
 import type { AppDependencies } from '../dependencies.js';
 import { DeviceDateRange } from '../http/device-dates.js';
 import { createNotFoundError } from '../http/errors.js';
+import { createServingContext } from '../serving/context.js';
 import { enqueueGeneration } from '../serving/service.js';
 import { sumBy } from '../sum-by.js';
 import { getBadges } from './badges.js';
@@ -63,20 +63,22 @@ export async function getProgress(
 
 /** Also starts generating questions if needed, so that they are ready when the child has read. */
 export function markNotesRead(
-  { pool, clock }: AppDependencies,
+  dependencies: AppDependencies,
   accountId: string,
   childId: string,
   chapterId: string,
 ): Promise<void> {
-  return withTransaction(pool, async client => {
+  return withTransaction(dependencies.pool, async client => {
     const child = await lockOwnedChild(client, accountId, childId);
     if (!(await setNotesRead(client, childId, chapterId))) {
       throw createNotFoundError('Chapter', chapterId);
     }
-    const styles = await resolveStyles(client, child.targetOlympiadId, [
-      chapterId,
-    ]);
-    const context = { client, childId, accountId, now: clock.now(), styles };
+    const context = await createServingContext(dependencies, client, {
+      childId,
+      accountId,
+      olympiadId: child.targetOlympiadId,
+      chapterIds: [chapterId],
+    });
     await enqueueGeneration(context, [], { includesNextPractice: true });
   });
 }

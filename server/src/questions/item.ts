@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { difficultySchema, questionFormatSchema } from '../catalog/schemas.js';
 import type { Figure } from '../figures/figure.js';
+import { countWords } from './normalize.js';
 
 export const OPTION_LETTERS = ['A', 'B', 'C', 'D'] as const;
 
@@ -18,6 +19,14 @@ export const PASSAGE_SET = {
   minWordCount: 200,
   maxWordCount: 350,
 };
+
+export function hasPassageLength(passage: string): boolean {
+  const wordCount = countWords(passage);
+  return (
+    wordCount >= PASSAGE_SET.minWordCount &&
+    wordCount <= PASSAGE_SET.maxWordCount
+  );
+}
 
 export const optionIndexSchema = z
   .int()

@@ -48,3 +48,7 @@ export function computeSimilarity(
   const sharedCount = [...first].filter(word => second.has(word)).length;
   return sharedCount / Math.max(1, first.size + second.size - sharedCount);
 }
+
+export function countWords(text: string): number {
+  return text.split(/\s+/).filter(word => /[\p{L}\p{N}]/u.test(word)).length;
+}

@@ -114,3 +114,45 @@ export async function markQuestionsSeen(
     [childId, questionIds, now],
   );
 }
+
+/** Returns those of `identityHashes` that the child has seen. */
+export async function listSeenHashes(
+  db: Queryable,
+  childId: string,
+  identityHashes: string[],
+): Promise<string[]> {
+  const rows = await queryRows<{ identityHash: string }>(
+    db,
+    'SELECT identity_hash AS "identityHash" FROM seen_questions WHERE child_id = $1 AND identity_hash = ANY ($2)',
+    [childId, identityHashes],
+  );
+  return rows.map(row => row.identityHash);
+}
+
+/** Least recently served first. */
+export async function listServedTemplateIds(
+  db: Queryable,
+  childId: string,
+): Promise<string[]> {
+  const rows = await queryRows<{ id: string }>(
+    db,
+    'SELECT template_id AS id FROM template_usage WHERE child_id = $1 ORDER BY last_served_at',
+    [childId],
+  );
+  return rows.map(row => row.id);
+}
+
+export async function markTemplatesServed(
+  db: Queryable,
+  childId: string,
+  templateIds: string[],
+  now: Date,
+): Promise<void> {
+  await executeStatement(
+    db,
+    `INSERT INTO template_usage (child_id, template_id, last_served_at)
+     SELECT $1, unnest($2::text[]), $3
+     ON CONFLICT (child_id, template_id) DO UPDATE SET last_served_at = $3`,
+    [childId, [...new Set(templateIds)], now],
+  );
+}

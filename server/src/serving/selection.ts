@@ -3,7 +3,7 @@ import { difficultySchema, type QuestionFormat } from '../catalog/schemas.js';
 import { drawFormats } from '../questions/generation/batch-plan.js';
 import { shuffleArray, type Random } from '../random.js';
 import type { Candidate } from './queries.js';
-import { isInGroup, type Slot } from './slots.js';
+import { isInGroup, type Slot, type SlotGroup } from './slots.js';
 
 /** A pending slot, with what its style asks of it. */
 export interface SlotRequest {
@@ -11,6 +11,12 @@ export interface SlotRequest {
   style: ChapterStyle;
   drawnFormat: QuestionFormat | undefined;
 }
+
+/** What decides how well a question fits a slot. A template's are known before it is sampled. */
+export type CandidateTraits = Omit<
+  Candidate,
+  'questionId' | 'identityHash' | keyof SlotGroup
+>;
 
 /** The questions chosen so far for the pending slots of a session. */
 export class Selection {
@@ -24,6 +30,12 @@ export class Selection {
 
   isOpen(slot: Slot): boolean {
     return slot.questionId === null && !this.candidatesBySlot.has(slot);
+  }
+
+  listTemplateIds(): string[] {
+    return [...this.candidatesBySlot.values()].flatMap(
+      candidate => candidate.templateId ?? [],
+    );
   }
 
   assign(slot: Slot, candidate: Candidate): void {
@@ -55,41 +67,41 @@ export function listSlotRequests(
   );
 }
 
-/** Lower is better. Each mismatch outweighs all the later ones together. */
-export function computePenalty(
-  { slot, style, drawnFormat }: SlotRequest,
-  candidate: Candidate,
+/** Reads `mismatches` as binary digits, so that each outweighs all the later ones together. */
+function toPenalty(mismatches: boolean[], leadingPenalty = 0): number {
+  return mismatches.reduce(
+    (penalty, isMismatch) => 2 * penalty + Number(isMismatch),
+    leadingPenalty,
+  );
+}
+
+export function computePreferencePenalty(
+  slot: Slot,
+  candidate: CandidateTraits,
 ): number {
   const { templateId, topicId, hasFigure, formats } = slot.preferences ?? {};
-  const mismatches = [
+  return toPenalty([
     templateId !== undefined && templateId !== candidate.templateId,
     topicId !== undefined && topicId !== candidate.topicId,
     hasFigure !== undefined && hasFigure !== candidate.hasFigure,
     formats !== undefined && !formats.includes(candidate.format),
-    candidate.passageHash !== null,
-    candidate.isOtherStyle,
-    formats === undefined && drawnFormat !== candidate.format,
-    !(candidate.format in style.formatWeights),
-  ];
-  return mismatches.reduce(
-    (penalty, isMismatch) => 2 * penalty + Number(isMismatch),
-    0,
-  );
+  ]);
 }
 
-/** Pairs each request with each candidate of its chapter and difficulty. */
-export function listPairs<Entry extends Candidate>(
-  requests: SlotRequest[],
-  candidates: Entry[],
-) {
-  return requests.flatMap(request =>
-    candidates
-      .filter(candidate => isInGroup(candidate, request.slot))
-      .map(candidate => ({
-        request,
-        candidate,
-        penalty: computePenalty(request, candidate),
-      })),
+/** Lower is better. The slot's own preferences come before those of its style. */
+export function computePenalty(
+  { slot, style, drawnFormat }: SlotRequest,
+  candidate: CandidateTraits,
+): number {
+  return toPenalty(
+    [
+      // Taking one question of a set breaks the set up.
+      candidate.passageHash !== null,
+      candidate.isOtherStyle,
+      !slot.preferences?.formats && drawnFormat !== candidate.format,
+      !(candidate.format in style.formatWeights),
+    ],
+    computePreferencePenalty(slot, candidate),
   );
 }
 
@@ -109,9 +121,16 @@ export function assignBestCandidates(
       open.slice(0, index).filter(other => isInGroup(other.slot, slot)).length <
       available.filter(candidate => isInGroup(candidate, slot)).length,
   );
-  const pairs = listPairs(fillable, available).sort(
-    (first, second) => first.penalty - second.penalty,
+  const pairs = fillable.flatMap(request =>
+    available
+      .filter(candidate => isInGroup(candidate, request.slot))
+      .map(candidate => ({
+        request,
+        candidate,
+        penalty: computePenalty(request, candidate),
+      })),
   );
+  pairs.sort((first, second) => first.penalty - second.penalty);
   for (const { request, candidate } of pairs) {
     if (selection.isOpen(request.slot) && selection.canTake(candidate)) {
       selection.assign(request.slot, candidate);

@@ -1,9 +1,9 @@
-import type { PoolClient } from 'pg';
 import type { ChapterStyle } from '../catalog/queries.js';
 import { difficultySchema } from '../catalog/schemas.js';
 import { enqueueBatches } from '../questions/generation/scheduling.js';
 import { shuffleArray } from '../random.js';
 import { rules } from '../rules.js';
+import type { ServingContext } from './context.js';
 import { assignPassageSets, type PassageRules } from './passage-sets.js';
 import {
   listCandidates,
@@ -17,16 +17,8 @@ import {
   Selection,
 } from './selection.js';
 import { countPendingSlots, type Slot, type SlotGroup } from './slots.js';
-
-/** The transaction of `client` holds the child's lock, so two sessions cannot take the same question. */
-export interface ServingContext {
-  client: PoolClient;
-  childId: string;
-  accountId: string;
-  now: Date;
-  /** One for each chapter that is served. */
-  styles: ChapterStyle[];
-}
+import { assignTemplateQuestions } from './template-questions.js';
+import { MAX_TEMPLATE_SHARE, servesGroup } from './template-selection.js';
 
 function listDemands(
   styles: ChapterStyle[],
@@ -70,6 +62,14 @@ export async function fillSlots(
     random,
   );
   assignBestCandidates(selection, requests, shuffleArray(candidates, random));
+  // Templates are mixed in once, when the whole session is chosen.
+  const isWholeSession = countPendingSlots(slots) === slots.length;
+  await assignTemplateQuestions(context, selection, requests, {
+    maxMixedCount: isWholeSession
+      ? Math.floor(slots.length * MAX_TEMPLATE_SHARE)
+      : 0,
+    random,
+  });
 
   const questionIds = [...selection.candidatesBySlot.values()].map(
     candidate => candidate.questionId,
@@ -83,9 +83,16 @@ export async function fillSlots(
 }
 
 /** The seeds and model-written questions that one practice takes from `group`. */
-function getPracticeCount({ difficulty }: SlotGroup): number {
+function getPracticeCount(
+  { templates }: ServingContext,
+  group: SlotGroup,
+): number {
   const { practiceQuestionCount, defaultMix } = rules.session;
-  return Math.ceil((practiceQuestionCount * defaultMix[difficulty]) / 100);
+  const hasTemplate = templates.some(template => servesGroup(template, group));
+  const poolShare = hasTemplate ? 1 - MAX_TEMPLATE_SHARE : 1;
+  return Math.ceil(
+    (practiceQuestionCount * defaultMix[group.difficulty] * poolShare) / 100,
+  );
 }
 
 /**
@@ -102,7 +109,7 @@ export async function enqueueGeneration(
     styles.filter(style => !style.isNonVerbal),
     group =>
       countPendingSlots(slots, group) +
-      (includesNextPractice ? getPracticeCount(group) : 0),
+      (includesNextPractice ? getPracticeCount(context, group) : 0),
   ).filter(demand => demand.count > 0);
   if (demands.length === 0) {
     return;

@@ -1,24 +1,7 @@
-import type { PoolClient } from 'pg';
-import { resolveStyles } from '../catalog/queries.js';
-import {
-  enqueueGeneration,
-  fillSlots,
-  type ServingContext,
-} from '../serving/service.js';
+import type { ServingContext } from '../serving/context.js';
+import { enqueueGeneration, fillSlots } from '../serving/service.js';
 import { countPendingSlots, type Slot } from '../serving/slots.js';
 import { saveSlots, type SessionRow } from './queries.js';
-
-/** A session's style is fixed at its start. One in several styles follows the child's target. */
-export async function createServingContext(
-  client: PoolClient,
-  session: SessionRow,
-  now: Date,
-): Promise<ServingContext> {
-  const { childId, accountId, chapterIds } = session;
-  const olympiadId = session.styleOlympiadId ?? session.targetOlympiadId;
-  const styles = await resolveStyles(client, olympiadId, chapterIds);
-  return { client, childId, accountId, now, styles };
-}
 
 /** Fills what it can of `slots`, stores them, and enqueues generation for the rest. */
 export async function assignQuestions(

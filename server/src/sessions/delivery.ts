@@ -3,7 +3,7 @@ import type { PoolClient } from 'pg';
 import { lockSessionChild } from '../children/access.js';
 import { addTime } from '../dates.js';
 import { withTransaction } from '../db/query.js';
-import type { WorkerDependencies } from '../dependencies.js';
+import type { AppDependencies } from '../dependencies.js';
 import { ApiError, createFieldError } from '../http/errors.js';
 import {
   findPendingBatchProgress,
@@ -15,8 +15,9 @@ import {
   hasReachedGenerationLimit,
   MAX_DAILY_QUESTION_COUNT,
 } from '../questions/generation/scheduling.js';
+import { createServingContext } from '../serving/context.js';
 import { countPendingSlots } from '../serving/slots.js';
-import { assignQuestions, createServingContext } from './assignment.js';
+import { assignQuestions } from './assignment.js';
 import { getOwnedSession, listSlots } from './queries.js';
 import type { GenerationRequest } from './schemas.js';
 
@@ -39,17 +40,21 @@ function createGenerationError(request: GenerationRequest): ApiError {
 
 /** Fills every slot of the session that it can, and joins or starts a batch for each of the rest. */
 async function attemptDelivery(
+  dependencies: AppDependencies,
   client: PoolClient,
   accountId: string,
   request: GenerationRequest,
-  { now, initialCount }: { now: Date; initialCount: number },
+  initialCount: number,
 ): Promise<Delivery> {
   await lockSessionChild(client, accountId, request.sessionId);
   const session = await getOwnedSession(client, accountId, request.sessionId);
   if (session.submittedAt) {
     return { status: 'delivered' };
   }
-  const context = await createServingContext(client, session, now);
+  const context = await createServingContext(dependencies, client, {
+    ...session,
+    olympiadId: session.styleOlympiadId ?? session.targetOlympiadId,
+  });
   const slots = await assignQuestions(
     context,
     session,
@@ -64,7 +69,11 @@ async function attemptDelivery(
   const style = context.styles.find(
     ({ chapterId }) => chapterId === request.chapterId,
   );
-  if (!style || style.isNonVerbal || (await isModelFailing(client, now))) {
+  if (
+    !style ||
+    style.isNonVerbal ||
+    (await isModelFailing(client, context.now))
+  ) {
     return { status: 'failed' };
   }
   const batch = await findPendingBatchProgress(client, {
@@ -78,7 +87,7 @@ async function attemptDelivery(
 
 /** Polls, holding no connection, until `batch` stores questions, ends or stalls, or until `deadline`. */
 async function waitForProgress(
-  { pool, clock }: WorkerDependencies,
+  { pool, clock }: AppDependencies,
   batch: BatchProgress,
   deadline: number,
 ): Promise<'progressed' | 'failed' | 'pending'> {
@@ -105,11 +114,11 @@ async function waitForProgress(
  * question is available and none is expected.
  */
 export async function deliverPendingBatch(
-  dependencies: WorkerDependencies,
+  dependencies: AppDependencies,
   accountId: string,
   request: GenerationRequest,
 ): Promise<void> {
-  const { pool, clock } = dependencies;
+  const { pool } = dependencies;
   const deadline = performance.now() + MAX_WAIT_MS;
   const session = await getOwnedSession(pool, accountId, request.sessionId);
   if (!session.chapterIds.includes(request.chapterId)) {
@@ -121,10 +130,7 @@ export async function deliverPendingBatch(
   let hasFailed = false;
   do {
     const delivery = await withTransaction(pool, client =>
-      attemptDelivery(client, accountId, request, {
-        now: clock.now(),
-        initialCount,
-      }),
+      attemptDelivery(dependencies, client, accountId, request, initialCount),
     );
     if (delivery.status === 'delivered') {
       return;

@@ -1,7 +1,7 @@
 import { listSessionAttempts } from '../attempts/queries.js';
 import type { Submission } from '../attempts/schemas.js';
 import { applyAttempts } from '../attempts/service.js';
-import { resolveStyles, type ChapterStyle } from '../catalog/queries.js';
+import type { ChapterStyle } from '../catalog/queries.js';
 import { lockOwnedChild } from '../children/access.js';
 import { addTime } from '../dates.js';
 import { withTransaction, type Queryable } from '../db/query.js';
@@ -10,6 +10,7 @@ import { DeviceDateRange } from '../http/device-dates.js';
 import { createFieldError } from '../http/errors.js';
 import { listQuestions } from '../questions/queries.js';
 import { rules } from '../rules.js';
+import { createServingContext } from '../serving/context.js';
 import type { Slot } from '../serving/slots.js';
 import { assignQuestions } from './assignment.js';
 import { getPendingBatches, planSlots } from './planning.js';
@@ -169,10 +170,11 @@ function getTimeLimitSec(request: NewSession): number | null {
 
 /** Plans the session and assigns what the pool has. A repeated id returns the stored session. */
 export async function createSession(
-  { pool, clock }: AppDependencies,
+  dependencies: AppDependencies,
   accountId: string,
   request: NewSession,
 ): Promise<Session> {
+  const { pool, clock } = dependencies;
   const now = clock.now();
   const startedAt = new Date(request.startedAt);
   new DeviceDateRange(now).assertIncludes('startedAt', startedAt);
@@ -181,10 +183,12 @@ export async function createSession(
     const child = await lockOwnedChild(client, accountId, request.childId);
     const slots = await planSession(client, request);
     const chapterIds = [...new Set(slots.map(slot => slot.chapterId))];
-    const styles =
-      request.kind === 'revision'
-        ? []
-        : await resolveStyles(client, child.targetOlympiadId, chapterIds);
+    const context = await createServingContext(dependencies, client, {
+      childId: child.id,
+      accountId,
+      olympiadId: child.targetOlympiadId,
+      chapterIds,
+    });
     const session = {
       id: request.id,
       childId: child.id,
@@ -193,12 +197,12 @@ export async function createSession(
       count: slots.length,
       timeLimitSec: getTimeLimitSec(request),
       sections: [],
-      styleOlympiadId: findCommonStyleId(styles),
+      styleOlympiadId:
+        request.kind === 'revision' ? null : findCommonStyleId(context.styles),
       startedAt,
       createdAt: now,
     };
     if (await insertSession(client, session)) {
-      const context = { client, childId: child.id, accountId, now, styles };
       await assignQuestions(context, session, slots, { isNew: true });
     }
   });

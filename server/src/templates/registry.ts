@@ -1,4 +1,3 @@
-import type { Difficulty } from '../catalog/schemas.js';
 import { angleTemplates } from './angles/index.js';
 import { factorTemplates } from './factors/index.js';
 import { figurePatternTemplates } from './figure-patterns/index.js';
@@ -11,14 +10,3 @@ export const TEMPLATES: readonly Template[] = [
   ...figurePatternTemplates,
   ...fractionTemplates,
 ];
-
-export function listTemplates(
-  chapterId: string,
-  difficulty: Difficulty,
-): Template[] {
-  return TEMPLATES.filter(
-    template =>
-      chapterId in template.topicIdsByChapterId &&
-      template.difficulties.includes(difficulty),
-  );
-}

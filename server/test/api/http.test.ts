@@ -1,5 +1,7 @@
+import { gunzipSync } from 'node:zlib';
 import { expect, onTestFinished, test } from 'vitest';
-import { createOpenApiDocument } from '../../src/app.js';
+import { CHAPTER_ID } from '../support/sessions.js';
+import { createOpenApiDocument, createApp } from '../../src/app.js';
 import { createPool } from '../../src/db/pool.js';
 import { signIn } from '../support/accounts.js';
 import { createAppClient, createTestApp } from '../support/app.js';
@@ -79,4 +81,17 @@ test('an unexpected error is logged, and the response does not disclose it', asy
 test.each(['/health', '/children'])('%s may not be cached', async path => {
   const response = await app.client.get(path);
   expect(response.headers.get('Cache-Control')).toBe('no-store');
+});
+
+test('a response is compressed for a client that accepts it', async () => {
+  const { token } = await signIn(app);
+  const response = await createApp(app.dependencies).request(
+    `/chapters/${CHAPTER_ID}`,
+    {
+      headers: { Authorization: `Bearer ${token}`, 'Accept-Encoding': 'gzip' },
+    },
+  );
+  expect(response.headers.get('Content-Encoding')).toBe('gzip');
+  const body = gunzipSync(await response.arrayBuffer());
+  expect(JSON.parse(body.toString())).toMatchObject({ chapterId: CHAPTER_ID });
 });

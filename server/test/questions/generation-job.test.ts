@@ -43,6 +43,18 @@ describe('the generation job', () => {
     expect(listRequestedCounts(model)).toEqual([5]);
   });
 
+  test('a question gets the topic that was asked for', async () => {
+    const { chapterId } = await startWaitingSession(app);
+    await app.runJobs();
+    const questions = await listGeneratedQuestions(app, chapterId);
+    expect(questions.map(question => question.topic_id).sort()).toEqual(
+      model
+        .listInputs('generation')[0]
+        .plan.map(entry => entry.topic)
+        .sort(),
+    );
+  });
+
   test('it stops after 3 tries', async () => {
     writeMalformedAt(() => true);
     await startWaitingSession(app);

@@ -34,6 +34,7 @@ export async function createTestApp(overrides = {}) {
     clock,
     logger: createLogger(process.env.LOG_LEVEL ?? 'silent'),
     languageModel: new FakeModel(),
+    templates: [],
     mailer: new FakeMailer(),
     googleKeySet: google.keySet,
     googleClientIds: [google.clientId],

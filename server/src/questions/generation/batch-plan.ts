@@ -8,7 +8,7 @@ import {
   type Topic,
 } from '../../catalog/schemas.js';
 import type { Random } from '../../random.js';
-import { getLanguage } from '../item.js';
+import { getLanguage, PASSAGE_SET } from '../item.js';
 import { planAnswer, type AnswerPlan } from './answer-plan.js';
 
 /** The input of a batch's prompts. It holds no user data. */
@@ -16,7 +16,7 @@ export interface BatchContext {
   chapter: Pick<
     Chapter,
     'id' | 'subject' | 'classLevel' | 'title' | 'skillFocus' | 'topics'
-  > & { summary: string };
+  > & { summary: string; hasPassageSets?: boolean };
   style: Pick<Olympiad, 'id' | 'shortName' | 'styleProfile'>;
   difficulty: Difficulty;
 }
@@ -46,17 +46,31 @@ export function drawFormats(
   });
 }
 
+/** A batch has one difficulty, and no practice has room for a whole set of hard questions. */
+export function isPassageSet(
+  { chapter, difficulty }: BatchContext,
+  count: number,
+): boolean {
+  return (
+    chapter.hasPassageSets === true &&
+    difficulty !== 'hard' &&
+    count === PASSAGE_SET.questionCount
+  );
+}
+
 /** `topicOffset` advances with the pool, so that successive batches rotate over the topics. */
 export function planBatch(
-  { chapter, style, difficulty }: BatchContext,
+  context: BatchContext,
   { count, topicOffset }: { count: number; topicOffset: number },
   random: Random,
 ): ItemPlan[] {
-  return drawFormats(style.styleProfile.formatWeights, count, random).map(
-    (format, index) => ({
-      topic: chapter.topics[(topicOffset + index) % chapter.topics.length],
-      format,
-      ...planAnswer(format, difficulty, getLanguage(chapter.subject), random),
-    }),
-  );
+  const { chapter, style, difficulty } = context;
+  const weights = isPassageSet(context, count)
+    ? { passage: 1 }
+    : style.styleProfile.formatWeights;
+  return drawFormats(weights, count, random).map((format, index) => ({
+    topic: chapter.topics[(topicOffset + index) % chapter.topics.length],
+    format,
+    ...planAnswer(format, difficulty, getLanguage(chapter.subject), random),
+  }));
 }

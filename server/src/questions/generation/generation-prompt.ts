@@ -10,16 +10,23 @@ import {
   ASSERTION_REASON_OPTIONS,
   getLanguage,
   MAX_LENGTHS,
+  PASSAGE_SET,
   type Language,
 } from '../item.js';
 import { STATEMENT_OPTIONS } from './answer-plan.js';
-import type { BatchContext, ItemPlan } from './batch-plan.js';
+import {
+  isPassageSet,
+  type BatchContext,
+  type ItemPlan,
+} from './batch-plan.js';
 
 const TIMEOUT_MS = 90_000;
 
 const INSTRUCTIONS = `You set multiple-choice questions for school Olympiads in India. Children of 11 to 14 answer them on a phone without a calculator, and are marked against your key. A wrong key or a second right option teaches a child something false, so correctness comes before cleverness.
 
 The input is JSON. Write one item for each entry of "plan", in order, on that entry's topic and in its format, in the manner of "paper" and at the given "difficulty". The chapter decides the content: where the paper's style speaks of another subject, take only its manner. If a topic cannot honestly carry its format, use "direct" and label the item so. Where an entry has "correctOption", write the item so that exactly that text is its right option.
+
+Where "passageSet" is given, first write "passage": one original text within its word counts, in plain paragraphs. Every item is then a different question on that text, and its stem does not repeat the text.
 
 SCOPE
 - Stay within "chapter.summary" and what a child of that class already knows. Use only facts that you are sure of and that will not change: no current affairs.
@@ -101,16 +108,32 @@ const requestedSchema = z.object({
   ),
 });
 
+const requestedSetSchema = z.object({
+  passage: z.string(),
+  ...requestedSchema.shape,
+});
+
+const SET_QUESTION_LAYOUT =
+  'One question that cannot be answered without "passage".';
+
 /** Looser than the requested schema, so that one malformed item does not cost the batch. */
-export const generationReplySchema = z.object({ items: z.array(z.unknown()) });
+export const generationReplySchema = z.object({
+  passage: z.string().nullish(),
+  items: z.array(z.unknown()),
+});
 
 export function buildGenerationRequest(
-  { chapter, style, difficulty }: BatchContext,
+  context: BatchContext,
   plan: ItemPlan[],
   recentStems: string[],
 ): ModelRequest {
+  const { chapter, style, difficulty } = context;
+  const isSet = isPassageSet(context, plan.length);
   const language = getLanguage(chapter.subject);
-  const layouts = describeLayouts(language);
+  const layouts = {
+    ...describeLayouts(language),
+    ...(isSet && { passage: SET_QUESTION_LAYOUT }),
+  };
   const formats = new Set([
     ...plan.map(({ format }) => format),
     'direct',
@@ -133,6 +156,7 @@ export function buildGenerationRequest(
         meaning: DIFFICULTY_DESCRIPTIONS[difficulty],
       },
       count: plan.length,
+      passageSet: isSet ? PASSAGE_SET : undefined,
       plan: plan.map(entry => ({
         ...entry,
         topic: entry.topic?.name ?? chapter.title,
@@ -142,7 +166,7 @@ export function buildGenerationRequest(
       ),
       recentStems,
     },
-    outputSchema: requestedSchema,
+    outputSchema: isSet ? requestedSetSchema : requestedSchema,
     timeoutMs: TIMEOUT_MS,
   };
 }

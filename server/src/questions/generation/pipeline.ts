@@ -1,14 +1,24 @@
-import type { LanguageModel } from '../../llm/language-model.js';
+import { ModelError, type LanguageModel } from '../../llm/language-model.js';
 import { parseReply } from '../../llm/parse-reply.js';
 import { removeDuplicates } from '../duplicates.js';
-import { getLanguage, textItemSchema, type Item } from '../item.js';
+import {
+  getLanguage,
+  hasPassageLength,
+  textItemSchema,
+  type Item,
+} from '../item.js';
 import type { Random } from '../../random.js';
 import { shuffleOptions } from '../shuffle.js';
 import {
   validateItem,
   type ValidationReason,
 } from '../validation/validate-item.js';
-import { planBatch, type BatchContext, type ItemPlan } from './batch-plan.js';
+import {
+  isPassageSet,
+  planBatch,
+  type BatchContext,
+  type ItemPlan,
+} from './batch-plan.js';
 import {
   buildGenerationRequest,
   generationReplySchema,
@@ -51,11 +61,24 @@ async function requestCandidates(
   const reply = await model.complete(
     buildGenerationRequest(context, plan, recentStems),
   );
-  return parseReply(reply.text, generationReplySchema)
-    .items.slice(0, options.count)
+  const { items, ...set } = parseReply(reply.text, generationReplySchema);
+  const passage = isPassageSet(context, plan.length)
+    ? (set.passage ?? undefined)
+    : undefined;
+  if (passage !== undefined && !hasPassageLength(passage)) {
+    throw new ModelError(
+      'malformed_reply',
+      'passage has too few or too many words',
+    );
+  }
+  return items
+    .slice(0, options.count)
     .map(item => Object.assign({}, item, { difficulty: context.difficulty }))
     .map(item => textItemSchema.safeParse(item).data)
-    .map((item, index) => item && { ...item, topicId: plan[index]?.topic?.id });
+    .map(
+      (item, index) =>
+        item && { ...item, passage, topicId: plan[index]?.topic?.id },
+    );
 }
 
 /**

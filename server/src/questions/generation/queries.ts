@@ -70,7 +70,9 @@ export function findPendingBatch(
           AND difficulty = batch.difficulty AND source = 'model'
           AND olympiad_id = batch.olympiad_id) AS "generatedCount",
        json_build_object('id', chapters.id, 'subject', chapters.subject, 'classLevel', class_level,
-         'title', title, 'skillFocus', skill_focus, 'topics', topics, 'summary', notes_summary) AS chapter,
+         'title', title, 'skillFocus', skill_focus, 'topics', topics, 'summary', notes_summary,
+         'hasPassageSets', EXISTS (SELECT FROM questions
+           WHERE chapter_id = chapters.id AND source = 'seed' AND passage IS NOT NULL)) AS chapter,
        json_build_object('id', olympiads.id, 'shortName', name, 'styleProfile', style_profile) AS style
      FROM generation_batches batch
      JOIN chapters ON chapters.id = chapter_id

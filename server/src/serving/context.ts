@@ -1,0 +1,46 @@
+import type { PoolClient } from 'pg';
+import { resolveStyles, type ChapterStyle } from '../catalog/queries.js';
+import type { AppDependencies } from '../dependencies.js';
+
+export type ServingDependencies = Pick<
+  AppDependencies,
+  'clock' | 'logger' | 'templates'
+>;
+
+/** The transaction of `client` holds the child's lock, so two sessions cannot take the same question. */
+export interface ServingContext extends Pick<
+  AppDependencies,
+  'logger' | 'templates'
+> {
+  client: PoolClient;
+  childId: string;
+  accountId: string;
+  now: Date;
+  /** One for each chapter that is served. */
+  styles: ChapterStyle[];
+}
+
+interface ServingRequest {
+  childId: string;
+  accountId: string;
+  /** The Olympiad whose style applies, wherever it covers the chapter. */
+  olympiadId: string;
+  chapterIds: string[];
+}
+
+export async function createServingContext(
+  { clock, logger, templates }: ServingDependencies,
+  client: PoolClient,
+  { childId, accountId, olympiadId, chapterIds }: ServingRequest,
+): Promise<ServingContext> {
+  const styles = await resolveStyles(client, olympiadId, chapterIds);
+  return {
+    client,
+    childId,
+    accountId,
+    now: clock.now(),
+    styles,
+    logger,
+    templates,
+  };
+}

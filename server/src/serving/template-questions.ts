@@ -1,0 +1,158 @@
+import { randomUUID } from 'node:crypto';
+import { computeIdentityHash } from '../questions/identity.js';
+import { saveItems, type StoredItem } from '../questions/queries.js';
+import { shuffleArray, type Random } from '../random.js';
+import { buildTemplateItem } from '../templates/build-item.js';
+import type { Template } from '../templates/template.js';
+import type { ServingContext } from './context.js';
+import {
+  listSeenHashes,
+  listServedTemplateIds,
+  markTemplatesServed,
+} from './queries.js';
+import type { Selection, SlotRequest } from './selection.js';
+import {
+  chooseForOpenSlots,
+  chooseReplacements,
+  describeTemplate,
+  servesGroup,
+  TemplateQueue,
+  type TemplateChoice,
+} from './template-selection.js';
+
+/** The samples drawn in each round. A template with no unseen one after the last is exhausted. */
+const SAMPLE_COUNTS = [1, 4, 20];
+
+interface Sample {
+  item: StoredItem;
+  identityHash: string;
+}
+
+/** Returns none for a template that throws, so that it cannot fail the session. */
+function drawSamples(
+  { logger }: ServingContext,
+  { template, request }: TemplateChoice,
+  count: number,
+  random: Random,
+): Sample[] {
+  const { chapterId, difficulty } = request.slot;
+  const itemRequest = {
+    chapterId,
+    difficulty,
+    classLevel: request.style.classLevel,
+  };
+  try {
+    return Array.from({ length: count }, () => {
+      const item = buildTemplateItem(template, itemRequest, random);
+      return {
+        item: { ...item, id: randomUUID(), chapterId, templateId: template.id },
+        identityHash: computeIdentityHash(item),
+      };
+    });
+  } catch (error) {
+    logger.error({ err: error, templateId: template.id }, 'template failed');
+    return [];
+  }
+}
+
+/** Stores and assigns an unseen question for each choice. Returns the choices that have none. */
+async function assignUnseenSamples(
+  context: ServingContext,
+  selection: Selection,
+  choices: TemplateChoice[],
+  random: Random,
+): Promise<TemplateChoice[]> {
+  const items: StoredItem[] = [];
+  const unmet = new Set(choices);
+  for (const sampleCount of SAMPLE_COUNTS) {
+    if (unmet.size === 0) {
+      break;
+    }
+    const samples = [...unmet].flatMap(choice =>
+      drawSamples(context, choice, sampleCount, random).map(sample => ({
+        ...sample,
+        choice,
+      })),
+    );
+    const seenHashes = await listSeenHashes(
+      context.client,
+      context.childId,
+      samples.map(sample => sample.identityHash),
+    );
+    for (const { choice, item, identityHash } of samples) {
+      const candidate = {
+        ...describeTemplate(choice.template, item),
+        questionId: item.id,
+        identityHash,
+        chapterId: item.chapterId,
+        difficulty: item.difficulty,
+      };
+      if (
+        unmet.has(choice) &&
+        !seenHashes.includes(identityHash) &&
+        selection.canTake(candidate)
+      ) {
+        selection.assign(choice.request.slot, candidate);
+        items.push(item);
+        unmet.delete(choice);
+      }
+    }
+  }
+  if (items.length > 0) {
+    await saveItems(context.client, items);
+  }
+  return [...unmet];
+}
+
+async function createQueue(
+  { client, childId }: ServingContext,
+  templates: Template[],
+  random: Random,
+): Promise<TemplateQueue> {
+  const servedIds = await listServedTemplateIds(client, childId);
+  return new TemplateQueue(
+    shuffleArray(templates, random).sort(
+      (first, second) =>
+        servedIds.indexOf(first.id) - servedIds.indexOf(second.id),
+    ),
+  );
+}
+
+/**
+ * Fills the open slots of `requests` from templates. Then lets templates replace
+ * pooled questions, until the selection has `maxMixedCount` template questions.
+ */
+export async function assignTemplateQuestions(
+  context: ServingContext,
+  selection: Selection,
+  requests: SlotRequest[],
+  { maxMixedCount, random }: { maxMixedCount: number; random: Random },
+): Promise<void> {
+  const templates = context.templates.filter(template =>
+    requests.some(({ slot }) => servesGroup(template, slot)),
+  );
+  if (templates.length === 0) {
+    return;
+  }
+  const queue = await createQueue(context, templates, random);
+  const steps = [
+    () => chooseForOpenSlots(selection, requests, queue),
+    () => chooseReplacements(selection, requests, queue, maxMixedCount),
+  ];
+  for (const choose of steps) {
+    // Each choice fills its slot or exhausts its template, so this ends.
+    for (let choices = choose(); choices.length > 0; choices = choose()) {
+      const unmet = await assignUnseenSamples(
+        context,
+        selection,
+        choices,
+        random,
+      );
+      unmet.forEach(choice => {
+        queue.markExhausted(choice);
+      });
+    }
+  }
+  const { client, childId, now } = context;
+  await markTemplatesServed(client, childId, selection.listTemplateIds(), now);
+}
