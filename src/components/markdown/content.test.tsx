@@ -1,6 +1,5 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { render } from '@testing-library/react-native';
 import { diskFigures } from '../../../test/diskFigures';
 import { listTexts } from '../../../test/renderedTree';
 import { renderThemed } from '../../../test/renderThemed';

@@ -39,7 +39,7 @@ export function Verdict({ question, chosenIndex }: VerdictProps) {
   const opening = chosenIndex === null ? 'Not answered.' : 'Not quite.';
   const heading = isCorrect
     ? "That's right!"
-    : `${opening} It's ${nameOption(question, correctIndex)}.`;
+    : `${opening} It's\u00A0${nameOption(question, correctIndex)}.`;
   const answerFigure = isCorrect ? undefined : optionFigures?.[correctIndex];
   const hasAnswerLine =
     !isCorrect && !optionFigures && !isQuotable(question, correctIndex);

@@ -13,7 +13,7 @@ export function StepItem({
   children: ReactNode;
 }) {
   return (
-    <Row $gap={8} $align="flex-start">
+    <Row $gap={8} $align="baseline">
       <NumberBadge>
         <AppText
           variant="caption"
@@ -43,7 +43,7 @@ export function BulletItem({
   children,
 }: BulletItemProps) {
   return (
-    <Row $gap={8} $align="flex-start">
+    <Row $gap={8} $align="baseline">
       <AppText isBold color={color}>
         {marker}
       </AppText>
