@@ -3,9 +3,12 @@ const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
 const ignoredDirectories = ['server', 'build', 'test-results', 'screenshots'];
 
+/** Matches every file in `directory` but the OpenAPI document, against which the app checks stored responses. */
 function toPrefixPattern(directory) {
   const prefix = path.join(__dirname, directory, path.sep);
-  return new RegExp(`^${prefix.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')}`);
+  return new RegExp(
+    `^${prefix.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')}(?!openapi\\.json$)`,
+  );
 }
 
 const defaultConfig = getDefaultConfig(__dirname);

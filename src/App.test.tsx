@@ -107,7 +107,7 @@ test('a render error shows the crash fallback, from which the app starts again',
   jest.mocked(console.error).mockImplementation(() => {});
   const services = createFakeServices();
   services.server.handlers['GET /sessions'] = () => [
-    { id: 'past', chapterIds: ['unknown-chapter'] },
+    { id: 'past', chapterIds: null },
   ];
   await launchSignedInApp(services);
   await pressControls('Prep', 'Past results');

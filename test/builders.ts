@@ -68,19 +68,37 @@ export function buildAttempt(number = 1, fields = {}) {
   };
 }
 
+/** A slot for each of `questions`, of which a null one has not arrived. */
+export function buildSlots(questions) {
+  return questions.map(question => ({
+    chapterId: question?.chapterId ?? FRACTIONS,
+    difficulty: question?.difficulty ?? 'easy',
+    questionId: question?.id ?? null,
+  }));
+}
+
 /** The server's reply to a `NewSession` request: complete, unless `fields` says otherwise. */
 export function buildSession(request, fields = {}) {
   const count = request.count ?? rules.session.practiceQuestionCount;
+  const { questions = buildQuestions(count) } = fields;
   return {
-    chapterIds: [FRACTIONS],
+    chapterIds: [request.chapterId ?? FRACTIONS],
     timed: false,
     ...request,
     count,
-    status: 'active',
+    status:
+      questions.length < rules.session.batchSize ? 'generating' : 'active',
     styleOlympiadId: 'sof-imo',
     submittedAt: null,
     durationSec: 0,
-    questions: buildQuestions(count),
+    timeLimitSec: request.timed
+      ? count * rules.session.secondsPerTimedQuestion
+      : null,
+    sections: [],
+    slots: buildSlots(
+      Array.from({ length: count }, (_, index) => questions[index]),
+    ),
+    questions,
     pendingBatches: [],
     attempts: [],
     ...fields,
@@ -121,6 +139,7 @@ export function buildChapterProgress(chapterId: string, fields = {}) {
     correct: 7,
     recentAttempted: 10,
     recentCorrect: 7,
+    recentResults: Array.from({ length: 10 }, (_, index) => index < 7),
     status: 'in_progress',
     correctAnswersToReady: 10,
     lastAttemptAt: '2027-01-09T10:30:00.000Z',

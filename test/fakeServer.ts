@@ -12,8 +12,14 @@ import {
 export const ATTEMPTS_ROUTE = 'POST /sessions/:id/attempts';
 export const SUBMIT_ROUTE = 'POST /sessions/:id/submit';
 
-export function createErrorResponse(status: number, code: string) {
-  return Response.json({ error: { code, message: code } }, { status });
+export const OPEN_SESSIONS_ROUTE = 'GET /children/:id/open-sessions';
+
+export function createErrorResponse(
+  status: number,
+  code: string,
+  field?: string,
+) {
+  return Response.json({ error: { code, message: code, field } }, { status });
 }
 
 export function failConnection(): never {
@@ -39,6 +45,11 @@ function createDefaultHandlers(children) {
       children.push({ ...body, createdAt: ASHA.createdAt });
       return children.at(-1);
     },
+    'PATCH /children/:id': ({ id, body }) => {
+      const index = children.findIndex(child => child.id === id);
+      children[index] = { ...children[index], ...body };
+      return children[index];
+    },
     'DELETE /children/:id': ({ id }) => {
       children.splice(
         children.findIndex(child => child.id === id),
@@ -49,6 +60,8 @@ function createDefaultHandlers(children) {
     'GET /chapters/:id': () => createErrorResponse(404, 'not_found'),
     'POST /chapters/:id/read': sendNoContent,
     'GET /sessions': () => [],
+    'GET /sessions/:id': () => createErrorResponse(404, 'not_found'),
+    [OPEN_SESSIONS_ROUTE]: () => [],
     'POST /sessions': ({ body }) => buildSession(body),
     [ATTEMPTS_ROUTE]: sendNoContent,
     [SUBMIT_ROUTE]: sendNoContent,

@@ -22,6 +22,9 @@ function createMemoryStorage() {
     async setItem(key, value) {
       values.set(key, value);
     },
+    async setMany(entries) {
+      Object.entries(entries).forEach(([key, value]) => values.set(key, value));
+    },
     async removeMany(keys) {
       keys.forEach(key => values.delete(key));
     },

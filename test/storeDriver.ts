@@ -1,6 +1,7 @@
 import { api } from '../src/api';
 import { completeSignIn } from '../src/store/account/authThunks';
 import { createStore } from '../src/store/createStore';
+import { snapshotApi } from '../src/store/progress/snapshotApi';
 import { checkAnswer } from '../src/store/sessions/answerThunks';
 import { fetchSessionQuestions } from '../src/store/sessions/deliveryThunks';
 import { selectSession } from '../src/store/sessions/sessionSelectors';
@@ -9,7 +10,7 @@ import { startPractice, startTest } from '../src/store/sessions/startThunks';
 import { watchDevice } from '../src/store/device/watchDevice';
 import { ASHA, buildTestChoices, FRACTIONS, PARENT } from './builders';
 
-/** The default covers the persistence and refresh debounces, but no retry delay. */
+/** The default covers the refresh debounce, but no retry delay. */
 export function advanceTime(durationMs = 400) {
   return jest.advanceTimersByTimeAsync(durationMs);
 }
@@ -35,10 +36,12 @@ export function relaunchStore(store) {
   return launchStore(store.services);
 }
 
-export async function signIn(store, account = PARENT) {
-  await store.dispatch(
-    completeSignIn({ token: `token-${account.id}`, account }),
-  );
+export async function signIn(
+  store,
+  account = PARENT,
+  token = `token-${account.id}`,
+) {
+  await store.dispatch(completeSignIn({ token, account }));
   await store.dispatch(api.endpoints.listChildren.initiate());
   await advanceTime();
 }
@@ -47,6 +50,17 @@ export async function launchSignedInStore(services) {
   const store = await launchStore(services);
   await signIn(store);
   return store;
+}
+
+/** Fetches the child's snapshot and keeps it fresh, as an open tab does. */
+export async function watchSnapshot(store, childId = ASHA.id) {
+  await store.dispatch(
+    snapshotApi.endpoints.refreshSnapshot.initiate({ childId }),
+  );
+}
+
+export function listUnsyncedEntries(store) {
+  return store.getState().syncQueue.filter(({ status }) => status !== 'synced');
 }
 
 export function getSession(store, sessionId: string) {

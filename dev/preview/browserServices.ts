@@ -24,6 +24,10 @@ const { appPrefix } = STORAGE_KEYS;
 const storage: KeyValueStorage = {
   getItem: async key => localStorage.getItem(appPrefix + key),
   setItem: async (key, value) => localStorage.setItem(appPrefix + key, value),
+  setMany: async entries =>
+    Object.entries(entries).forEach(([key, value]) =>
+      localStorage.setItem(appPrefix + key, value),
+    ),
   removeMany: async keys =>
     keys.forEach(key => localStorage.removeItem(appPrefix + key)),
   getAllKeys: async () =>

@@ -15,8 +15,10 @@ export function buildSignedInStorage({
   };
   return {
     'preview:token': token,
-    'padak:state:1:rootState': JSON.stringify({
-      account: { parent: account, activeChildId: null, reminders },
+    'padak:state:2:account': JSON.stringify({
+      parent: account,
+      activeChildId: null,
+      reminders,
     }),
   };
 }

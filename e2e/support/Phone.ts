@@ -6,8 +6,7 @@ import { API_URL } from './addresses';
 /** Just over the time for which a control ignores a second tap. */
 const DOUBLE_TAP_WINDOW_MS = 380;
 
-/** Over the app's persistence debounce. */
-const PERSIST_DELAY_MS = 50;
+const RECORD_KEY_PREFIX = 'padak:state:2:';
 
 const APP_PATH = `/app?api=${API_URL}`;
 
@@ -128,21 +127,27 @@ export class Phone {
     await this.page.waitForTimeout(DOUBLE_TAP_WINDOW_MS);
   }
 
-  /** The delay is a timer of the page, so that it ends after the app's pending write. */
   readStorage() {
-    return this.page.evaluate(async delayMs => {
-      await new Promise(resolve => setTimeout(resolve, delayMs));
-      return { ...localStorage };
-    }, PERSIST_DELAY_MS);
+    return this.page.evaluate(() => ({ ...localStorage }));
   }
 
-  async readState() {
-    return JSON.parse((await this.readStorage())['padak:state:1:rootState']);
+  /** The app's stored records of one kind, such as `session` or `entry`, by id. */
+  async readRecords(kind) {
+    const prefix = `${RECORD_KEY_PREFIX}${kind}:`;
+    return Object.fromEntries(
+      Object.entries(await this.readStorage())
+        .filter(([key]) => key.startsWith(prefix))
+        .map(([key, value]) => [key.slice(prefix.length), JSON.parse(value)]),
+    );
   }
 
   waitUntilSynced() {
     return expect
-      .poll(async () => (await this.readState()).syncQueue)
+      .poll(async () =>
+        Object.values(await this.readRecords('entry')).filter(
+          ({ status }) => status !== 'synced',
+        ),
+      )
       .toEqual([]);
   }
 }

@@ -1,4 +1,7 @@
+import rules from '../../content/rules.json';
 import { API_URL } from './addresses';
+
+const CORS_HEADERS = { 'Access-Control-Allow-Origin': '*' };
 
 function matchPath(path) {
   return url => url.origin === API_URL && url.pathname === path;
@@ -9,7 +12,7 @@ export function failRequests(page, path, status, code) {
   return page.route(matchPath(path), route =>
     route.fulfill({
       status,
-      headers: { 'Access-Control-Allow-Origin': '*' },
+      headers: CORS_HEADERS,
       json: { error: { code, message: `Injected ${code}` } },
     }),
   );
@@ -28,10 +31,28 @@ export function restoreRequests(page) {
   return page.unrouteAll({ behavior: 'ignoreErrors' });
 }
 
-/** Passes each created session through `edit` before the app receives it. */
-export function editSession(page, edit) {
-  return page.route(matchPath('/sessions'), async route => {
+/** The session with slots and a status that agree with its questions. */
+function describeQuestions(session) {
+  const { questions } = session;
+  const slots = session.slots.map((slot, index) => ({
+    ...slot,
+    questionId: questions[index]?.id ?? null,
+  }));
+  const status =
+    questions.length < rules.session.batchSize ? 'generating' : 'active';
+  return { ...session, slots, status };
+}
+
+/** Passes each created session through `edit` before the app receives it, and hides the server's unedited copy. */
+export async function editSession(page, edit) {
+  await page.route(`${API_URL}/children/*/open-sessions`, route =>
+    route.fulfill({ headers: CORS_HEADERS, json: [] }),
+  );
+  await page.route(matchPath('/sessions'), async route => {
     const response = await route.fetch();
-    await route.fulfill({ response, json: edit(await response.json()) });
+    await route.fulfill({
+      response,
+      json: describeQuestions(edit(await response.json())),
+    });
   });
 }

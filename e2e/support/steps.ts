@@ -77,10 +77,13 @@ async function getCurrentQuestion(phone) {
   ).toBeVisible();
   const index =
     parseInt(await phone.getText(/^\d+\/(\d+)$/).innerText(), 10) - 1;
-  const readQuestion = async () =>
-    (await phone.readState()).sessions.at(-1)?.questions[index];
-  await expect.poll(readQuestion).toBeDefined();
-  return readQuestion();
+  const [session] = Object.values(await phone.readRecords('session')).sort(
+    (a, b) => b.startedAt.localeCompare(a.startedAt),
+  );
+  const { slots, questions } = (await phone.readRecords('questions'))[
+    session.id
+  ];
+  return questions.find(({ id }) => id === slots[index].questionId);
 }
 
 export async function chooseOption(phone, isCorrect) {

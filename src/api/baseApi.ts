@@ -16,6 +16,9 @@ export const tokenRejected = createAction('api/tokenRejected');
 /** After this long, a call fails or offers Retry. */
 export const SLOW_CALL_MS = 15 * SECOND_MS;
 
+/** The options of a query that a thunk awaits: it always reaches the server, and nothing subscribes to it. */
+export const FORCE_FETCH = { subscribe: false, forceRefetch: true };
+
 const MODEL_CALL_TIMEOUT_MS = 120 * SECOND_MS;
 const MODEL_ENDPOINTS = [
   'generateQuestions',
@@ -23,7 +26,7 @@ const MODEL_ENDPOINTS = [
   'sendTutorMessage',
 ];
 
-/** The one place that adds the token, and that notices when the server refuses it. */
+/** The one place that adds the token, unless the request has its own `headers`, and that notices when the server refuses it. */
 const baseQuery: BaseQueryFn<FetchArgs, unknown, FetchBaseQueryError> = async (
   args,
   context,
@@ -43,7 +46,9 @@ const baseQuery: BaseQueryFn<FetchArgs, unknown, FetchBaseQueryError> = async (
       : SLOW_CALL_MS,
   })(args, context, extraOptions);
 
-  if (result.error?.status === 401 && token !== null && token === getToken()) {
+  const isCurrentToken =
+    args.headers === undefined && token !== null && token === getToken();
+  if (result.error?.status === 401 && isCurrentToken) {
     context.dispatch(tokenRejected());
   }
   return result;

@@ -14,6 +14,7 @@ const GENERIC_MESSAGE = 'Something went wrong at our end. Please try again.';
 const MESSAGES: Partial<Record<ErrorCode, string>> = {
   invalid_code: "That code isn't right. Try again.",
   code_expired: 'That code has expired. Send a new one.',
+  code_replaced: 'A newer code has replaced that one. Use the latest email.',
   too_many_code_attempts: 'Too many wrong tries. Send a new code.',
   mail_unavailable: "We couldn't send the email. Please try again.",
   invalid_google_token: GOOGLE_FAILURE_MESSAGE,

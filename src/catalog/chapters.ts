@@ -26,12 +26,13 @@ const chapters = chapterList as Chapter[];
 
 const chaptersById = new Map(chapters.map(chapter => [chapter.id, chapter]));
 
+/** For an id from the server or from storage, which may be newer or older than the bundled catalogue. */
 export function findChapter(chapterId: string): Chapter | undefined {
   return chaptersById.get(chapterId);
 }
 
 export function getChapter(chapterId: string): Chapter {
-  const chapter = chaptersById.get(chapterId);
+  const chapter = findChapter(chapterId);
   if (!chapter) {
     throw new Error(`Unknown chapterId ${chapterId}`);
   }
@@ -80,8 +81,8 @@ export function formatChapterNumber({
 
 /** What the chapter's questions test: a language lesson's skills, otherwise its title. */
 export function getChapterTopic(chapterId: string): string {
-  const { skillFocus, title } = getChapter(chapterId);
-  return skillFocus ?? title;
+  const chapter = findChapter(chapterId);
+  return chapter ? (chapter.skillFocus ?? chapter.title) : 'Another chapter';
 }
 
 /** The plain words under a title such as "Geometric Twins", if the title needs any. */

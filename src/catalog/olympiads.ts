@@ -1,6 +1,7 @@
 import olympiadList from '../../content/olympiads.json';
 import type { ClassLevel, Subject } from '../api';
 import { matchesSearch } from '../utils/text';
+import { CLASS_LEVELS } from './rules';
 import { subjectDetails } from './subjects';
 
 export type PaperPattern = {
@@ -34,6 +35,24 @@ export type Olympiad = {
 /** The server's `content:check` validates the file against this shape. */
 export const olympiads = olympiadList as Olympiad[];
 
+const UNKNOWN_OLYMPIAD: Omit<Olympiad, 'id'> = {
+  body: {
+    id: 'unknown',
+    name: 'Update Padak to see its details',
+    shortName: 'Olympiad',
+  },
+  code: null,
+  name: 'A newer Olympiad',
+  shortName: 'Your Olympiad',
+  formerCode: null,
+  formerName: null,
+  subject: 'gk',
+  coveredSubjects: Object.keys(subjectDetails) as Subject[],
+  classes: [...CLASS_LEVELS],
+  paperPattern: null,
+  styleProfile: { description: 'Update Padak to see its details.' },
+};
+
 export const AFFILIATION_NOTICE =
   'Padak is not affiliated with any Olympiad organiser or with NCERT.';
 
@@ -41,12 +60,9 @@ export function findOlympiad(olympiadId: string | null): Olympiad | undefined {
   return olympiads.find(({ id }) => id === olympiadId);
 }
 
+/** An Olympiad that this version's catalogue lacks gets a stand-in that covers every subject. */
 export function getOlympiad(olympiadId: string): Olympiad {
-  const olympiad = findOlympiad(olympiadId);
-  if (!olympiad) {
-    throw new Error(`Unknown olympiadId ${olympiadId}`);
-  }
-  return olympiad;
+  return findOlympiad(olympiadId) ?? { ...UNKNOWN_OLYMPIAD, id: olympiadId };
 }
 
 export function findPaperPattern(olympiad: Olympiad, classLevel: ClassLevel) {

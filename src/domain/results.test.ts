@@ -3,6 +3,7 @@ import {
   buildAttempt,
   buildQuestion,
   buildQuestions,
+  buildSlots,
   FRACTIONS,
   NUMBER_PLAY,
 } from '../../test/builders';
@@ -19,7 +20,7 @@ function buildItems(
   const attempts = chosenIndexes.map((chosenIndex, index) =>
     buildAttempt(index + 1, { chosenIndex }),
   );
-  return listReviewItems({ questions, attempts });
+  return listReviewItems({ questions, attempts, slots: buildSlots(questions) });
 }
 
 test('25 right answers earn 250 XP', () => {
@@ -38,13 +39,18 @@ test('a wrong answer earns 2 XP, and an unanswered question none', () => {
   });
 });
 
-test('a skipped question is not scored, and the others keep their numbers', () => {
+test('a question is numbered by its slot, whatever has not arrived or was skipped', () => {
+  const [first, , third] = buildQuestions(3);
   expect(
     listReviewItems({
-      questions: buildQuestions(3),
+      slots: buildSlots([first, null, third]),
+      questions: [third, first],
       attempts: [buildAttempt(3)],
     }),
-  ).toMatchObject([{ number: 3 }]);
+  ).toMatchObject([
+    { number: 1, outcome: 'skipped' },
+    { number: 3, outcome: 'correct' },
+  ]);
 });
 
 test('the wrong-only filter includes unanswered questions', () => {

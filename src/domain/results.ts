@@ -1,12 +1,13 @@
 import { rules } from '../catalog/rules';
 import type { Attempt, Question, Session } from '../api';
 
-export type Outcome = 'correct' | 'wrong' | 'unanswered';
+/** A test's `unanswered` question is graded as wrong. A `skipped` one, in any other session, is not graded. */
+export type Outcome = 'correct' | 'wrong' | 'unanswered' | 'skipped';
 
 export type ReviewItem = {
   number: number;
   question: Question;
-  attempt: Attempt;
+  attempt: Attempt | undefined;
   outcome: Outcome;
 };
 
@@ -16,16 +17,17 @@ type ChapterScore = {
   correct: number;
 };
 
-const XP_BY_OUTCOME: Record<Outcome, number> = {
+export const XP_BY_OUTCOME: Record<Outcome, number> = {
   correct: rules.xp.correctAnswer,
   wrong: rules.xp.wrongAnswer,
   unanswered: 0,
+  skipped: 0,
 };
 
 export function getOutcome(
   question: Question,
   chosenIndex: number | null,
-): Outcome {
+): Exclude<Outcome, 'skipped'> {
   if (chosenIndex === null) {
     return 'unanswered';
   }
@@ -39,23 +41,46 @@ export function findAttempt(
   return session.attempts.find(attempt => attempt.questionId === questionId);
 }
 
-/** The scored questions: those with an attempt. Skipped practice questions and undelivered ones have none. */
+/** Each slot's question, or undefined where none has arrived. A question's number is its index here plus 1. */
+export function listSlotQuestions({
+  slots,
+  questions,
+}: Pick<Session, 'slots' | 'questions'>): (Question | undefined)[] {
+  return slots.map(({ questionId }) =>
+    questions.find(({ id }) => id === questionId),
+  );
+}
+
+export function countUndelivered({ slots }: Pick<Session, 'slots'>): number {
+  return slots.filter(({ questionId }) => questionId === null).length;
+}
+
+/** The delivered questions, in slot order. */
 export function listReviewItems(
-  session: Pick<Session, 'questions' | 'attempts'>,
+  session: Pick<Session, 'slots' | 'questions' | 'attempts'>,
 ): ReviewItem[] {
-  return session.questions.flatMap((question, index) => {
+  return listSlotQuestions(session).flatMap((question, index) => {
+    if (!question) {
+      return [];
+    }
     const attempt = findAttempt(session, question.id);
-    return attempt
-      ? [
-          {
-            number: index + 1,
-            question,
-            attempt,
-            outcome: getOutcome(question, attempt.chosenIndex),
-          },
-        ]
-      : [];
+    const outcome = attempt
+      ? getOutcome(question, attempt.chosenIndex)
+      : 'skipped';
+    return { number: index + 1, question, attempt, outcome };
   });
+}
+
+/** The questions that will come back in revision: those graded as wrong, unless the child reported them. */
+export function countToRevise(
+  items: ReviewItem[],
+  reportedIds: string[],
+): number {
+  return items.filter(
+    ({ question, outcome }) =>
+      (outcome === 'wrong' || outcome === 'unanswered') &&
+      !reportedIds.includes(question.id),
+  ).length;
 }
 
 function countCorrect(items: ReviewItem[]): number {
@@ -79,6 +104,7 @@ export function summariseResults(items: ReviewItem[]) {
   return {
     questionCount: items.length,
     correctCount: countCorrect(items),
+    skippedCount: items.filter(({ outcome }) => outcome === 'skipped').length,
     xp: items.reduce((total, { outcome }) => total + XP_BY_OUTCOME[outcome], 0),
     /** Best accuracy first. */
     chapterScores: chapterScores.sort(

@@ -1,5 +1,5 @@
 import { getChapter } from '../catalog/chapters';
-import type { Attempt, Revision, RevisionItem, Subject } from '../api';
+import type { Revision, RevisionItem, Subject } from '../api';
 import { addDays, listDates, type LocalDate } from '../utils/dates';
 
 export type RevisionSchedule = {
@@ -13,38 +13,14 @@ export type RevisionSchedule = {
   nextDay: { date: LocalDate; count: number } | null;
 };
 
-/** What happened on this device, which the cached `Revision` may not reflect yet. */
-type LocalChanges = { attempts: Attempt[]; reportedIds: string[] };
-
 function sumCounts(dueCounts: Revision['dueCounts']): number {
   return dueCounts.reduce((total, { count }) => total + count, 0);
 }
 
-function isAnsweredOrReported(
-  { question, dueDate }: RevisionItem,
-  { attempts, reportedIds }: LocalChanges,
-): boolean {
-  return (
-    reportedIds.includes(question.id) ||
-    attempts.some(
-      attempt =>
-        attempt.questionId === question.id && attempt.localDate >= dueDate,
-    )
-  );
-}
-
 export function buildRevisionSchedule(
   revision: Revision,
-  localChanges: LocalChanges,
   today: LocalDate,
 ): RevisionSchedule {
-  const cachedDueItems = revision.items.filter(
-    ({ dueDate }) => dueDate <= today,
-  );
-  const dueItems = cachedDueItems.filter(
-    item => !isAnsweredOrReported(item, localChanges),
-  );
-  const excludedCount = cachedDueItems.length - dueItems.length;
   const countDueOn = (date: LocalDate) => ({
     date,
     count: sumCounts(
@@ -56,10 +32,10 @@ export function buildRevisionSchedule(
     .filter(dueDate => dueDate > today)
     .sort();
   return {
-    dueItems,
-    dueCount:
-      sumCounts(revision.dueCounts.filter(({ dueDate }) => dueDate <= today)) -
-      excludedCount,
+    dueItems: revision.items.filter(({ dueDate }) => dueDate <= today),
+    dueCount: sumCounts(
+      revision.dueCounts.filter(({ dueDate }) => dueDate <= today),
+    ),
     upcomingDays: listDates(addDays(today, 1), 7).map(countDueOn),
     nextDay: nextDate === undefined ? null : countDueOn(nextDate),
   };

@@ -18,3 +18,11 @@ export function formatSessionChapters({ chapterIds }: SessionOutline): string {
     ? firstTopic
     : `${firstTopic} and ${otherTopics.length} more`;
 }
+
+/** For example "Number Play" for a practice, or "Timed test: Number Play and 2 more". */
+export function formatSessionTitle(session: SessionOutline): string {
+  const chapters = formatSessionChapters(session);
+  return session.kind === 'practice'
+    ? chapters
+    : `${formatSessionKind(session)}: ${chapters}`;
+}

@@ -1,21 +1,11 @@
-import { useMemo } from 'react';
-
-import { useGetProgressQuery } from '../api';
-import { badgeDetails } from '../catalog/badges';
+import { useAppSelector } from '../store/hooks';
+import { selectProgress } from '../store/progress/progressSelectors';
 import { useActiveChild } from './useActiveChild';
+import { useSnapshotQuery } from './useSnapshotQuery';
 
-/** Read `currentData`: during a switch, `data` would still hold the previous child's progress. */
+/** The active child's progress as `currentData`, unsynced answers included. */
 export function useProgress() {
-  const query = useGetProgressQuery({ childId: useActiveChild().id });
-  const progress = query.currentData;
-  // A newer server may award badges that this version cannot draw.
-  const currentData = useMemo(
-    () =>
-      progress && {
-        ...progress,
-        badges: progress.badges.filter(({ code }) => code in badgeDetails),
-      },
-    [progress],
-  );
-  return { ...query, currentData };
+  const { id: childId } = useActiveChild();
+  const currentData = useAppSelector(state => selectProgress(state, childId));
+  return { ...useSnapshotQuery(childId), currentData };
 }

@@ -1,29 +1,20 @@
 import { useMemo } from 'react';
 
-import { useGetRevisionQuery } from '../api';
-import { useAppSelector } from '../store/hooks';
-import { selectReportedIds, selectToday } from '../store/selectors';
-import { selectChildSessions } from '../store/sessions/sessionSelectors';
 import { buildRevisionSchedule } from '../domain/revision';
+import { useAppSelector } from '../store/hooks';
+import { selectRevision } from '../store/progress/progressSelectors';
+import { selectToday } from '../store/selectors';
 import { useActiveChild } from './useActiveChild';
+import { useSnapshotQuery } from './useSnapshotQuery';
 
+/** The active child's revision, unsynced answers included. */
 export function useRevisionSchedule() {
   const { id: childId } = useActiveChild();
-  const query = useGetRevisionQuery({ childId });
   const today = useAppSelector(selectToday);
-  const sessions = useAppSelector(state => selectChildSessions(state, childId));
-  const reportedIds = useAppSelector(state =>
-    selectReportedIds(state, childId),
+  const revision = useAppSelector(state => selectRevision(state, childId));
+  const schedule = useMemo(
+    () => revision && buildRevisionSchedule(revision, today),
+    [revision, today],
   );
-  const revision = query.currentData;
-
-  const schedule = useMemo(() => {
-    const attempts = sessions.flatMap(session => session.attempts);
-    return (
-      revision &&
-      buildRevisionSchedule(revision, { attempts, reportedIds }, today)
-    );
-  }, [revision, sessions, reportedIds, today]);
-
-  return { schedule, query };
+  return { schedule, query: useSnapshotQuery(childId) };
 }

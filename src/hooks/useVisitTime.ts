@@ -7,10 +7,12 @@ import { recordVisit } from '../store/sync/syncThunks';
 import { SECOND_MS } from '../utils/dates';
 import { useActiveChild } from './useActiveChild';
 import { useForegroundStopwatch } from './useForegroundStopwatch';
+import { useServices } from './useServices';
 
 /** Counts the screen's foreground time towards the day's minutes, up to the cap per visit. */
 export function useVisitTime(kind: ActivityVisit['kind']) {
   const dispatch = useAppDispatch();
+  const { clock } = useServices();
   const { id: childId } = useActiveChild();
   const remainingSeconds = useRef(rules.session.maxSecondsPerVisit);
 
@@ -18,15 +20,22 @@ export function useVisitTime(kind: ActivityVisit['kind']) {
     useCallback(
       elapsedMs => {
         const seconds = Math.min(
-          Math.floor(elapsedMs / SECOND_MS),
+          Math.round(elapsedMs / SECOND_MS),
           remainingSeconds.current,
         );
         if (seconds > 0) {
           remainingSeconds.current -= seconds;
-          dispatch(recordVisit({ childId, kind, seconds }));
+          dispatch(
+            recordVisit({
+              childId,
+              kind,
+              seconds,
+              startedAt: clock.now() - elapsedMs,
+            }),
+          );
         }
       },
-      [dispatch, childId, kind],
+      [dispatch, clock, childId, kind],
     ),
   );
 }

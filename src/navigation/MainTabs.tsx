@@ -8,8 +8,16 @@ import { ReportsScreen } from '../screens/Reports/ReportsScreen';
 import { RevisionScreen } from '../screens/Revision/RevisionScreen';
 import { TabBar } from './TabBar';
 import { useNotificationRouting } from './useNotificationRouting';
+import { useRefreshOnFocus } from './useRefreshOnFocus';
 
-function TabsLayout({ children }: { children: ReactNode }) {
+function TabsLayout({
+  tabIndex,
+  children,
+}: {
+  tabIndex: number;
+  children: ReactNode;
+}) {
+  useRefreshOnFocus(tabIndex);
   useNotificationRouting();
   return (
     <>
@@ -21,7 +29,9 @@ function TabsLayout({ children }: { children: ReactNode }) {
 
 export const MainTabs = createBottomTabNavigator({
   screenOptions: { headerShown: false },
-  layout: ({ children }) => <TabsLayout>{children}</TabsLayout>,
+  layout: ({ state, children }) => (
+    <TabsLayout tabIndex={state.index}>{children}</TabsLayout>
+  ),
   tabBar: props => <TabBar {...props} />,
   screens: {
     Home: HomeScreen,

@@ -86,7 +86,7 @@ describe('renders with native styles', () => {
 
   test('Launch', async () => {
     const services = createFakeServices();
-    services.storage.getItem = withholdResponse;
+    services.storage.getAllKeys = withholdResponse;
     await launchApp(services);
     expect(screen.getByLabelText('Opening Padak')).toBeOnTheScreen();
     expect(listBrowserOnlyStyles(screen.toJSON())).toEqual([]);

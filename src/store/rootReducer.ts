@@ -14,8 +14,10 @@ import { childLocalStateSlice } from './children/childLocalStateSlice';
 import { deviceSlice } from './device/deviceSlice';
 import { playerSlice } from './sessions/playerSlice';
 import { sessionsSlice } from './sessions/sessionsSlice';
+import { snapshotsSlice } from './progress/snapshotsSlice';
 import { syncQueueSlice } from './sync/syncQueueSlice';
 import { tutorDraftsSlice } from './tutor/tutorDraftsSlice';
+import { tutorThreadsSlice } from './tutor/tutorThreadsSlice';
 
 export const rootReducer = combineSlices(
   api,
@@ -25,8 +27,10 @@ export const rootReducer = combineSlices(
   deviceSlice,
   playerSlice,
   sessionsSlice,
+  snapshotsSlice,
   syncQueueSlice,
   tutorDraftsSlice,
+  tutorThreadsSlice,
 );
 
 export type RootState = ReturnType<typeof rootReducer>;

@@ -8,11 +8,18 @@ const selectChildrenQuery = api.endpoints.listChildren.select();
 
 export const selectIsOnline = (state: RootState) => state.device.isOnline;
 
+export const selectCanReachServer = (state: RootState) =>
+  state.device.isOnline && state.auth.token !== null;
+
 export const selectToday = (state: RootState) => toLocalDate(state.device.now);
 
 /** Undefined until the account's children are known. */
 export const selectChildren = (state: RootState) =>
   selectChildrenQuery(state).data;
+
+export function selectHasChild(state: RootState, childId: string): boolean {
+  return selectChildren(state)?.some(({ id }) => id === childId) ?? false;
+}
 
 export function selectActiveChild(state: RootState): Child | undefined {
   const children = selectChildren(state);

@@ -11,6 +11,7 @@ import {
   listMonthWeeks,
   toLocalDate,
   toMonth,
+  splitByDate,
 } from './dates';
 
 test.each([
@@ -71,4 +72,11 @@ test.each([
   [18, 30, '6:30 pm'],
 ])('hour %i and minute %i read %s', (hour, minute, expectedText) => {
   expect(formatTimeOfDay({ hour, minute })).toBe(expectedText);
+});
+
+test('9 minutes from 23:52 are 8 minutes of one date and 1 of the next', () => {
+  expect(splitByDate(Date.parse('2027-01-10T23:52:00+05:30'), 540)).toEqual([
+    { date: '2027-01-10', seconds: 480 },
+    { date: '2027-01-11', seconds: 60 },
+  ]);
 });

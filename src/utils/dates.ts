@@ -7,6 +7,29 @@ export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 
+export function sleep(durationMs: number): Promise<void> {
+  return new Promise(resolve => setTimeout(resolve, durationMs));
+}
+
+/** The seconds of an interval that fall on each calendar date, oldest first. */
+export function splitByDate(
+  startedAt: number,
+  seconds: number,
+): { date: LocalDate; seconds: number }[] {
+  if (seconds <= 0) {
+    return [];
+  }
+  const nextMidnight = dayjs(startedAt).add(1, 'day').startOf('day').valueOf();
+  const secondsToday = Math.min(
+    seconds,
+    Math.ceil((nextMidnight - startedAt) / SECOND_MS),
+  );
+  return [
+    { date: toLocalDate(startedAt), seconds: secondsToday },
+    ...splitByDate(nextMidnight, seconds - secondsToday),
+  ];
+}
+
 export function toLocalDate(instant: dayjs.ConfigType): LocalDate {
   return dayjs(instant).format('YYYY-MM-DD');
 }

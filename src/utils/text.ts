@@ -28,6 +28,13 @@ export function countCharacters(text: string): number {
   return text.match(/\P{M}/gu)?.length ?? 0;
 }
 
+/** False for text made only of spaces, punctuation and characters that draw nothing. */
+export function hasVisibleCharacter(text: string): boolean {
+  return /[\p{L}\p{N}\p{Emoji_Presentation}]/u.test(
+    text.replace(/\p{Default_Ignorable_Code_Point}/gu, ''),
+  );
+}
+
 export function getInitial(name: string): string {
   return ([...name.trim()][0] ?? '').toUpperCase();
 }

@@ -1,7 +1,10 @@
 import { useHasElapsed } from '../../hooks/useHasElapsed';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsOnline } from '../../store/selectors';
-import { selectUnsyncedAnswerCount } from '../../store/sync/syncSelectors';
+import {
+  selectRefusedAnswerCount,
+  selectUnsyncedAnswerCount,
+} from '../../store/sync/syncSelectors';
 import { formatCount } from '../../utils/text';
 import { Banner } from '../ui/Banner';
 import type { QueryStatus } from './QueryFallback';
@@ -17,6 +20,7 @@ export function SyncBanner({ query }: { query?: QueryStatus }) {
   );
   const isDateRejected = useAppSelector(state => state.device.isDateRejected);
   const answerCount = useAppSelector(selectUnsyncedAnswerCount);
+  const refusedCount = useAppSelector(selectRefusedAnswerCount);
   const isSyncDelayed = useHasElapsed(SYNC_GRACE_MS, answerCount > 0);
   const waitingMessage = `${formatCount(answerCount, 'answer')} waiting to sync.`;
 
@@ -44,6 +48,15 @@ export function SyncBanner({ query }: { query?: QueryStatus }) {
         tone="warning"
         icon="calendar-alert"
         message={`This phone's date looks wrong. ${waitingMessage}`}
+      />
+    );
+  }
+  if (refusedCount > 0) {
+    return (
+      <Banner
+        tone="warning"
+        icon="cloud-alert-outline"
+        message={`We couldn't save ${formatCount(refusedCount, 'answer')} to your account. This phone will keep trying.`}
       />
     );
   }

@@ -1,12 +1,12 @@
 import { createContext, use, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { RefreshControl, View } from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
   useAnimatedStyle,
   useSharedValue,
   type SharedValue,
 } from 'react-native-reanimated';
-import styled from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native';
 
 import { radii, SCREEN_GUTTER } from '../../theme';
 import { Column } from './layout';
@@ -26,13 +26,15 @@ export function useHeroScrollOffset(): SharedValue<number> {
   return scrollOffset;
 }
 
-type HeroScreenProps = {
+export type HeroScreenProps = {
   /** Stays at the top while the rest scrolls. */
   bar: ReactNode;
   hero?: ReactNode;
   /** Offsets the content upwards by `CARD_OVERLAP`, over the header. */
   isOverlapping?: boolean;
   footer?: ReactNode;
+  /** Enables pull to refresh. */
+  refresh?: { refreshing: boolean; onRefresh: () => void };
   children: ReactNode;
 };
 
@@ -42,9 +44,11 @@ export function HeroScreen({
   hero,
   isOverlapping = false,
   footer,
+  refresh,
   children,
 }: HeroScreenProps) {
   const [barHeight, setBarHeight] = useState(0);
+  const { colors } = useTheme();
   const contentStyle = useContentStyle();
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler(event =>
@@ -65,6 +69,16 @@ export function HeroScreen({
       </IndigoArea>
       <Animated.ScrollView
         onScroll={handleScroll}
+        refreshControl={
+          refresh && (
+            <RefreshControl
+              {...refresh}
+              tintColor={colors.textInverse}
+              colors={[colors.primary]}
+              progressBackgroundColor={colors.surface}
+            />
+          )
+        }
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={SCROLL_CONTENT_STYLE}

@@ -19,7 +19,7 @@ import {
 } from '../../components';
 import { useActiveChild } from '../../hooks/useActiveChild';
 import { useProgress } from '../../hooks/useProgress';
-import { useListActivityQuery, type DailyActivity } from '../../api';
+import { type DailyActivity } from '../../api';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/selectors';
 import { activityTones } from '../../theme';
@@ -32,6 +32,7 @@ import {
 } from '../../domain/progress';
 import { formatCount } from '../../utils/text';
 import { getActivityTone, SHADE_THRESHOLD_MINUTES } from './activityShades';
+import { useMonthActivity } from './useMonthActivity';
 
 function StreakHero() {
   const today = useAppSelector(selectToday);
@@ -100,8 +101,7 @@ export function ActivityScreen() {
   const [chosenDate, setChosenDate] = useState<string>();
   const month = chosenMonth ?? toMonth(today);
   const selectedDate = chosenDate ?? today;
-  const query = useListActivityQuery({ childId: child.id, month });
-  const days = query.currentData;
+  const { days, query } = useMonthActivity(month);
 
   function getDayAppearance(date: string) {
     const activity = findDailyActivity(days ?? [], date);

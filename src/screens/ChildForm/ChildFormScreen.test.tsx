@@ -5,7 +5,7 @@ import {
   pressControls,
 } from '../../../test/appDriver';
 import { ASHA } from '../../../test/builders';
-import { failConnection } from '../../../test/fakeServer';
+import { failConnection, withholdResponse } from '../../../test/fakeServer';
 import { createFakeServices } from '../../../test/fakeServices';
 
 async function fillChildForm(name) {
@@ -47,4 +47,40 @@ test('deleting the last child opens Child Setup', async () => {
   await launchSignedInApp(createFakeServices({ children: [ASHA] }));
   await pressControls('Settings', 'Asha', 'Delete child', 'Delete');
   expect(screen.getByText('Add your child')).toBeOnTheScreen();
+});
+
+describe('editing the name', () => {
+  let server;
+
+  beforeEach(async () => {
+    const services = createFakeServices();
+    ({ server } = services);
+    await launchSignedInApp(services);
+    await pressControls('Settings', 'Asha');
+    await enterText('Name', 'Aasha');
+  });
+
+  test("sends no other field, so that another phone's edit holds", async () => {
+    await pressControls('Save changes');
+    expect(server.listRequests('PATCH /children/:id')[0].body).toEqual({
+      name: 'Aasha',
+      localDate: '2027-01-10',
+    });
+  });
+
+  test('Back during a slow save says that it carries on', async () => {
+    server.handlers['PATCH /children/:id'] = withholdResponse;
+    await pressControls('Save changes', 'Back');
+    expect(screen.getByText('Still saving')).toBeOnTheScreen();
+  });
+
+  test.each(['\u200B', '\u200D', '\u2800', '\u3164'])(
+    'to only %j is refused',
+    async name => {
+      await enterText('Name', name);
+      await pressControls('Save changes');
+      expect(server.listRequests('PATCH /children/:id')).toEqual([]);
+      expect(screen.getAllByText("Enter your child's name.")).not.toEqual([]);
+    },
+  );
 });

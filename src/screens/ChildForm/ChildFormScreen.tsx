@@ -22,6 +22,17 @@ import { describeError } from '../../api/errors';
 import { ChildFields } from './ChildFields';
 import { useChildForm } from './useChildForm';
 
+const UNSAVED_WARNING = {
+  title: 'Leave without saving?',
+  message: 'The changes you made here will be lost.',
+};
+
+const SAVING_WARNING = {
+  title: 'Still saving',
+  message:
+    "If you leave, saving carries on, but you won't see whether it worked.",
+};
+
 /** Child Setup, or Edit Child when the route names one. */
 export function ChildFormScreen({ route }: ScreenProps<'ChildForm'>) {
   const navigation = useNavigation();
@@ -98,8 +109,7 @@ export function ChildFormScreen({ route }: ScreenProps<'ChildForm'>) {
       {leaveGuard.isConfirming && (
         <ConfirmDialog
           icon="pencil-outline"
-          title="Leave without saving?"
-          message="The changes you made here will be lost."
+          {...(save.isLoading ? SAVING_WARNING : UNSAVED_WARNING)}
           confirmLabel="Leave"
           cancelLabel="Stay"
           onConfirm={leaveGuard.confirmLeave}

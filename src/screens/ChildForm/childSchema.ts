@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { CLASS_LEVELS, rules } from '../../catalog/rules';
 import { addDays, type LocalDate } from '../../utils/dates';
-import { countCharacters } from '../../utils/text';
+import { countCharacters, hasVisibleCharacter } from '../../utils/text';
 
 const { maxNameLength, maxExamDaysAhead } = rules.child;
 
@@ -16,7 +16,7 @@ export function createChildSchema(today: LocalDate, savedExamDate?: LocalDate) {
     name: v.pipe(
       v.string(),
       v.trim(),
-      v.nonEmpty("Enter your child's name."),
+      v.check(hasVisibleCharacter, "Enter your child's name."),
       v.check(
         name => countCharacters(name) <= maxNameLength,
         `Use ${maxNameLength} characters or fewer.`,

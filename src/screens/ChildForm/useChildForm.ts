@@ -29,6 +29,18 @@ const EMPTY_VALUES: ChildValues = {
   examDate: null,
 };
 
+/** Sending only what changed keeps an edit that another phone has made to the other fields. */
+function pickChanges(
+  fields: Partial<Child>,
+  savedChild: Child,
+): Partial<Child> {
+  return Object.fromEntries(
+    Object.entries(fields).filter(
+      ([name, value]) => value !== savedChild[name as keyof Child],
+    ),
+  );
+}
+
 /** The form for `savedChild`, or for a new child when it is undefined. */
 export function useChildForm(savedChild: Child | undefined) {
   const today = useAppSelector(selectToday);
@@ -42,10 +54,18 @@ export function useChildForm(savedChild: Child | undefined) {
     initialValues: savedChild ?? EMPTY_VALUES,
     validate: createFormikValidator(schema),
     onSubmit(values) {
-      const fields = { ...v.parse(schema, values), localDate: today };
+      const fields = v.parse(schema, values);
       return savedChild
-        ? updateChild({ id: childId, childUpdate: fields })
-        : createChild({ newChild: { id: childId, ...fields } });
+        ? updateChild({
+            id: childId,
+            childUpdate: {
+              ...pickChanges(fields, savedChild),
+              localDate: today,
+            },
+          })
+        : createChild({
+            newChild: { ...fields, id: childId, localDate: today },
+          });
     },
   });
 

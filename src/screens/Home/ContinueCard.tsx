@@ -1,18 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import {
-  getChapter,
-  getChapterTopic,
-  listTargetChapters,
-} from '../../catalog/chapters';
+import { getChapterTopic, listTargetChapters } from '../../catalog/chapters';
 import {
   AppText,
   Button,
   Caption,
   Card,
   Column,
-  IconTile,
   Row,
   Skeleton,
   SubjectTile,
@@ -22,19 +17,14 @@ import { useActiveChild } from '../../hooks/useActiveChild';
 import { useStartPractice } from '../../hooks/useStartPractice';
 import type { Progress } from '../../api';
 import { useAppSelector } from '../../store/hooks';
-import {
-  countAnswered,
-  type LocalSession,
-} from '../../store/sessions/localSession';
-import { selectResumableSession } from '../../store/sessions/sessionSelectors';
+import type { LocalSession } from '../../store/sessions/localSession';
+import { selectOpenSessions } from '../../store/sessions/sessionSelectors';
 import {
   recommendChapter,
   type Recommendation,
 } from '../../domain/recommendation';
-import {
-  formatSessionChapters,
-  formatSessionKind,
-} from '../../domain/sessionLabels';
+import { formatSessionTitle } from '../../domain/sessionLabels';
+import { describeSessionProgress, SessionTile } from './OpenSessionList';
 
 type LayoutProps = {
   tile: ReactNode;
@@ -60,25 +50,11 @@ function CardLayout({ tile, title, detail, button }: LayoutProps) {
 
 function ResumeCard({ session }: { session: LocalSession }) {
   const navigation = useNavigation();
-  const [chapterId] = session.chapterIds;
-  const isPractice = session.kind === 'practice' && chapterId !== undefined;
   return (
     <CardLayout
-      tile={
-        isPractice ? (
-          <SubjectTile subject={getChapter(chapterId).subject} />
-        ) : (
-          <IconTile
-            icon={session.kind === 'test' ? 'timer-outline' : 'autorenew'}
-          />
-        )
-      }
-      title={
-        isPractice
-          ? formatSessionChapters(session)
-          : `${formatSessionKind(session)}: ${formatSessionChapters(session)}`
-      }
-      detail={`${countAnswered(session)} of ${session.count} done${session.deadlineAt === null ? '' : ' · the timer is running'}`}
+      tile={<SessionTile session={session} />}
+      title={formatSessionTitle(session)}
+      detail={describeSessionProgress(session)}
       button={{
         icon: 'play',
         label: `Continue ${session.kind}`,
@@ -122,8 +98,8 @@ export function ContinueCard({
   isLoading: boolean;
 }) {
   const child = useActiveChild();
-  const session = useAppSelector(state =>
-    selectResumableSession(state, child.id),
+  const [session] = useAppSelector(state =>
+    selectOpenSessions(state, child.id),
   );
   if (session) {
     return <ResumeCard session={session} />;

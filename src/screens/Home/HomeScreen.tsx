@@ -1,9 +1,10 @@
-import { ChildBar, HeroScreen, SyncBanner } from '../../components';
+import { TabScreen, SyncBanner } from '../../components';
 import { useActiveChild } from '../../hooks/useActiveChild';
 import { useProgress } from '../../hooks/useProgress';
 import { ContinueCard } from './ContinueCard';
 import { ExpiredSessionBanner } from './ExpiredSessionBanner';
 import { HomeHero } from './HomeHero';
+import { OpenSessionList } from './OpenSessionList';
 import { RecentBadges } from './RecentBadges';
 import { ShortcutTiles } from './ShortcutTiles';
 import { SubjectShortcuts } from './SubjectShortcuts';
@@ -14,9 +15,8 @@ export function HomeScreen() {
   const query = useProgress();
   const progress = query.currentData;
   return (
-    <HeroScreen
+    <TabScreen
       key={child.id}
-      bar={<ChildBar />}
       hero={<HomeHero progress={progress} />}
       isOverlapping
     >
@@ -27,9 +27,10 @@ export function HomeScreen() {
       <SyncBanner query={query} />
       <ExpiredSessionBanner />
       <ShortcutTiles />
+      <OpenSessionList />
       <SubjectShortcuts />
       {progress && <TodayCard progress={progress} />}
       {progress && <RecentBadges badges={progress.badges} />}
-    </HeroScreen>
+    </TabScreen>
   );
 }

@@ -10,7 +10,7 @@ import { listReviewItems, summariseResults } from '../../domain/results';
 
 function toSummaries(session: Session): SessionSummary[] {
   const { submittedAt } = session;
-  return submittedAt === null
+  return submittedAt === null || session.attempts.length === 0
     ? []
     : [
         {

@@ -1,23 +1,29 @@
 import { ConfirmDialog } from '../../components';
+import { countUndelivered } from '../../domain/results';
 import {
   countAnswered,
   countMarked,
+  isTest,
   type LocalSession,
 } from '../../store/sessions/localSession';
 import { formatCount } from '../../utils/text';
 
 function describeRemainder(session: LocalSession): string {
   const unansweredCount = session.questions.length - countAnswered(session);
+  const undeliveredCount = countUndelivered(session);
   const markedCount = countMarked(session);
-  const consequence =
-    session.kind === 'test' ? 'and will count as wrong' : "and won't be scored";
-  const unanswered =
-    unansweredCount === 0
-      ? "You've answered every question."
-      : `${formatCount(unansweredCount, 'question is', 'questions are')} unanswered ${consequence}.`;
-  return markedCount === 0
-    ? unanswered
-    : `${unanswered} You marked ${markedCount} for review.`;
+  const consequence = isTest(session) ? 'count as wrong' : 'count as skipped';
+  return [
+    unansweredCount + undeliveredCount === 0 &&
+      "You've answered every question.",
+    unansweredCount > 0 &&
+      `${formatCount(unansweredCount, 'question is', 'questions are')} unanswered and will ${consequence}.`,
+    undeliveredCount > 0 &&
+      `${formatCount(undeliveredCount, 'question has', 'questions have')} not arrived and won't be scored.`,
+    markedCount > 0 && `You marked ${markedCount} for review.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 type FinishDialogProps = {
@@ -27,13 +33,12 @@ type FinishDialogProps = {
 };
 
 export function FinishDialog({ session, ...handlers }: FinishDialogProps) {
-  const isTest = session.kind === 'test';
   return (
     <ConfirmDialog
       icon="flag-checkered"
-      title={isTest ? 'Submit your test?' : 'Finish now?'}
+      title={isTest(session) ? 'Submit your test?' : 'Finish now?'}
       message={describeRemainder(session)}
-      confirmLabel={isTest ? 'Submit' : 'Finish'}
+      confirmLabel={isTest(session) ? 'Submit' : 'Finish'}
       cancelLabel="Not yet"
       {...handlers}
     />

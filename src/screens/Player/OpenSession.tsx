@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 
-import { ConfirmDialog } from '../../components';
+import { ConfirmDialog, SolutionTime } from '../../components';
 import { useForegroundStopwatch } from '../../hooks/useForegroundStopwatch';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useServices } from '../../hooks/useServices';
@@ -10,10 +10,13 @@ import { checkAnswer, finishSession } from '../../store/sessions/answerThunks';
 import { fetchSessionQuestions } from '../../store/sessions/deliveryThunks';
 import {
   countAnswered,
+  findCurrentQuestion,
   hasUndeliveredQuestions,
+  isTest,
   type LocalSession,
 } from '../../store/sessions/localSession';
 import { timerStarted, timeSpent } from '../../store/sessions/sessionsSlice';
+import { findAttempt } from '../../domain/results';
 import { FinishDialog } from './FinishDialog';
 import { PlayerBar } from './PlayerBar';
 import { PlayerFooter } from './PlayerFooter';
@@ -27,10 +30,7 @@ export function OpenSession({ session }: { session: LocalSession }) {
   const [isConfirmingFinish, setIsConfirmingFinish] = useState(false);
   const leaveGuard = useLeaveGuard(session.deadlineAt !== null);
   const sessionId = session.id;
-  const question =
-    session.status === 'active'
-      ? session.questions[session.currentIndex]
-      : undefined;
+  const question = findCurrentQuestion(session);
   const questionId = question?.id;
 
   const shouldFetch = hasUndeliveredQuestions(session) && isOnline;
@@ -72,10 +72,7 @@ export function OpenSession({ session }: { session: LocalSession }) {
   }
 
   function requestFinish() {
-    if (
-      session.kind === 'test' ||
-      countAnswered(session) < session.questions.length
-    ) {
+    if (isTest(session) || countAnswered(session) < session.count) {
       setIsConfirmingFinish(true);
     } else {
       submitSession();
@@ -105,6 +102,9 @@ export function OpenSession({ session }: { session: LocalSession }) {
         </>
       ) : (
         <WaitingView session={session} onFinish={requestFinish} />
+      )}
+      {question && findAttempt(session, question.id) && (
+        <SolutionTime key={question.id} />
       )}
       {isConfirmingFinish && (
         <FinishDialog

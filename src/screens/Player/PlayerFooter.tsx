@@ -2,11 +2,11 @@ import { useState } from 'react';
 
 import { Button, Footer, IconButton, type ButtonProps } from '../../components';
 import type { Question } from '../../api';
+import { findAttempt } from '../../domain/results';
 import { useAppDispatch } from '../../store/hooks';
 import {
   getDraft,
-  hasUndeliveredQuestions,
-  isAnswered,
+  isTest,
   type LocalSession,
 } from '../../store/sessions/localSession';
 import { questionOpened } from '../../store/sessions/sessionsSlice';
@@ -29,7 +29,6 @@ export function PlayerFooter({
   const dispatch = useAppDispatch();
   const [isNavigatorOpen, setIsNavigatorOpen] = useState(false);
   const { currentIndex } = session;
-  const isTest = session.kind === 'test';
 
   function openQuestion(index: number) {
     setIsNavigatorOpen(false);
@@ -43,18 +42,15 @@ export function PlayerFooter({
   }
 
   function getMainAction(): ButtonProps {
-    const needsAnswer = !session.timed && !isAnswered(session, question.id);
+    const needsAnswer = !session.timed && !findAttempt(session, question.id);
     if (needsAnswer && getDraft(session, question.id).chosenIndex !== null) {
       return { label: 'Check', onPress: onCheck };
     }
     const variant = needsAnswer ? 'tonal' : 'primary';
-    if (
-      currentIndex === session.questions.length - 1 &&
-      !hasUndeliveredQuestions(session)
-    ) {
+    if (currentIndex === session.slots.length - 1) {
       return {
         variant,
-        label: isTest ? 'Submit' : 'Finish',
+        label: isTest(session) ? 'Submit' : 'Finish',
         onPress: onFinish,
       };
     }
@@ -74,7 +70,7 @@ export function PlayerFooter({
         isDisabled={currentIndex === 0}
         onPress={() => openQuestion(currentIndex - 1)}
       />
-      {isTest && (
+      {isTest(session) && (
         <IconButton
           icon="view-grid-outline"
           label="All questions"

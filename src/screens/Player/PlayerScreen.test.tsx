@@ -15,6 +15,7 @@ import {
   buildQuestion,
   buildQuestions,
   buildSession,
+  buildSlots,
 } from '../../../test/builders';
 import {
   ATTEMPTS_ROUTE,
@@ -82,6 +83,35 @@ describe('practice', () => {
     expect(
       server.listRequests(ATTEMPTS_ROUTE)[0].body.attempts[0].timeSec,
     ).toBe(20);
+  });
+
+  test('10 s on a question and 50 s on its solution count as a minute, and timeSec stays 10', async () => {
+    await launchSignedInApp(services, openPractice);
+    clock.setTime('2027-01-10 16:01:00');
+    await pressControls('Continue practice', 'A: one');
+    clock.setTime('2027-01-10 16:01:10');
+    await pressControls('Check');
+    clock.setTime('2027-01-10 16:02:00');
+    await pressControls('Next');
+    expect(
+      server.listRequests(ATTEMPTS_ROUTE)[0].body.attempts[0].timeSec,
+    ).toBe(10);
+    expect(server.listRequests('POST /activity')).toMatchObject([
+      { body: { kind: 'solution', seconds: 50 } },
+    ]);
+  });
+
+  test('a question that has not arrived can be skipped, and the next keeps its number', async () => {
+    const questions = buildQuestions(10).slice(1);
+    server.handlers['POST /sessions'] = ({ body }) =>
+      buildSession(body, {
+        questions,
+        slots: buildSlots([null, ...questions]),
+      });
+    await launchPractice();
+    await pressControls('Skip for now');
+    expect(screen.getByText('2/10')).toBeOnTheScreen();
+    expect(screen.getByText('Stem 2')).toBeOnTheScreen();
   });
 
   test('a practice started offline loads on reconnection', async () => {

@@ -9,6 +9,7 @@ import {
   Row,
   Touchable,
 } from '../../components';
+import { countUndelivered } from '../../domain/results';
 import {
   countAnswered,
   countMarked,
@@ -33,7 +34,7 @@ export function QuestionNavigator({
 }: QuestionNavigatorProps) {
   const answeredCount = countAnswered(session);
   const markedCount = countMarked(session);
-  const undeliveredCount = session.count - session.questions.length;
+  const undeliveredCount = countUndelivered(session);
 
   function renderCell(questionId: string, index: number) {
     const hasAnswer = isAnswered(session, questionId);
@@ -79,7 +80,10 @@ export function QuestionNavigator({
         </Row>
       </Row>
       <Grid $wrap>
-        {session.questions.map(({ id }, index) => renderCell(id, index))}
+        {session.slots.map(
+          ({ questionId }, index) =>
+            questionId !== null && renderCell(questionId, index),
+        )}
       </Grid>
       {undeliveredCount > 0 && (
         <Caption isCentered>{undeliveredCount} more still to arrive.</Caption>

@@ -1,5 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 
+import { findChapter } from '../../catalog/chapters';
 import {
   Button,
   EmptyState,
@@ -10,7 +11,10 @@ import {
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsOnline } from '../../store/selectors';
 import { fetchSessionQuestions } from '../../store/sessions/deliveryThunks';
-import type { LocalSession } from '../../store/sessions/localSession';
+import {
+  findDeliveredIndex,
+  type LocalSession,
+} from '../../store/sessions/localSession';
 import {
   questionOpened,
   startedWithFewerQuestions,
@@ -33,6 +37,7 @@ export function WaitingView({ session, onFinish }: WaitingViewProps) {
   );
   useDeadlineExtension(session);
   const hasStarted = session.status === 'active';
+  const nextIndex = findDeliveredIndex(session, session.currentIndex);
   const retryAction = {
     label: 'Try again',
     onPress: () => dispatch(fetchSessionQuestions(sessionId)),
@@ -49,7 +54,9 @@ export function WaitingView({ session, onFinish }: WaitingViewProps) {
         onPress: () => dispatch(startedWithFewerQuestions({ sessionId })),
       };
     }
-    return session.kind === 'practice' && chapterId !== undefined
+    return session.kind === 'practice' &&
+      chapterId !== undefined &&
+      findChapter(chapterId)
       ? {
           label: 'Read the notes',
           onPress: () =>
@@ -92,18 +99,29 @@ export function WaitingView({ session, onFinish }: WaitingViewProps) {
             isFlexible
             variant="outline"
             label="Previous"
+            isDisabled={session.currentIndex === 0}
             onPress={() =>
               dispatch(
                 questionOpened({ sessionId, index: session.currentIndex - 1 }),
               )
             }
           />
-          <Button
-            isFlexible
-            variant="tonal"
-            label="Finish here"
-            onPress={onFinish}
-          />
+          {nextIndex === undefined ? (
+            <Button
+              isFlexible
+              variant="tonal"
+              label="Finish here"
+              onPress={onFinish}
+            />
+          ) : (
+            <Button
+              isFlexible
+              label="Skip for now"
+              onPress={() =>
+                dispatch(questionOpened({ sessionId, index: nextIndex }))
+              }
+            />
+          )}
         </Footer>
       )}
     </>

@@ -8,8 +8,7 @@ import {
   Button,
   ChapterRow,
   ChapterSearchButton,
-  ChildBar,
-  HeroScreen,
+  TabScreen,
   HeroText,
   ListCard,
   QueryFallback,
@@ -55,7 +54,7 @@ export function PrepScreen() {
   );
 
   return (
-    <HeroScreen bar={<ChildBar />} hero={hero}>
+    <TabScreen hero={hero}>
       {progress ? (
         <>
           <SyncBanner query={query} />
@@ -85,6 +84,6 @@ export function PrepScreen() {
       ) : (
         <QueryFallback query={query} />
       )}
-    </HeroScreen>
+    </TabScreen>
   );
 }

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
 import {
-  ChildBar,
   ChipRow,
   EmptyState,
-  HeroScreen,
+  TabScreen,
   Pager,
   QueryFallback,
   SyncBanner,
@@ -87,7 +86,7 @@ export function ReportsScreen({ route }: ScreenProps<'Reports'>) {
   );
 
   return (
-    <HeroScreen bar={<ChildBar />} hero={childChips}>
+    <TabScreen hero={childChips}>
       <UnreadReportBanner shownWeek={week} onOpenWeek={openWeek} />
       {report && <SyncBanner query={query} />}
       <Pager
@@ -99,6 +98,6 @@ export function ReportsScreen({ route }: ScreenProps<'Reports'>) {
       />
       {renderReport()}
       {report && <WeeklyNoticeOffer />}
-    </HeroScreen>
+    </TabScreen>
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import styled from 'styled-components/native';
 
-import { getChapterTopic } from '../../catalog/chapters';
+import { findChapter, getChapterTopic } from '../../catalog/chapters';
 import { rules } from '../../catalog/rules';
 import { subjectDetails } from '../../catalog/subjects';
 import {
@@ -27,11 +27,7 @@ import { MinutesChart } from './MinutesChart';
 type ReportProps = { report: WeeklyReport };
 
 function TimeCard({ report }: ReportProps) {
-  // The sum of the bars, each of which is rounded down.
-  const minutes = report.days.reduce(
-    (total, { seconds }) => total + toMinutes(seconds),
-    0,
-  );
+  const minutes = toMinutes(report.totalSeconds);
   return (
     <Card gap={4}>
       <Row $gap={8}>
@@ -45,10 +41,7 @@ function TimeCard({ report }: ReportProps) {
         </Column>
         {report.previousWeek.totalSeconds > 0 && (
           <ChangePill
-            change={
-              toMinutes(report.totalSeconds) -
-              toMinutes(report.previousWeek.totalSeconds)
-            }
+            change={minutes - toMinutes(report.previousWeek.totalSeconds)}
             formatAmount={formatHoursAndMinutes}
           />
         )}
@@ -59,7 +52,10 @@ function TimeCard({ report }: ReportProps) {
 }
 
 function WeakChaptersCard({ report }: ReportProps) {
-  const isEveryChapterWeak = report.weakChapters.every(
+  const weakChapters = report.weakChapters.filter(({ chapterId }) =>
+    findChapter(chapterId),
+  );
+  const isEveryChapterWeak = weakChapters.every(
     ({ correct, attempted }) =>
       correct / attempted < rules.chapterReady.minAccuracy,
   );
@@ -69,13 +65,13 @@ function WeakChaptersCard({ report }: ReportProps) {
       <AppText role="heading" variant="label">
         {isEveryChapterWeak ? 'Chapters that need work' : 'Accuracy by chapter'}
       </AppText>
-      {report.weakChapters.length > 0 && (
+      {weakChapters.length > 0 && (
         <Caption>
           The week's lowest, among chapters with{' '}
           {rules.weakChapter.minAttemptCount} or more answers
         </Caption>
       )}
-      {report.weakChapters.map(({ chapterId, correct, attempted }) => (
+      {weakChapters.map(({ chapterId, correct, attempted }) => (
         <ChapterButton
           $gap={4}
           key={chapterId}
@@ -93,7 +89,7 @@ function WeakChaptersCard({ report }: ReportProps) {
           <Icon name="chevron-right" color="iconMuted" />
         </ChapterButton>
       ))}
-      {report.weakChapters.length === 0 && (
+      {weakChapters.length === 0 && (
         <AppText color="textSecondary">
           Too early to tell. A chapter appears here after{' '}
           {rules.weakChapter.minAttemptCount} answers in a week.

@@ -14,6 +14,7 @@ const OUTCOME_DETAILS = {
     tone: tones.danger,
     label: 'Not answered',
   },
+  skipped: { icon: 'debug-step-over', tone: tones.neutral, label: 'Skipped' },
 } as const;
 
 export function ReviewList({

@@ -15,8 +15,8 @@ const XP_TONE: Tone = { text: 'textInverse', tint: 'overlayDark' };
 /** A longer name would push the greeting past the score ring. */
 const MAX_GREETED_NAME_LENGTH = 12;
 
-function getPraise(accuracy: number): string {
-  if (accuracy === 1) {
+function getPraise(accuracy: number, isComplete: boolean): string {
+  if (accuracy === 1 && isComplete) {
     return 'Perfect';
   }
   if (accuracy >= 0.75) {
@@ -29,12 +29,19 @@ type ScoreHeroProps = {
   correctCount: number;
   questionCount: number;
   xp: number;
+  /** False when some of the session's questions never arrived. */
+  isComplete: boolean;
 };
 
-export function ScoreHero({ correctCount, questionCount, xp }: ScoreHeroProps) {
+export function ScoreHero({
+  correctCount,
+  questionCount,
+  xp,
+  isComplete,
+}: ScoreHeroProps) {
   const { name } = useActiveChild();
   const accuracy = correctCount / questionCount;
-  const praise = getPraise(accuracy);
+  const praise = getPraise(accuracy, isComplete);
   return (
     <Row $gap={20}>
       <HeroRing fraction={accuracy}>

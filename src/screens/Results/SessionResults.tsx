@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 
-import { getChapterTopic } from '../../catalog/chapters';
+import { findChapter, getChapterTopic } from '../../catalog/chapters';
 import {
   AccuracyBar,
   AppText,
@@ -15,12 +15,17 @@ import {
   TopBar,
 } from '../../components';
 import type { Session } from '../../api';
-import { useAppDispatch } from '../../store/hooks';
-import { getTimeLimitSec } from '../../store/sessions/localSession';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectReportedIds } from '../../store/selectors';
 import { startPractice } from '../../store/sessions/startThunks';
 import { formatMinutesAndSeconds } from '../../utils/durations';
-import { listReviewItems, summariseResults } from '../../domain/results';
-import { formatPercent } from '../../utils/text';
+import {
+  countToRevise,
+  countUndelivered,
+  listReviewItems,
+  summariseResults,
+} from '../../domain/results';
+import { formatCount, formatPercent } from '../../utils/text';
 import { ReviewList } from './ReviewList';
 import { ScoreHero } from './ScoreHero';
 
@@ -29,9 +34,16 @@ export function SessionResults({ session }: { session: Session }) {
   const navigation = useNavigation();
   const items = listReviewItems(session);
   const { chapterScores, ...score } = summariseResults(items);
-  const weakestChapter = chapterScores.at(-1);
+  const weakestChapter = chapterScores
+    .filter(({ chapterId }) => findChapter(chapterId))
+    .at(-1);
+  const undeliveredCount = countUndelivered(session);
+  const reportedIds = useAppSelector(state =>
+    selectReportedIds(state, session.childId),
+  );
   const hasRunOutOfTime =
-    session.timed && session.durationSec >= getTimeLimitSec(session);
+    session.timeLimitSec !== null &&
+    session.durationSec >= session.timeLimitSec;
 
   function practiseChapter(chapterId: string) {
     const sessionId = dispatch(startPractice(session.childId, chapterId));
@@ -55,7 +67,7 @@ export function SessionResults({ session }: { session: Session }) {
   return (
     <HeroScreen
       bar={<TopBar isInverse leading="close" title="Results" />}
-      hero={<ScoreHero {...score} />}
+      hero={<ScoreHero {...score} isComplete={undeliveredCount === 0} />}
       isOverlapping
       footer={footer}
     >
@@ -71,7 +83,7 @@ export function SessionResults({ session }: { session: Session }) {
           },
           {
             label: 'To revise',
-            value: String(score.questionCount - score.correctCount),
+            value: String(countToRevise(items, reportedIds)),
           },
         ]}
       />
@@ -79,6 +91,18 @@ export function SessionResults({ session }: { session: Session }) {
         <Banner
           icon="timer-alert-outline"
           message="Time ran out, so the test was submitted. Unanswered questions count as wrong."
+        />
+      )}
+      {score.skippedCount > 0 && (
+        <Banner
+          icon="debug-step-over"
+          message={`You skipped ${formatCount(score.skippedCount, 'question')}. The solutions are under Review.`}
+        />
+      )}
+      {undeliveredCount > 0 && (
+        <Banner
+          icon="cloud-alert-outline"
+          message={`${undeliveredCount} of the ${session.count} questions never arrived, so the score leaves them out.`}
         />
       )}
       <SyncBanner />

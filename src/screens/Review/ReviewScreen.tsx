@@ -11,6 +11,7 @@ import {
   ReportQuestionButton,
   Screen,
   ScrollContent,
+  SolutionTime,
   TopBar,
 } from '../../components';
 import { useSession } from '../../hooks/useSession';
@@ -45,6 +46,7 @@ export function ReviewScreen({ route }: ScreenProps<'Review'>) {
   }
 
   const { number, question, attempt } = current;
+  const chosenIndex = attempt?.chosenIndex ?? null;
   return (
     <Screen>
       <TopBar
@@ -54,18 +56,21 @@ export function ReviewScreen({ route }: ScreenProps<'Review'>) {
       <ScrollContent key={questionId}>
         <QuestionCard
           question={question}
-          chosenIndex={attempt.chosenIndex}
+          chosenIndex={chosenIndex}
           isRevealed
           sessionQuestions={items.map(item => item.question)}
         />
         <Feedback
           question={question}
-          chosenIndex={attempt.chosenIndex}
+          chosenIndex={chosenIndex}
           footnote={{
             icon: 'timer-outline',
-            text: `Time on this question: ${formatMinutesAndSeconds(attempt.timeSec)}`,
+            text: attempt
+              ? `Time on this question: ${formatMinutesAndSeconds(attempt.timeSec)}`
+              : 'Skipped, so it stays out of your revision',
           }}
         />
+        <SolutionTime />
         <AskTutorButton
           variant="outline"
           sessionId={sessionId}

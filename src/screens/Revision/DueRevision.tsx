@@ -6,9 +6,8 @@ import { rules } from '../../catalog/rules';
 import { subjectDetails, SUBJECTS } from '../../catalog/subjects';
 import {
   Button,
-  ChildBar,
   ChipRow,
-  HeroScreen,
+  TabScreen,
   HeroText,
   ListCard,
   ListRow,
@@ -85,7 +84,7 @@ export function DueRevision({
   );
 
   return (
-    <HeroScreen bar={<ChildBar />} hero={hero}>
+    <TabScreen hero={hero}>
       <SyncBanner query={query} />
       <SectionHeader title="Due today" />
       {dueSubjects.length > 1 && (
@@ -125,6 +124,6 @@ export function DueRevision({
         )}
       </ListCard>
       <UpcomingCard days={schedule.upcomingDays} />
-    </HeroScreen>
+    </TabScreen>
   );
 }

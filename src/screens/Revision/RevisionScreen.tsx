@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
 import {
-  ChildBar,
   EmptyState,
-  HeroScreen,
+  TabScreen,
   QueryFallback,
   SyncBanner,
 } from '../../components';
@@ -56,7 +55,7 @@ export function RevisionScreen() {
     return <DueRevision schedule={schedule} query={query} />;
   }
   return (
-    <HeroScreen bar={<ChildBar />}>
+    <TabScreen>
       {schedule ? (
         <>
           <SyncBanner query={query} />
@@ -65,6 +64,6 @@ export function RevisionScreen() {
       ) : (
         <QueryFallback query={query} />
       )}
-    </HeroScreen>
+    </TabScreen>
   );
 }

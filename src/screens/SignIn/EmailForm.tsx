@@ -41,6 +41,7 @@ export function EmailForm() {
     },
   });
 
+  const typedEmail = v.safeParse(signInSchema, form.values);
   const validationError = form.submitCount > 0 ? form.errors.email : undefined;
   return (
     <>
@@ -70,6 +71,18 @@ export function EmailForm() {
         isLoading={request.isLoading}
         onPress={form.submitForm}
       />
+      {typedEmail.success && (
+        <Button
+          variant="plain"
+          label="I already have a code"
+          onPress={() =>
+            navigation.navigate('CodeEntry', {
+              email: typedEmail.output.email,
+              resendAt: 0,
+            })
+          }
+        />
+      )}
     </>
   );
 }

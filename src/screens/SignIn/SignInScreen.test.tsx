@@ -57,3 +57,18 @@ test('a build without a Google client id has no Google button', async () => {
   expect(screen.getByText('Email me a code')).toBeOnTheScreen();
   expect(screen.queryByText('Continue with Google')).toBeNull();
 });
+
+test('a code that is already in the inbox is entered without requesting another', async () => {
+  await pressControls('I already have a code');
+  await enterText('6-digit code', '123456');
+  expect(server.listRequests('POST /auth/code')).toEqual([]);
+  expect(screen.getByText('Add your child')).toBeOnTheScreen();
+});
+
+test('a code that a newer one replaced says so', async () => {
+  server.handlers['POST /auth/verify'] = () =>
+    createErrorResponse(400, 'code_replaced', 'code');
+  await pressControls('Email me a code');
+  await enterText('6-digit code', '000000');
+  expect(screen.getByText(/^A newer code has replaced/)).toBeOnTheScreen();
+});

@@ -77,3 +77,17 @@ test("after a change to Class 6, the last test's Class 7 chapter is not offered"
   await pressControls('Build a test');
   expect(screen.getByText('Choose chapters')).toBeOnTheScreen();
 });
+
+test('a second timed test starts only after a question', async () => {
+  await pressControls(
+    'Start test',
+    'Close',
+    'Leave',
+    'Build a test',
+    'Start test',
+  );
+  expect(server.listRequests('POST /sessions')).toHaveLength(1);
+
+  await pressControls('Start another');
+  expect(server.listRequests('POST /sessions')).toHaveLength(2);
+});

@@ -1,4 +1,3 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useFormik } from 'formik';
 
 import type { ClassLevel } from '../../api';
@@ -8,6 +7,7 @@ import {
   Button,
   Card,
   Column,
+  ConfirmDialog,
   Footer,
   InlineError,
   ListCard,
@@ -19,10 +19,8 @@ import {
 } from '../../components';
 import { useActiveChild } from '../../hooks/useActiveChild';
 import type { TestChoices } from '../../store/children/childLocalStateSlice';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
 import { selectIsOnline } from '../../store/selectors';
-import { getTimeLimitSec } from '../../store/sessions/localSession';
-import { startTest } from '../../store/sessions/startThunks';
 import { toMinutes } from '../../utils/durations';
 import { OFFLINE_MESSAGE } from '../../api/errors';
 import { findChapter, listOfferedClasses } from '../../catalog/chapters';
@@ -30,6 +28,7 @@ import { createFormikValidator, describeRefusal } from '../../utils/forms';
 import { ChaptersCard } from './ChaptersCard';
 import { MixCard } from './MixCard';
 import { testSchema } from './testSchema';
+import { useStartTest } from './useStartTest';
 
 const { testQuestionCounts, defaultMix } = rules.session;
 
@@ -58,8 +57,7 @@ function keepOfferedChapters(
 }
 
 export function TestBuilderScreen() {
-  const dispatch = useAppDispatch();
-  const navigation = useNavigation();
+  const { requestStart, confirmation } = useStartTest();
   const child = useActiveChild();
   const isOnline = useAppSelector(selectIsOnline);
   const lastChoices = useAppSelector(
@@ -72,10 +70,7 @@ export function TestBuilderScreen() {
       child.classLevel,
     ),
     validate: createFormikValidator(testSchema),
-    onSubmit(choices) {
-      const sessionId = dispatch(startTest(child.id, choices));
-      navigation.dispatch(StackActions.replace('Player', { sessionId }));
-    },
+    onSubmit: async choices => requestStart(choices),
   });
   const { chapterIds, count, mix, timed } = form.values;
   // `createFormikValidator` reports one message per top-level field, where Formik's type expects nested errors.
@@ -116,7 +111,7 @@ export function TestBuilderScreen() {
             title="Timed"
             subtitle={
               timed
-                ? `${toMinutes(getTimeLimitSec({ count }))} minutes · answers at the end`
+                ? `${toMinutes(count * rules.session.secondsPerTimedQuestion)} minutes · answers at the end`
                 : 'No timer · answers as you go'
             }
             isOn={timed}
@@ -135,6 +130,16 @@ export function TestBuilderScreen() {
           />
         </Column>
       </Footer>
+      {confirmation && (
+        <ConfirmDialog
+          icon="timer-outline"
+          title="A timed test is already running"
+          message="Its timer keeps running if you start another. You can continue it from Home."
+          confirmLabel="Start another"
+          cancelLabel="Not now"
+          {...confirmation}
+        />
+      )}
     </Screen>
   );
 }

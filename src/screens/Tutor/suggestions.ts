@@ -2,7 +2,7 @@ import type { Attempt, Question } from '../../api';
 import { getOutcome, type Outcome } from '../../domain/results';
 import { containsDevanagari } from '../../utils/text';
 
-const ENGLISH_SUGGESTIONS: Record<Outcome, string[]> = {
+const ENGLISH_SUGGESTIONS: Record<Exclude<Outcome, 'skipped'>, string[]> = {
   unanswered: ['Explain it more simply', 'Show another way'],
   wrong: [
     'Where did I go wrong?',

@@ -36,11 +36,17 @@ export const accountSlice = createSlice({
   },
   extraReducers: builder =>
     builder
-      .addCase(signedIn, (_state, { payload }) => ({
+      .addCase(signedIn, ({ reminders }, { payload }) => ({
         ...initialState,
+        reminders,
         parent: payload.account,
       }))
-      .addCase(signedOut, () => initialState),
+      // Nobody asked for an expiry, so the reminders continue and lead the parent back to sign in.
+      .addCase(signedOut, ({ reminders }, { payload }) =>
+        payload.reason === 'expired'
+          ? { ...initialState, reminders }
+          : initialState,
+      ),
 });
 
 export const { childActivated, remindersChanged } = accountSlice.actions;

@@ -1,5 +1,8 @@
 import { ASHA, KABIR, OTHER_PARENT } from '../../../test/builders';
-import { createErrorResponse } from '../../../test/fakeServer';
+import {
+  createErrorResponse,
+  withholdResponse,
+} from '../../../test/fakeServer';
 import { createFakeServices } from '../../../test/fakeServices';
 import {
   advanceTime,
@@ -9,6 +12,7 @@ import {
   signIn,
 } from '../../../test/storeDriver';
 import { api } from '../../api';
+import { remindersChanged } from './accountSlice';
 import { signOut } from './authThunks';
 import { selectAppPhase } from '../selectors';
 
@@ -51,7 +55,7 @@ test('a stored account without a token is signed out', async () => {
 });
 
 test('an unreadable cached response does not block the launch', async () => {
-  services.storage.values.set('response:1:getProgress', '{"endpointName":');
+  services.storage.values.set('response:2:listSessions', '{"endpointName":');
   expect(await getPhaseAfterRelaunch()).not.toBe('launching');
 });
 
@@ -93,4 +97,47 @@ test('a child deleted on another device is erased from storage', async () => {
   store.dispatch(api.util.invalidateTags(['Children']));
   await advanceTime();
   expect(dumpStorage()).not.toMatch(/kabir/i);
+});
+
+test('an expired sign-in keeps the reminders, also after the next sign-in', async () => {
+  store.dispatch(remindersChanged({ isDailyOn: true }));
+  await services.tokenStorage.clearToken();
+  await advanceTime();
+  store = await relaunchStore(store);
+  expect(services.notifications.schedule).toHaveLength(1);
+
+  await signIn(store);
+  expect(store.getState().account.reminders.isDailyOn).toBe(true);
+});
+
+describe('signing out', () => {
+  const listRevokedTokens = () =>
+    services.server
+      .listRequests('POST /auth/sign-out')
+      .map(({ authorization }) => authorization);
+
+  async function signOutOffline() {
+    services.network.setOnline(false);
+    await store.dispatch(signOut());
+    await advanceTime();
+  }
+
+  test('does not wait for a server that hangs', () => {
+    services.server.handlers['POST /auth/sign-out'] = withholdResponse;
+    store.dispatch(signOut());
+    expect(selectAppPhase(store.getState())).toBe('signedOut');
+  });
+
+  test('offline stays signed out after a restart', async () => {
+    await signOutOffline();
+    expect(await getPhaseAfterRelaunch()).toBe('signedOut');
+  });
+
+  test('offline revokes the token on reconnecting, then removes it', async () => {
+    await signOutOffline();
+    services.network.setOnline(true);
+    await advanceTime();
+    expect(listRevokedTokens()).toEqual(['Bearer token-parent']);
+    expect(await services.tokenStorage.loadToken()).toBeNull();
+  });
 });

@@ -1,17 +1,22 @@
-import { REMEMBER_REHYDRATED } from 'redux-remember';
+import { isAnyOf } from '@reduxjs/toolkit';
 
 import { tokenRejected } from '../../api/baseApi';
 import { authRestored } from './authSlice';
-import { clearAccount } from './authThunks';
-import { clockTicked } from '../device/deviceSlice';
+import { clearAccount, revokeLeftoverToken } from './authThunks';
+import {
+  clockTicked,
+  foregroundChanged,
+  networkChanged,
+} from '../device/deviceSlice';
 import { restoreResponses } from '../cache/responseCache';
+import { stateRestored } from '../persistence/persistence';
 import type { StartListening } from '../rootReducer';
 import { closeExpiredSessions } from '../sessions/expiryThunks';
 import { expiredEntriesDropped } from '../sync/syncQueueSlice';
 
 export function listenForAuthChanges(startListening: StartListening) {
   startListening({
-    type: REMEMBER_REHYDRATED,
+    actionCreator: stateRestored,
     effect: async (_action, { dispatch, getState, extra }) => {
       // The iOS keychain outlives an uninstall, so a token without a stored account is ignored.
       const hasAccount = getState().account.parent !== null;
@@ -31,6 +36,15 @@ export function listenForAuthChanges(startListening: StartListening) {
       dispatch(authRestored({ token }));
       if (hasAccount && token === null) {
         await dispatch(clearAccount('expired'));
+      }
+    },
+  });
+
+  startListening({
+    matcher: isAnyOf(authRestored, networkChanged, foregroundChanged),
+    effect: async (_action, { dispatch, getState }) => {
+      if (getState().auth.isRestored && getState().auth.token === null) {
+        await dispatch(revokeLeftoverToken());
       }
     },
   });

@@ -1,4 +1,5 @@
 import { api, type SignIn } from '../../api';
+import { getHttpStatus } from '../../api/errors';
 import { signedIn, signedOut, type SignOutReason } from './accountEvents';
 import { removeAllResponses } from '../cache/responseCache';
 import type { AppThunk } from '../rootReducer';
@@ -8,8 +9,34 @@ import {
   retentionRestarted,
 } from '../sync/syncQueueSlice';
 
+/** Revokes the token that an offline sign-out or an earlier installation left in the keychain, then removes it. */
+export function revokeLeftoverToken(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { tokenStorage }) => {
+    const token = await tokenStorage.loadToken();
+    if (token === null) {
+      return;
+    }
+    const { error } = await dispatch(
+      api.endpoints.revokeToken.initiate({ token }, { track: false }),
+    );
+    const isRevoked = error === undefined || getHttpStatus(error) === 401;
+    if (isRevoked && (await tokenStorage.loadToken()) === token) {
+      await tokenStorage.clearToken();
+    }
+  };
+}
+
 export function completeSignIn(signIn: SignIn): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { storage, tokenStorage }) => {
+    const leftoverToken = await tokenStorage.loadToken();
+    if (leftoverToken !== null && leftoverToken !== signIn.token) {
+      dispatch(
+        api.endpoints.revokeToken.initiate(
+          { token: leftoverToken },
+          { track: false },
+        ),
+      );
+    }
     await removeAllResponses(storage);
     await tokenStorage.saveToken(signIn.token);
     dispatch(signedIn(signIn));
@@ -26,15 +53,19 @@ export function clearAccount(reason: SignOutReason): AppThunk<Promise<void>> {
     }
     dispatch(signedOut({ reason }));
     dispatch(api.util.resetApiState());
-    await Promise.all([tokenStorage.clearToken(), removeAllResponses(storage)]);
+    await Promise.all([
+      // After a requested sign-out the token is still valid, so it stays until it is revoked.
+      reason !== 'requested' && tokenStorage.clearToken(),
+      removeAllResponses(storage),
+    ]);
   };
 }
 
-/** Signs out on the device even when the server cannot be reached to revoke the token. */
+/** Signs out on the device at once, and revokes the token when the server can be reached. */
 export function signOut(): AppThunk<Promise<void>> {
   return async dispatch => {
-    await dispatch(api.endpoints.signOut.initiate());
     await dispatch(clearAccount('requested'));
+    await dispatch(revokeLeftoverToken());
   };
 }
 

@@ -6,7 +6,7 @@ import { signedOut } from './accountEvents';
 import { authRestored } from './authSlice';
 import type { StartListening } from '../rootReducer';
 
-/** Keeps the phone's scheduled notifications equal to the reminder settings, which sign-out resets. */
+/** Keeps the phone's scheduled notifications equal to the reminder settings, which a requested sign-out resets. */
 export function listenForReminderChanges(startListening: StartListening) {
   startListening({
     matcher: isAnyOf(authRestored, remindersChanged, signedOut),

@@ -1,26 +1,70 @@
-import { KABIR } from '../../../test/builders';
+import { buildWeeklyReport, KABIR } from '../../../test/builders';
 import { createFakeServices } from '../../../test/fakeServices';
 import {
   advanceTime,
   answerQuestion,
   launchSignedInStore,
   openPractice,
+  relaunchStore,
 } from '../../../test/storeDriver';
 import { api } from '../../api';
+import { addDays } from '../../utils/dates';
+import { selectChildren } from '../selectors';
 import { signOut } from '../account/authThunks';
-import { getNotesStorageKey } from './responseCache';
+import { getNotesStorageKey, MAX_RESPONSE_COUNT } from './responseCache';
 
-test("a sibling's revision outlives the refresh that follows a sync", async () => {
-  const store = await launchSignedInStore(createFakeServices());
-  const args = { childId: KABIR.id };
-  await store.dispatch(
-    api.endpoints.getRevision.initiate(args, { subscribe: false }),
+async function fetchReports(store, weekCount) {
+  const weeks = Array.from({ length: weekCount }, (_, index) =>
+    addDays('2027-01-04', -7 * index),
   );
+  for (const week of weeks) {
+    await store.dispatch(
+      api.endpoints.getWeeklyReport.initiate(
+        { childId: KABIR.id, week },
+        { subscribe: false },
+      ),
+    );
+    await advanceTime(1);
+  }
+}
+
+function selectLatestReport(store) {
+  return api.endpoints.getWeeklyReport.select({
+    childId: KABIR.id,
+    week: '2027-01-04',
+  })(store.getState()).data;
+}
+
+test("a sibling's report outlives the refresh that follows a sync", async () => {
+  const store = await launchSignedInStore(createFakeServices());
+  await fetchReports(store, 1);
   answerQuestion(store, await openPractice(store), 1);
   await advanceTime(1000);
+  expect(selectLatestReport(store)).toBeDefined();
+});
+
+test('a stored response that no longer fits its type is discarded', async () => {
+  const store = await launchSignedInStore(createFakeServices());
+  store.services.server.handlers['GET /reports'] = ({ query }) => ({
+    ...buildWeeklyReport(query.week),
+    days: 'none',
+  });
+  await fetchReports(store, 1);
+  expect(selectLatestReport(await relaunchStore(store))).toBeUndefined();
+});
+
+test('a launch evicts the oldest responses beyond the limit, but never the children', async () => {
+  const services = createFakeServices();
+  const store = await launchSignedInStore(services);
+  await fetchReports(store, MAX_RESPONSE_COUNT + 5);
+  services.network.setOnline(false);
+  const relaunched = await relaunchStore(store);
   expect(
-    api.endpoints.getRevision.select(args)(store.getState()).data,
-  ).toBeDefined();
+    [...services.storage.values.keys()].filter(key =>
+      key.startsWith('response:'),
+    ),
+  ).toHaveLength(MAX_RESPONSE_COUNT);
+  expect(selectChildren(relaunched.getState())).toHaveLength(2);
 });
 
 test('signing out removes the stored notes', async () => {

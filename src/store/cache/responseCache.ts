@@ -2,18 +2,22 @@ import { isAnyOf } from '@reduxjs/toolkit';
 
 import type { KeyValueStorage } from '../../services/types';
 import { api } from '../../api';
+import { matchesResponseType } from '../../api/responseTypes';
+import { listKeys, readJson, writeJson } from '../persistence/storageAccess';
 import type { AppThunk, RootState, StartListening } from '../rootReducer';
 
-const KEY_PREFIX = 'response:1:';
+const KEY_PREFIX = 'response:2:';
 const NOTES_KEY_PREFIX = 'notes:1:';
+
+export const MAX_RESPONSE_COUNT = 60;
 
 type CacheEntry = Parameters<typeof api.util.upsertQueryEntries>[0][number];
 
-/** The reads behind the tabs. Each response has its own storage key, which keeps values small. */
+type StoredEntry = CacheEntry & { savedAt: number };
+
+/** The reads behind the tabs, except those in `snapshotsSlice`. Each response has its own storage key, which keeps values small. */
 const CACHED_ENDPOINTS = [
   api.endpoints.listChildren,
-  api.endpoints.getProgress,
-  api.endpoints.getRevision,
   api.endpoints.getWeeklyReport,
   api.endpoints.listActivity,
   api.endpoints.listSessions,
@@ -45,25 +49,34 @@ function listEvictedEntries(
   });
 }
 
-async function listKeys(
+/** Reads the usable responses, and removes the others: unreadable, of another type, or beyond the newest `MAX_RESPONSE_COUNT`. */
+async function readAndPruneEntries(
   storage: KeyValueStorage,
-  ...prefixes: string[]
-): Promise<string[]> {
-  const keys = await storage.getAllKeys();
-  return keys.filter(key => prefixes.some(prefix => key.startsWith(prefix)));
+): Promise<CacheEntry[]> {
+  const keys = await listKeys(storage, KEY_PREFIX);
+  const stored = await Promise.all(
+    keys.map(async key => ({
+      key,
+      entry: (await readJson(storage, key, 0)) as StoredEntry | undefined,
+    })),
+  );
+  const kept = stored
+    .flatMap(({ key, entry }) =>
+      entry && matchesResponseType(entry.endpointName, entry.value)
+        ? { key, entry }
+        : [],
+    )
+    .sort((a, b) => getPriority(b.entry) - getPriority(a.entry))
+    .slice(0, MAX_RESPONSE_COUNT);
+  await storage.removeMany(
+    keys.filter(key => !kept.some(item => item.key === key)),
+  );
+  return kept.map(({ entry }) => entry);
 }
 
-/** An unreadable entry is a cache miss: the response is fetched again. */
-async function readEntry(
-  storage: KeyValueStorage,
-  key: string,
-): Promise<CacheEntry | null> {
-  try {
-    const value = await storage.getItem(key);
-    return value === null ? null : (JSON.parse(value) as CacheEntry);
-  } catch {
-    return null;
-  }
+/** The app cannot open offline without the children, so they are never evicted. */
+function getPriority({ endpointName, savedAt }: StoredEntry): number {
+  return endpointName === 'listChildren' ? Infinity : savedAt;
 }
 
 export function listenForResponses(startListening: StartListening) {
@@ -74,11 +87,13 @@ export function listenForResponses(startListening: StartListening) {
         return;
       }
       const { endpointName, originalArgs, queryCacheKey } = meta.arg;
-      const entry = { endpointName, arg: originalArgs, value: payload };
-      await extra.storage.setItem(
-        KEY_PREFIX + queryCacheKey,
-        JSON.stringify(entry),
-      );
+      const entry = {
+        endpointName,
+        arg: originalArgs,
+        value: payload,
+        savedAt: extra.clock.now(),
+      };
+      await writeJson(extra.storage, [[KEY_PREFIX + queryCacheKey, entry]]);
     },
   });
 
@@ -99,11 +114,8 @@ export function listenForResponses(startListening: StartListening) {
 /** Fills the API cache from storage, so that screens draw before the network answers. */
 export function restoreResponses(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { storage }) => {
-    const keys = await listKeys(storage, KEY_PREFIX).catch(() => []);
-    const entries = await Promise.all(keys.map(key => readEntry(storage, key)));
-    dispatch(
-      api.util.upsertQueryEntries(entries.filter(entry => entry !== null)),
-    );
+    const entries = await readAndPruneEntries(storage).catch(() => []);
+    dispatch(api.util.upsertQueryEntries(entries));
   };
 }
 

@@ -2,7 +2,9 @@ import { childActivated } from '../account/accountSlice';
 import { api, type Child } from '../../api';
 import { childRemoved } from '../account/accountEvents';
 import { removeChildResponses } from '../cache/responseCache';
+import { snapshotApi } from '../progress/snapshotApi';
 import type { AppThunk, StartListening } from '../rootReducer';
+import { selectUnsyncedEntries } from '../sync/syncSelectors';
 import { selectChildren } from '../selectors';
 
 /** Applies a saved change to the cached list at once, then refetches it. */
@@ -46,6 +48,43 @@ export function listenForChildChanges(startListening: StartListening) {
           children.filter(({ id }) => id !== meta.arg.originalArgs.id),
         ),
       );
+    },
+  });
+
+  // Covers a child deleted while this phone was signed out, who is in no earlier list.
+  startListening({
+    matcher: api.endpoints.listChildren.matchFulfilled,
+    effect: ({ payload: children }, { dispatch, getState }) => {
+      for (const { childId, status } of selectUnsyncedEntries(getState())) {
+        if (
+          status === 'refused' &&
+          !children.some(({ id }) => id === childId)
+        ) {
+          dispatch(childRemoved({ childId }));
+        }
+      }
+    },
+  });
+
+  // Fetches every child's snapshot once a launch, so that a sibling can also revise offline.
+  const prefetchedIds = new Set<string>();
+  startListening({
+    matcher: api.endpoints.listChildren.matchFulfilled,
+    effect: ({ payload: children }, { dispatch, getState }) => {
+      for (const { id: childId } of children) {
+        if (
+          !prefetchedIds.has(childId) ||
+          !(childId in getState().snapshots.progressByChildId)
+        ) {
+          prefetchedIds.add(childId);
+          dispatch(
+            snapshotApi.endpoints.refreshSnapshot.initiate(
+              { childId },
+              { subscribe: false },
+            ),
+          );
+        }
+      }
     },
   });
 

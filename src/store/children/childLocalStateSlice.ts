@@ -1,7 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { api, type BadgeCode, type Mix } from '../../api';
+import type { BadgeCode, Mix } from '../../api';
 import { childRemoved, signedOut } from '../account/accountEvents';
+import { snapshotReceived } from '../progress/snapshotsSlice';
 
 export type TestChoices = {
   chapterIds: string[];
@@ -65,12 +66,12 @@ export const childLocalStateSlice = createSlice({
         delete state[payload.childId];
       })
       // What a child won before this device first saw them is not celebrated again.
-      .addMatcher(
-        api.endpoints.getProgress.matchFulfilled,
-        (state, { meta, payload }) => {
-          getLocalState(state, meta.arg.originalArgs.childId).celebrated ??= {
-            level: payload.level,
-            badgeCodes: payload.badges
+      .addCase(
+        snapshotReceived,
+        (state, { payload: { childId, progress } }) => {
+          getLocalState(state, childId).celebrated ??= {
+            level: progress.level,
+            badgeCodes: progress.badges
               .filter(({ earnedAt }) => earnedAt !== null)
               .map(({ code }) => code),
           };

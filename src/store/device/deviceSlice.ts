@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { entryRedated, entryRemoved } from '../sync/syncQueueSlice';
+import { entryRedated, entrySynced } from '../sync/syncQueueSlice';
 
 const initialState = {
   isOnline: true,
@@ -38,7 +38,7 @@ export const deviceSlice = createSlice({
   extraReducers: builder =>
     builder
       .addCase(entryRedated, state => ({ ...state, isDateRejected: true }))
-      .addCase(entryRemoved, state => ({ ...state, isDateRejected: false })),
+      .addCase(entrySynced, state => ({ ...state, isDateRejected: false })),
 });
 
 export const {

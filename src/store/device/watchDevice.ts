@@ -2,7 +2,7 @@ import { setupListeners } from '@reduxjs/toolkit/query';
 import { AppState } from 'react-native';
 
 import type { Unsubscribe } from '../../services/types';
-import { MINUTE_MS } from '../../utils/dates';
+import { MINUTE_MS, SECOND_MS } from '../../utils/dates';
 import { clockTicked, foregroundChanged, networkChanged } from './deviceSlice';
 import type { AppThunk } from '../rootReducer';
 import { closeExpiredSessions } from '../sessions/expiryThunks';
@@ -11,16 +11,32 @@ import { closeExpiredSessions } from '../sessions/expiryThunks';
 export function watchDevice(): AppThunk<Unsubscribe> {
   return (dispatch, getState, { clock, network }) =>
     setupListeners(dispatch, (_dispatch, { onFocus, onOnline, onOffline }) => {
-      let tickTimer: ReturnType<typeof setTimeout> | undefined;
+      let lastReadAt = clock.now();
 
       function tickClock() {
         const now = clock.now();
+        if (now < lastReadAt) {
+          // The last reading before the clock was set back lets a timed test measure the jump.
+          dispatch(clockTicked({ now: lastReadAt }));
+        }
+        lastReadAt = now;
         dispatch(clockTicked({ now }));
         dispatch(closeExpiredSessions());
-        clearTimeout(tickTimer);
-        tickTimer = setTimeout(tickClock, MINUTE_MS - (now % MINUTE_MS));
       }
+
+      function pollClock() {
+        const now = clock.now();
+        if (
+          now < lastReadAt ||
+          Math.floor(now / MINUTE_MS) > Math.floor(lastReadAt / MINUTE_MS)
+        ) {
+          tickClock();
+        }
+        lastReadAt = now;
+      }
+
       tickClock();
+      const pollTimer = setInterval(pollClock, SECOND_MS);
 
       const unsubscribeFromNetwork = network.subscribeToStatus(isOnline => {
         if (isOnline !== getState().device.isOnline) {
@@ -34,15 +50,15 @@ export function watchDevice(): AppThunk<Unsubscribe> {
         appState => {
           const isForeground = appState === 'active';
           dispatch(foregroundChanged({ isForeground }));
+          tickClock();
           if (isForeground) {
-            tickClock();
             dispatch(onFocus());
           }
         },
       );
 
       return () => {
-        clearTimeout(tickTimer);
+        clearInterval(pollTimer);
         unsubscribeFromNetwork();
         appStateSubscription.remove();
       };

@@ -79,22 +79,15 @@ describe('finishing', () => {
     });
   });
 
-  test('a practice without answers is discarded', async () => {
-    const sessionId = await openPractice(store);
-    store.dispatch(finishSession(sessionId));
-    expect(getSession(store, sessionId)).toBeUndefined();
-    expect(store.getState().syncQueue).toEqual([]);
-  });
-
-  test('an untimed test counts an unchecked choice as unanswered', async () => {
+  test('an untimed test counts a choice that was never checked', async () => {
     const sessionId = await openTest(store, { timed: false });
-    chooseOption(store, sessionId, 1);
+    chooseOption(store, sessionId, 1, 2);
     store.dispatch(finishSession(sessionId));
     expect(
       getSession(store, sessionId).attempts.map(
         ({ chosenIndex }) => chosenIndex,
       ),
-    ).toEqual(Array(25).fill(null));
+    ).toEqual([2, ...Array(24).fill(null)]);
   });
 
   test('a timed test sends its latest choices in one request, once', async () => {
@@ -147,5 +140,27 @@ describe('expiry', () => {
       submittedAt: '2027-01-10T10:55:00.000Z',
       durationSec: 1500,
     });
+  });
+});
+
+describe('a clock that is set back an hour after 10 minutes of a 25-minute test', () => {
+  let sessionId;
+  const getMinutesLeft = () =>
+    (getSession(store, sessionId).deadlineAt - clock.now()) / 60000;
+
+  beforeEach(async () => {
+    sessionId = await openRunningTest();
+    await advanceTime(600000);
+    clock.setTime('2027-01-10 15:10');
+  });
+
+  test('gains no time while the app is open', async () => {
+    await advanceTime(1000);
+    expect(getMinutesLeft()).toBeCloseTo(15, 1);
+  });
+
+  test('gains no time across a restart', async () => {
+    store = await relaunchStore(store);
+    expect(getMinutesLeft()).toBeCloseTo(15, 1);
   });
 });

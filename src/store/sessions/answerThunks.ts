@@ -8,7 +8,7 @@ import type { AppThunk } from '../rootReducer';
 import { queueRequest } from '../sync/syncThunks';
 import {
   getDraft,
-  getTimeLimitSec,
+  isTest,
   isSessionOpen,
   type LocalSession,
 } from './localSession';
@@ -19,60 +19,60 @@ import {
   sessionSubmitted,
 } from './sessionsSlice';
 
+function getForegroundSec(session: LocalSession, questionId: string): number {
+  const { foregroundMs } = getDraft(session, questionId);
+  return Math.min(
+    Math.round(foregroundMs / SECOND_MS),
+    rules.session.maxSecondsPerVisit,
+  );
+}
+
 function createAttempt(
   session: LocalSession,
   questionId: string,
-  chosenIndex: number | null,
   answeredAt: number,
 ): Attempt {
-  const foregroundSec = Math.round(
-    getDraft(session, questionId).foregroundMs / SECOND_MS,
-  );
   return {
     id: createUuid(),
     questionId,
-    chosenIndex,
-    timeSec: Math.min(foregroundSec, rules.session.maxSecondsPerVisit),
+    chosenIndex: getDraft(session, questionId).chosenIndex,
+    timeSec: getForegroundSec(session, questionId),
     answeredAt: toIsoInstant(answeredAt),
     localDate: toLocalDate(answeredAt),
   };
 }
 
-/** A test scores every delivered question. Only a timed one counts a choice that was never checked. */
+/** A test scores every delivered question, including a choice that was never checked. */
 function createClosingAttempts(
   session: LocalSession,
   submittedAt: number,
 ): Attempt[] {
-  if (session.kind !== 'test') {
+  if (!isTest(session)) {
     return [];
   }
   return session.questions
     .filter(({ id }) => !findAttempt(session, id))
-    .map(({ id }) => {
-      const { chosenIndex, chosenAt } = getDraft(session, id);
-      return session.timed
-        ? createAttempt(
-            session,
-            id,
-            chosenIndex,
-            Math.min(chosenAt ?? submittedAt, submittedAt),
-          )
-        : createAttempt(session, id, null, submittedAt);
-    });
+    .map(({ id }) =>
+      createAttempt(
+        session,
+        id,
+        Math.min(getDraft(session, id).chosenAt ?? submittedAt, submittedAt),
+      ),
+    );
 }
 
-function getDurationSec(
-  session: LocalSession,
-  attempts: Attempt[],
-  submittedAt: number,
-): number {
-  if (session.deadlineAt === null) {
-    return attempts.reduce((total, { timeSec }) => total + timeSec, 0);
+/** A timed session lasts as long as its timer ran, and any other as long as its questions and solutions were on screen. */
+function getDurationSec(session: LocalSession, submittedAt: number): number {
+  const { deadlineAt, timeLimitSec, questions } = session;
+  if (deadlineAt === null || timeLimitSec === null) {
+    return questions.reduce(
+      (total, { id }) => total + getForegroundSec(session, id),
+      0,
+    );
   }
   return Math.max(
     0,
-    getTimeLimitSec(session) -
-      Math.round((session.deadlineAt - submittedAt) / SECOND_MS),
+    timeLimitSec - Math.round((deadlineAt - submittedAt) / SECOND_MS),
   );
 }
 
@@ -87,16 +87,10 @@ export function checkAnswer(sessionId: string, questionId: string): AppThunk {
     ) {
       return;
     }
-    const { chosenIndex } = getDraft(session, questionId);
-    if (chosenIndex === null) {
+    if (getDraft(session, questionId).chosenIndex === null) {
       return;
     }
-    const attempt = createAttempt(
-      session,
-      questionId,
-      chosenIndex,
-      clock.now(),
-    );
+    const attempt = createAttempt(session, questionId, clock.now());
     const args = { id: sessionId, attemptBatch: { attempts: [attempt] } };
     dispatch(
       queueRequest(
@@ -109,7 +103,7 @@ export function checkAnswer(sessionId: string, questionId: string): AppThunk {
   };
 }
 
-/** Submits an open session, dated no later than its deadline. One with nothing to score is discarded. */
+/** Submits an open session, dated no later than its deadline. One without questions is discarded. */
 export function finishSession(sessionId: string): AppThunk {
   return (dispatch, getState, { clock }) => {
     const session = selectSession(getState(), sessionId);
@@ -118,15 +112,14 @@ export function finishSession(sessionId: string): AppThunk {
     }
     const submittedAt = Math.min(clock.now(), session.deadlineAt ?? Infinity);
     const closingAttempts = createClosingAttempts(session, submittedAt);
-    const allAttempts = [...session.attempts, ...closingAttempts];
-    if (allAttempts.length === 0) {
+    if (session.questions.length === 0) {
       dispatch(sessionsRemoved({ sessionIds: [sessionId] }));
       return;
     }
     const submission = {
       attempts: closingAttempts,
       submittedAt: toIsoInstant(submittedAt),
-      durationSec: getDurationSec(session, allAttempts, submittedAt),
+      durationSec: getDurationSec(session, submittedAt),
     };
     dispatch(
       queueRequest(

@@ -8,9 +8,11 @@ import {
 import { createErrorResponse, failConnection } from '../../../test/fakeServer';
 import { createFakeServices } from '../../../test/fakeServices';
 import {
+  advanceTime,
   getSession,
   launchSignedInStore,
   openPractice,
+  relaunchStore,
 } from '../../../test/storeDriver';
 import { playerClosed } from './playerSlice';
 import { fetchSessionQuestions } from './deliveryThunks';
@@ -46,20 +48,32 @@ test('a session that the pool fills needs no generation', async () => {
   expect(server.listRequests(GENERATE_ROUTE)).toEqual([]);
 });
 
-test('each pending batch is requested until none is left', async () => {
-  const remainder = { ...HARD_BATCH, count: 1 };
-  const deliveries = [
-    buildDelivery(5, [HARD_BATCH]),
-    buildDelivery(9, [remainder]),
-    buildDelivery(10),
-  ];
+test('one request takes whichever batches the server has filled', async () => {
   server.handlers['POST /sessions'] = () =>
     buildDelivery(0, [EASY_BATCH, HARD_BATCH]);
+  server.handlers[GENERATE_ROUTE] = () => buildDelivery(10);
+  await openPractice(store);
+  expect(server.listRequests(GENERATE_ROUTE)).toMatchObject([
+    { body: EASY_BATCH },
+  ]);
+});
+
+test('a network error stops the remaining batches', async () => {
+  server.handlers['POST /sessions'] = () =>
+    buildDelivery(0, [EASY_BATCH, HARD_BATCH]);
+  server.handlers[GENERATE_ROUTE] = failConnection;
+  expect(getDelivery(await openPractice(store)).status).toBe('failed');
+  expect(server.listRequests(GENERATE_ROUTE)).toHaveLength(1);
+});
+
+test('a batch is requested again until it is complete', async () => {
+  const deliveries = [
+    buildDelivery(9, [{ ...HARD_BATCH, count: 1 }]),
+    buildDelivery(10),
+  ];
+  server.handlers['POST /sessions'] = () => buildDelivery(5, [HARD_BATCH]);
   server.handlers[GENERATE_ROUTE] = () => deliveries.shift();
   const sessionId = await openPractice(store);
-  expect(
-    server.listRequests(GENERATE_ROUTE).map(({ body }) => body),
-  ).toMatchObject([EASY_BATCH, HARD_BATCH, remainder]);
   expect(getSession(store, sessionId).questions).toHaveLength(10);
   expect(getDelivery(sessionId)).toBeUndefined();
 });
@@ -94,14 +108,6 @@ test('a batch that the server cannot fill does not stop the next one', async () 
   });
 });
 
-test('a network error stops the remaining batches', async () => {
-  server.handlers['POST /sessions'] = () =>
-    buildDelivery(0, [EASY_BATCH, HARD_BATCH]);
-  server.handlers[GENERATE_ROUTE] = failConnection;
-  expect(getDelivery(await openPractice(store)).status).toBe('failed');
-  expect(server.listRequests(GENERATE_ROUTE)).toHaveLength(1);
-});
-
 test('a retry repeats the same creation request', async () => {
   server.handlers['POST /sessions'] = failConnection;
   const sessionId = await openPractice(store);
@@ -126,11 +132,10 @@ test('a stale response removes no question', async () => {
   });
 });
 
-test('a later batch moves no question that the child has reached', async () => {
+test("questions take the server's slots, and the child stays at the current one", async () => {
   server.handlers['POST /sessions'] = () => buildDelivery(5);
   const sessionId = await openPractice(store);
   store.dispatch(questionOpened({ sessionId, index: 2 }));
-  store.dispatch(questionOpened({ sessionId, index: 0 }));
   const questions = [6, 1, 2, 7, 3, 4, 5].map(number => buildQuestion(number));
   store.dispatch(
     questionsDelivered({
@@ -138,19 +143,31 @@ test('a later batch moves no question that the child has reached', async () => {
       delivered: buildSession({}, { questions }),
     }),
   );
-  expect(getSession(store, sessionId).questions).toEqual(
-    [1, 2, 3, 6, 7, 4, 5].map(number => buildQuestion(number)),
-  );
+  expect(getSession(store, sessionId)).toMatchObject({
+    questions,
+    currentIndex: 4,
+  });
 });
 
-test('closing the Player stops the requests for a batch that stays pending', async () => {
+test('questions keep arriving after the Player has closed', async () => {
+  const deliveries = [buildDelivery(5, [EASY_BATCH]), buildDelivery(10)];
   server.handlers['POST /sessions'] = () => buildDelivery(5, [EASY_BATCH]);
-  server.handlers[GENERATE_ROUTE] = () => {
-    store.dispatch(playerClosed());
-    return buildDelivery(5, [EASY_BATCH]);
-  };
-  await openPractice(store);
-  expect(server.listRequests(GENERATE_ROUTE)).toHaveLength(1);
+  server.handlers[GENERATE_ROUTE] = () => deliveries.shift();
+  const opening = openPractice(store);
+  store.dispatch(playerClosed());
+  await advanceTime(2000);
+  expect(getSession(store, await opening).questions).toHaveLength(10);
+});
+
+test('a launch resumes the delivery without the Player', async () => {
+  server.handlers['POST /sessions'] = () => buildDelivery(5, [EASY_BATCH]);
+  server.handlers[GENERATE_ROUTE] = failConnection;
+  const sessionId = await openPractice(store);
+  await advanceTime();
+  server.handlers[GENERATE_ROUTE] = () => buildDelivery(10);
+  expect(
+    getSession(await relaunchStore(store), sessionId).questions,
+  ).toHaveLength(10);
 });
 
 test('a session requested with a wrong clock is dated anew on retry', async () => {

@@ -1,6 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 
-import { toIsoInstant } from '../../utils/dates';
+import { SECOND_MS, sleep, toIsoInstant } from '../../utils/dates';
 import { getApiError } from '../../api/errors';
 import { api, type PendingBatch } from '../../api';
 import { deliveryChanged } from './playerSlice';
@@ -10,6 +10,9 @@ import { selectSession } from './sessionSelectors';
 import { questionsDelivered } from './sessionsSlice';
 
 const UNTRACKED = { track: false };
+
+/** The least time between two requests for a batch that has gained nothing. */
+const BATCH_POLL_INTERVAL_MS = SECOND_MS;
 
 function getBatchKey({ chapterId, difficulty }: PendingBatch): string {
   return `${chapterId}/${difficulty}`;
@@ -29,7 +32,35 @@ function createRemoteSession(sessionId: string): AppThunk<Promise<void>> {
   };
 }
 
-/** Requests batches until none is pending. One that the server cannot fill does not stop the others. */
+/** Resolves to the request's error, if it failed. */
+function fetchBatch(
+  sessionId: string,
+  batch: PendingBatch,
+): AppThunk<Promise<unknown>> {
+  return async (dispatch, getState) => {
+    const countQuestions = () =>
+      selectSession(getState(), sessionId)?.questions.length;
+    const initialCount = countQuestions();
+    const { data, error } = await dispatch(
+      api.endpoints.generateQuestions.initiate(
+        { generationRequest: { sessionId, ...batch } },
+        UNTRACKED,
+      ),
+    );
+    if (data) {
+      dispatch(questionsDelivered({ sessionId, delivered: data }));
+      if (countQuestions() === initialCount) {
+        await sleep(BATCH_POLL_INTERVAL_MS);
+      }
+    }
+    return error;
+  };
+}
+
+/**
+ * Requests batches until none is pending. Each request makes the server load all of them, and
+ * returns when the one that it names has gained a question. A batch that fails does not stop the others.
+ */
 function fetchPendingBatches(
   sessionId: string,
   isCurrentRun: () => boolean,
@@ -43,24 +74,17 @@ function fetchPendingBatches(
         ? session.pendingBatches
         : [];
     }
+
     const findNextBatch = () =>
       listPendingBatches().find(
         batch => !errorByBatchKey.has(getBatchKey(batch)),
       );
 
     for (let batch = findNextBatch(); batch; batch = findNextBatch()) {
-      const generationRequest = { sessionId, ...batch };
-      const { data, error } = await dispatch(
-        api.endpoints.generateQuestions.initiate(
-          { generationRequest },
-          UNTRACKED,
-        ),
-      );
-      if (data) {
-        dispatch(questionsDelivered({ sessionId, delivered: data }));
-      } else if (getApiError(error)) {
+      const error = await dispatch(fetchBatch(sessionId, batch));
+      if (getApiError(error)) {
         errorByBatchKey.set(getBatchKey(batch), error);
-      } else {
+      } else if (error !== undefined) {
         throw error;
       }
     }

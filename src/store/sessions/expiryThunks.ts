@@ -5,6 +5,15 @@ import { finishSession } from './answerThunks';
 import { isSessionOpen, isTimerRunning } from './localSession';
 import { sessionAbandoned } from './sessionsSlice';
 
+export function isTooOld(
+  { startedAt }: { startedAt: string },
+  now: number,
+): boolean {
+  return (
+    now - Date.parse(startedAt) > rules.session.abandonAfterHours * HOUR_MS
+  );
+}
+
 /** Submits each timed test whose deadline has passed, and abandons other sessions that are too old. */
 export function closeExpiredSessions(): AppThunk {
   return (dispatch, getState, { clock }) => {
@@ -14,10 +23,7 @@ export function closeExpiredSessions(): AppThunk {
     )) {
       if (deadlineAt !== null && now >= deadlineAt) {
         dispatch(finishSession(id));
-      } else if (
-        deadlineAt === null &&
-        now - Date.parse(startedAt) > rules.session.abandonAfterHours * HOUR_MS
-      ) {
+      } else if (deadlineAt === null && isTooOld({ startedAt }, now)) {
         dispatch(sessionAbandoned({ sessionId: id }));
       }
     }

@@ -1,5 +1,6 @@
 import { rules } from '../../catalog/rules';
-import { findAttempt } from '../../domain/results';
+import { SECOND_MS } from '../../utils/dates';
+import { findAttempt, listSlotQuestions } from '../../domain/results';
 import type { NewSession, Question, Session } from '../../api';
 
 /** A question's state before it becomes an attempt. */
@@ -21,17 +22,19 @@ const EMPTY_DRAFT: Draft = {
 export type LocalSession = Session & {
   /** The request that creates the session on the server, until the server has answered it. */
   unsentRequest: NewSession | null;
-  /** Equals `questions.length` while the child waits for an undelivered question. */
+  /** An index into `slots`. The child waits while that slot has no question. */
   currentIndex: number;
-  furthestIndex: number;
   draftByQuestionId: Record<string, Draft>;
   /** Epoch milliseconds; set when a timed test's first question is shown. */
   deadlineAt: number | null;
+  /** The clock's last reading while the timer ran. An earlier reading means that the clock was set back. */
+  lastTickAt: number | null;
   /** True after `deadlineAt` or the age limit closed the session, until a screen has shown that. */
   isExpiryUnseen: boolean;
 };
 
-function getPlan(
+/** What the request itself says, shown until the server has described the session. */
+function getOutline(
   request: NewSession,
   questions: Question[],
 ): Pick<Session, 'chapterIds' | 'count' | 'timed'> {
@@ -57,6 +60,15 @@ function getPlan(
   }
 }
 
+const INITIAL_LOCAL_FIELDS = {
+  unsentRequest: null,
+  currentIndex: 0,
+  draftByQuestionId: {},
+  deadlineAt: null,
+  lastTickAt: null,
+  isExpiryUnseen: false,
+} satisfies Omit<LocalSession, keyof Session>;
+
 /** A revision passes its cached `questions` and starts at once; other kinds wait for the server's. */
 export function createLocalSession(
   request: NewSession,
@@ -64,27 +76,40 @@ export function createLocalSession(
 ): LocalSession {
   const isRevision = request.kind === 'revision';
   return {
-    ...getPlan(request, questions),
+    ...INITIAL_LOCAL_FIELDS,
+    ...getOutline(request, questions),
     id: request.id,
     childId: request.childId,
     kind: request.kind,
     status: isRevision ? 'active' : 'generating',
     styleOlympiadId: null,
-    timeLimitSec: null,
-    slots: [],
-    sections: [],
     startedAt: request.startedAt,
     submittedAt: null,
     durationSec: 0,
+    timeLimitSec: null,
+    sections: [],
+    slots: questions.map(({ id, chapterId, difficulty }) => ({
+      chapterId,
+      difficulty,
+      questionId: id,
+    })),
     questions,
     pendingBatches: [],
     attempts: [],
     unsentRequest: isRevision ? null : request,
-    currentIndex: 0,
-    furthestIndex: 0,
-    draftByQuestionId: {},
-    deadlineAt: null,
-    isExpiryUnseen: false,
+  };
+}
+
+/** A session that was started elsewhere, opened at its first slot without an attempt. */
+export function toLocalSession(session: Session): LocalSession {
+  const openIndex = session.slots.findIndex(
+    ({ questionId }) =>
+      questionId === null || !findAttempt(session, questionId),
+  );
+  return {
+    ...session,
+    ...INITIAL_LOCAL_FIELDS,
+    currentIndex: openIndex === -1 ? session.slots.length - 1 : openIndex,
   };
 }
 
@@ -101,12 +126,26 @@ export function hasUndeliveredQuestions(session: LocalSession): boolean {
 }
 
 export function getDraft(session: LocalSession, questionId: string): Draft {
-  return session.draftByQuestionId[questionId] ?? EMPTY_DRAFT;
+  const draft = session.draftByQuestionId[questionId] ?? EMPTY_DRAFT;
+  // An attempt from another phone has no draft on this one.
+  const attempt = findAttempt(session, questionId);
+  return attempt
+    ? {
+        ...draft,
+        chosenIndex: attempt.chosenIndex,
+        foregroundMs: Math.max(draft.foregroundMs, attempt.timeSec * SECOND_MS),
+      }
+    : draft;
 }
 
-/** In a timed test a choice counts as an answer; elsewhere only a checked one does. */
+/** True for a session that scores every question: its choices count without a check, and blanks are wrong. */
+export function isTest({ kind }: Pick<Session, 'kind'>): boolean {
+  return kind !== 'practice' && kind !== 'revision';
+}
+
+/** In a test a choice counts as an answer; elsewhere only a checked one does. */
 export function isAnswered(session: LocalSession, questionId: string): boolean {
-  return session.timed
+  return isTest(session)
     ? getDraft(session, questionId).chosenIndex !== null
     : findAttempt(session, questionId) !== undefined;
 }
@@ -120,23 +159,23 @@ export function countMarked(session: LocalSession): number {
     .length;
 }
 
-export function getTimeLimitSec({ count }: Pick<Session, 'count'>): number {
-  return count * rules.session.secondsPerTimedQuestion;
+/** Undefined while the child waits for the current slot's question. */
+export function findCurrentQuestion(
+  session: LocalSession,
+): Question | undefined {
+  return session.status === 'active'
+    ? listSlotQuestions(session)[session.currentIndex]
+    : undefined;
 }
 
-/** Takes the server's order for new questions, without moving any that the child has reached. */
-export function mergeQuestions(
-  session: LocalSession,
-  delivered: Question[],
-): Question[] {
-  const reached =
-    session.status === 'active'
-      ? session.questions.slice(0, session.furthestIndex + 1)
-      : [];
-  return [
-    ...reached,
-    ...delivered.filter(
-      ({ id }) => !reached.some(question => question.id === id),
-    ),
-  ];
+/** The first slot from `fromIndex` on whose question has arrived. */
+export function findDeliveredIndex(
+  { slots }: LocalSession,
+  fromIndex: number,
+): number | undefined {
+  const index = slots.findIndex(
+    ({ questionId }, slotIndex) =>
+      slotIndex >= fromIndex && questionId !== null,
+  );
+  return index === -1 ? undefined : index;
 }

@@ -21,8 +21,9 @@ export const playerSlice = createSlice({
     playerOpened(state) {
       state.isOpen = true;
     },
-    /** Also ends the delivery loops, which resume when their session next opens. */
-    playerClosed: () => initialState,
+    playerClosed(state) {
+      state.isOpen = false;
+    },
     deliveryChanged(
       state,
       {

@@ -20,17 +20,16 @@ export const selectChildSessions = createSelector(
     sessions.filter(session => session.childId === childId).reverse(),
 );
 
-/** The session that Home offers to continue: a running timed test, else the newest one that has answers or was started last. */
-export function selectResumableSession(
-  state: RootState,
-  childId: string,
-): LocalSession | undefined {
-  const activeSessions = selectChildSessions(state, childId).filter(
-    ({ status, timed, attempts }, index) =>
-      status === 'active' && (timed || attempts.length > 0 || index === 0),
-  );
-  return activeSessions.find(({ timed }) => timed) ?? activeSessions[0];
-}
+/** Every session that the child can continue: timed ones first, then the newest. */
+export const selectOpenSessions = createSelector(
+  [selectChildSessions],
+  sessions =>
+    sessions
+      .filter(
+        session => isSessionOpen(session) && session.unsentRequest === null,
+      )
+      .sort((a, b) => Number(b.timed) - Number(a.timed)),
+);
 
 export function selectOpenPractice(
   state: RootState,

@@ -1,14 +1,15 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { rules } from '../../catalog/rules';
 import { SECOND_MS } from '../../utils/dates';
+import { findAttempt } from '../../domain/results';
+import { clockTicked } from '../device/deviceSlice';
 import type { Attempt, Session } from '../../api';
 import { childRemoved, signedOut } from '../account/accountEvents';
 import {
   getDraft,
-  getTimeLimitSec,
+  findDeliveredIndex,
   isSessionOpen,
-  mergeQuestions,
+  isTimerRunning,
   type Draft,
   type LocalSession,
 } from './localSession';
@@ -42,6 +43,51 @@ function updateDraft(
   };
 }
 
+/** Moves the deadline back with a clock that was set back, so that no time is gained. */
+function tickTimer(session: LocalSession, now: number) {
+  if (session.deadlineAt !== null && session.lastTickAt !== null) {
+    session.deadlineAt -= Math.max(0, session.lastTickAt - now);
+  }
+  session.lastTickAt = now;
+}
+
+/** Takes the server's description of the session. The child stays at the current question. */
+function applyDescription(session: LocalSession, described: Session) {
+  const currentId = session.slots[session.currentIndex]?.questionId;
+  const currentIndex = described.slots.findIndex(
+    ({ questionId }) => currentId && questionId === currentId,
+  );
+  const {
+    slots,
+    questions,
+    pendingBatches,
+    count,
+    chapterIds,
+    styleOlympiadId,
+    timed,
+    timeLimitSec,
+    sections,
+  } = described;
+  Object.assign(session, {
+    slots,
+    questions,
+    pendingBatches,
+    count,
+    chapterIds,
+    styleOlympiadId,
+    timed,
+    timeLimitSec,
+    sections,
+  });
+  session.unsentRequest = null;
+  if (currentIndex !== -1 && session.status === 'active') {
+    session.currentIndex = currentIndex;
+  }
+  if (described.status === 'active') {
+    session.status = 'active';
+  }
+}
+
 export const sessionsSlice = createSlice({
   name: 'sessions',
   initialState,
@@ -58,24 +104,29 @@ export const sessionsSlice = createSlice({
     questionsDelivered: updateOpenSession<{ delivered: Session }>(
       (session, { delivered }) => {
         // Responses can arrive out of order, and a later one never has fewer questions.
-        if (delivered.questions.length < session.questions.length) {
-          return;
+        if (
+          session.unsentRequest ||
+          delivered.questions.length > session.questions.length
+        ) {
+          applyDescription(session, delivered);
         }
-        session.questions = mergeQuestions(session, delivered.questions);
-        session.pendingBatches = delivered.pendingBatches;
-        session.styleOlympiadId = delivered.styleOlympiadId;
-        session.unsentRequest = null;
-        if (session.questions.length >= rules.session.batchSize) {
-          session.status = 'active';
-        }
+        session.attempts.push(
+          ...delivered.attempts.filter(
+            ({ questionId }) => !findAttempt(session, questionId),
+          ),
+        );
       },
     ),
     startedWithFewerQuestions: updateOpenSession<object>(session => {
       session.status = 'active';
+      session.currentIndex = findDeliveredIndex(session, 0) ?? 0;
     }),
 
     timerStarted: updateOpenSession<{ now: number }>((session, { now }) => {
-      session.deadlineAt ??= now + getTimeLimitSec(session) * SECOND_MS;
+      if (session.deadlineAt === null && session.timeLimitSec !== null) {
+        session.deadlineAt = now + session.timeLimitSec * SECOND_MS;
+        session.lastTickAt = now;
+      }
     }),
     deadlineExtended: updateOpenSession<{ waitedMs: number }>(
       (session, { waitedMs }) => {
@@ -88,7 +139,6 @@ export const sessionsSlice = createSlice({
     questionOpened: updateOpenSession<{ index: number }>(
       (session, { index }) => {
         session.currentIndex = index;
-        session.furthestIndex = Math.max(session.furthestIndex, index);
       },
     ),
     choiceChanged: updateOpenSession<{
@@ -150,6 +200,11 @@ export const sessionsSlice = createSlice({
   extraReducers: builder =>
     builder
       .addCase(signedOut, () => initialState)
+      .addCase(clockTicked, (sessions, { payload }) =>
+        sessions
+          .filter(isTimerRunning)
+          .forEach(session => tickTimer(session, payload.now)),
+      )
       .addCase(childRemoved, (sessions, { payload }) =>
         sessions.filter(({ childId }) => childId !== payload.childId),
       ),

@@ -6,6 +6,7 @@ import {
   getSession,
   launchSignedInStore,
   openPractice,
+  watchSnapshot,
 } from '../../../test/storeDriver';
 import { finishSession } from './answerThunks';
 import { startPractice, startRevision } from './startThunks';
@@ -14,6 +15,7 @@ let store;
 
 beforeEach(async () => {
   store = await launchSignedInStore(createFakeServices());
+  await watchSnapshot(store);
 });
 
 async function completePractices(count) {

@@ -1,17 +1,23 @@
 import { isAnyOf, type ListenerEffectAPI } from '@reduxjs/toolkit';
-import { REMEMBER_PERSISTED } from 'redux-remember';
 
-import type { Services } from '../../services/types';
-import { isDeviceDateError } from '../../api/errors';
 import { api } from '../../api';
+import type { Services } from '../../services/types';
 import { signedIn } from '../account/accountEvents';
 import { authRestored } from '../account/authSlice';
 import { foregroundChanged, networkChanged } from '../device/deviceSlice';
+import { writeSettled } from '../persistence/persistence';
 import type { AppDispatch, RootState, StartListening } from '../rootReducer';
-import { getRetryDelayMs, isPermanentFailure } from './retryPolicy';
-import { sendRequest } from './sendRequest';
-import { entryRedated, entryRemoved, type SyncEntry } from './syncQueueSlice';
-import { selectOwnEntries } from './syncSelectors';
+import { selectCanReachServer } from '../selectors';
+import { getRetryDelayMs } from './retryPolicy';
+import { sendEntry } from './sendEntry';
+import {
+  entryQueued,
+  entryRedated,
+  entryRefused,
+  entrySynced,
+  type SyncEntry,
+} from './syncQueueSlice';
+import { selectUnsyncedEntries } from './syncSelectors';
 
 type ListenerApi = ListenerEffectAPI<RootState, AppDispatch, Services>;
 
@@ -24,54 +30,71 @@ const isResendTrigger = isAnyOf(
   foregroundChanged,
 );
 
-function isPersistedAction(action: {
-  type: string;
-}): action is { type: string; payload: Pick<RootState, 'syncQueue'> } {
-  return action.type === REMEMBER_PERSISTED;
-}
-
-/** Sends the queue whenever it can be sent, and refreshes the server's figures afterwards. */
+/** Sends the queue whenever it can be sent, and refreshes the server's numbers afterwards. */
 export function listenForSyncWork(startListening: StartListening) {
   const drainingKeys = new Set<string>();
   let persistedEntryIds = new Set<string>();
 
   function selectSendableEntries(state: RootState): SyncEntry[] {
-    const canSend = state.device.isOnline && state.auth.token !== null;
-    return canSend
-      ? selectOwnEntries(state).filter(({ id }) => persistedEntryIds.has(id))
+    return selectCanReachServer(state)
+      ? selectUnsyncedEntries(state).filter(({ id }) =>
+          persistedEntryIds.has(id),
+        )
       : [];
   }
 
+  /** Sends one key's entries in order. A refused entry does not block those after it. */
   async function drainEntries(
     orderingKey: string,
     { dispatch, getState, condition, extra }: ListenerApi,
   ) {
-    const findNextEntry = () =>
-      selectSendableEntries(getState()).find(
+    const refusedIds = new Set<string>();
+    const listEntries = () =>
+      selectSendableEntries(getState()).filter(
         entry => entry.orderingKey === orderingKey,
       );
     let failureCount = 0;
+
     drainingKeys.add(orderingKey);
-    for (let entry = findNextEntry(); entry; entry = findNextEntry()) {
-      const { error } = await dispatch(sendRequest(entry.request));
-      if (error === undefined || isPermanentFailure(error)) {
+    for (
+      let entries = listEntries();
+      entries.length > 0;
+      entries = listEntries()
+    ) {
+      const entry = entries.find(({ id }) => !refusedIds.has(id));
+      if (!entry) {
+        await condition(
+          action =>
+            isResendTrigger(action) ||
+            (entryQueued.match(action) &&
+              action.payload.orderingKey === orderingKey),
+          getRetryDelayMs(failureCount++, true),
+        );
+        refusedIds.clear();
+        continue;
+      }
+      const result = await dispatch(sendEntry(entry));
+      if (result === 'synced') {
         failureCount = 0;
-        dispatch(entryRemoved({ entryId: entry.id }));
-      } else {
-        await condition(isResendTrigger, getRetryDelayMs(failureCount));
-        failureCount += 1;
-        if (isDeviceDateError(error)) {
-          dispatch(entryRedated({ entryId: entry.id, now: extra.clock.now() }));
-        }
+      } else if (result === 'refused') {
+        refusedIds.add(entry.id);
+      } else if (result !== 'split') {
+        await condition(
+          isResendTrigger,
+          getRetryDelayMs(failureCount++, false),
+        );
+      }
+      if (result === 'wrongDate') {
+        dispatch(entryRedated({ entryId: entry.id, now: extra.clock.now() }));
       }
     }
     drainingKeys.delete(orderingKey);
   }
 
   startListening({
-    predicate: action => isPersistedAction(action) || isResendTrigger(action),
+    predicate: action => writeSettled.match(action) || isResendTrigger(action),
     effect: async (action, listenerApi) => {
-      if (isPersistedAction(action)) {
+      if (writeSettled.match(action)) {
         persistedEntryIds = new Set(
           action.payload.syncQueue.map(({ id }) => id),
         );
@@ -86,9 +109,9 @@ export function listenForSyncWork(startListening: StartListening) {
     },
   });
 
-  // No figure is on screen while the Player is open, so one refresh afterwards serves every answer.
+  // The Player shows no totals, so one refresh after it closes serves every answer.
   startListening({
-    actionCreator: entryRemoved,
+    matcher: isAnyOf(entrySynced, entryRefused),
     effect: async (
       _action,
       { cancelActiveListeners, condition, delay, dispatch, getState },

@@ -13,6 +13,7 @@ import {
 import {
   advanceTime,
   answerQuestion,
+  listUnsyncedEntries,
   relaunchStore,
   signIn,
 } from '../../../test/storeDriver';
@@ -45,7 +46,7 @@ describe('ownership', () => {
     server.handlers[ATTEMPTS_ROUTE] = acceptAttempts;
     await signIn(store);
     expect(listSentQuestionIds(server)).toEqual(['question-1', 'question-1']);
-    expect(store.getState().syncQueue).toEqual([]);
+    expect(listUnsyncedEntries(store)).toEqual([]);
   });
 
   test('another account neither sends, counts nor drops the entry', async () => {
@@ -56,7 +57,7 @@ describe('ownership', () => {
     await signIn(store, OTHER_PARENT);
     expect(listSentQuestionIds(server)).toEqual([]);
     expect(selectUnsyncedAnswerCount(store.getState())).toBe(0);
-    expect(store.getState().syncQueue).toHaveLength(1);
+    expect(listUnsyncedEntries(store)).toHaveLength(1);
   });
 
   test.each([
@@ -86,7 +87,7 @@ describe('ownership', () => {
   test("deleting the account drops the account's entries", async () => {
     await answerOffline(store, sessionId);
     await store.dispatch(clearDeletedAccount(PARENT.id));
-    expect(store.getState().syncQueue).toEqual([]);
+    expect(listUnsyncedEntries(store)).toEqual([]);
   });
 
   test("deleting a child drops only that child's entries", async () => {
@@ -95,6 +96,6 @@ describe('ownership', () => {
     store.dispatch(markNotesRead(KABIR.id, FRACTIONS));
     await store.dispatch(api.endpoints.deleteChild.initiate({ id: ASHA.id }));
     await advanceTime();
-    expect(store.getState().syncQueue).toMatchObject([{ childId: KABIR.id }]);
+    expect(listUnsyncedEntries(store)).toMatchObject([{ childId: KABIR.id }]);
   });
 });

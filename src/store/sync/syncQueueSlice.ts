@@ -3,6 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { rules } from '../../catalog/rules';
 import { HOUR_MS } from '../../utils/dates';
 import type {
+  Attempt,
   CreateSessionApiArg,
   MarkNotesReadApiArg,
   RecordActivityApiArg,
@@ -11,9 +12,10 @@ import type {
   SubmitSessionApiArg,
 } from '../../api';
 import { childRemoved } from '../account/accountEvents';
+import { snapshotReceived } from '../progress/snapshotsSlice';
 import { redateRequest } from './redateRequest';
 
-/** How long the entries of a signed-out account are kept. */
+/** How long refused entries, and those of a signed-out account, are kept. */
 const RETENTION_MS = rules.unsyncedRetentionDays * 24 * HOUR_MS;
 
 /** An idempotent write of learning data. */
@@ -33,8 +35,25 @@ export type SyncEntry = {
   orderingKey: string;
   /** Epoch milliseconds at which the entry was queued or, if later, its account signed out. */
   retainedSince: number;
+  /** The entry's position in the queue. */
+  sequence: number;
+  /** A refused entry is still retried. A synced one stays until a snapshot includes its effect. */
+  status: 'pending' | 'refused' | 'synced';
   request: SyncRequest;
 };
+
+function updateEntry(
+  entries: SyncEntry[],
+  entryId: string,
+  update: (entry: SyncEntry) => void,
+) {
+  const entry = entries.find(({ id }) => id === entryId);
+  if (entry) {
+    update(entry);
+  }
+}
+
+type EntryAction<Fields = object> = PayloadAction<{ entryId: string } & Fields>;
 
 const initialState: SyncEntry[] = [];
 
@@ -42,35 +61,49 @@ export const syncQueueSlice = createSlice({
   name: 'syncQueue',
   initialState,
   reducers: {
-    entryQueued: (entries, { payload }: PayloadAction<SyncEntry>) => [
-      ...entries,
-      payload,
-    ],
-    entryRemoved: (entries, { payload }: PayloadAction<{ entryId: string }>) =>
-      entries.filter(({ id }) => id !== payload.entryId),
-    /** Replaces dates from a wrong clock, so that the entry succeeds once the clock is corrected. */
-    entryRedated: (
+    entryQueued(
       entries,
-      { payload }: PayloadAction<{ entryId: string; now: number }>,
+      { payload }: PayloadAction<Omit<SyncEntry, 'sequence' | 'status'>>,
+    ) {
+      const sequence = (entries.at(-1)?.sequence ?? 0) + 1;
+      entries.push({ ...payload, sequence, status: 'pending' });
+    },
+    entrySynced: (entries, { payload }: EntryAction) =>
+      updateEntry(entries, payload.entryId, entry => {
+        entry.status = 'synced';
+      }),
+    entryRefused: (entries, { payload }: EntryAction) =>
+      updateEntry(entries, payload.entryId, entry => {
+        entry.status = 'refused';
+      }),
+    requestReplaced: (
+      entries,
+      { payload }: EntryAction<{ request: SyncRequest }>,
     ) =>
-      entries.map(entry =>
-        entry.id === payload.entryId
-          ? { ...entry, request: redateRequest(entry.request, payload.now) }
-          : entry,
-      ),
+      updateEntry(entries, payload.entryId, entry => {
+        entry.request = payload.request;
+      }),
+    /** Replaces dates from a wrong clock, so that the entry succeeds once the clock is corrected. */
+    entryRedated: (entries, { payload }: EntryAction<{ now: number }>) =>
+      updateEntry(entries, payload.entryId, entry => {
+        entry.request = redateRequest(entry.request, payload.now);
+      }),
     accountEntriesDropped: (
       entries,
       { payload }: PayloadAction<{ accountId: string }>,
     ) => entries.filter(({ accountId }) => accountId !== payload.accountId),
+    /** Runs at sign-out, which erases the snapshots that synced entries were waiting for. */
     retentionRestarted: (
       entries,
       { payload }: PayloadAction<{ accountId: string; now: number }>,
     ) =>
-      entries.map(entry =>
-        entry.accountId === payload.accountId
-          ? { ...entry, retainedSince: payload.now }
-          : entry,
-      ),
+      entries
+        .filter(({ status }) => status !== 'synced')
+        .map(entry =>
+          entry.accountId === payload.accountId
+            ? { ...entry, retainedSince: payload.now }
+            : entry,
+        ),
     expiredEntriesDropped: (
       entries,
       {
@@ -78,22 +111,42 @@ export const syncQueueSlice = createSlice({
       }: PayloadAction<{ now: number; signedInAccountId: string | undefined }>,
     ) =>
       entries.filter(
-        ({ accountId, retainedSince }) =>
-          accountId === payload.signedInAccountId ||
+        ({ accountId, retainedSince, status }) =>
+          (accountId === payload.signedInAccountId && status !== 'refused') ||
           payload.now - retainedSince < RETENTION_MS,
       ),
   },
   extraReducers: builder =>
-    builder.addCase(childRemoved, (entries, { payload }) =>
-      entries.filter(({ childId }) => childId !== payload.childId),
-    ),
+    builder
+      .addCase(childRemoved, (entries, { payload }) =>
+        entries.filter(({ childId }) => childId !== payload.childId),
+      )
+      .addCase(snapshotReceived, (entries, { payload }) =>
+        entries.filter(
+          ({ childId, status }) =>
+            childId !== payload.childId || status !== 'synced',
+        ),
+      ),
 });
 
 export const {
   entryQueued,
-  entryRemoved,
+  entrySynced,
+  entryRefused,
+  requestReplaced,
   entryRedated,
   accountEntriesDropped,
   retentionRestarted,
   expiredEntriesDropped,
 } = syncQueueSlice.actions;
+
+export function listRequestAttempts(request: SyncRequest): Attempt[] {
+  switch (request.endpoint) {
+    case 'recordAttempts':
+      return request.args.attemptBatch.attempts;
+    case 'submitSession':
+      return request.args.submission.attempts;
+    default:
+      return [];
+  }
+}

@@ -1,29 +1,40 @@
-import type { RootState } from '../rootReducer';
-import type { SyncEntry, SyncRequest } from './syncQueueSlice';
+import { createSelector } from '@reduxjs/toolkit';
 
-/** The signed-in account's entries, oldest first. */
-export function selectOwnEntries(state: RootState): SyncEntry[] {
-  return state.syncQueue.filter(
-    ({ accountId }) => accountId === state.account.parent?.id,
-  );
+import type { RootState } from '../rootReducer';
+import { listRequestAttempts, type SyncEntry } from './syncQueueSlice';
+
+/** The signed-in account's entries that the server has not accepted, oldest first. */
+export const selectUnsyncedEntries = createSelector(
+  [
+    (state: RootState) => state.syncQueue,
+    (state: RootState) => state.account.parent?.id,
+  ],
+  (entries, signedInAccountId) =>
+    entries.filter(
+      ({ accountId, status }) =>
+        accountId === signedInAccountId && status !== 'synced',
+    ),
+);
+
+export function selectChildEntries(
+  state: RootState,
+  childId: string,
+): SyncEntry[] {
+  return state.syncQueue.filter(entry => entry.childId === childId);
 }
 
-function countAnswers(request: SyncRequest): number {
-  switch (request.endpoint) {
-    case 'recordAttempts':
-      return request.args.attemptBatch.attempts.length;
-    case 'submitSession':
-      return request.args.submission.attempts.filter(
-        ({ chosenIndex }) => chosenIndex !== null,
-      ).length;
-    default:
-      return 0;
-  }
+function countAnswers(entries: SyncEntry[]): number {
+  return entries
+    .flatMap(({ request }) => listRequestAttempts(request))
+    .filter(({ chosenIndex }) => chosenIndex !== null).length;
 }
 
 export function selectUnsyncedAnswerCount(state: RootState): number {
-  return selectOwnEntries(state).reduce(
-    (total, { request }) => total + countAnswers(request),
-    0,
+  return countAnswers(selectUnsyncedEntries(state));
+}
+
+export function selectRefusedAnswerCount(state: RootState): number {
+  return countAnswers(
+    selectUnsyncedEntries(state).filter(({ status }) => status === 'refused'),
   );
 }

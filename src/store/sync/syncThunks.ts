@@ -1,6 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 
-import { toLocalDate } from '../../utils/dates';
+import { splitByDate } from '../../utils/dates';
 import type { ActivityVisit, ContentReport } from '../../api';
 import { contentReported } from '../children/childLocalStateSlice';
 import type { AppThunk } from '../rootReducer';
@@ -39,21 +39,35 @@ export function markNotesRead(childId: string, chapterId: string): AppThunk {
   });
 }
 
-export function recordVisit(
-  visit: Omit<ActivityVisit, 'id' | 'localDate'>,
-): AppThunk {
-  return (dispatch, _getState, { clock }) => {
-    const activityVisit = {
-      ...visit,
-      id: createUuid(),
-      localDate: toLocalDate(clock.now()),
-    };
-    dispatch(
-      queueRequest(visit.childId, {
-        endpoint: 'recordActivity',
-        args: { activityVisit },
-      }),
-    );
+type Visit = Pick<ActivityVisit, 'childId' | 'kind' | 'seconds'> & {
+  startedAt: number;
+};
+
+/** Queues the visit's time, for each date that it touches. */
+export function recordVisit({
+  childId,
+  kind,
+  seconds,
+  startedAt,
+}: Visit): AppThunk {
+  return dispatch => {
+    for (const part of splitByDate(startedAt, seconds)) {
+      const activityVisit = {
+        id: createUuid(),
+        childId,
+        kind,
+        seconds: part.seconds,
+        localDate: part.date,
+      };
+      // One ordering key a child, so that a long offline history is not sent all at once.
+      dispatch(
+        queueRequest(
+          childId,
+          { endpoint: 'recordActivity', args: { activityVisit } },
+          childId,
+        ),
+      );
+    }
   };
 }
 

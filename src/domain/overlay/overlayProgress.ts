@@ -1,0 +1,153 @@
+import type {
+  Attempt,
+  DailyActivity,
+  Progress,
+  Question,
+  Streak,
+} from '../../api';
+import { rules } from '../../catalog/rules';
+import { addDays, listDates, type LocalDate } from '../../utils/dates';
+import { findDailyActivity, getStreakDayFraction } from '../progress';
+import { getOutcome, XP_BY_OUTCOME } from '../results';
+import { addResult, createChapterProgress } from './chapterProgress';
+
+export type Answer = {
+  kind: 'answer';
+  question: Question;
+  attempt: Attempt;
+  /** Answers with the same id change a chapter's status together, as those of a timed test do. */
+  stepId: string;
+};
+
+/** Something that the child did, and that the server's last response does not include. */
+export type LocalEvent =
+  | Answer
+  | { kind: 'visit'; date: LocalDate; seconds: number }
+  | { kind: 'notesRead'; chapterId: string };
+
+const RECENT_DAY_COUNT = 7;
+
+/** A run is current on its last day and on the day after. */
+const DAYS_UNTIL_EXPIRY = 2;
+
+/** The answers among `events`, in the order in which the server grades them. */
+export function listAnswers(events: LocalEvent[]): Answer[] {
+  const getSortKey = ({ attempt }: Answer) => attempt.answeredAt + attempt.id;
+  return events
+    .filter(event => event.kind === 'answer')
+    .sort((a, b) => (getSortKey(a) < getSortKey(b) ? -1 : 1));
+}
+
+function overlayDays(
+  days: DailyActivity[],
+  events: LocalEvent[],
+): DailyActivity[] {
+  const dayByDate = new Map(days.map(day => [day.date, day]));
+  function addActivity(
+    date: LocalDate,
+    seconds: number,
+    questionCount: number,
+  ) {
+    const day = { ...(dayByDate.get(date) ?? findDailyActivity([], date)) };
+    day.seconds += seconds;
+    day.questionCount += questionCount;
+    dayByDate.set(date, {
+      ...day,
+      countsForStreak: getStreakDayFraction(day) === 1,
+    });
+  }
+  for (const event of events) {
+    if (event.kind === 'visit') {
+      addActivity(event.date, event.seconds, 0);
+    } else if (event.kind === 'answer') {
+      const { localDate, timeSec, chosenIndex } = event.attempt;
+      addActivity(localDate, timeSec, chosenIndex === null ? 0 : 1);
+    }
+  }
+  return [...dayByDate.values()]
+    .filter(({ seconds, questionCount }) => seconds > 0 || questionCount > 0)
+    .sort((a, b) => a.date.localeCompare(b.date));
+}
+
+function overlayStreak(streak: Streak, days: DailyActivity[]): Streak {
+  const runDates = streak.expiresOn
+    ? listDates(
+        addDays(streak.expiresOn, 1 - DAYS_UNTIL_EXPIRY - streak.length),
+        streak.length,
+      )
+    : [];
+  const dates = new Set([
+    ...runDates,
+    ...days.filter(day => day.countsForStreak).map(({ date }) => date),
+  ]);
+  return [...dates].sort().reduce<Streak>(
+    (run, date) => {
+      const length =
+        run.expiresOn !== null && date < run.expiresOn ? run.length + 1 : 1;
+      return {
+        length,
+        best: Math.max(run.best, length),
+        expiresOn: addDays(date, DAYS_UNTIL_EXPIRY),
+      };
+    },
+    { length: 0, best: streak.best, expiresOn: null },
+  );
+}
+
+function overlayChapters(
+  chapters: Progress['chapters'],
+  events: LocalEvent[],
+): Progress['chapters'] {
+  const chapterById = new Map(
+    chapters.map(chapter => [chapter.chapterId, chapter]),
+  );
+  const getChapter = (chapterId: string) =>
+    chapterById.get(chapterId) ?? createChapterProgress(chapterId);
+  const answers = listAnswers(events);
+  const getStepKey = ({ stepId, question }: Answer) =>
+    `${stepId}/${question.chapterId}`;
+  const lastAnswerByStep = new Map(
+    answers.map(answer => [getStepKey(answer), answer]),
+  );
+  for (const answer of answers) {
+    const { question, attempt } = answer;
+    const result = {
+      isCorrect: attempt.chosenIndex === question.correctIndex,
+      isMidStep: lastAnswerByStep.get(getStepKey(answer)) !== answer,
+    };
+    chapterById.set(question.chapterId, {
+      ...addResult(getChapter(question.chapterId), result),
+      lastAttemptAt: attempt.answeredAt,
+    });
+  }
+  for (const { chapterId } of events.filter(
+    event => event.kind === 'notesRead',
+  )) {
+    chapterById.set(chapterId, { ...getChapter(chapterId), notesRead: true });
+  }
+  return [...chapterById.values()];
+}
+
+/** What the server will answer once it has `events`, except for badges, which only it awards. */
+export function overlayProgress(
+  progress: Progress,
+  events: LocalEvent[],
+): Progress {
+  if (events.length === 0) {
+    return progress;
+  }
+  const xp = listAnswers(events).reduce(
+    (total, { question, attempt }) =>
+      total + XP_BY_OUTCOME[getOutcome(question, attempt.chosenIndex)],
+    progress.xp,
+  );
+  const days = overlayDays(progress.recentDays, events);
+  return {
+    ...progress,
+    xp,
+    level: Math.floor(xp / rules.xp.perLevel) + 1,
+    streak: overlayStreak(progress.streak, days),
+    recentDays: days.slice(-RECENT_DAY_COUNT),
+    chapters: overlayChapters(progress.chapters, events),
+  };
+}
