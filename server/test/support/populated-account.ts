@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { storeAccountReports } from '../../src/reports/job.js';
+import { markTemplatesServed } from '../../src/serving/queries.js';
 import { addChild, signIn } from './accounts.js';
 import { TODAY } from './app.js';
 import {
@@ -57,11 +58,7 @@ export async function addPopulatedChild(app, parent) {
     reason: 'unclear',
   });
   await storeAccountReports(app.dependencies, parent.account.id, '2027-01-04');
-  // Three accounts' reports would otherwise disable the question for later fixtures.
-  await app.pool.query(
-    'UPDATE questions SET disabled_at = NULL, disabled_reason = NULL WHERE id = $1',
-    [reportedQuestion.id],
-  );
+  await markTemplatesServed(app.pool, childId, ['sample'], app.clock.now());
   return { child, session, thread, privateText };
 }
 
