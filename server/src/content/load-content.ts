@@ -44,8 +44,13 @@ async function upsertChapters(client: PoolClient, chapters: ChapterContent[]) {
 /** Makes the database agree with `content`. Idempotent. */
 export async function storeContent(pool: Pool, content: Content) {
   const chapters = listChapterContents(content);
-  await refreshIdentityHashes(pool);
   await withTransaction(pool, async client => {
+    // Several replicas can load at once, and each must see the seeds that the last one stored.
+    await executeStatement(
+      client,
+      'LOCK olympiads IN SHARE ROW EXCLUSIVE MODE',
+    );
+    await refreshIdentityHashes(client);
     await upsertOlympiads(client, content.olympiads);
     await upsertChapters(client, chapters);
     await storeSeeds(client, chapters);

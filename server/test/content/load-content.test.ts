@@ -77,6 +77,12 @@ test('a removed seed that returns is served again', async () => {
   expect(await listVersions()).toMatchObject([{ disabled_at: null }]);
 });
 
+test('several loads at once add a changed seed once', async () => {
+  const options = ['1', '707', '3', '4'];
+  await Promise.all([1, 2, 3].map(() => storeFirstSeed({ options })));
+  expect(await listVersions()).toHaveLength(2);
+});
+
 test('a malformed seed stops the load and names its chapter', async () => {
   await expect(storeFirstSeed({ correctIndex: 4 })).rejects.toThrow(
     SAMPLE_CHAPTER_ID,
