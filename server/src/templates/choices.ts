@@ -105,7 +105,7 @@ export function chooseGrid<First, Second>(
     [buildOption(first.right, second.wrong), second.mistake],
     [
       buildOption(first.wrong, second.wrong),
-      `${first.mistake} ${second.mistake}`,
+      'That option makes both of the other mistakes at once.',
     ],
   ]);
 }

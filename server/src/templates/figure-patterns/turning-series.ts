@@ -1,11 +1,5 @@
-import {
-  createRotation,
-  movePoint,
-  normalizeAngle,
-  ORIGIN,
-  type Point,
-} from '../../figures/geometry.js';
-import { PALETTE } from '../../figures/palette.js';
+import { movePoint, normalizeAngle, ORIGIN } from '../../figures/geometry.js';
+import { describeMotif, drawMotif, type Motif } from '../../figures/motif.js';
 import {
   arrangePanels,
   drawPanel,
@@ -13,14 +7,9 @@ import {
   drawUnknownPanel,
 } from '../../figures/panels.js';
 import { renderFigure } from '../../figures/render.js';
-import {
-  drawCircle,
-  drawPolygon,
-  transformDrawing,
-  type Drawing,
-} from '../../figures/shapes.js';
 import { pickBoolean, pickInteger, pickOne } from '../../random.js';
 import { chooseGrid } from '../choices.js';
+import { renderMotif } from '../motifs.js';
 import { formatList, listIntegers } from '../numbers.js';
 import {
   ALL_DIFFICULTIES,
@@ -39,35 +28,6 @@ interface Motion {
 }
 
 const PANEL_COUNT = 5;
-const DIRECTION_NAMES = [
-  'right',
-  'up and right',
-  'up',
-  'up and left',
-  'left',
-  'down and left',
-  'down',
-  'down and right',
-];
-const POSITION_NAMES = [
-  'right',
-  'top right',
-  'top',
-  'top left',
-  'left',
-  'bottom left',
-  'bottom',
-  'bottom right',
-];
-const ARROW: Point[] = [
-  [-22, -6],
-  [3, -6],
-  [3, -15],
-  [23, 0],
-  [3, 15],
-  [3, 6],
-  [-22, 6],
-];
 
 function getEighth({ start, step, growth }: Motion, index: number): number {
   return (
@@ -77,23 +37,23 @@ function getEighth({ start, step, growth }: Motion, index: number): number {
   );
 }
 
-function drawContent(arrow: number, dot: number, isDotSolid: boolean): Drawing {
-  const isAtCorner = dot % 2 === 1;
+function buildMotif(arrow: number, circle: number, isShaded: boolean): Motif {
+  const isAtCorner = circle % 2 === 1;
+  const position = movePoint(
+    ORIGIN,
+    45 * circle,
+    isAtCorner ? 37 * Math.SQRT2 : 37,
+  );
   return [
-    transformDrawing(
-      drawPolygon(ARROW, { fill: PALETTE.fill }),
-      createRotation(45 * arrow),
-    ),
-    drawCircle(
-      movePoint(ORIGIN, 45 * dot, isAtCorner ? 37 * Math.SQRT2 : 37),
-      7,
-      isDotSolid ? { fill: PALETTE.ink } : {},
-    ),
+    {
+      glyph: 'arrow',
+      position: ORIGIN,
+      direction: 45 * arrow,
+      radius: 23,
+      isShaded: !isShaded,
+    },
+    { glyph: 'circle', position, direction: 0, radius: 10, isShaded },
   ];
-}
-
-function describeContent(arrow: number, dot: number): string {
-  return `arrow pointing ${DIRECTION_NAMES[arrow] ?? ''}, circle at the ${POSITION_NAMES[dot] ?? ''}`;
 }
 
 function describeMoves(
@@ -144,21 +104,21 @@ function pickMotions({
 // An arrow turns 45° clockwise while a circle moves round the corners. Which figure comes next?
 function buildDraft(context: TemplateContext): Draft {
   const { random } = context;
-  const [arrow, dot] = pickMotions(context);
-  const isDotSolid = pickBoolean(random);
+  const [arrow, circle] = pickMotions(context);
+  const isShaded = pickBoolean(random);
   const lastIndex = PANEL_COUNT - 1;
   const getState = (index: number) =>
-    [getEighth(arrow, index), getEighth(dot, index)] as const;
+    [getEighth(arrow, index), getEighth(circle, index)] as const;
   const shownStates = listIntegers(0, lastIndex - 1).map(getState);
   const shownPanels = shownStates.map(state =>
-    drawPanel(drawContent(...state, isDotSolid)),
+    drawPanel(drawMotif(buildMotif(...state, isShaded))),
   );
   const key = getState(lastIndex);
   const pickWrongEighth = (right: number) =>
     (right + pickOne([1, 2, 6, 7], random)) % 8;
   const arrowRule = describeMoves(arrow, eighths => `${45 * eighths}°`);
-  const dotRule = describeMoves(
-    dot,
+  const circleRule = describeMoves(
+    circle,
     eighths => `${eighths} ${eighths === 1 ? 'place' : 'places'}`,
   );
 
@@ -166,7 +126,7 @@ function buildDraft(context: TemplateContext): Draft {
     stem: 'Which figure comes next?',
     figure: renderFigure(
       arrangePanels([...shownPanels, drawUnknownPanel()]),
-      `Four squares in a row, then a question mark: ${shownStates.map(state => describeContent(...state)).join('; ')}.`,
+      `Four squares in a row, then a question mark: ${shownStates.map(state => describeMotif(buildMotif(...state, isShaded))).join('; ')}.`,
     ),
     choices: chooseGrid(
       context,
@@ -178,25 +138,21 @@ function buildDraft(context: TemplateContext): Draft {
       {
         right: key[1],
         wrong: pickWrongEighth(key[1]),
-        mistake: `The circle is moved by the wrong amount: it goes ${dotRule}.`,
+        mistake: `The circle is moved by the wrong amount: it goes ${circleRule}.`,
       },
-      (...state) =>
-        renderFigure(
-          drawPanel(drawContent(...state, isDotSolid)),
-          describeContent(...state),
-        ),
+      (...state) => renderMotif(buildMotif(...state, isShaded)),
     ),
     steps: [
       `The arrow turns ${arrowRule}.`,
-      `Count each corner and each middle of a side as one place. The circle moves ${dotRule}.`,
-      `So the next figure has the **${describeContent(...key)}**.`,
+      `Count each corner and each middle of a side as one place. The circle moves ${circleRule}.`,
+      `So the next figure has: **${describeMotif(buildMotif(...key, isShaded))}**.`,
     ],
     solutionFigure: renderFigure(
       arrangePanels([
         ...shownPanels,
-        drawSolutionPanel(drawContent(...key, isDotSolid)),
+        drawSolutionPanel(drawMotif(buildMotif(...key, isShaded))),
       ]),
-      `The series with its fifth square: ${describeContent(...key)}.`,
+      `The series with its fifth square: ${describeMotif(buildMotif(...key, isShaded))}.`,
     ),
   };
 }

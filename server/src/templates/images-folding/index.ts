@@ -1,0 +1,13 @@
+import { clockImage } from './clock-image.js';
+import { figureImages } from './figure-images.js';
+import { paperCutting } from './paper-cutting.js';
+import { transparentSheet } from './transparent-sheet.js';
+import { wordImages } from './word-images.js';
+
+export const imageFoldingTemplates = [
+  clockImage,
+  ...figureImages,
+  paperCutting,
+  transparentSheet,
+  wordImages,
+];
