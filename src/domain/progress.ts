@@ -115,6 +115,6 @@ export function describeReadyGoal({
 }: ChapterProgress): string {
   const { minAttemptCount, minAccuracy } = rules.chapterReady;
   return correctAnswersToReady > minAttemptCount
-    ? `Lift your all-time ${formatPercent(correct, attempted)} to ${formatPercent(minAccuracy, 1)} to be Ready`
+    ? `${formatPercent(correct, attempted)} right overall. Reach ${formatPercent(minAccuracy, 1)} to be Ready`
     : `${formatCount(correctAnswersToReady, 'more right answer')} to be Ready`;
 }

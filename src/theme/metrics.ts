@@ -3,6 +3,8 @@ export type Spacing = 0 | 2 | 4 | 8 | 12 | 16 | 20 | 24 | 32;
 export const SCREEN_GUTTER = 16;
 export const CARD_GAP = 12;
 export const MIN_TOUCH_SIZE = 44;
+/** Below this window height, decoration shrinks. */
+export const SHORT_SCREEN_HEIGHT = 700;
 
 export const radii = {
   tile: 14,

@@ -37,8 +37,12 @@ function splitFractions(run: Run): Piece[] {
   if (!match?.[1]) {
     return [run];
   }
+  // The whole part of a mixed number touches its fraction.
+  const textBefore = run.text
+    .slice(0, match.index)
+    .replace(/(\d)\u00A0$/, '$1');
   return [
-    { ...run, text: run.text.slice(0, match.index) },
+    { ...run, text: textBefore },
     { ...run, text: match[1], denominator: match[2] },
     ...splitFractions({
       ...run,

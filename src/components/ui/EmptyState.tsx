@@ -1,6 +1,7 @@
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 
-import { tones, type ToneName } from '../../theme';
+import { SHORT_SCREEN_HEIGHT, tones, type ToneName } from '../../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -27,15 +28,17 @@ export function EmptyState({
   secondaryAction,
 }: EmptyStateProps) {
   const { text, soft, tint } = tones[tone];
+  // On a short screen a smaller picture keeps the action in view.
+  const scale = useWindowDimensions().height < SHORT_SCREEN_HEIGHT ? 0.65 : 1;
   return (
     <Container $gap={16} $justify="center">
       <Column $gap={8} $align="center">
-        <Circle $size={160} $fill={tint}>
-          <Circle $size={110} $fill={soft}>
-            <Icon name={icon} size={56} color={text} />
+        <Circle $size={160 * scale} $fill={tint}>
+          <Circle $size={110 * scale} $fill={soft}>
+            <Icon name={icon} size={56 * scale} color={text} />
           </Circle>
-          <Sparkle color="accent" size={26} left={134} top={12} />
-          <Sparkle color="rose" size={16} left={0} top={120} />
+          <Sparkle color="accent" size={26} left={134 * scale} top={12} />
+          <Sparkle color="rose" size={16} left={0} top={120 * scale} />
         </Circle>
         <Title role="heading" variant="heading" isCentered>
           {title}

@@ -18,10 +18,9 @@ import {
 import { useServices } from '../../hooks/useServices';
 import type { SignOutReason } from '../../store/account/accountEvents';
 import { useAppSelector } from '../../store/hooks';
+import { SHORT_SCREEN_HEIGHT } from '../../theme';
 import { EmailForm } from './EmailForm';
 import { GoogleButton } from './GoogleButton';
-
-const SHORT_SCREEN_HEIGHT = 700;
 
 const SIGN_OUT_NOTICES: Partial<Record<SignOutReason, string>> = {
   expired: 'You were signed out. Please sign in again.',

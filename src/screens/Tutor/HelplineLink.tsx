@@ -28,5 +28,5 @@ export function HelplineLink() {
 }
 
 const Line = styled(TouchableRow)`
-  padding: 4px ${SCREEN_GUTTER}px 8px;
+  padding: 8px ${SCREEN_GUTTER}px;
 `;

@@ -183,7 +183,7 @@ export function TutorChat({
             }
           />
         )}
-        {isFinished && !isWaiting && (
+        {isFinished && !isWaiting && !errorMessage && (
           <>
             <Caption isCentered>
               That's all the messages for this question. Good work sticking with
