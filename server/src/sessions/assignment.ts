@@ -1,27 +1,23 @@
 import type { ServingContext } from '../serving/context.js';
-import { enqueueGeneration, fillSlots } from '../serving/service.js';
+import { fillSlots } from '../serving/service.js';
 import { countPendingSlots, type Slot } from '../serving/slots.js';
 import { saveSlots, type SessionRow } from './queries.js';
 
-/** Fills what it can of `slots`, stores them, and enqueues generation for the rest. */
+/** Fills what it can of `slots`, stores them, and returns them as stored. */
 export async function assignQuestions(
   context: ServingContext,
   session: Pick<SessionRow, 'id' | 'kind' | 'sections'>,
   slots: Slot[],
   { isNew }: { isNew: boolean },
 ): Promise<Slot[]> {
-  const isPractice = session.kind === 'practice';
   const filledSlots =
     countPendingSlots(slots) === 0
       ? slots
       : await fillSlots(context, slots, {
           canMoveSlots: isNew && session.sections.length === 0,
           // A test keeps exactly the mix that was chosen for it.
-          maxMismatchCount: isPractice ? 1 : 0,
+          maxMismatchCount: session.kind === 'practice' ? 1 : 0,
         });
   await saveSlots(context.client, session.id, filledSlots);
-  await enqueueGeneration(context, filledSlots, {
-    includesNextPractice: isNew && isPractice,
-  });
   return filledSlots;
 }

@@ -16,6 +16,7 @@ import {
   MAX_DAILY_QUESTION_COUNT,
 } from '../questions/generation/scheduling.js';
 import { createServingContext } from '../serving/context.js';
+import { enqueueGeneration } from '../serving/service.js';
 import { countPendingSlots } from '../serving/slots.js';
 import { assignQuestions } from './assignment.js';
 import { getOwnedSession, listSlots } from './queries.js';
@@ -38,13 +39,13 @@ function createGenerationError(request: GenerationRequest): ApiError {
   );
 }
 
-/** Fills every slot of the session that it can, and joins or starts a batch for each of the rest. */
+/** Fills every slot that it can. Unless `hasFailed`, it joins or starts a batch for the rest. */
 async function attemptDelivery(
   dependencies: AppDependencies,
   client: PoolClient,
   accountId: string,
   request: GenerationRequest,
-  initialCount: number,
+  { initialCount, hasFailed }: { initialCount: number; hasFailed: boolean },
 ): Promise<Delivery> {
   await lockSessionChild(client, accountId, request.sessionId);
   const session = await getOwnedSession(client, accountId, request.sessionId);
@@ -61,6 +62,9 @@ async function attemptDelivery(
     await listSlots(client, session.id),
     { isNew: false },
   );
+  if (!hasFailed) {
+    await enqueueGeneration(context, slots, { includesNextPractice: false });
+  }
   const pendingCount = countPendingSlots(slots, request);
   if (pendingCount === 0 || pendingCount < initialCount) {
     return { status: 'delivered' };
@@ -70,6 +74,7 @@ async function attemptDelivery(
     ({ chapterId }) => chapterId === request.chapterId,
   );
   if (
+    hasFailed ||
     !style ||
     style.isNonVerbal ||
     (await isModelFailing(client, context.now))
@@ -130,7 +135,10 @@ export async function deliverPendingBatch(
   let hasFailed = false;
   do {
     const delivery = await withTransaction(pool, client =>
-      attemptDelivery(dependencies, client, accountId, request, initialCount),
+      attemptDelivery(dependencies, client, accountId, request, {
+        initialCount,
+        hasFailed,
+      }),
     );
     if (delivery.status === 'delivered') {
       return;
@@ -141,7 +149,7 @@ export async function deliverPendingBatch(
         `The account has caused ${MAX_DAILY_QUESTION_COUNT} new questions in 24 hours`,
       );
     }
-    if (delivery.status !== 'waiting' || hasFailed) {
+    if (delivery.status !== 'waiting') {
       throw createGenerationError(request);
     }
     if (delivery.batch) {

@@ -11,6 +11,7 @@ import { createFieldError } from '../http/errors.js';
 import { listQuestions } from '../questions/queries.js';
 import { rules } from '../rules.js';
 import { createServingContext } from '../serving/context.js';
+import { enqueueGeneration } from '../serving/service.js';
 import type { Slot } from '../serving/slots.js';
 import { assignQuestions } from './assignment.js';
 import { getPendingBatches, planSlots } from './planning.js';
@@ -203,7 +204,12 @@ export async function createSession(
       createdAt: now,
     };
     if (await insertSession(client, session)) {
-      await assignQuestions(context, session, slots, { isNew: true });
+      const storedSlots = await assignQuestions(context, session, slots, {
+        isNew: true,
+      });
+      await enqueueGeneration(context, storedSlots, {
+        includesNextPractice: session.kind === 'practice',
+      });
     }
   });
   return getSession(pool, accountId, request.id, now);

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { createFamily } from '../support/accounts.js';
 import { createTestApp } from '../support/app.js';
+import { addEmptyChapter, addQuestions } from '../support/question-pool.js';
 import {
   buildAttempt,
   parseIndiaTime,
@@ -12,6 +13,13 @@ import {
 } from '../support/sessions.js';
 
 const app = await createTestApp();
+
+// Exactly the questions of one test, so that every child gets the same ones.
+const chapterIds = [await addEmptyChapter(app), await addEmptyChapter(app)];
+const questionIds = [
+  ...(await addQuestions(app, chapterIds[0], { easy: 5, medium: 5, hard: 3 })),
+  ...(await addQuestions(app, chapterIds[1], { easy: 5, medium: 5, hard: 2 })),
+];
 
 const FIRST_ANSWER_TIME = parseIndiaTime('2027-01-04T09:00').getTime();
 const HOUR_MS = 3_600_000;
@@ -34,10 +42,13 @@ const histories = fc.array(fc.tuple(answers, fc.option(answers, { freq: 2 })), {
   maxLength: 65,
 });
 
-/** Gives a new child a test and two revisions of it. The seeds make these the same for every child. */
+/** Gives a new child a test and two revisions of it, with the questions in one order for all children. */
 async function createFixture() {
   const family = await createFamily(app);
-  const testSession = await startTest(family);
+  const testSession = await startTest(family, { chapterIds });
+  testSession.questions.sort(
+    (a, b) => questionIds.indexOf(a.id) - questionIds.indexOf(b.id),
+  );
   const revised = testSession.questions.slice(0, REVISED_QUESTION_COUNT);
   const sessions = [
     testSession,
