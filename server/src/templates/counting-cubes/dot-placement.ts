@@ -1,6 +1,5 @@
 import { createScaling } from '../../figures/geometry.js';
 import { PALETTE, type Color } from '../../figures/palette.js';
-import { drawPanel } from '../../figures/panels.js';
 import { renderFigure } from '../../figures/render.js';
 import { drawDot, transformDrawing } from '../../figures/shapes.js';
 import { pickSeveral } from '../../random.js';
@@ -27,7 +26,7 @@ import {
 /** A region is plainly there above the first clearance, and plainly absent below the second. */
 const CLEARANCES = { present: 5, absent: -2 };
 const MAX_ARRANGEMENT_COUNT = 80;
-const STEM_SCALE = 1.3;
+const STEM_SCALE = 1.5;
 
 const PAIR_REGIONS: Region[] = [
   [true, true, false],
@@ -50,16 +49,13 @@ function drawWithDots(outlines: Outline[], regions: Region[], fill: Color) {
     drawDot(findDeepestPoint(outlines, region).point, 3, fill),
   );
   return transformDrawing(
-    drawPanel([drawOutlines(outlines), dots]),
+    [drawOutlines(outlines), dots],
     createScaling(STEM_SCALE),
   );
 }
 
 function renderOutlines(outlines: Outline[]) {
-  return renderFigure(
-    drawPanel(drawOutlines(outlines)),
-    describeOutlines(outlines),
-  );
+  return renderFigure(drawOutlines(outlines), describeOutlines(outlines));
 }
 
 /** Samples arrangements until two have every region and three lack exactly one. */

@@ -8,6 +8,7 @@ import {
   drawRectangle,
   type Drawing,
 } from '../../figures/shapes.js';
+import { getEntry } from '../../get-entry.js';
 import { pickInteger, type Random } from '../../random.js';
 import { formatNumber } from '../numbers.js';
 
@@ -69,15 +70,26 @@ export function findDeepestPoint(
   region: Region,
 ): { point: Point; clearance: number } {
   let deepest = { point: [0, 0] as Point, clearance: -Infinity };
-  for (let x = -EXTENT; x <= EXTENT; x += SAMPLE_SPACING) {
-    for (let y = -EXTENT; y <= EXTENT; y += SAMPLE_SPACING) {
+  // Every region of a question lies in the circle or in the square.
+  const { center, inradius } = getEntry(outlines, region.indexOf(true));
+  for (
+    let x = center[0] - inradius;
+    x <= center[0] + inradius;
+    x += SAMPLE_SPACING
+  ) {
+    for (
+      let y = center[1] - inradius;
+      y <= center[1] + inradius;
+      y += SAMPLE_SPACING
+    ) {
       let clearance = Infinity;
-      outlines.forEach((outline, index) => {
+      for (let index = 0; index < outlines.length; index++) {
         clearance = Math.min(
           clearance,
-          measureDepth(outline, x, y) * (region[index] ? 1 : -1),
+          measureDepth(getEntry(outlines, index), x, y) *
+            (region[index] ? 1 : -1),
         );
-      });
+      }
       if (clearance > deepest.clearance) {
         deepest = { point: [x, y], clearance };
       }

@@ -24,8 +24,20 @@ const WORDS = {
 };
 const CODE_LETTERS = Array.from('ADEFKLMNPRTUVYZ');
 const SYMMETRIC_LETTERS = { mirror: 'AHIMTUVY', water: 'DEHIK' };
-/** These look the same in a mirror as in water. */
-const HALF_TURN_LETTERS = 'HINZ';
+const LOOKALIKES: Record<string, string> = {
+  A: 'V',
+  E: 'F',
+  F: 'E',
+  K: 'R',
+  M: 'N',
+  N: 'Z',
+  P: 'R',
+  R: 'P',
+  U: 'V',
+  V: 'Y',
+  Y: 'V',
+  Z: 'N',
+};
 const HALF_HEIGHT = 13;
 
 interface Glyph {
@@ -101,10 +113,8 @@ function buildDraft(context: TemplateContext): Draft {
       : Array.from(pickOne(WORDS[difficulty], random));
   const written = letters.map(letter => ({ letter, flip: null }));
   const flipped = letters.map(letter => flipLetter(letter, reflector));
-  const misflipped = pickOne(
-    flipped.filter(({ letter }) => !HALF_TURN_LETTERS.includes(letter)),
-    random,
-  );
+  const misread = pickOne(letters, random);
+  const lookalike = LOOKALIKES[misread] ?? misread;
   const indexes = [...letters.keys()];
   const order = reflector === MIRROR ? indexes.toReversed() : indexes;
   const arrange = (sequence: number[], glyphs: Glyph[]) =>
@@ -123,12 +133,10 @@ function buildDraft(context: TemplateContext): Draft {
       buildOrderAttribute(reflector, order, context),
       {
         right: flipped,
-        wrong: flipped.map(glyph =>
-          glyph === misflipped
-            ? flipLetter(glyph.letter, reflector === MIRROR ? WATER : MIRROR)
-            : glyph,
+        wrong: letters.map(letter =>
+          flipLetter(letter === misread ? lookalike : letter, reflector),
         ),
-        mistake: `The letter ${misflipped.letter} is flipped the wrong way. ${reflector.rule}`,
+        mistake: `That has a flipped ${lookalike} where the flipped ${misread} should be.`,
       },
       (sequence, glyphs) =>
         renderFigure(
