@@ -48,3 +48,15 @@ export function computeHcf(first: number, second: number): number {
 export function computeLcm(first: number, second: number): number {
   return (first * second) / computeHcf(first, second);
 }
+
+const ORDINAL_RULES = new Intl.PluralRules('en', { type: 'ordinal' });
+const ORDINAL_SUFFIXES: Partial<Record<Intl.LDMLPluralRule, string>> = {
+  one: 'st',
+  two: 'nd',
+  few: 'rd',
+};
+
+/** "21st" */
+export function formatOrdinal(value: number): string {
+  return `${value}${ORDINAL_SUFFIXES[ORDINAL_RULES.select(value)] ?? 'th'}`;
+}

@@ -5,6 +5,7 @@ import { figurePatternTemplates } from './figure-patterns/index.js';
 import { fractionTemplates } from './fractions/index.js';
 import { imageFoldingTemplates } from './images-folding/index.js';
 import type { Template } from './template.js';
+import { verbalReasoningTemplates } from './verbal-reasoning/index.js';
 
 export const TEMPLATES: readonly Template[] = [
   ...angleTemplates,
@@ -13,4 +14,5 @@ export const TEMPLATES: readonly Template[] = [
   ...figurePatternTemplates,
   ...fractionTemplates,
   ...imageFoldingTemplates,
+  ...verbalReasoningTemplates,
 ];

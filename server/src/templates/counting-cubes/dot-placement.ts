@@ -106,7 +106,7 @@ function buildDraft(context: TemplateContext): Draft | null {
     stem: `In which figure can ${regions.length === 1 ? 'a dot' : 'both dots'} be placed **inside just the same shapes** as here?`,
     figure: renderFigure(
       drawWithDots(example, regions, PALETTE.ink),
-      `A circle, a square and a triangle overlap. There is ${conditions}. Each option gives its shapes’ widths and centres.`,
+      `A circle, a square and a triangle overlap. There is ${conditions}. Each option gives its shapes’ widths, and their centres as (right, up).`,
     ),
     choices: chooseOptions(
       context,

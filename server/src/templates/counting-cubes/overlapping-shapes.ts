@@ -10,7 +10,6 @@ import {
 } from '../../figures/shapes.js';
 import { getEntry } from '../../get-entry.js';
 import { pickInteger, type Random } from '../../random.js';
-import { formatNumber } from '../numbers.js';
 
 export const OUTLINE_NAMES = ['circle', 'square', 'triangle'] as const;
 
@@ -121,7 +120,7 @@ export function describeOutlines(outlines: Outline[]): string {
       const width = Math.round(
         2 * inradius * (name === 'triangle' ? 2 * SIN_60 : 1),
       );
-      return `${name} ${width} wide at (${formatNumber(x)}, ${formatNumber(-y)})`;
+      return `${name} ${width} wide at (${x + EXTENT}, ${EXTENT - y})`;
     })
     .join('; ');
 }

@@ -181,6 +181,9 @@ export const vennCounts: Template = {
   format: 'direct',
   hasFigure: true,
   difficulties: ALL_DIFFICULTIES,
-  topicIdsByChapterId: mapReasoningChapters('counting-cubes', 'venn-diagrams'),
+  topicIdsByChapterId: {
+    ...mapReasoningChapters('counting-cubes', 'venn-diagrams'),
+    'reasoning-8-puzzles': 'counting-three',
+  },
   buildDraft,
 };

@@ -1,0 +1,142 @@
+import { pickInteger, pickSeveral } from '../../random.js';
+import { chooseNumbers } from '../choices.js';
+import { formatOrdinal } from '../numbers.js';
+import {
+  ALL_DIFFICULTIES,
+  type Distractor,
+  type Draft,
+  type Template,
+  type TemplateContext,
+} from '../template.js';
+import { NAMES } from './names.js';
+
+interface Variant {
+  stem: string;
+  key: number;
+  distractors: Distractor<number>[];
+  steps: string[];
+}
+
+/** Two children in a row, with their places from the left. */
+interface Row {
+  size: number;
+  first: { name: string; place: number };
+  second: { name: string; place: number };
+}
+
+function listSizeMistakes(
+  size: number,
+  left: number,
+  right: number,
+): Distractor<number>[] {
+  return [
+    [size + 1, 'Adding the two places counts one child twice.'],
+    [size + 2, 'One child is counted twice, so 1 is taken away, not added.'],
+    [
+      size - 1,
+      'That counts the children on both sides, but not the one in between.',
+    ],
+    [Math.max(left, right), 'That counts from one end only.'],
+    [
+      Math.abs(left - right),
+      'The two places are counted from opposite ends, so they are added.',
+    ],
+    [
+      2 * Math.max(left, right) - 1,
+      'The two sides need not hold the same number of children.',
+    ],
+  ];
+}
+
+// Asha is 7th from the left and 12th from the right. How many are in the row?
+function askForSize({ size, first: { name, place } }: Row): Variant {
+  const right = size + 1 - place;
+  return {
+    stem: `${name} is ${formatOrdinal(place)} from the left of a row, and ${formatOrdinal(right)} from the right. How many children are in the row?`,
+    key: size,
+    distractors: listSizeMistakes(size, place, right),
+    steps: [
+      `Both places count ${name}.`,
+      `So the row has ${place} + ${right} − 1 = **${size}** children.`,
+    ],
+  };
+}
+
+// Of 30 children, Asha is 7th from the left and Dev 9th from the right. How many are between them?
+function askForGap({ size, first, second }: Row): Variant {
+  const right = size + 1 - second.place;
+  const key = second.place - first.place - 1;
+  return {
+    stem: `In a row of ${size} children, ${first.name} is ${formatOrdinal(first.place)} from the left and ${second.name} is ${formatOrdinal(right)} from the right. How many children are between them?`,
+    key,
+    distractors: [
+      [key + 1, 'That counts one of the two children as well.'],
+      [key + 2, 'That counts both of the two children as well.'],
+      [
+        key - 1,
+        'Their places already count the two children, so nothing more is taken away.',
+      ],
+      [key - 2, 'That takes both of the two children away twice.'],
+      [
+        Math.abs(right - first.place) - 1,
+        'Their places are counted from opposite ends.',
+      ],
+      [
+        first.place + right,
+        'That counts the children who are not between them.',
+      ],
+    ],
+    steps: [
+      `Up to ${first.name} there are ${first.place} children, and from ${second.name} on there are ${right}.`,
+      `That leaves ${size} − ${first.place} − ${right} = **${key}** between them.`,
+    ],
+  };
+}
+
+// Asha and Dev swap places, and Asha becomes 20th from the left. How many are in the row?
+function askAfterSwap({ size, first, second }: Row): Variant {
+  const right = size + 1 - second.place;
+  return {
+    stem: `In a row, ${first.name} is ${formatOrdinal(first.place)} from the left and ${second.name} is ${formatOrdinal(right)} from the right. They swap places, and ${first.name} becomes ${formatOrdinal(second.place)} from the left. How many children are in the row?`,
+    key: size,
+    distractors: [
+      ...listSizeMistakes(size, second.place, right),
+      [first.place + right - 1, 'Those two places belong to different seats.'],
+    ],
+    steps: [
+      `${first.name} now has ${second.name}’s old seat, which is ${formatOrdinal(second.place)} from the left and ${formatOrdinal(right)} from the right.`,
+      `So the row has ${second.place} + ${right} − 1 = **${size}** children.`,
+    ],
+  };
+}
+
+const VARIANTS = { easy: askForSize, medium: askForGap, hard: askAfterSwap };
+
+function buildDraft(context: TemplateContext): Draft {
+  const { difficulty, random } = context;
+  const [firstName = '', secondName = ''] = pickSeveral(NAMES, 2, random);
+  const first = { name: firstName, place: pickInteger(4, 15, random) };
+  const second = {
+    name: secondName,
+    place: first.place + pickInteger(4, 14, random),
+  };
+  const { stem, key, distractors, steps } = VARIANTS[difficulty]({
+    size: second.place + pickInteger(3, 14, random),
+    first,
+    second,
+  });
+  return { stem, choices: chooseNumbers(context, key, distractors), steps };
+}
+
+export const rowPlaces: Template = {
+  id: 'row-places',
+  format: 'word_problem',
+  hasFigure: false,
+  difficulties: ALL_DIFFICULTIES,
+  topicIdsByChapterId: {
+    'reasoning-6-puzzles': 'rank-either',
+    'reasoning-7-puzzles': 'ranks-after',
+    'reasoning-8-puzzles': 'ranks-within',
+  },
+  buildDraft,
+};
