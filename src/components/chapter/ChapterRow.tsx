@@ -72,7 +72,7 @@ export function ChapterRow({ chapter, chapterProgress }: ChapterRowProps) {
     <ListRow
       leading={<CoverageMark chapterProgress={chapterProgress} />}
       title={chapter.title}
-      subtitle={details.filter(Boolean).join(isPillVisible ? ' · ' : '\n')}
+      subtitle={details.filter(Boolean).join('\n')}
       trailing={isPillVisible ? <Pill {...status} /> : undefined}
       onPress={() => navigation.navigate('Chapter', { chapterId: chapter.id })}
     />

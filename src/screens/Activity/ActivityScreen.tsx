@@ -60,11 +60,7 @@ function StreakHero() {
 
 function ShadeLegend() {
   return (
-    <Row aria-hidden $gap={2} $wrap>
-      <Icon name="fire" size={16} color="streak" />
-      <Column $grow>
-        <Caption numberOfLines={1}>Streak day</Caption>
-      </Column>
+    <Row aria-hidden $gap={2} $justify="flex-end">
       <Caption>0 min </Caption>
       {activityTones.map(({ tint }) => (
         <Icon key={tint} name="square-rounded" size={20} color={tint} />
@@ -135,7 +131,8 @@ export function ActivityScreen() {
         <DayCard activity={findDailyActivity(days, selectedDate)} />
       )}
       <Caption isCentered>
-        A day counts after {toMinutes(rules.streakDay.minSeconds)} minutes or{' '}
+        A flame marks a streak day, which takes{' '}
+        {toMinutes(rules.streakDay.minSeconds)} minutes or{' '}
         {rules.streakDay.minQuestionCount} questions.
       </Caption>
     </HeroScreen>

@@ -106,7 +106,7 @@ export function PaperPatternScreen() {
       >
         <AppText>{olympiad.styleProfile.description}</AppText>
         <AppText color="textSecondary">
-          Questions with figures, and current affairs, are not practised here.
+          Current affairs are not practised here.
         </AppText>
       </Callout>
       <Caption isCentered>{AFFILIATION_NOTICE}</Caption>

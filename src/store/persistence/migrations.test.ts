@@ -46,7 +46,7 @@ describe.each([
   test('the stored session continues offline at its current question', async () => {
     await launchApp(services);
     await pressControls('Continue revision');
-    expect(screen.getByText('What is 1/3 of 9?')).toBeOnTheScreen();
+    expect(screen.getByLabelText('What is 1/3 of 9?')).toBeOnTheScreen();
   });
 
   test('the cached tabs open offline, with the queued answer counted', async () => {
