@@ -4,8 +4,11 @@ import {
   buildQuestion,
   buildRevision,
   buildSession,
+  buildProgress,
   FRACTIONS,
+  KABIR,
 } from '../../../test/builders';
+import { withholdResponse } from '../../../test/fakeServer';
 import { createFakeServices } from '../../../test/fakeServices';
 import format2 from '../../../test/fixtures/storage-format-2.json';
 import { createServicesWithStorage } from '../../../test/storageDriver';
@@ -24,6 +27,7 @@ import {
   timerStarted,
   timeSpent,
 } from '../sessions/sessionsSlice';
+import { selectProgress } from '../progress/progressSelectors';
 import { markNotesRead } from '../sync/syncThunks';
 
 const ENTRY_KEY = 'state:2:entry:entry-1';
@@ -75,6 +79,23 @@ test('a change is written while no timer runs', async () => {
   expect([...services.storage.values.values()].join()).toContain(
     'markNotesRead',
   );
+});
+
+test('a kill between storing a snapshot and removing its synced entries counts no answer twice', async () => {
+  const services = await createServicesWithStorage(format2);
+  services.server.handlers['GET /progress'] = () => buildProgress({ xp: 630 });
+  const store = await launchStore(services);
+  services.network.setOnline(true);
+  await advanceTime();
+  jest
+    .spyOn(services.storage, 'removeMany')
+    .mockImplementationOnce(withholdResponse);
+  await watchSnapshot(store, KABIR.id);
+  await advanceTime();
+  services.network.setOnline(false);
+  expect(
+    selectProgress((await relaunchStore(store)).getState(), KABIR.id).xp,
+  ).toBe(630);
 });
 
 test('a failed write is included in the next one', async () => {

@@ -53,13 +53,15 @@ async function writeChanges(
   stored: Records,
   current: Records,
 ) {
-  await writeJson(
-    storage,
-    [...current].filter(
-      ([key, value]) => !shallowEqual(value, stored.get(key)),
-    ),
+  const changedEntries = [...current].filter(
+    ([key, value]) => !shallowEqual(value, stored.get(key)),
   );
   const removedKeys = [...stored.keys()].filter(key => !current.has(key));
+  // Null reads as absent, which makes the removals part of the same transaction.
+  await writeJson(storage, [
+    ...changedEntries,
+    ...removedKeys.map((key): [string, null] => [key, null]),
+  ]);
   if (removedKeys.length > 0) {
     await storage.removeMany(removedKeys);
   }
