@@ -13,7 +13,7 @@ const databaseUrl = new URL(
 );
 databaseUrl.pathname = `/padak_browser_test_${API_PORT}`;
 
-export default defineConfig({
+export default defineConfig<{ hasFixedClock: boolean }>({
   timeout: 150_000,
   expect: { timeout: 20_000 },
   // The model fault switch is shared by every test.
@@ -33,7 +33,7 @@ export default defineConfig({
     },
   },
   projects: [
-    { name: 'flows', testDir: 'e2e/flows' },
+    { name: 'flows', testDir: 'e2e/flows', use: { hasFixedClock: true } },
     { name: 'bench', testDir: 'e2e/bench' },
     { name: 'screens', testDir: 'e2e/screens', timeout: 600_000 },
   ],

@@ -8,14 +8,15 @@ import {
 } from '../support/steps';
 import { expect, test } from '../support/test';
 
-test('a new parent adds a child, who finishes three practices with no stem twice', async ({
+test('a new parent adds a child, who finishes three practices with no question twice', async ({
   phone,
 }) => {
   await phone.launchApp();
   await signInWithCode(phone, createEmail());
   await fillChildForm(phone, { name: 'Aanya', examDate: getDate(30) });
   await phone.tapControl('Save and start');
-  await startPractice(phone);
+  // The fake model can write for this chapter, however few seeds it has.
+  await startPractice(phone, 'Earth, Moon', 'Science');
 
   const questions = await answerQuestions(phone, 10, 4);
   await phone.tapControl('Nice!');
@@ -25,14 +26,17 @@ test('a new parent adds a child, who finishes three practices with no stem twice
   }
 
   await phone.expectText('out of 10');
-  expect(new Set(questions.map(({ stem }) => stem)).size).toBe(30);
+  const identities = questions.map(({ stem, figure, optionFigures }) =>
+    JSON.stringify([stem, figure, optionFigures]),
+  );
+  expect(new Set(identities).size).toBe(30);
 });
 
 test('Prep shows 30 days for a new child, and counts down', async ({
   phone,
   page,
 }) => {
-  await page.clock.install({ time: getInstant(0, '19:41') });
+  await page.clock.setSystemTime(getInstant(0, '19:41'));
   await phone.launchApp(await createFamily());
   await fillChildForm(phone, { name: 'Aanya', examDate: getDate(30) });
   await phone.tapControl('Save and start');

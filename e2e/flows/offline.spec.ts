@@ -9,57 +9,104 @@ import { expect, test } from '../support/test';
 
 const OFFLINE_MESSAGE = "You're offline – reconnect for new questions.";
 
-test('notes open offline after a cold start, and a new practice says why it cannot', async ({
-  phone,
-}) => {
+async function expectServerXp(family, xp) {
+  await expect
+    .poll(async () => (await getProgress(family, family.child)).xp)
+    .toBe(xp);
+}
+
+test('notes open offline after a cold start', async ({ phone }) => {
   await phone.launchApp(await createFamily({}));
-  await openChapter(phone);
   await phone.setSwitch('offline', true);
   await phone.restartApp();
-
   await openChapter(phone);
+
   await phone.expectText('Worked example');
+});
+
+test('a new practice says why it cannot start offline', async ({ phone }) => {
+  await phone.launchApp(await createFamily({}));
+  await phone.setSwitch('offline', true);
+  await openChapter(phone);
   await phone.tapControl('Practise this chapter');
+
   await phone.expectText(OFFLINE_MESSAGE);
 });
 
-test('a practice finishes offline, and its answers sync on reconnecting', async ({
-  phone,
-}) => {
-  const family = await createFamily({});
-  await phone.launchApp(family);
-  await startPractice(phone);
-  await phone.setSwitch('offline', true);
-  await answerQuestions(phone, 10, 3);
-  await phone.expectText('+76 XP');
-  await phone.expectText('10 answers waiting to sync');
+test.describe('a practice finished offline', () => {
+  let family;
 
-  await phone.setSwitch('offline', false);
-  await expect
-    .poll(async () => (await getProgress(family, family.child)).xp)
-    .toBe(76);
+  test.beforeEach(async ({ phone }) => {
+    family = await createFamily({});
+    await phone.launchApp(family);
+    await startPractice(phone);
+    await phone.setSwitch('offline', true);
+    await answerQuestions(phone, 10, 3);
+  });
+
+  test('syncs on reconnecting', async ({ phone }) => {
+    await phone.expectText('10 answers waiting to sync');
+    await phone.setSwitch('offline', false);
+
+    await expectServerXp(family, 76);
+  });
+
+  test('counts on Home at once, as the server counts it after the sync', async ({
+    phone,
+  }) => {
+    async function expectHomeNumbers() {
+      await phone.expectText('76 / 500 XP');
+      await phone.expectText('10 more right answers to be Ready');
+      await expect(phone.getButton('Streak: 1 day')).toBeVisible();
+    }
+    await phone.restartApp();
+    await expectHomeNumbers();
+
+    await phone.setSwitch('offline', false);
+    await phone.tapControl('Nice!');
+    await expect.poll(() => phone.readRecords('entry')).toEqual({});
+    await expectHomeNumbers();
+  });
+
+  test('reopens its result after a cold start', async ({ phone }) => {
+    await phone.restartApp();
+    await phone.openTab('Prep');
+    await phone.tapControl('Past results');
+    await phone.tapControl('7/10');
+
+    await phone.expectText('+76 XP');
+  });
 });
 
-test('due revision works offline after a cold start, and leaves the list at once', async ({
-  phone,
-}) => {
-  const family = await createFamily({});
-  await recordPractice(family, family.child, { dayOffset: -1, wrongCount: 2 });
-  await phone.launchApp(family);
-  await phone.expectText('2 to revise');
-  await phone.setSwitch('offline', true);
-  await phone.restartApp();
+test.describe('revision done offline after a cold start', () => {
+  let family;
 
-  await phone.openTab('Revision');
-  await phone.tapControl('Start revision');
-  await answerQuestions(phone, 2);
-  await phone.tapControl('Close');
-  await phone.expectText('All caught up');
+  test.beforeEach(async ({ phone }) => {
+    family = await createFamily({});
+    await recordPractice(family, family.child, {
+      dayOffset: -1,
+      wrongCount: 2,
+    });
+    await phone.launchApp(family);
+    await phone.expectText('2 to revise');
+    await phone.setSwitch('offline', true);
+    await phone.restartApp();
+    await phone.openTab('Revision');
+    await phone.tapControl('Start revision');
+    await answerQuestions(phone, 2);
+  });
 
-  await phone.setSwitch('offline', false);
-  await expect
-    .poll(async () => (await getProgress(family, family.child)).xp)
-    .toBe(84 + 20);
+  test('leaves the list at once', async ({ phone }) => {
+    await phone.tapControl('Close');
+
+    await phone.expectText('All caught up');
+  });
+
+  test('syncs on reconnecting', async ({ phone }) => {
+    await phone.setSwitch('offline', false);
+
+    await expectServerXp(family, 84 + 20);
+  });
 });
 
 test('the tutor says that it needs a connection', async ({ phone }) => {
@@ -93,19 +140,4 @@ test("a second child's offline answers stay theirs across a switch and a restart
     family.children.map(child => getProgress(family, child)),
   );
   expect(progresses.map(({ xp }) => xp)).toEqual([0, 30]);
-});
-
-test('a result finished offline reopens after a cold start', async ({
-  phone,
-}) => {
-  await phone.launchApp(await createFamily({}));
-  await startPractice(phone);
-  await phone.setSwitch('offline', true);
-  await answerQuestions(phone, 10, 3);
-  await phone.restartApp();
-  await phone.openTab('Prep');
-  await phone.tapControl('Past results');
-  await phone.tapControl('7/10');
-
-  await phone.expectText('+76 XP');
 });

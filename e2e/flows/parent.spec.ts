@@ -1,4 +1,4 @@
-import { getDate } from '../support/dates';
+import { DAY_MS, getDate } from '../support/dates';
 import { callApi, createFamily, recordPractice } from '../support/server';
 import {
   answerQuestion,
@@ -26,7 +26,7 @@ async function readSchedule(phone) {
   return JSON.parse((await phone.readStorage())['preview:schedule']);
 }
 
-test("switching child shows the second child's Prep and report", async ({
+test("switching child shows the second child's report", async ({
   phone,
   page,
 }) => {
@@ -41,19 +41,27 @@ test("switching child shows the second child's Prep and report", async ({
   await expect(
     page.getByRole('group', { name: 'Accuracy: 90%' }),
   ).toBeVisible();
-
   await switchChild(phone, 'Kabir');
+
   await expect(
     page.getByRole('group', { name: 'Accuracy: 40%' }),
   ).toBeVisible();
+});
+
+test("switching child shows the second child's Prep", async ({
+  phone,
+  page,
+}) => {
+  await phone.launchApp(await createFamily({}, KABIR));
   await phone.openTab('Prep');
+  await switchChild(phone, 'Kabir');
+
   await phone.expectText(/^CREST CSO$/);
   await expect(page.getByRole('timer')).toHaveAccessibleName(/^45 days/);
 });
 
-test('deleting a child erases their sessions and leaves the other child', async ({
+test('deleting a child erases their sessions on the server and the phone', async ({
   phone,
-  page,
 }) => {
   const family = await createFamily({}, KABIR);
   const session = await recordPractice(family, family.child);
@@ -61,17 +69,23 @@ test('deleting a child erases their sessions and leaves the other child', async 
   await startPractice(phone, 'Number Play');
   await phone.restartApp();
   await deleteChild(phone, 'Aanya');
-  await phone.tapControl(/Switch child/);
+
+  await expect
+    .poll(async () => JSON.stringify(await phone.readStorage()))
+    .not.toContain(family.child.id);
+  await expect(
+    callApi('GET', `/sessions/${session.id}`, family),
+  ).rejects.toThrow('404');
+});
+
+test('deleting a child leaves the other child', async ({ phone, page }) => {
+  await phone.launchApp(await createFamily({}, KABIR));
+  await deleteChild(phone, 'Aanya');
+  await phone.tapControl(/Kabir.*Switch child/);
 
   await expect(page.getByRole('dialog').getByRole('radio')).toHaveText([
     /Kabir/,
   ]);
-  await expect(
-    callApi('GET', `/sessions/${session.id}`, family),
-  ).rejects.toThrow('404');
-  expect(JSON.stringify(await phone.readStorage())).not.toContain(
-    family.child.id,
-  );
 });
 
 test('deleting the last child opens Child Setup', async ({ phone }) => {
@@ -115,8 +129,15 @@ test('leaving an edited form asks first', async ({ phone }) => {
   await expect(phone.getButton('Aanya Class 7')).toBeVisible();
 });
 
-test("the weekly notification opens last week's report", async ({ phone }) => {
-  await phone.launchApp(await createFamily({}));
+test("the weekly notification opens last week's report", async ({
+  phone,
+  page,
+}) => {
+  const family = await createFamily({});
+  await page.clock.setSystemTime(
+    Date.parse(family.child.createdAt) + 7 * DAY_MS,
+  );
+  await phone.launchApp(family);
   await phone.tapControl('Settings');
   await phone.setPanelValue('preview:pressedNotification', 'weekly-report');
 

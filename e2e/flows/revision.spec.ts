@@ -19,7 +19,7 @@ test('a wrong answer is due tomorrow, and a right one then moves it six days on'
   page,
 }) => {
   const family = await createFamily({});
-  await page.clock.install({ time: getInstant(-1) });
+  await page.clock.setSystemTime(getInstant(-1));
   await phone.launchApp(family);
   await startPractice(phone);
   await answerQuestion(phone, false);
@@ -50,18 +50,25 @@ test('a reported question leaves revision', async ({ phone }) => {
   await expect.poll(() => listDueDates(family)).toEqual([]);
 });
 
-test('midnight brings the due questions and exam day without a restart', async ({
+test('midnight brings the due questions without a restart', async ({
   phone,
   page,
 }) => {
-  const family = await createFamily({ examDate: getDate(0) });
+  const family = await createFamily({});
   await recordPractice(family, family.child, { dayOffset: -1, wrongCount: 3 });
-  await page.clock.install({ time: getInstant(-1, '23:58') });
+  await page.clock.setSystemTime(getInstant(-1, '23:50'));
   await phone.launchApp(family);
   await phone.expectText('0 to revise');
-  await page.clock.fastForward(4 * MINUTE_MS);
+  await page.clock.fastForward(11 * MINUTE_MS);
 
   await phone.expectText('3 to revise');
+});
+
+test('midnight brings exam day without a restart', async ({ phone, page }) => {
+  await page.clock.setSystemTime(getInstant(-1, '23:50'));
+  await phone.launchApp(await createFamily({ examDate: getDate(0) }));
   await phone.openTab('Prep');
+  await page.clock.fastForward(11 * MINUTE_MS);
+
   await phone.expectText(/^Exam day$/);
 });

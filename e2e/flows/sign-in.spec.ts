@@ -55,7 +55,6 @@ test('cancelling Google sign-in shows no error', async ({ phone, page }) => {
 });
 
 test('a new code can be requested after the wait', async ({ phone, page }) => {
-  await page.clock.install();
   await phone.launchApp();
   await phone.enterText('Email', createEmail());
   await phone.tapControl('Email me a code');

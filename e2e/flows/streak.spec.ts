@@ -14,7 +14,7 @@ test('a 3-day streak, a skipped day and a practice give a streak of 1', async ({
       chapterId: `math-7-1-${index + 1}`,
     });
   }
-  await page.clock.install({ time: getInstant(-2, '18:00') });
+  await page.clock.setSystemTime(getInstant(-2, '18:00'));
   await phone.launchApp(family);
   await expect(phone.getButton('Streak: 3 days')).toBeVisible();
 

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../support/dates';
+import { getInstant, MINUTE_MS } from '../support/dates';
 import { callApi, createFamily, getProgress } from '../support/server';
 import {
   answerQuestion,
@@ -10,9 +10,8 @@ import { expect, test } from '../support/test';
 
 let family;
 
-test.beforeEach(async ({ phone, page }) => {
+test.beforeEach(async ({ phone }) => {
   family = await createFamily({});
-  await page.clock.install({ time: Date.now() - 3 * 60 * MINUTE_MS });
   await phone.launchApp(family);
 });
 
@@ -28,7 +27,7 @@ test('25 timed questions at 40/40/20 give 25:00 and a 10/10/5 split', async ({
   page,
 }) => {
   await chooseTestChapters(phone);
-  await page.clock.setFixedTime(Date.now());
+  await page.clock.setFixedTime(getInstant(0, '16:30'));
   await phone.tapControl('Start test');
   await expect(page.getByRole('timer')).toHaveAccessibleName('Time left 25:00');
 
@@ -59,19 +58,25 @@ test('a timed test submits itself, with unanswered questions marked wrong', asyn
   );
 });
 
-test('a timed test runs on while the app is away and killed, and is submitted once', async ({
+test('a timed test runs on while the app is in the background', async ({
   phone,
   page,
 }) => {
   await startTest(phone);
-  await chooseRightAnswers(phone, 4);
   await phone.setForeground(false);
   await page.clock.fastForward(15 * MINUTE_MS);
   await phone.setForeground(true);
   await expect(page.getByRole('timer')).toHaveAccessibleName(
     /Time left 9:\d\d/,
   );
+});
 
+test('a timed test that runs out while the app is killed is submitted once', async ({
+  phone,
+  page,
+}) => {
+  await startTest(phone);
+  await chooseRightAnswers(phone, 4);
   await phone.terminateApp();
   await page.clock.fastForward(25 * MINUTE_MS);
   await phone.launchApp();
@@ -81,13 +86,17 @@ test('a timed test runs on while the app is away and killed, and is submitted on
     .toMatchObject([{ questionCount: 25, correctCount: 4, durationSec: 1500 }]);
 });
 
-test('a timed test holds feedback back, and a choice can be cleared', async ({
-  phone,
-  page,
-}) => {
+test('a timed test holds feedback back', async ({ phone, page }) => {
   await startTest(phone);
   await chooseOption(phone, false);
+
+  await expect(phone.getButton('Clear')).toBeVisible();
   await expect(page.getByTestId('solution')).toHaveCount(0);
+});
+
+test('a cleared choice counts as unanswered', async ({ phone }) => {
+  await startTest(phone);
+  await chooseOption(phone, false);
   await phone.tapControl('Clear');
   await phone.tapControl('All questions');
   await phone.tapControl('Submit test');
@@ -117,4 +126,16 @@ test('the Test Builder remembers the last choices', async ({ phone, page }) => {
 
   await expect(phone.getButton('Remove Number Play')).toBeVisible();
   await expect(page.getByRole('switch', { name: 'Timed' })).not.toBeChecked();
+});
+
+test('a paused test continues on another phone', async ({ phone, page }) => {
+  await startTest(phone, { isTimed: false });
+  await answerQuestion(phone, true);
+  await phone.waitUntilSynced();
+  await phone.terminateApp();
+  await page.evaluate(() => localStorage.clear());
+  await phone.launchApp(family);
+  await phone.tapControl('Continue test');
+
+  await phone.expectText(/^2\/25$/);
 });

@@ -11,14 +11,27 @@ const RECORD_KEY_PREFIX = 'padak:state:2:';
 const APP_PATH = `/app?api=${API_URL}`;
 
 /** What Home requests once it is on screen. */
-const HOME_REQUEST_PATHS = ['/progress', '/revision', '/notifications'];
+const HOME_REQUEST_PATHS = [
+  '/progress',
+  '/revision',
+  '/open-sessions',
+  '/notifications',
+];
 
 /** Drives the preview as a person drives a phone. */
 export class Phone {
   constructor(
     readonly page: Page,
     readonly devTools?: CDPSession,
+    private readonly hasFixedClock = false,
   ) {}
+
+  /** Lets the next tap count as a tap of its own. A fixed clock jumps over the window, where a real one has to wait. */
+  private passDoubleTapWindow() {
+    return this.hasFixedClock
+      ? this.page.clock.fastForward(DOUBLE_TAP_WINDOW_MS)
+      : this.page.waitForTimeout(DOUBLE_TAP_WINDOW_MS);
+  }
 
   /**
    * Starts the app and, for a family with a child, waits for Home's requests. Home draws before
@@ -33,9 +46,8 @@ export class Phone {
   }
 
   private waitForFinishedRequest(path) {
-    return this.page.waitForEvent(
-      'requestfinished',
-      request => new URL(request.url()).pathname === path,
+    return this.page.waitForEvent('requestfinished', request =>
+      new URL(request.url()).pathname.endsWith(path),
     );
   }
 
@@ -53,9 +65,8 @@ export class Phone {
     await this.page.goto(APP_PATH);
   }
 
-  /** Ends the app's process by leaving for a page without it, after pending writes have reached storage. */
+  /** Ends the app's process by leaving for a page without it. */
   async terminateApp() {
-    await this.page.waitForTimeout(DOUBLE_TAP_WINDOW_MS);
     await this.page.route('**/blank', route =>
       route.fulfill({ contentType: 'text/html', body: '' }),
     );
@@ -79,9 +90,13 @@ export class Phone {
     return this.page.getByRole('button', { name }).last();
   }
 
-  async tapControl(name, role: Parameters<Page['getByRole']>[0] = 'button') {
-    await this.page.getByRole(role, { name }).last().click();
-    await this.page.waitForTimeout(DOUBLE_TAP_WINDOW_MS);
+  async tapElement(locator) {
+    await locator.click();
+    await this.passDoubleTapWindow();
+  }
+
+  tapControl(name, role: Parameters<Page['getByRole']>[0] = 'button') {
+    return this.tapElement(this.page.getByRole(role, { name }).last());
   }
 
   openTab(name) {
@@ -124,7 +139,6 @@ export class Phone {
       },
       isForeground ? 'visible' : 'hidden',
     );
-    await this.page.waitForTimeout(DOUBLE_TAP_WINDOW_MS);
   }
 
   readStorage() {

@@ -79,9 +79,7 @@ export async function recordPractice(
   child,
   { dayOffset = 0, wrongCount = 0, chapterId = FRACTIONS_ID } = {},
 ) {
-  const instant = (
-    dayOffset === 0 ? new Date() : getInstant(dayOffset)
-  ).toISOString();
+  const instant = getInstant(dayOffset, '09:00').toISOString();
   const session = await callApi('POST', '/sessions', {
     token,
     body: {
@@ -105,6 +103,16 @@ export async function recordPractice(
     body: { attempts, submittedAt: instant, durationSec: 200 },
   });
   return session;
+}
+
+/** Serves the child every question of the chapter that needs no model. */
+export async function exhaustChapter(family, chapterId) {
+  const { questions } = await recordPractice(family, family.child, {
+    chapterId,
+  });
+  if (questions.length > 0) {
+    await exhaustChapter(family, chapterId);
+  }
 }
 
 export function getProgress({ token }, child) {

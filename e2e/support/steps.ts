@@ -22,7 +22,7 @@ export async function chooseExamDate(phone, date) {
   while ((await dayButton.count()) === 0) {
     await phone.tapControl('Next month');
   }
-  await dayButton.click();
+  await phone.tapElement(dayButton);
 }
 
 export async function fillChildForm(phone, { name, examDate }) {
@@ -56,7 +56,9 @@ export async function chooseTestChapters(
   await phone.tapControl('Build a test');
   await phone.tapControl('Choose chapters');
   for (const title of titles) {
-    await phone.page.getByRole('checkbox', { name: title }).first().click();
+    await phone.tapElement(
+      phone.page.getByRole('checkbox', { name: title }).first(),
+    );
   }
   await phone.tapControl(/^Done/);
 }
@@ -88,10 +90,12 @@ async function getCurrentQuestion(phone) {
 
 export async function chooseOption(phone, isCorrect) {
   const question = await getCurrentQuestion(phone);
-  await phone.page
-    .getByRole('radio')
-    .nth((question.correctIndex + (isCorrect ? 0 : 1)) % 4)
-    .click();
+  await phone.tapElement(
+    phone.page
+      .getByRole('radiogroup', { name: 'Options' })
+      .getByRole('radio')
+      .nth((question.correctIndex + (isCorrect ? 0 : 1)) % 4),
+  );
   return question;
 }
 
@@ -113,5 +117,7 @@ export async function answerQuestions(phone, count, wrongCount = 0) {
 
 export async function switchChild(phone, name) {
   await phone.tapControl(/Switch child/);
-  await phone.page.getByRole('dialog').getByRole('radio', { name }).click();
+  await phone.tapElement(
+    phone.page.getByRole('dialog').getByRole('radio', { name }),
+  );
 }

@@ -1,5 +1,6 @@
 import { test as baseTest, expect } from '@playwright/test';
 
+import { getInstant } from './dates';
 import { Phone } from './Phone';
 
 /** Chromium logs each failed request itself; the app logged nothing. */
@@ -16,9 +17,12 @@ export async function applySafeArea(devTools, { height }) {
 export const test = baseTest.extend<{
   phone: Phone;
   allowedLog: RegExp | null;
+  /** Starts the phone's clock at 16:00 in India, whatever the real time. */
+  hasFixedClock: boolean;
 }>({
   allowedLog: [null, { option: true }],
-  phone: async ({ page, allowedLog }, provide) => {
+  hasFixedClock: [false, { option: true }],
+  phone: async ({ page, allowedLog, hasFixedClock }, provide) => {
     const consoleErrors = [];
     page.on('pageerror', error => consoleErrors.push(error.stack));
     page.on('console', message => {
@@ -31,7 +35,10 @@ export const test = baseTest.extend<{
     });
     const devTools = await page.context().newCDPSession(page);
     await applySafeArea(devTools, page.viewportSize());
-    await provide(new Phone(page, devTools));
+    if (hasFixedClock) {
+      await page.clock.install({ time: getInstant(0) });
+    }
+    await provide(new Phone(page, devTools, hasFixedClock));
     expect(consoleErrors).toEqual([]);
   },
 });
