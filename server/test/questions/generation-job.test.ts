@@ -26,12 +26,12 @@ function writeMalformedAt(isMalformed) {
 }
 
 describe('the generation job', () => {
-  test('of a batch with one malformed item, 4 are kept and 1 is requested again', async () => {
+  test('of a batch with one malformed item, 4 are kept and another batch is requested', async () => {
     writeMalformedAt(index => index === 2);
     const { chapterId } = await startWaitingSession(app);
     await app.runJobs();
-    expect(listRequestedCounts(model)).toEqual([5, 1]);
-    expect(await listGeneratedQuestions(app, chapterId)).toHaveLength(5);
+    expect(listRequestedCounts(model)).toEqual([5, 5]);
+    expect(await listGeneratedQuestions(app, chapterId)).toHaveLength(9);
   });
 
   test('a dropped item is not requested again when the rest meet the demand', async () => {
@@ -66,7 +66,7 @@ describe('the generation job', () => {
     model.script('generation', new ModelError('truncated', 'Too long'));
     await startWaitingSession(app);
     await app.runJobs();
-    expect(listRequestedCounts(model)).toEqual([5, 3, 2]);
+    expect(listRequestedCounts(model)).toEqual([5, 3, 3]);
   });
 
   test('it asks for other topics after a refusal', async () => {
@@ -105,7 +105,7 @@ describe('the generation job', () => {
       'Multiply 101 by 7.',
     );
     const questions = await listGeneratedQuestions(app, chapterId);
-    expect(questions).toHaveLength(5);
+    expect(questions).toHaveLength(9);
     expect(questions.map(question => question.stem)).not.toContain(item.stem);
   });
 
@@ -116,7 +116,7 @@ describe('the generation job', () => {
       await addQuestions(app, chapterId, { hard: 1 }, { stem: item.stem });
     });
     await app.runJobs();
-    expect(listRequestedCounts(model)).toEqual([5, 1]);
+    expect(listRequestedCounts(model)).toEqual([5, 5]);
   });
 
   test('a duplicate run that fails leaves a succeeded batch as it is', async () => {

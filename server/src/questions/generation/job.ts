@@ -59,8 +59,8 @@ async function generateAndStoreItems(
 }
 
 /**
- * Asks for a whole batch, and again for what was dropped while the demand is unmet.
- * The demand may be met before the job starts.
+ * Asks again while dropped items leave the demand unmet. Every try asks for a whole batch,
+ * since it costs two calls whatever its size. The demand may be met before the job starts.
  */
 async function fillBatch(
   dependencies: WorkerDependencies,
@@ -72,12 +72,11 @@ async function fillBatch(
     batch.targetCount - batch.generatedCount,
   );
   let storedCount = 0;
-  let maxCount = batchSize;
+  let count = batchSize;
   for (let tryIndex = 0; tryIndex < MAX_TRY_COUNT; tryIndex++) {
     if (storedCount >= requiredCount) {
       break;
     }
-    const count = Math.min(maxCount, batchSize - storedCount);
     const topicOffset = batch.generatedCount + tryIndex * batchSize;
     try {
       storedCount += await generateAndStoreItems(
@@ -99,7 +98,7 @@ async function fillBatch(
         return 'unanswered';
       }
       if (error.kind === 'truncated') {
-        maxCount = Math.ceil(count / 2);
+        count = Math.ceil(count / 2);
       }
     }
   }
