@@ -1,4 +1,4 @@
-import { editSession } from '../support/faults';
+import { editSession, stallRequests } from '../support/faults';
 import { createFamily } from '../support/server';
 import { answerQuestion, openChapter, startPractice } from '../support/steps';
 import { test } from '../support/test';
@@ -77,7 +77,9 @@ test('a passage set', async ({ phone }) => {
 
 test('a figure in the notes', async ({ phone, page }) => {
   await phone.launchApp(await createFamily({}));
-  await openChapter(phone, 'Parallel and Intersecting Lines');
+  // With the request unanswered, the figure is the bundled one.
+  await stallRequests(page, '/chapters/math-7-1-3');
+  await openChapter(phone, 'A Peek Beyond the Point');
   await page
     .getByRole('button', { name: /^Figure:/ })
     .first()
