@@ -4,6 +4,7 @@ import { factorTemplates } from './factors/index.js';
 import { figurePatternTemplates } from './figure-patterns/index.js';
 import { fractionTemplates } from './fractions/index.js';
 import { imageFoldingTemplates } from './images-folding/index.js';
+import { scienceTemplates } from './science/index.js';
 import type { Template } from './template.js';
 import { verbalReasoningTemplates } from './verbal-reasoning/index.js';
 
@@ -14,5 +15,6 @@ export const TEMPLATES: readonly Template[] = [
   ...figurePatternTemplates,
   ...fractionTemplates,
   ...imageFoldingTemplates,
+  ...scienceTemplates,
   ...verbalReasoningTemplates,
 ];
