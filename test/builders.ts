@@ -20,6 +20,8 @@ export function buildChild(fields = {}) {
     classLevel: 7,
     targetOlympiadId: 'sof-imo',
     examDate: '2027-02-09',
+    otherExams: [],
+    dailyMinutes: rules.dailyMinutes.default,
     createdAt: '2026-12-01T04:30:00.000Z',
     ...fields,
   };
@@ -84,6 +86,8 @@ export function buildSession(request, fields = {}) {
   return {
     chapterIds: [request.chapterId ?? FRACTIONS],
     timed: false,
+    level: request.kind === 'practice' ? 'exam' : null,
+    mock: null,
     ...request,
     count,
     status:
@@ -143,6 +147,7 @@ export function buildChapterProgress(chapterId: string, fields = {}) {
     status: 'in_progress',
     correctAnswersToReady: 10,
     lastAttemptAt: '2027-01-09T10:30:00.000Z',
+    topics: [],
     ...fields,
   };
 }
@@ -154,6 +159,7 @@ export function buildProgress(fields = {}) {
     streak: { length: 0, best: 0, expiresOn: null },
     recentDays: [],
     chapters: [],
+    mocks: [],
     badges: buildBadges(),
     ...fields,
   };

@@ -3,11 +3,24 @@ import { z } from 'zod';
 
 const countSchema = z.int().positive();
 
+const shareSchema = z.int().nonnegative();
+const mixSchema = z.object({
+  easy: shareSchema,
+  medium: shareSchema,
+  hard: shareSchema,
+});
+
 const rulesSchema = z.object({
   child: z.object({
     maxCount: countSchema,
     maxNameLength: countSchema,
     maxExamDaysAhead: countSchema,
+    maxOtherExamCount: countSchema,
+  }),
+  dailyMinutes: z.object({
+    default: countSchema,
+    min: countSchema,
+    max: countSchema,
   }),
   signIn: z.object({
     codeLength: countSchema,
@@ -20,11 +33,14 @@ const rulesSchema = z.object({
     testQuestionCounts: z.array(countSchema),
     maxRevisionQuestionCount: countSchema,
     batchSize: countSchema,
-    defaultMix: z.object({
-      easy: countSchema,
-      medium: countSchema,
-      hard: countSchema,
+    defaultMix: mixSchema,
+    mixByLevel: z.object({
+      warm_up: mixSchema,
+      exam: mixSchema,
+      achievers: mixSchema,
     }),
+    questionsPerMistake: countSchema,
+    maxSourceSessionCount: countSchema,
     secondsPerTimedQuestion: countSchema,
     maxSecondsPerVisit: countSchema,
     abandonAfterHours: countSchema,
@@ -42,6 +58,7 @@ const rulesSchema = z.object({
     minAttemptCount: countSchema,
     minAccuracy: z.number().positive().lt(1),
   }),
+  topicAccuracy: z.object({ recentAttemptCount: countSchema }),
   weakChapter: z.object({ minAttemptCount: countSchema }),
   tutor: z.object({
     maxMessageCount: countSchema,

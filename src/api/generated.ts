@@ -69,6 +69,19 @@ const injectedRtkApi = api.injectEndpoints({
         method: 'DELETE',
       }),
     }),
+    saveExam: build.mutation<SaveExamApiResponse, SaveExamApiArg>({
+      query: queryArg => ({
+        url: `/children/${queryArg.id}/exams/${queryArg.olympiadId}`,
+        method: 'PUT',
+        body: queryArg.examUpdate,
+      }),
+    }),
+    deleteExam: build.mutation<DeleteExamApiResponse, DeleteExamApiArg>({
+      query: queryArg => ({
+        url: `/children/${queryArg.id}/exams/${queryArg.olympiadId}`,
+        method: 'DELETE',
+      }),
+    }),
     getChapterNotes: build.query<
       GetChapterNotesApiResponse,
       GetChapterNotesApiArg
@@ -281,6 +294,19 @@ export type DeleteChildApiResponse = unknown;
 export type DeleteChildApiArg = {
   id: string;
 };
+export type SaveExamApiResponse =
+  /** status 200 The child, with the exam added or its date moved */ Child;
+export type SaveExamApiArg = {
+  id: string;
+  olympiadId: string;
+  examUpdate: ExamUpdate;
+};
+export type DeleteExamApiResponse =
+  /** status 200 The child without the exam; the nearest other one replaces a removed target */ Child;
+export type DeleteExamApiArg = {
+  id: string;
+  olympiadId: string;
+};
 export type GetChapterNotesApiResponse =
   /** status 200 The current notes */ ChapterNotes;
 export type GetChapterNotesApiArg = {
@@ -392,6 +418,10 @@ export type ErrorCode =
   | 'invalid_google_token'
   | 'email_code_required'
   | 'child_limit_reached'
+  | 'exam_limit_reached'
+  | 'duplicate_exam'
+  | 'only_exam'
+  | 'questions_exhausted'
   | 'generation_failed'
   | 'generation_limit_reached'
   | 'model_unavailable'
@@ -426,12 +456,19 @@ export type GoogleSignInRequest = {
   privacyNoticeVersion: number;
 };
 export type ClassLevel = 6 | 7 | 8;
+export type Exam = {
+  olympiadId: string;
+  examDate: string;
+};
 export type Child = {
   id: string;
   name: string;
   classLevel: ClassLevel;
   targetOlympiadId: string;
   examDate: string;
+  /** The exams besides the target, by date */
+  otherExams: Exam[];
+  dailyMinutes: number;
   createdAt: string;
 };
 export type NewChild = {
@@ -447,6 +484,11 @@ export type ChildUpdate = {
   classLevel?: ClassLevel;
   targetOlympiadId?: string;
   examDate?: string;
+  dailyMinutes?: number;
+  localDate: string;
+};
+export type ExamUpdate = {
+  examDate: string;
   localDate: string;
 };
 export type NotesFigure = {
@@ -461,7 +503,14 @@ export type ChapterNotes = {
   markdownBlocks: string[];
   figures: NotesFigure[];
 };
-export type SessionKind = 'practice' | 'test' | 'revision';
+export type SessionKind =
+  'practice' | 'test' | 'revision' | 'mock' | 'mistakes';
+export type PracticeLevel = 'warm_up' | 'exam' | 'achievers';
+export type Stage = 1 | 2;
+export type MockPaper = {
+  olympiadId: string;
+  stage: Stage;
+};
 export type Difficulty = 'easy' | 'medium' | 'hard';
 export type Slot = {
   chapterId: string;
@@ -528,6 +577,10 @@ export type Session = {
   id: string;
   childId: string;
   kind: SessionKind;
+  /** Null except for a practice */
+  level: PracticeLevel | null;
+  /** Null except for a mock */
+  mock: MockPaper | null;
   chapterIds: string[];
   count: number;
   timed: boolean;
@@ -557,6 +610,7 @@ export type NewSession =
       startedAt: string;
       kind: 'practice';
       chapterId: string;
+      level?: PracticeLevel;
     }
   | {
       id: string;
@@ -574,10 +628,30 @@ export type NewSession =
       startedAt: string;
       kind: 'revision';
       questionIds: string[];
+    }
+  | {
+      id: string;
+      childId: string;
+      startedAt: string;
+      kind: 'mock';
+      olympiadId: string;
+      stage?: Stage;
+    }
+  | {
+      id: string;
+      childId: string;
+      startedAt: string;
+      kind: 'mistakes';
+      /** The sessions whose wrong answers are practised */
+      sourceSessionIds: string[];
     };
 export type SessionSummary = {
   id: string;
   kind: SessionKind;
+  /** Null except for a practice */
+  level: PracticeLevel | null;
+  /** Null except for a mock */
+  mock: MockPaper | null;
   chapterIds: string[];
   timed: boolean;
   submittedAt: string;
@@ -650,6 +724,11 @@ export type DailyActivity = {
   countsForStreak: boolean;
 };
 export type ChapterStatus = 'not_started' | 'in_progress' | 'ready';
+export type TopicProgress = {
+  topicId: string;
+  attemptCount: number;
+  correctCount: number;
+};
 export type ChapterProgress = {
   chapterId: string;
   notesRead: boolean;
@@ -662,6 +741,16 @@ export type ChapterProgress = {
   status: ChapterStatus;
   correctAnswersToReady: number;
   lastAttemptAt: string | null;
+  /** Over the chapter's latest 60 attempts */
+  topics: TopicProgress[];
+};
+export type MockResult = {
+  sessionId: string;
+  olympiadId: string;
+  stage: Stage;
+  submittedAt: string;
+  marks: number;
+  totalMarks: number;
 };
 export type BadgeCode =
   | 'first_practice'
@@ -675,7 +764,11 @@ export type BadgeCode =
   | 'correct_500'
   | 'perfect_test'
   | 'revised_50'
-  | 'subjects_5';
+  | 'subjects_5'
+  | 'first_mock'
+  | 'mocks_5'
+  | 'mock_personal_best'
+  | 'mock_80_percent';
 export type Badge = {
   code: BadgeCode;
   earnedAt: string | null;
@@ -689,6 +782,8 @@ export type Progress = {
   /** The latest 7 days with activity, oldest first */
   recentDays: DailyActivity[];
   chapters: ChapterProgress[];
+  /** The latest 100 submitted mocks, oldest first */
+  mocks: MockResult[];
   badges: Badge[];
 };
 export type NotesRead = {
@@ -759,6 +854,8 @@ export const {
   useCreateChildMutation,
   useUpdateChildMutation,
   useDeleteChildMutation,
+  useSaveExamMutation,
+  useDeleteExamMutation,
   useGetChapterNotesQuery,
   useCreateSessionMutation,
   useListSessionsQuery,

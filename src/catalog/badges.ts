@@ -84,4 +84,28 @@ export const badgeDetails: Record<BadgeCode, BadgeDetails> = {
     goal: 'Practise 5 subjects',
     praise: 'You practised five different subjects.',
   },
+  first_mock: {
+    title: 'First mock',
+    icon: 'file-document-check',
+    goal: 'Finish a mock paper',
+    praise: 'You sat your first mock paper.',
+  },
+  mocks_5: {
+    title: '5 mocks',
+    icon: 'file-document-multiple',
+    goal: 'Finish 5 mock papers',
+    praise: 'You sat five mock papers.',
+  },
+  mock_personal_best: {
+    title: 'New best',
+    icon: 'trending-up',
+    goal: 'Beat your best mock',
+    praise: 'You beat your best marks in a mock paper.',
+  },
+  mock_80_percent: {
+    title: 'High scorer',
+    icon: 'medal',
+    goal: 'Score 80% in a mock',
+    praise: 'You scored 80% or more in a mock paper.',
+  },
 };

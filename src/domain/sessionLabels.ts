@@ -7,6 +7,8 @@ export function formatSessionKind({ kind, timed }: SessionOutline): string {
   return {
     practice: 'Practice',
     revision: 'Revision',
+    mock: 'Mock paper',
+    mistakes: 'Fix my mistakes',
     test: timed ? 'Timed test' : 'Test',
   }[kind];
 }

@@ -3,7 +3,10 @@ import type { ChildProfile } from '../../src/children/queries.js';
 export const DEMO_EMAIL = 'demo@example.com';
 export const HISTORY_DAY_COUNT = 42;
 
-export interface DemoProfile extends Omit<ChildProfile, 'examDate'> {
+export interface DemoProfile extends Pick<
+  ChildProfile,
+  'name' | 'classLevel' | 'targetOlympiadId'
+> {
   daysUntilExam: number;
   /** The days without study, counted back from today. */
   restDays: number[];

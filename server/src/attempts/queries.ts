@@ -99,7 +99,10 @@ export async function recountSession(
   await executeStatement(
     db,
     `UPDATE sessions SET (attempt_count, correct_count) = (
-       SELECT count(*), count(*) FILTER (WHERE is_correct) FROM attempts WHERE session_id = $1)
+       SELECT count(*), count(*) FILTER (WHERE is_correct) FROM attempts WHERE session_id = $1),
+       marks = CASE kind WHEN 'mock' THEN (
+         SELECT coalesce(sum(slot.marks), 0) FROM attempts JOIN session_questions slot USING (session_id, question_id)
+         WHERE session_id = $1 AND is_correct) ELSE 0 END
      WHERE id = $1`,
     [sessionId],
   );

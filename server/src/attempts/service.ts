@@ -55,10 +55,13 @@ function gradeAttempts(
         `question ${attempt.questionId} is not in the session`,
       );
     }
-    if (attempt.chosenIndex === null && session.kind !== 'test') {
+    if (
+      attempt.chosenIndex === null &&
+      !['test', 'mock'].includes(session.kind)
+    ) {
       throw createFieldError(
         `${field}.chosenIndex`,
-        'can be null only in a test',
+        'can be null only in a test or a mock',
       );
     }
     return {

@@ -20,12 +20,12 @@ export interface ChapterStyle {
 }
 
 /**
- * Resolves the paper style in which a child practises each chapter: the target
- * Olympiad's, else that of the same body's exam in the subject, else SOF's.
+ * Resolves the paper style in which a child practises each chapter: that of the first of
+ * `olympiadIds` that covers it, else of the first one's body in the subject, else SOF's.
  */
 export function resolveStyles(
   db: Queryable,
-  targetOlympiadId: string,
+  olympiadIds: string[],
   chapterIds: string[],
 ): Promise<ChapterStyle[]> {
   return queryRows(
@@ -34,15 +34,16 @@ export function resolveStyles(
        style.style_profile -> 'formatWeights' AS "formatWeights", class_level AS "classLevel",
        is_non_verbal AS "isNonVerbal"
      FROM chapters
-     JOIN olympiads target ON target.id = $1
+     JOIN olympiads target ON target.id = ($1::text[])[1]
      CROSS JOIN LATERAL (
        SELECT id, style_profile FROM olympiads
-       WHERE chapters.subject = ANY (covered_subjects) AND body_id IN (target.body_id, 'sof')
-       ORDER BY id = target.id DESC, body_id = target.body_id DESC,
+       WHERE chapters.subject = ANY (covered_subjects)
+         AND (id = ANY ($1) OR body_id IN (target.body_id, 'sof'))
+       ORDER BY array_position($1, id), body_id = target.body_id DESC,
          subject = chapters.subject DESC, subject = 'math' DESC, id
        LIMIT 1
      ) style
      WHERE chapters.id = ANY ($2)`,
-    [targetOlympiadId, chapterIds],
+    [olympiadIds, chapterIds],
   );
 }

@@ -13,6 +13,20 @@ export const difficultySchema = z
   .enum(['easy', 'medium', 'hard'])
   .openapi('Difficulty');
 
+export const percentageSchema = z.int().min(0).max(100);
+
+export const mixSchema = z
+  .object({
+    easy: percentageSchema,
+    medium: percentageSchema,
+    hard: percentageSchema,
+  })
+  .refine(
+    ({ easy, medium, hard }) => easy + medium + hard === 100,
+    'must sum to 100',
+  )
+  .openapi('Mix');
+
 export const questionFormatSchema = z
   .enum([
     'direct',
@@ -110,6 +124,7 @@ export const notesFigureSchema = z
 
 export type Subject = z.infer<typeof subjectSchema>;
 export type Difficulty = z.infer<typeof difficultySchema>;
+export type Mix = z.infer<typeof mixSchema>;
 export type QuestionFormat = z.infer<typeof questionFormatSchema>;
 export type StyleProfile = z.infer<typeof styleProfileSchema>;
 export type Olympiad = z.infer<typeof olympiadSchema>;

@@ -5,12 +5,15 @@ import {
   queryRows,
   type Queryable,
 } from '../db/query.js';
+import type { Exam } from './schemas.js';
 
 export interface ChildProfile {
   name: string;
   classLevel: 6 | 7 | 8;
   targetOlympiadId: string;
   examDate: CalendarDate;
+  otherExams: Exam[];
+  dailyMinutes: number;
 }
 
 export interface ChildRow extends ChildProfile {
@@ -19,7 +22,8 @@ export interface ChildRow extends ChildProfile {
 }
 
 export const CHILD_COLUMNS = `id, name, class_level AS "classLevel",
-  target_olympiad_id AS "targetOlympiadId", exam_date AS "examDate", created_at AS "createdAt"`;
+  target_olympiad_id AS "targetOlympiadId", exam_date AS "examDate", other_exams AS "otherExams",
+  daily_minutes AS "dailyMinutes", created_at AS "createdAt"`;
 
 export function listChildren(
   db: Queryable,
@@ -40,8 +44,9 @@ export function insertChild(
 ): Promise<ChildRow | undefined> {
   return queryOptionalRow(
     db,
-    `INSERT INTO children (id, account_id, name, class_level, target_olympiad_id, exam_date, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7)
+    `INSERT INTO children (id, account_id, name, class_level, target_olympiad_id, exam_date,
+       other_exams, daily_minutes, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
      ON CONFLICT (id) DO NOTHING
      RETURNING ${CHILD_COLUMNS}`,
     [
@@ -51,6 +56,8 @@ export function insertChild(
       child.classLevel,
       child.targetOlympiadId,
       child.examDate,
+      JSON.stringify(child.otherExams),
+      child.dailyMinutes,
       child.createdAt,
     ],
   );
@@ -63,7 +70,8 @@ export function updateChildProfile(
 ): Promise<ChildRow> {
   return queryRow(
     db,
-    `UPDATE children SET name = $2, class_level = $3, target_olympiad_id = $4, exam_date = $5
+    `UPDATE children SET name = $2, class_level = $3, target_olympiad_id = $4, exam_date = $5,
+       other_exams = $6, daily_minutes = $7
      WHERE id = $1
      RETURNING ${CHILD_COLUMNS}`,
     [
@@ -72,6 +80,8 @@ export function updateChildProfile(
       profile.classLevel,
       profile.targetOlympiadId,
       profile.examDate,
+      JSON.stringify(profile.otherExams),
+      profile.dailyMinutes,
     ],
   );
 }

@@ -7,8 +7,15 @@ import {
   errorResponses,
 } from '../http/router.js';
 import { idParamsSchema } from '../http/schemas.js';
+import { deleteExam, saveExam } from './exam-service.js';
 import { listChildren } from './queries.js';
-import { childSchema, childUpdateSchema, newChildSchema } from './schemas.js';
+import {
+  childSchema,
+  childUpdateSchema,
+  examParamsSchema,
+  examUpdateSchema,
+  newChildSchema,
+} from './schemas.js';
 import { createChild, deleteChild, updateChild } from './service.js';
 
 export const childRoutes = createRouter();
@@ -101,5 +108,62 @@ childRoutes.openapi(
     const { dependencies, accountId } = context.var;
     await deleteChild(dependencies, accountId, context.req.valid('param').id);
     return context.body(null, 204);
+  },
+);
+
+childRoutes.openapi(
+  createRoute({
+    ...authenticated,
+    operationId: 'saveExam',
+    method: 'put',
+    path: '/children/{id}/exams/{olympiadId}',
+    request: {
+      params: examParamsSchema,
+      body: describeJsonBody(examUpdateSchema),
+    },
+    responses: {
+      200: describeJsonResponse(
+        childSchema,
+        'The child, with the exam added or its date moved',
+      ),
+      ...errorResponses,
+    },
+  }),
+  async context => {
+    const { dependencies, accountId } = context.var;
+    const { id: childId, olympiadId } = context.req.valid('param');
+    return context.json(
+      await saveExam(
+        dependencies,
+        { accountId, childId, olympiadId },
+        context.req.valid('json'),
+      ),
+      200,
+    );
+  },
+);
+
+childRoutes.openapi(
+  createRoute({
+    ...authenticated,
+    operationId: 'deleteExam',
+    method: 'delete',
+    path: '/children/{id}/exams/{olympiadId}',
+    request: { params: examParamsSchema },
+    responses: {
+      200: describeJsonResponse(
+        childSchema,
+        'The child without the exam; the nearest other one replaces a removed target',
+      ),
+      ...errorResponses,
+    },
+  }),
+  async context => {
+    const { dependencies, accountId } = context.var;
+    const { id: childId, olympiadId } = context.req.valid('param');
+    return context.json(
+      await deleteExam(dependencies, { accountId, childId, olympiadId }),
+      200,
+    );
   },
 );

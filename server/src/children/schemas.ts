@@ -40,8 +40,25 @@ const profileSchema = z.object({
   examDate: calendarDateSchema,
 });
 
+const dailyMinutesSchema = z
+  .int()
+  .min(rules.dailyMinutes.min)
+  .max(rules.dailyMinutes.max);
+
+const examSchema = z
+  .object({ olympiadId: contentIdSchema, examDate: calendarDateSchema })
+  .openapi('Exam');
+
 export const childSchema = z
-  .object({ id: uuidSchema, ...profileSchema.shape, createdAt: instantSchema })
+  .object({
+    id: uuidSchema,
+    ...profileSchema.shape,
+    otherExams: z
+      .array(examSchema)
+      .describe('The exams besides the target, by date'),
+    dailyMinutes: dailyMinutesSchema,
+    createdAt: instantSchema,
+  })
   .openapi('Child');
 
 export const newChildSchema = z
@@ -53,8 +70,23 @@ export const newChildSchema = z
   .openapi('NewChild');
 
 export const childUpdateSchema = z
-  .object({ ...profileSchema.partial().shape, localDate: calendarDateSchema })
+  .object({
+    ...profileSchema.partial().shape,
+    dailyMinutes: dailyMinutesSchema.optional(),
+    localDate: calendarDateSchema,
+  })
   .openapi('ChildUpdate');
 
+export const examParamsSchema = z.object({
+  id: uuidSchema,
+  olympiadId: contentIdSchema,
+});
+
+export const examUpdateSchema = z
+  .object({ examDate: calendarDateSchema, localDate: calendarDateSchema })
+  .openapi('ExamUpdate');
+
+export type Exam = z.infer<typeof examSchema>;
+export type ExamUpdate = z.infer<typeof examUpdateSchema>;
 export type NewChild = z.infer<typeof newChildSchema>;
 export type ChildUpdate = z.infer<typeof childUpdateSchema>;

@@ -1,6 +1,5 @@
 import { lockAccount } from '../auth/account-queries.js';
-import { addDays, type CalendarDate } from '../dates.js';
-import { withTransaction, type Queryable } from '../db/query.js';
+import { withTransaction } from '../db/query.js';
 import { logDeletion } from '../deletions/log.js';
 import {
   hasDeletionReceipt,
@@ -8,52 +7,18 @@ import {
 } from '../deletions/receipts.js';
 import type { AppDependencies } from '../dependencies.js';
 import { DeviceDateRange } from '../http/device-dates.js';
-import {
-  ApiError,
-  createFieldError,
-  createNotFoundError,
-} from '../http/errors.js';
+import { ApiError, createNotFoundError } from '../http/errors.js';
 import { rules } from '../rules.js';
 import { lockOwnedChild } from './access.js';
+import { validateExamDate, validateExams } from './exam-rules.js';
 import {
   deleteChildRow,
-  findOlympiadClasses,
   insertChild,
   listChildren,
   updateChildProfile,
-  type ChildProfile,
   type ChildRow,
 } from './queries.js';
 import type { ChildUpdate, NewChild } from './schemas.js';
-
-function validateExamDate(examDate: CalendarDate, today: CalendarDate): void {
-  const latest = addDays(today, rules.child.maxExamDaysAhead);
-  if (examDate < today || examDate > latest) {
-    throw createFieldError(
-      'examDate',
-      `must be between ${today} and ${latest}`,
-    );
-  }
-}
-
-async function validateTargetOlympiad(
-  db: Queryable,
-  { targetOlympiadId, classLevel }: ChildProfile,
-): Promise<void> {
-  const classes = await findOlympiadClasses(db, targetOlympiadId);
-  if (!classes) {
-    throw createFieldError(
-      'targetOlympiadId',
-      `Olympiad ${targetOlympiadId} does not exist`,
-    );
-  }
-  if (!classes.includes(classLevel)) {
-    throw createFieldError(
-      'targetOlympiadId',
-      `Olympiad ${targetOlympiadId} is not held for class ${classLevel}`,
-    );
-  }
-}
 
 /** Creates the child. A repeated id stores the request's profile, which may be a correction. */
 export function createChild(
@@ -71,9 +36,16 @@ export function createChild(
       throw createNotFoundError('Account', accountId);
     }
     const children = await listChildren(client, accountId);
-    await validateTargetOlympiad(client, child);
-    if (children.some(({ id }) => id === child.id)) {
-      return updateChildProfile(client, child.id, child);
+    const stored = children.find(({ id }) => id === child.id);
+    const profile = {
+      otherExams: [],
+      dailyMinutes: rules.dailyMinutes.default,
+      ...stored,
+      ...child,
+    };
+    await validateExams(client, profile);
+    if (stored) {
+      return updateChildProfile(client, child.id, profile);
     }
     if (children.length >= rules.child.maxCount) {
       throw new ApiError(
@@ -82,7 +54,7 @@ export function createChild(
       );
     }
     const inserted = await insertChild(client, accountId, {
-      ...child,
+      ...profile,
       createdAt: now,
     });
     if (!inserted) {
@@ -107,7 +79,7 @@ export function updateChild(
     if (profile.examDate !== child.examDate) {
       validateExamDate(profile.examDate, localDate);
     }
-    await validateTargetOlympiad(client, profile);
+    await validateExams(client, profile);
     return updateChildProfile(client, childId, profile);
   });
 }

@@ -4,6 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { z } from 'zod';
 import { StartupError } from '../config.js';
 import { itemSchema, type Item } from '../questions/item.js';
+import { blueprintSchema, type Blueprint } from '../catalog/blueprints.js';
 import {
   chapterSchema,
   olympiadSchema,
@@ -22,6 +23,7 @@ const SEEDS_DIRECTORY = fileURLToPath(
 
 export interface Content {
   olympiads: Olympiad[];
+  blueprints: Blueprint[];
   chapters: Chapter[];
   notesByChapterId: Map<string, Notes>;
   /** Not yet validated, so that `content:check` can report on each item. */
@@ -80,6 +82,10 @@ export async function readContent(): Promise<Content> {
     olympiads: await readJsonFile(
       join(CONTENT_DIRECTORY, 'olympiads.json'),
       z.array(olympiadSchema),
+    ),
+    blueprints: await readJsonFile(
+      join(CONTENT_DIRECTORY, 'blueprints.json'),
+      z.array(blueprintSchema),
     ),
     chapters: await readChapters(),
     notesByChapterId: await readNotes(),

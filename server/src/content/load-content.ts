@@ -1,6 +1,7 @@
 import type { Pool, PoolClient } from 'pg';
 import { regradeAttempts } from '../attempts/regrading.js';
 import { executeStatement, withTransaction } from '../db/query.js';
+import { fillMissingTopicProgress } from '../progress/topics.js';
 import { refreshIdentityHashes } from '../questions/queries.js';
 import {
   listChapterContents,
@@ -8,19 +9,27 @@ import {
   type ChapterContent,
   type Content,
 } from './content-files.js';
-import type { Olympiad } from '../catalog/schemas.js';
 import { storeSeeds } from './store-seeds.js';
 
-async function upsertOlympiads(client: PoolClient, olympiads: Olympiad[]) {
+async function upsertOlympiads(client: PoolClient, content: Content) {
+  const olympiads = content.olympiads.map(olympiad => ({
+    ...olympiad,
+    blueprints: content.blueprints.filter(
+      ({ olympiadId }) => olympiadId === olympiad.id,
+    ),
+  }));
   await executeStatement(
     client,
-    `INSERT INTO olympiads (id, body_id, name, subject, covered_subjects, classes, style_profile)
-     SELECT id, body ->> 'id', "shortName", subject, "coveredSubjects", classes, "styleProfile"
+    `INSERT INTO olympiads (id, body_id, name, subject, covered_subjects, classes, style_profile,
+       blueprints)
+     SELECT id, body ->> 'id', "shortName", subject, "coveredSubjects", classes, "styleProfile",
+       blueprints
      FROM jsonb_to_recordset($1) AS entry (id text, body jsonb, "shortName" text, subject text,
-       "coveredSubjects" text[], classes smallint[], "styleProfile" jsonb)
+       "coveredSubjects" text[], classes smallint[], "styleProfile" jsonb, blueprints jsonb)
      ON CONFLICT (id) DO UPDATE SET body_id = excluded.body_id, name = excluded.name,
        subject = excluded.subject, covered_subjects = excluded.covered_subjects,
-       classes = excluded.classes, style_profile = excluded.style_profile`,
+       classes = excluded.classes, style_profile = excluded.style_profile,
+       blueprints = excluded.blueprints`,
     [JSON.stringify(olympiads)],
   );
 }
@@ -51,11 +60,12 @@ export async function storeContent(pool: Pool, content: Content) {
       'LOCK olympiads IN SHARE ROW EXCLUSIVE MODE',
     );
     await refreshIdentityHashes(client);
-    await upsertOlympiads(client, content.olympiads);
+    await upsertOlympiads(client, content);
     await upsertChapters(client, chapters);
     await storeSeeds(client, chapters);
   });
   await regradeAttempts(pool);
+  await fillMissingTopicProgress(pool);
 }
 
 /** Loads the catalogue, the notes and the seed questions from their files. */

@@ -1,7 +1,7 @@
 import { getIndiaMidnight, type CalendarDate } from '../dates.js';
 import { sumBy } from '../sum-by.js';
 import type { ChapterState } from './chapter-status.js';
-import type { Badge, BadgeCode } from './schemas.js';
+import type { Badge, BadgeCode, MockResult } from './schemas.js';
 import { getBestStreakLength } from './streak.js';
 
 export const BADGE_TARGETS = {
@@ -17,7 +17,13 @@ export const BADGE_TARGETS = {
   perfect_test: 1,
   revised_50: 50,
   subjects_5: 5,
+  first_mock: 1,
+  mocks_5: 5,
+  mock_personal_best: 1,
+  mock_80_percent: 1,
 } satisfies Record<BadgeCode, number>;
+
+const HIGH_MOCK_SHARE = 0.8;
 
 /** When the child reached the targets that are read from sessions and attempts; null if not yet. */
 export interface Milestones {
@@ -75,7 +81,45 @@ function getFirstAnswerTimesBySubject(chapters: SubjectChapterState[]): Date[] {
   return [...times.values()];
 }
 
-/** Derives every badge from the child's history, so a late sync also corrects `earnedAt`. */
+function getMarkShare(mock: MockResult): number {
+  return mock.marks / mock.totalMarks;
+}
+
+/** Whether `mock` beats all the `earlier` mocks of its paper, of which there is at least one. */
+function isPersonalBest(mock: MockResult, earlier: MockResult[]): boolean {
+  const shares = earlier
+    .filter(
+      other =>
+        other.olympiadId === mock.olympiadId && other.stage === mock.stage,
+    )
+    .map(getMarkShare);
+  return shares.length > 0 && getMarkShare(mock) > Math.max(...shares);
+}
+
+/** @param mocks Oldest first. */
+export function getMockBadges(mocks: MockResult[]): Badge[] {
+  const createMockBadge = (code: BadgeCode, qualifying: MockResult[]) =>
+    createEventBadge(
+      code,
+      qualifying.map(mock => new Date(mock.submittedAt)),
+    );
+  return [
+    createMockBadge('first_mock', mocks),
+    createMockBadge('mocks_5', mocks),
+    createMockBadge(
+      'mock_personal_best',
+      mocks.filter((mock, index) =>
+        isPersonalBest(mock, mocks.slice(0, index)),
+      ),
+    ),
+    createMockBadge(
+      'mock_80_percent',
+      mocks.filter(mock => getMarkShare(mock) >= HIGH_MOCK_SHARE),
+    ),
+  ];
+}
+
+/** Derives each badge from the child's history, so a late sync also corrects `earnedAt`. */
 export function getBadges(
   milestones: Milestones,
   chapters: SubjectChapterState[],

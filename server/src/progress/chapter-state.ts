@@ -13,6 +13,7 @@ import {
   type ChapterState,
 } from './chapter-status.js';
 import { CHAPTER_STATE_COLUMNS } from './queries.js';
+import { buildTopicsSql } from './topics.js';
 
 function findChapterState(db: Queryable, childId: string, chapterId: string) {
   return queryOptionalRow<ChapterState>(
@@ -56,9 +57,10 @@ async function saveChapterState(
     first_answered_at, first_ready_at, last_attempt_at`;
   await executeStatement(
     db,
-    `INSERT INTO chapter_progress (child_id, chapter_id, ${columns})
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
-     ON CONFLICT (child_id, chapter_id) DO UPDATE SET (${columns}) = ($3, $4, $5, $6, $7, $8, $9, $10)`,
+    `INSERT INTO chapter_progress (child_id, chapter_id, ${columns}, topics)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, ${buildTopicsSql('$1', '$2')})
+     ON CONFLICT (child_id, chapter_id) DO UPDATE SET (${columns}) = ($3, $4, $5, $6, $7, $8, $9, $10),
+       topics = excluded.topics`,
     [
       childId,
       chapterId,

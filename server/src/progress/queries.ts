@@ -1,3 +1,8 @@
+import {
+  sumMarks,
+  type BlueprintSection,
+  type MockPaper,
+} from '../catalog/blueprints.js';
 import type { CalendarDate } from '../dates.js';
 import {
   executeStatement,
@@ -8,7 +13,12 @@ import {
 } from '../db/query.js';
 import { BADGE_TARGETS, type Milestones } from './badges.js';
 import type { ChapterState } from './chapter-status.js';
-import type { ActivityVisit, DailyActivity } from './schemas.js';
+import type {
+  ActivityVisit,
+  DailyActivity,
+  MockResult,
+  TopicProgress,
+} from './schemas.js';
 import { countsForStreak } from './streak.js';
 
 export const CHAPTER_STATE_COLUMNS = `attempt_count AS "attemptCount", answered_count AS "answeredCount",
@@ -20,6 +30,7 @@ export interface ChapterProgressRow extends ChapterState {
   chapterId: string;
   subject: string;
   notesRead: boolean;
+  topics: TopicProgress[];
 }
 
 export function listChapterProgress(
@@ -28,7 +39,8 @@ export function listChapterProgress(
 ): Promise<ChapterProgressRow[]> {
   return queryRows(
     db,
-    `SELECT chapter_id AS "chapterId", subject, notes_read AS "notesRead", ${CHAPTER_STATE_COLUMNS}
+    `SELECT chapter_id AS "chapterId", subject, notes_read AS "notesRead", ${CHAPTER_STATE_COLUMNS},
+       coalesce(chapter_progress.topics, '[]') AS topics
      FROM chapter_progress JOIN chapters ON chapters.id = chapter_id
      WHERE child_id = $1
      ORDER BY chapter_id`,
@@ -139,7 +151,7 @@ export function getMilestones(
          ORDER BY answered_at LIMIT ${revised_50}) AS times
      ), submitted AS (
        SELECT
-         min(submitted_at) FILTER (WHERE kind = 'practice') AS "firstPracticeAt",
+         min(submitted_at) FILTER (WHERE kind IN ('practice', 'mistakes')) AS "firstPracticeAt",
          min(submitted_at) FILTER (WHERE kind = 'test') AS "firstTestAt",
          min(submitted_at) FILTER (WHERE kind = 'test' AND correct_count = planned_count) AS "perfectTestAt"
        FROM sessions WHERE child_id = $1 AND attempt_count > 0
@@ -152,4 +164,31 @@ export function getMilestones(
      FROM submitted, correct, revised`,
     [childId],
   );
+}
+
+/** Lists every submitted mock that has an attempt, oldest first. */
+export async function listMockResults(
+  db: Queryable,
+  childId: string,
+): Promise<MockResult[]> {
+  const rows = await queryRows<{
+    id: string;
+    mock: MockPaper;
+    submittedAt: Date;
+    marks: number;
+    sections: BlueprintSection[];
+  }>(
+    db,
+    `SELECT id, mock, submitted_at AS "submittedAt", marks, sections FROM sessions
+     WHERE child_id = $1 AND kind = 'mock' AND submitted_at IS NOT NULL AND attempt_count > 0
+     ORDER BY submitted_at, id`,
+    [childId],
+  );
+  return rows.map(row => ({
+    sessionId: row.id,
+    ...row.mock,
+    submittedAt: row.submittedAt.toISOString(),
+    marks: row.marks,
+    totalMarks: sumMarks(row.sections),
+  }));
 }

@@ -1,4 +1,5 @@
 import { z } from '@hono/zod-openapi';
+import { mockPaperSchema } from '../catalog/blueprints.js';
 import {
   calendarDateSchema,
   contentIdSchema,
@@ -30,6 +31,26 @@ const chapterStatusSchema = z
   .enum(['not_started', 'in_progress', 'ready'])
   .openapi('ChapterStatus');
 
+const topicProgressSchema = z
+  .object({
+    topicId: contentIdSchema,
+    attemptCount: z.int(),
+    correctCount: z.int(),
+  })
+  .openapi('TopicProgress');
+
+const mockResultSchema = z
+  .object({
+    sessionId: uuidSchema,
+    ...mockPaperSchema.shape,
+    submittedAt: instantSchema,
+    marks: z.number(),
+    totalMarks: z.number(),
+  })
+  .openapi('MockResult');
+
+export const MAX_MOCK_RESULT_COUNT = 100;
+
 const chapterProgressSchema = z
   .object({
     chapterId: contentIdSchema,
@@ -44,6 +65,11 @@ const chapterProgressSchema = z
     status: chapterStatusSchema,
     correctAnswersToReady: z.int(),
     lastAttemptAt: instantSchema.nullable(),
+    topics: z
+      .array(topicProgressSchema)
+      .describe(
+        `Over the chapter's latest ${rules.topicAccuracy.recentAttemptCount} attempts`,
+      ),
   })
   .openapi('ChapterProgress');
 
@@ -61,6 +87,10 @@ const badgeCodeSchema = z
     'perfect_test',
     'revised_50',
     'subjects_5',
+    'first_mock',
+    'mocks_5',
+    'mock_personal_best',
+    'mock_80_percent',
   ])
   .openapi('BadgeCode');
 
@@ -82,6 +112,11 @@ export const progressSchema = z
       .array(dailyActivitySchema)
       .describe('The latest 7 days with activity, oldest first'),
     chapters: z.array(chapterProgressSchema),
+    mocks: z
+      .array(mockResultSchema)
+      .describe(
+        `The latest ${MAX_MOCK_RESULT_COUNT} submitted mocks, oldest first`,
+      ),
     badges: z.array(badgeSchema),
   })
   .openapi('Progress');
@@ -104,6 +139,8 @@ export type Streak = z.infer<typeof streakSchema>;
 export type DailyActivity = z.infer<typeof dailyActivitySchema>;
 export type ChapterStatus = z.infer<typeof chapterStatusSchema>;
 export type ChapterProgress = z.infer<typeof chapterProgressSchema>;
+export type TopicProgress = z.infer<typeof topicProgressSchema>;
+export type MockResult = z.infer<typeof mockResultSchema>;
 export type BadgeCode = z.infer<typeof badgeCodeSchema>;
 export type Badge = z.infer<typeof badgeSchema>;
 export type Progress = z.infer<typeof progressSchema>;

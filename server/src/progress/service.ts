@@ -1,4 +1,5 @@
 import { lockOwnedChild } from '../children/access.js';
+import { listStyleOlympiadIds } from '../children/exam-rules.js';
 import { DAYS_PER_WEEK, type CalendarDate } from '../dates.js';
 import { withTransaction, type Queryable } from '../db/query.js';
 import type { AppDependencies } from '../dependencies.js';
@@ -7,7 +8,7 @@ import { createNotFoundError } from '../http/errors.js';
 import { createServingContext } from '../serving/context.js';
 import { enqueueGeneration } from '../serving/service.js';
 import { sumBy } from '../sum-by.js';
-import { getBadges } from './badges.js';
+import { getBadges, getMockBadges } from './badges.js';
 import {
   countCorrect,
   countCorrectAnswersToReady,
@@ -19,10 +20,16 @@ import {
   insertVisit,
   listChapterProgress,
   listDailyActivity,
+  listMockResults,
   setNotesRead,
   type ChapterProgressRow,
 } from './queries.js';
-import type { ActivityVisit, ChapterProgress, Progress } from './schemas.js';
+import {
+  MAX_MOCK_RESULT_COUNT,
+  type ActivityVisit,
+  type ChapterProgress,
+  type Progress,
+} from './schemas.js';
 import { findRuns, getStreak } from './streak.js';
 import { getLevel, getXp } from './xp.js';
 
@@ -38,6 +45,7 @@ function toChapterProgress(row: ChapterProgressRow): ChapterProgress {
     status: getChapterStatus(row),
     correctAnswersToReady: countCorrectAnswersToReady(row),
     lastAttemptAt: row.lastAttemptAt?.toISOString() ?? null,
+    topics: row.topics,
   };
 }
 
@@ -49,6 +57,7 @@ export async function getProgress(
   const chapters = await listChapterProgress(db, childId);
   const days = await listDailyActivity(db, childId);
   const milestones = await getMilestones(db, childId);
+  const mocks = await listMockResults(db, childId);
   const runs = findRuns(days);
   const xp = sumBy(chapters, getXp);
   return {
@@ -57,7 +66,8 @@ export async function getProgress(
     streak: getStreak(runs, today),
     recentDays: days.slice(-DAYS_PER_WEEK),
     chapters: chapters.map(toChapterProgress),
-    badges: getBadges(milestones, chapters, runs),
+    mocks: mocks.slice(-MAX_MOCK_RESULT_COUNT),
+    badges: [...getBadges(milestones, chapters, runs), ...getMockBadges(mocks)],
   };
 }
 
@@ -76,7 +86,7 @@ export function markNotesRead(
     const context = await createServingContext(dependencies, client, {
       childId,
       accountId,
-      olympiadId: child.targetOlympiadId,
+      olympiadIds: listStyleOlympiadIds(child, dependencies.clock.now()),
       chapterIds: [chapterId],
     });
     await enqueueGeneration(context, [], { includesNextPractice: true });

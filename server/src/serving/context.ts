@@ -23,17 +23,17 @@ export interface ServingContext extends Pick<
 interface ServingRequest {
   childId: string;
   accountId: string;
-  /** The Olympiad whose style applies, wherever it covers the chapter. */
-  olympiadId: string;
+  /** A chapter is served in the style of the first of these that covers it. */
+  olympiadIds: string[];
   chapterIds: string[];
 }
 
 export async function createServingContext(
   { clock, logger, templates }: ServingDependencies,
   client: PoolClient,
-  { childId, accountId, olympiadId, chapterIds }: ServingRequest,
+  { childId, accountId, olympiadIds, chapterIds }: ServingRequest,
 ): Promise<ServingContext> {
-  const styles = await resolveStyles(client, olympiadId, chapterIds);
+  const styles = await resolveStyles(client, olympiadIds, chapterIds);
   return {
     client,
     childId,

@@ -19,6 +19,8 @@ export interface SlotGroup {
 export interface Slot extends SlotGroup {
   questionId: string | null;
   preferences?: SlotPreferences | null;
+  /** Only in a mock. */
+  marks?: number;
 }
 
 export function isInGroup(member: SlotGroup, group: SlotGroup): boolean {

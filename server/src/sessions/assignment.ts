@@ -16,7 +16,7 @@ export async function assignQuestions(
       : await fillSlots(context, slots, {
           canMoveSlots: isNew && session.sections.length === 0,
           // A test keeps exactly the mix that was chosen for it.
-          maxMismatchCount: session.kind === 'practice' ? 1 : 0,
+          maxMismatchCount: session.kind === 'test' ? 0 : 1,
         });
   await saveSlots(context.client, session.id, filledSlots);
   return filledSlots;

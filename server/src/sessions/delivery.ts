@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { PoolClient } from 'pg';
-import { lockSessionChild } from '../children/access.js';
+import { getOwnedChild, lockSessionChild } from '../children/access.js';
+import { listStyleOlympiadIds } from '../children/exam-rules.js';
 import { addTime } from '../dates.js';
 import { withTransaction } from '../db/query.js';
 import type { AppDependencies } from '../dependencies.js';
@@ -52,9 +53,13 @@ async function attemptDelivery(
   if (session.submittedAt) {
     return { status: 'delivered' };
   }
+  const child = await getOwnedChild(client, accountId, session.childId);
   const context = await createServingContext(dependencies, client, {
     ...session,
-    olympiadId: session.styleOlympiadId ?? session.targetOlympiadId,
+    accountId,
+    olympiadIds: session.styleOlympiadId
+      ? [session.styleOlympiadId]
+      : listStyleOlympiadIds(child, session.createdAt),
   });
   const slots = await assignQuestions(
     context,

@@ -1,8 +1,12 @@
-import { difficultySchema, type Difficulty } from '../catalog/schemas.js';
+import {
+  difficultySchema,
+  type Difficulty,
+  type Mix,
+} from '../catalog/schemas.js';
 import { rules } from '../rules.js';
 import type { Slot } from '../serving/slots.js';
 import { sumBy } from '../sum-by.js';
-import type { Mix, PendingBatch } from './schemas.js';
+import type { PendingBatch } from './schemas.js';
 
 /** Splits `count` by largest remainder, with ties to the easier level. Returns easiest first. */
 export function allocateDifficulties(count: number, mix: Mix): Difficulty[] {

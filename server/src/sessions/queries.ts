@@ -1,3 +1,4 @@
+import type { MockPaper } from '../catalog/blueprints.js';
 import {
   executeStatement,
   queryOptionalRow,
@@ -6,7 +7,12 @@ import {
 } from '../db/query.js';
 import { createNotFoundError } from '../http/errors.js';
 import type { Slot } from '../serving/slots.js';
-import type { Section, SessionKind, SessionSummary } from './schemas.js';
+import type {
+  PracticeLevel,
+  Section,
+  SessionKind,
+  SessionSummary,
+} from './schemas.js';
 
 /** Per kind, so that daily practice does not push tests out of the list. */
 const MAX_SUMMARY_COUNT = 50;
@@ -16,6 +22,8 @@ export interface NewSessionRow {
   id: string;
   childId: string;
   kind: SessionKind;
+  level: PracticeLevel | null;
+  mock: MockPaper | null;
   chapterIds: string[];
   count: number;
   timeLimitSec: number | null;
@@ -28,15 +36,12 @@ export interface NewSessionRow {
 export interface SessionRow extends NewSessionRow {
   submittedAt: Date | null;
   durationSec: number;
-  accountId: string;
-  targetOlympiadId: string;
 }
 
-const SELECT_SESSIONS = `SELECT sessions.id, child_id AS "childId", kind, chapter_ids AS "chapterIds",
-    planned_count AS count, time_limit_sec AS "timeLimitSec", sections,
+const SELECT_SESSIONS = `SELECT sessions.id, child_id AS "childId", kind, level, mock,
+    chapter_ids AS "chapterIds", planned_count AS count, time_limit_sec AS "timeLimitSec", sections,
     style_olympiad_id AS "styleOlympiadId", started_at AS "startedAt", submitted_at AS "submittedAt",
-    duration_sec AS "durationSec", sessions.created_at AS "createdAt", account_id AS "accountId",
-    target_olympiad_id AS "targetOlympiadId"
+    duration_sec AS "durationSec", sessions.created_at AS "createdAt"
   FROM sessions JOIN children ON children.id = sessions.child_id`;
 
 /** Returns false, and inserts nothing, if `session.id` is taken. */
@@ -47,8 +52,8 @@ export async function insertSession(
   const row = await queryOptionalRow(
     db,
     `INSERT INTO sessions (id, child_id, kind, chapter_ids, planned_count, timed, time_limit_sec,
-       sections, style_olympiad_id, started_at, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6::integer IS NOT NULL, $6, $7, $8, $9, $10)
+       sections, style_olympiad_id, started_at, created_at, level, mock)
+     VALUES ($1, $2, $3, $4, $5, $6::integer IS NOT NULL, $6, $7, $8, $9, $10, $11, $12)
      ON CONFLICT (id) DO NOTHING
      RETURNING id`,
     [
@@ -62,6 +67,8 @@ export async function insertSession(
       session.styleOlympiadId,
       session.startedAt,
       session.createdAt,
+      session.level,
+      session.mock,
     ],
   );
   return row !== undefined;
@@ -108,9 +115,10 @@ export async function saveSlots(
   await executeStatement(
     db,
     `INSERT INTO session_questions AS stored
-       (session_id, position, chapter_id, difficulty, question_id, preferences)
+       (session_id, position, chapter_id, difficulty, question_id, preferences, marks)
      SELECT $1, slot.* FROM jsonb_to_recordset($2) AS slot
-       (position smallint, "chapterId" text, difficulty text, "questionId" uuid, preferences jsonb)
+       (position smallint, "chapterId" text, difficulty text, "questionId" uuid, preferences jsonb,
+        marks real)
      ON CONFLICT (session_id, position) DO UPDATE
        SET difficulty = excluded.difficulty, question_id = excluded.question_id
        WHERE stored.question_id IS NULL AND excluded.question_id IS NOT NULL`,
@@ -167,7 +175,7 @@ export function listSessionSummaries(
 ): Promise<(Omit<SessionSummary, 'submittedAt'> & { submittedAt: Date })[]> {
   return queryRows(
     db,
-    `SELECT id, kind, chapter_ids AS "chapterIds", timed, submitted_at AS "submittedAt",
+    `SELECT id, kind, level, mock, chapter_ids AS "chapterIds", timed, submitted_at AS "submittedAt",
        duration_sec AS "durationSec", correct_count AS "correctCount",
        (SELECT count(question_id)::int FROM session_questions WHERE session_id = ranked.id) AS "questionCount"
      FROM (

@@ -1,25 +1,17 @@
 import { z } from '@hono/zod-openapi';
 import { attemptSchema } from '../attempts/schemas.js';
-import { difficultySchema } from '../catalog/schemas.js';
+import { mockPaperSchema, stageSchema } from '../catalog/blueprints.js';
+import { difficultySchema, mixSchema } from '../catalog/schemas.js';
 import { contentIdSchema, instantSchema, uuidSchema } from '../http/schemas.js';
 import { questionSchema } from '../questions/schemas.js';
 import { rules } from '../rules.js';
 
-const { testQuestionCounts, maxRevisionQuestionCount } = rules.session;
+const { testQuestionCounts, maxRevisionQuestionCount, maxSourceSessionCount } =
+  rules.session;
 
-const percentageSchema = z.int().min(0).max(100);
-
-const mixSchema = z
-  .object({
-    easy: percentageSchema,
-    medium: percentageSchema,
-    hard: percentageSchema,
-  })
-  .refine(
-    ({ easy, medium, hard }) => easy + medium + hard === 100,
-    'must sum to 100',
-  )
-  .openapi('Mix');
+const levelSchema = z
+  .enum(['warm_up', 'exam', 'achievers'])
+  .openapi('PracticeLevel', { description: 'exam by default' });
 
 function createIdListSchema(idSchema: z.ZodType<string>, maxLength: number) {
   return z
@@ -44,6 +36,7 @@ export const newSessionSchema = z
       ...newSessionFields,
       kind: z.literal('practice'),
       chapterId: contentIdSchema,
+      level: levelSchema.optional(),
     }),
     z
       .object({
@@ -71,12 +64,36 @@ export const newSessionSchema = z
       kind: z.literal('revision'),
       questionIds: createIdListSchema(uuidSchema, maxRevisionQuestionCount),
     }),
+    z.object({
+      ...newSessionFields,
+      kind: z.literal('mock'),
+      olympiadId: contentIdSchema,
+      stage: stageSchema.optional(),
+    }),
+    z.object({
+      ...newSessionFields,
+      kind: z.literal('mistakes'),
+      sourceSessionIds: createIdListSchema(
+        uuidSchema,
+        maxSourceSessionCount,
+      ).describe('The sessions whose wrong answers are practised'),
+    }),
   ])
   .openapi('NewSession');
 
 const sessionKindSchema = z
-  .enum(['practice', 'test', 'revision'])
+  .enum(['practice', 'test', 'revision', 'mock', 'mistakes'])
   .openapi('SessionKind');
+
+const kindFields = {
+  kind: sessionKindSchema,
+  level: z
+    .union([levelSchema, z.null()])
+    .describe('Null except for a practice'),
+  mock: z
+    .union([mockPaperSchema.openapi('MockPaper'), z.null()])
+    .describe('Null except for a mock'),
+};
 
 const pendingBatchSchema = z
   .object({
@@ -115,7 +132,7 @@ export const sessionSchema = z
   .object({
     id: uuidSchema,
     childId: uuidSchema,
-    kind: sessionKindSchema,
+    ...kindFields,
     chapterIds: z.array(contentIdSchema),
     count: z.int(),
     timed: z.boolean(),
@@ -138,7 +155,7 @@ export const sessionSchema = z
 export const sessionSummarySchema = z
   .object({
     id: uuidSchema,
-    kind: sessionKindSchema,
+    ...kindFields,
     chapterIds: z.array(contentIdSchema),
     timed: z.boolean(),
     submittedAt: instantSchema,
@@ -152,7 +169,7 @@ export const sessionSummarySchema = z
 
 export type GenerationRequest = z.infer<typeof generationRequestSchema>;
 export type Section = z.infer<typeof sectionSchema>;
-export type Mix = z.infer<typeof mixSchema>;
+export type PracticeLevel = z.infer<typeof levelSchema>;
 export type NewSession = z.infer<typeof newSessionSchema>;
 export type SessionKind = z.infer<typeof sessionKindSchema>;
 export type PendingBatch = z.infer<typeof pendingBatchSchema>;

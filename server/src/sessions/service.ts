@@ -3,6 +3,7 @@ import type { Submission } from '../attempts/schemas.js';
 import { applyAttempts } from '../attempts/service.js';
 import type { ChapterStyle } from '../catalog/queries.js';
 import { lockOwnedChild } from '../children/access.js';
+import { listStyleOlympiadIds } from '../children/exam-rules.js';
 import { addTime } from '../dates.js';
 import { withTransaction, type Queryable } from '../db/query.js';
 import type { AppDependencies } from '../dependencies.js';
@@ -44,13 +45,20 @@ async function planSession(
 ): Promise<Slot[]> {
   switch (request.kind) {
     case 'practice': {
-      const { practiceQuestionCount, defaultMix } = rules.session;
+      const { practiceQuestionCount, mixByLevel } = rules.session;
       await validateChapterIds(db, 'chapterId', [request.chapterId]);
-      return planSlots([request.chapterId], practiceQuestionCount, defaultMix);
+      return planSlots(
+        [request.chapterId],
+        practiceQuestionCount,
+        mixByLevel[request.level ?? 'exam'],
+      );
     }
     case 'test':
       await validateChapterIds(db, 'chapterIds', request.chapterIds);
       return planSlots(request.chapterIds, request.count, request.mix);
+    case 'mock':
+    case 'mistakes':
+      throw createFieldError('kind', `${request.kind} is not available`);
     case 'revision': {
       const slots = await listServedSlots(
         db,
@@ -111,6 +119,8 @@ async function describeSession(
     id: session.id,
     childId: session.childId,
     kind: session.kind,
+    level: session.level,
+    mock: session.mock,
     chapterIds: session.chapterIds,
     count: session.count,
     timed: session.timeLimitSec !== null,
@@ -187,13 +197,15 @@ export async function createSession(
     const context = await createServingContext(dependencies, client, {
       childId: child.id,
       accountId,
-      olympiadId: child.targetOlympiadId,
+      olympiadIds: listStyleOlympiadIds(child, now),
       chapterIds,
     });
     const session = {
       id: request.id,
       childId: child.id,
       kind: request.kind,
+      level: request.kind === 'practice' ? (request.level ?? 'exam') : null,
+      mock: null,
       chapterIds,
       count: slots.length,
       timeLimitSec: getTimeLimitSec(request),

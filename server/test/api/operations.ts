@@ -65,6 +65,11 @@ export async function buildExamples(
         localDate: TODAY,
       },
     }),
+    saveExam: () => ({
+      params: { id: childId, olympiadId: 'sof-iso' },
+      body: { examDate: TODAY, localDate: TODAY },
+    }),
+    deleteExam: () => ({ params: { id: childId, olympiadId: 'sof-iso' } }),
     deleteChild: () => ({ params: { id: childId } }),
     getChapterNotes: () => ({ params: { id: CHAPTER_ID } }),
     markNotesRead: () => ({ params: { id: CHAPTER_ID }, body: { childId } }),

@@ -38,7 +38,7 @@ async function completeRevision(family, questions, answers) {
 test('a new child has 12 locked badges', async () => {
   const badges = Object.values(await readBadges(await createFamily(app)));
 
-  expect(badges).toMatchObject(Array(12).fill({ earnedAt: null, progress: 0 }));
+  expect(badges).toMatchObject(Array(16).fill({ earnedAt: null, progress: 0 }));
 });
 
 test('a practice earns first_practice only if it has an answer', async () => {

@@ -227,6 +227,7 @@ describe('chapters', () => {
 
     expect((await readChildData(family, '/progress')).chapters).toEqual([
       {
+        topics: expect.any(Array),
         chapterId: CHAPTER_ID,
         notesRead: false,
         attempted: 20,

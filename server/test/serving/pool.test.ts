@@ -49,9 +49,11 @@ describe('selection', () => {
 
   test("each difficulty follows the style's format weights", async () => {
     const { family, chapterId } = await createFamilyAndChapter();
-    const [{ formatWeights }] = await resolveStyles(app.pool, 'sof-imo', [
-      chapterId,
-    ]);
+    const [{ formatWeights }] = await resolveStyles(
+      app.pool,
+      ['sof-imo'],
+      [chapterId],
+    );
     for (const format of questionFormatSchema.options) {
       await addQuestions(app, chapterId, { easy: 25 }, { format });
     }
@@ -216,9 +218,9 @@ test.each([
   'a child preparing for %s practises %s in the style of %s',
   async (targetId, subject, olympiadId) => {
     const chapterId = await addEmptyChapter(app, subject);
-    expect(await resolveStyles(app.pool, targetId, [chapterId])).toMatchObject([
-      { olympiadId },
-    ]);
+    expect(
+      await resolveStyles(app.pool, [targetId], [chapterId]),
+    ).toMatchObject([{ olympiadId }]);
   },
 );
 
@@ -226,7 +228,7 @@ test('every target Olympiad has a style for every chapter', async () => {
   const { olympiads, chapters } = await readContent();
   const chapterIds = chapters.map(chapter => chapter.id);
   for (const { id } of olympiads) {
-    expect(await resolveStyles(app.pool, id, chapterIds), id).toHaveLength(
+    expect(await resolveStyles(app.pool, [id], chapterIds), id).toHaveLength(
       chapterIds.length,
     );
   }

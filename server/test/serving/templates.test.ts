@@ -128,7 +128,7 @@ test.each([
     const context = await createServingContext(app.dependencies, client, {
       childId: family.child.id,
       accountId: family.parent.account.id,
-      olympiadId: 'sof-imo',
+      olympiadIds: ['sof-imo'],
       chapterIds: [chapterId],
     });
     return fillSlots(context, [slot, { ...slot, preferences }], {

@@ -25,6 +25,7 @@ export function createClient(send, token?) {
     request,
     get: path => request('GET', path),
     post: (path, body?, headers?) => request('POST', path, body, headers),
+    put: (path, body) => request('PUT', path, body),
     patch: (path, body) => request('PATCH', path, body),
     delete: path => request('DELETE', path),
     withToken: newToken => createClient(send, newToken),

@@ -65,6 +65,7 @@ export function buildContent() {
   const olympiad = { ...olympiads[0], classes: [7], coveredSubjects: ['math'] };
   const content = {
     olympiads: [olympiad],
+    blueprints: [],
     chapters: [chapter],
     notesByChapterId: new Map([[SAMPLE_CHAPTER_ID, notes]]),
     seedsByChapterId: new Map([[SAMPLE_CHAPTER_ID, seeds]]),

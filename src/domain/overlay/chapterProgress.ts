@@ -22,6 +22,7 @@ export function createChapterProgress(chapterId: string): ChapterProgress {
     status: 'not_started',
     correctAnswersToReady: minAttemptCount,
     lastAttemptAt: null,
+    topics: [],
   };
 }
 

@@ -31,6 +31,8 @@ const KIND_ICONS = {
   practice: 'pencil-outline',
   test: 'timer-outline',
   revision: 'autorenew',
+  mock: 'file-document-outline',
+  mistakes: 'wrench-outline',
 } as const;
 
 const KIND_CHOICES: Choice<SessionKind | null>[] = [

@@ -1,6 +1,7 @@
 // Converts storage format 1 to format 2. It names keys and fields literally, so that a later format cannot change its output.
 
 const SECONDS_PER_TIMED_QUESTION = 60;
+const DAILY_MINUTES = 20;
 
 type Entries = [string, unknown][];
 
@@ -13,6 +14,7 @@ type Question = {
 
 type Session = {
   id: string;
+  kind: string;
   count: number;
   timed: boolean;
   chapterIds: string[];
@@ -63,13 +65,21 @@ function listSlots({ questions, count, chapterIds, unsentRequest }: Session) {
   }));
 }
 
+function addLevelAndMock<Value extends Pick<Session, 'kind'>>(session: Value) {
+  return {
+    ...session,
+    level: session.kind === 'practice' ? 'exam' : null,
+    mock: null,
+  };
+}
+
 function convertSession(session: Session): Entries {
   const { id, count, timed, questions } = session;
   return [
     [
       `state:2:session:${id}`,
       {
-        ...session,
+        ...addLevelAndMock(session),
         questions: undefined,
         furthestIndex: undefined,
         timeLimitSec: timed ? count * SECONDS_PER_TIMED_QUESTION : null,
@@ -110,12 +120,13 @@ export function convertFormat1State({
 function convertProgress(progress: Progress) {
   const chapters = progress.chapters.map(chapter => ({
     ...chapter,
+    topics: [],
     recentResults: Array.from(
       { length: chapter.recentAttempted },
       (_, index) => index < chapter.recentCorrect,
     ),
   }));
-  return { ...progress, chapters };
+  return { ...progress, chapters, mocks: [] };
 }
 
 function convertRevision(revision: Revision) {
@@ -124,6 +135,21 @@ function convertRevision(revision: Revision) {
     question: convertQuestion(item.question),
   }));
   return { ...revision, items };
+}
+
+function convertCachedValue({ endpointName, value }: CachedResponse): unknown {
+  switch (endpointName) {
+    case 'listChildren':
+      return (value as object[]).map(child => ({
+        ...child,
+        otherExams: [],
+        dailyMinutes: DAILY_MINUTES,
+      }));
+    case 'listSessions':
+      return (value as Session[]).map(addLevelAndMock);
+    default:
+      return value;
+  }
 }
 
 export function convertFormat1Response(
@@ -150,7 +176,7 @@ export function convertFormat1Response(
       return [
         [
           key.replace('response:1:', 'response:2:'),
-          { ...response, savedAt: 0 },
+          { ...response, value: convertCachedValue(response), savedAt: 0 },
         ],
       ];
   }

@@ -51,6 +51,9 @@ function getOutline(
         count: request.count,
         timed: request.timed,
       };
+    case 'mock':
+    case 'mistakes':
+      return { chapterIds: [], count: 0, timed: request.kind === 'mock' };
     case 'revision':
       return {
         chapterIds: [...new Set(questions.map(({ chapterId }) => chapterId))],
@@ -81,6 +84,11 @@ export function createLocalSession(
     id: request.id,
     childId: request.childId,
     kind: request.kind,
+    level: request.kind === 'practice' ? (request.level ?? 'exam') : null,
+    mock:
+      request.kind === 'mock'
+        ? { olympiadId: request.olympiadId, stage: request.stage ?? 1 }
+        : null,
     status: isRevision ? 'active' : 'generating',
     styleOlympiadId: null,
     startedAt: request.startedAt,
