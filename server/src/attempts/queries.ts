@@ -1,4 +1,9 @@
-import { executeStatement, queryRows, type Queryable } from '../db/query.js';
+import {
+  executeStatement,
+  queryRows,
+  selectUuids,
+  type Queryable,
+} from '../db/query.js';
 import type { GradedAttempt } from './history.js';
 import type { Attempt } from './schemas.js';
 
@@ -55,7 +60,7 @@ export function listRelatedAttempts(
     db,
     `SELECT ${GRADED_ATTEMPT_COLUMNS} FROM attempts WHERE session_id = $1
      UNION
-     SELECT ${GRADED_ATTEMPT_COLUMNS} FROM attempts WHERE child_id = $2 AND id = ANY ($3)`,
+     SELECT ${GRADED_ATTEMPT_COLUMNS} FROM attempts WHERE child_id = $2 AND id = ANY (${selectUuids('$3')})`,
     [session.id, session.childId, attemptIds],
   );
 }

@@ -100,3 +100,11 @@ export async function withTransaction<Result>(
     client.release(isBroken);
   }
 }
+
+/**
+ * SQL for an array parameter of UUIDs. The subquery hides its length from the planner,
+ * which would otherwise plan a frequent statement again on every call.
+ */
+export function selectUuids(parameter: string): string {
+  return `ARRAY(SELECT unnest((SELECT ${parameter}::uuid[])))`;
+}

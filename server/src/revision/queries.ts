@@ -2,6 +2,7 @@ import {
   executeStatement,
   queryRow,
   queryRows,
+  selectUuids,
   type Queryable,
 } from '../db/query.js';
 import type { Answer, Schedule } from './scheduler.js';
@@ -47,8 +48,7 @@ export function getRevisionRows(
 }
 
 /** Revision is kept under the latest version of a question. */
-const LATEST_VERSION_IDS =
-  'SELECT coalesce(replaced_by_id, id) FROM questions WHERE id = ANY ($2)';
+const LATEST_VERSION_IDS = `SELECT coalesce(replaced_by_id, id) FROM questions WHERE id = ANY (${selectUuids('$2')})`;
 
 /** Keeps the question out of the child's revision for good. */
 export async function excludeFromRevision(
