@@ -20,14 +20,16 @@ test('crash fallback', async ({ phone, page }) => {
 
 test('launch with unreadable storage', async ({ phone, page }) => {
   await page.addInitScript(() => {
-    localStorage.getItem = key => {
-      if (key.startsWith('padak:')) {
+    // The preview lists its storage with `Object.keys`.
+    const listKeys = Object.keys;
+    Object.keys = value => {
+      if (value === localStorage) {
         throw new Error('Injected read failure');
       }
-      return null;
+      return listKeys(value);
     };
   });
-  await phone.launchAppWithoutWaiting(await createFamily({}));
+  await phone.launchApp();
   await phone.expectText("Padak can't read its saved data");
   await captureScreen(phone, 'launch-storage-failure');
 });
