@@ -1,6 +1,7 @@
 import type { Chapter } from '../catalog/schemas.js';
 import { findDuplicates } from '../find-duplicates.js';
 import { itemSchema, type Item } from '../questions/item.js';
+import { checkBlueprints } from './blueprint-standards.js';
 import { listFailures } from './checks.js';
 import type { Content } from './content-files.js';
 import { checkNotes } from './notes-standards.js';
@@ -81,6 +82,7 @@ export function checkContent(content: Content): string[] {
   return [
     ...checkIdentifiers(content),
     ...checkCoverage(content),
+    ...checkBlueprints(content),
     ...content.chapters.flatMap(chapter => checkChapter(content, chapter)),
     ...checkSeedItems(content),
     ...checkGuessing([...books, ...shapes]),

@@ -4,14 +4,14 @@ import type { Selection } from './selection.js';
 import type { Slot } from './slots.js';
 
 export interface PassageRules {
-  /** Slots may be moved next to each other: the child has not seen their order, and it has no sections. */
+  /** Slots may be moved next to each other: the child has not seen their order. */
   canMoveSlots: boolean;
   /** How many of a set's slots may take another difficulty than was planned. */
   maxMismatchCount: number;
 }
 
 /** Groups the candidates by passage, each set in its stored order. The child's own style comes first. */
-function listPassageSets(
+export function listPassageSets(
   candidates: Candidate[],
   random: Random,
 ): Candidate[][] {

@@ -52,8 +52,10 @@ export function listCandidates(
   db: Queryable,
   childId: string,
   demands: Demand[],
+  spareCount = SPARE_CANDIDATE_COUNT,
 ): Promise<Candidate[]> {
-  const limit = `LIMIT CASE demand.count WHEN 0 THEN 0 ELSE demand.count + ${SPARE_CANDIDATE_COUNT} END`;
+  const limit =
+    'LIMIT CASE demand.count WHEN 0 THEN 0 ELSE demand.count + $3 END';
   return queryRows(
     db,
     `SELECT id AS "questionId", identity_hash AS "identityHash", "chapterId", demand.difficulty,
@@ -68,7 +70,7 @@ export function listCandidates(
        (SELECT * FROM ${UNSEEN_QUESTIONS} AND source = 'model' AND olympiad_id <> demand."olympiadId" ${limit})
      ) candidate
      ORDER BY sequence_number`,
-    [childId, JSON.stringify(demands)],
+    [childId, JSON.stringify(demands), spareCount],
   );
 }
 

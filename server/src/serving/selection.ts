@@ -32,6 +32,12 @@ export class Selection {
     return slot.questionId === null && !this.candidatesBySlot.has(slot);
   }
 
+  listQuestionIds(): string[] {
+    return [...this.candidatesBySlot.values()].map(
+      candidate => candidate.questionId,
+    );
+  }
+
   listTemplateIds(): string[] {
     return [...this.candidatesBySlot.values()].flatMap(
       candidate => candidate.templateId ?? [],

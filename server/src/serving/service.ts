@@ -20,7 +20,7 @@ import { countPendingSlots, type Slot, type SlotGroup } from './slots.js';
 import { assignTemplateQuestions } from './template-questions.js';
 import { MAX_TEMPLATE_SHARE, servesGroup } from './template-selection.js';
 
-function listDemands(
+export function listDemands(
   styles: ChapterStyle[],
   getCount: (group: SlotGroup) => number,
 ): Demand[] {
@@ -71,10 +71,7 @@ export async function fillSlots(
     random,
   });
 
-  const questionIds = [...selection.candidatesBySlot.values()].map(
-    candidate => candidate.questionId,
-  );
-  await markQuestionsSeen(client, childId, questionIds, now);
+  await markQuestionsSeen(client, childId, selection.listQuestionIds(), now);
   return orderedSlots.map(slot => {
     const { questionId, difficulty } =
       selection.candidatesBySlot.get(slot) ?? slot;
@@ -95,21 +92,16 @@ function getPracticeCount(
   );
 }
 
-/**
- * Enqueues generation for the pending `slots` and, with `includesNextPractice`, for as much
- * as the child lacks to practise each chapter again. A non-verbal chapter is left out.
- */
-export async function enqueueGeneration(
+/** A non-verbal chapter is left out, since a model cannot draw. */
+async function enqueueShortfalls(
   context: ServingContext,
-  slots: Slot[],
-  { includesNextPractice }: { includesNextPractice: boolean },
+  getCount: (group: SlotGroup) => number,
+  awaitedSlots: Slot[],
 ): Promise<void> {
   const { client, childId, styles } = context;
   const demands = listDemands(
     styles.filter(style => !style.isNonVerbal),
-    group =>
-      countPendingSlots(slots, group) +
-      (includesNextPractice ? getPracticeCount(context, group) : 0),
+    getCount,
   ).filter(demand => demand.count > 0);
   if (demands.length === 0) {
     return;
@@ -120,7 +112,37 @@ export async function enqueueGeneration(
     context,
     shortfalls.map(shortfall => ({
       ...shortfall,
-      isAwaited: countPendingSlots(slots, shortfall) > 0,
+      isAwaited: countPendingSlots(awaitedSlots, shortfall) > 0,
     })),
+  );
+}
+
+/**
+ * Enqueues generation for the pending `slots` and, with `includesNextPractice`, for as much
+ * as the child lacks to practise each chapter again.
+ */
+export function enqueueGeneration(
+  context: ServingContext,
+  slots: Slot[],
+  { includesNextPractice }: { includesNextPractice: boolean },
+): Promise<void> {
+  return enqueueShortfalls(
+    context,
+    group =>
+      countPendingSlots(slots, group) +
+      (includesNextPractice ? getPracticeCount(context, group) : 0),
+    slots,
+  );
+}
+
+/** Enqueues, at low priority, as much as the child lacks to fill `futureSlots`. */
+export function enqueueReplenishment(
+  context: ServingContext,
+  futureSlots: Slot[],
+): Promise<void> {
+  return enqueueShortfalls(
+    context,
+    group => countPendingSlots(futureSlots, group),
+    [],
   );
 }

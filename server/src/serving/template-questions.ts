@@ -56,7 +56,7 @@ function drawSamples(
 }
 
 /** Stores and assigns an unseen question for each choice. Returns the choices that have none. */
-async function assignUnseenSamples(
+export async function assignUnseenSamples(
   context: ServingContext,
   selection: Selection,
   choices: TemplateChoice[],

@@ -6,7 +6,7 @@ import { saveSlots, type SessionRow } from './queries.js';
 /** Fills what it can of `slots`, stores them, and returns them as stored. */
 export async function assignQuestions(
   context: ServingContext,
-  session: Pick<SessionRow, 'id' | 'kind' | 'sections'>,
+  session: Pick<SessionRow, 'id' | 'kind'>,
   slots: Slot[],
   { isNew }: { isNew: boolean },
 ): Promise<Slot[]> {
@@ -14,7 +14,7 @@ export async function assignQuestions(
     countPendingSlots(slots) === 0
       ? slots
       : await fillSlots(context, slots, {
-          canMoveSlots: isNew && session.sections.length === 0,
+          canMoveSlots: isNew,
           // A test keeps exactly the mix that was chosen for it.
           maxMismatchCount: session.kind === 'test' ? 0 : 1,
         });

@@ -1,29 +1,8 @@
-import {
-  difficultySchema,
-  type Difficulty,
-  type Mix,
-} from '../catalog/schemas.js';
+import type { Mix } from '../catalog/schemas.js';
 import { rules } from '../rules.js';
+import { allocateDifficulties } from '../serving/difficulties.js';
 import type { Slot } from '../serving/slots.js';
-import { sumBy } from '../sum-by.js';
 import type { PendingBatch } from './schemas.js';
-
-/** Splits `count` by largest remainder, with ties to the easier level. Returns easiest first. */
-export function allocateDifficulties(count: number, mix: Mix): Difficulty[] {
-  const shares = difficultySchema.options.map(difficulty => ({
-    difficulty,
-    wholeCount: Math.floor((count * mix[difficulty]) / 100),
-    remainder: (count * mix[difficulty]) % 100,
-  }));
-  const roundedUp = shares
-    .toSorted((a, b) => b.remainder - a.remainder)
-    .slice(0, count - sumBy(shares, share => share.wholeCount));
-  return shares.flatMap(share =>
-    Array<Difficulty>(
-      share.wholeCount + Number(roundedUp.includes(share)),
-    ).fill(share.difficulty),
-  );
-}
 
 /** Assigns chapters round-robin, which spreads both the total and each difficulty evenly. */
 export function planSlots(

@@ -44,6 +44,16 @@ const SELECT_SESSIONS = `SELECT sessions.id, child_id AS "childId", kind, level,
     duration_sec AS "durationSec", sessions.created_at AS "createdAt"
   FROM sessions JOIN children ON children.id = sessions.child_id`;
 
+export async function hasSession(
+  db: Queryable,
+  sessionId: string,
+): Promise<boolean> {
+  const row = await queryOptionalRow(db, 'SELECT FROM sessions WHERE id = $1', [
+    sessionId,
+  ]);
+  return row !== undefined;
+}
+
 /** Returns false, and inserts nothing, if `session.id` is taken. */
 export async function insertSession(
   db: Queryable,

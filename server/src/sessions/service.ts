@@ -1,90 +1,23 @@
 import { listSessionAttempts } from '../attempts/queries.js';
 import type { Submission } from '../attempts/schemas.js';
 import { applyAttempts } from '../attempts/service.js';
-import type { ChapterStyle } from '../catalog/queries.js';
-import { lockOwnedChild } from '../children/access.js';
-import { listStyleOlympiadIds } from '../children/exam-rules.js';
 import { addTime } from '../dates.js';
 import { withTransaction, type Queryable } from '../db/query.js';
 import type { AppDependencies } from '../dependencies.js';
 import { DeviceDateRange } from '../http/device-dates.js';
-import { createFieldError } from '../http/errors.js';
+import { ApiError } from '../http/errors.js';
 import { listQuestions } from '../questions/queries.js';
 import { rules } from '../rules.js';
-import { createServingContext } from '../serving/context.js';
-import { enqueueGeneration } from '../serving/service.js';
-import type { Slot } from '../serving/slots.js';
-import { assignQuestions } from './assignment.js';
-import { getPendingBatches, planSlots } from './planning.js';
+import { storeNewSession } from './creation.js';
+import { getPendingBatches } from './planning.js';
 import {
-  findUnknownChapterId,
   getOwnedSession,
-  insertSession,
-  listServedSlots,
   listSlots,
   listUnsubmittedSessions,
   markSessionSubmitted,
   type SessionRow,
 } from './queries.js';
 import type { NewSession, Session } from './schemas.js';
-
-async function validateChapterIds(
-  db: Queryable,
-  field: string,
-  chapterIds: string[],
-): Promise<void> {
-  const unknownId = await findUnknownChapterId(db, chapterIds);
-  if (unknownId) {
-    throw createFieldError(field, `chapter ${unknownId} does not exist`);
-  }
-}
-
-async function planSession(
-  db: Queryable,
-  request: NewSession,
-): Promise<Slot[]> {
-  switch (request.kind) {
-    case 'practice': {
-      const { practiceQuestionCount, mixByLevel } = rules.session;
-      await validateChapterIds(db, 'chapterId', [request.chapterId]);
-      return planSlots(
-        [request.chapterId],
-        practiceQuestionCount,
-        mixByLevel[request.level ?? 'exam'],
-      );
-    }
-    case 'test':
-      await validateChapterIds(db, 'chapterIds', request.chapterIds);
-      return planSlots(request.chapterIds, request.count, request.mix);
-    case 'mock':
-    case 'mistakes':
-      throw createFieldError('kind', `${request.kind} is not available`);
-    case 'revision': {
-      const slots = await listServedSlots(
-        db,
-        request.childId,
-        request.questionIds,
-      );
-      const unservedId = request.questionIds.find(
-        id => !slots.some(slot => slot.questionId === id),
-      );
-      if (unservedId) {
-        throw createFieldError(
-          'questionIds',
-          `question ${unservedId} has not been served to this child`,
-        );
-      }
-      return slots;
-    }
-  }
-}
-
-/** Returns null if the chapters are practised in different styles. */
-function findCommonStyleId([first, ...others]: ChapterStyle[]): string | null {
-  return first && others.every(style => style.olympiadId === first.olympiadId)
-    ? first.olympiadId
-    : null;
-}
 
 /** A session's age counts from the server's `createdAt`, since a device's clock can be wrong. */
 function getSessionStatus(
@@ -173,13 +106,10 @@ export async function listOpenSessions(
   return sessions;
 }
 
-function getTimeLimitSec(request: NewSession): number | null {
-  return request.kind === 'test' && request.timed
-    ? request.count * rules.session.secondsPerTimedQuestion
-    : null;
-}
-
-/** Plans the session and assigns what the pool has. A repeated id returns the stored session. */
+/**
+ * A repeated id returns the stored session.
+ * @throws ApiError `questions_exhausted` if a mock cannot be filled without a repeat.
+ */
 export async function createSession(
   dependencies: AppDependencies,
   accountId: string,
@@ -187,43 +117,20 @@ export async function createSession(
 ): Promise<Session> {
   const { pool, clock } = dependencies;
   const now = clock.now();
-  const startedAt = new Date(request.startedAt);
-  new DeviceDateRange(now).assertIncludes('startedAt', startedAt);
+  new DeviceDateRange(now).assertIncludes(
+    'startedAt',
+    new Date(request.startedAt),
+  );
 
-  await withTransaction(pool, async client => {
-    const child = await lockOwnedChild(client, accountId, request.childId);
-    const slots = await planSession(client, request);
-    const chapterIds = [...new Set(slots.map(slot => slot.chapterId))];
-    const context = await createServingContext(dependencies, client, {
-      childId: child.id,
-      accountId,
-      olympiadIds: listStyleOlympiadIds(child, now),
-      chapterIds,
-    });
-    const session = {
-      id: request.id,
-      childId: child.id,
-      kind: request.kind,
-      level: request.kind === 'practice' ? (request.level ?? 'exam') : null,
-      mock: null,
-      chapterIds,
-      count: slots.length,
-      timeLimitSec: getTimeLimitSec(request),
-      sections: [],
-      styleOlympiadId:
-        request.kind === 'revision' ? null : findCommonStyleId(context.styles),
-      startedAt,
-      createdAt: now,
-    };
-    if (await insertSession(client, session)) {
-      const storedSlots = await assignQuestions(context, session, slots, {
-        isNew: true,
-      });
-      await enqueueGeneration(context, storedSlots, {
-        includesNextPractice: session.kind === 'practice',
-      });
-    }
-  });
+  const outcome = await withTransaction(pool, client =>
+    storeNewSession(dependencies, client, accountId, request),
+  );
+  if (outcome === 'exhausted') {
+    throw new ApiError(
+      'questions_exhausted',
+      'The child has seen too many of the questions for this paper; retry once more have been generated',
+    );
+  }
   return getSession(pool, accountId, request.id, now);
 }
 

@@ -8,6 +8,33 @@ test('content that meets the standards has no problem', () => {
 });
 
 test.each([
+  ['has no stage 1 blueprint', ({ content }) => content.blueprints.pop()],
+  [
+    'stage 1 has two blueprints',
+    ({ content, blueprint }) => content.blueprints.push(blueprint),
+  ],
+  [
+    'has a blueprint but is not in olympiads.json',
+    ({ content, blueprint }) =>
+      content.blueprints.push({ ...blueprint, olympiadId: 'other' }),
+  ],
+  [
+    'durationMinutes is 45, expected 60',
+    ({ blueprint }) => (blueprint.durationMinutes = 45),
+  ],
+  [
+    'lists no difference',
+    ({ blueprint }) => (blueprint.sections[0].name = 'Puzzles'),
+  ],
+  [
+    'math-7-other is not a math chapter',
+    ({ blueprint, chapter }) =>
+      (blueprint.sections[0].chapterIds = [chapter.id, 'math-7-other']),
+  ],
+  [
+    'has no room for 4 passage sets',
+    ({ blueprint }) => (blueprint.sections[0].passageSetCount = 4),
+  ],
   ['has no notes', ({ content }) => content.notesByChapterId.clear()],
   ['expected 400 to 800', ({ notes }) => notes.markdownBlocks.shift()],
   ['at least 2 [!EXAMPLE]', ({ notes }) => notes.markdownBlocks.splice(1, 1)],
@@ -85,7 +112,8 @@ test.each([
   ],
   [
     'has no skillFocus',
-    ({ chapter, olympiad }) => {
+    ({ chapter, olympiad, blueprint }) => {
+      blueprint.sections.forEach(section => (section.subject = 'english'));
       Object.assign(chapter, { subject: 'english', isNonVerbal: true });
       olympiad.coveredSubjects = ['english'];
     },

@@ -1,10 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import {
-  allocateDifficulties,
-  getPendingBatches,
-  planSlots,
-} from '../../src/sessions/planning.js';
+import { allocateDifficulties } from '../../src/serving/difficulties.js';
+import { getPendingBatches, planSlots } from '../../src/sessions/planning.js';
 
 const DIFFICULTIES = ['easy', 'medium', 'hard'];
 

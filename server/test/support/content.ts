@@ -1,7 +1,7 @@
 import { buildArithmeticQuestion } from '../../dev/fake-model/arithmetic-writer.js';
 import { readContent } from '../../src/content/content-files.js';
 
-const { olympiads } = await readContent();
+const { olympiads, blueprints } = await readContent();
 
 export const SAMPLE_CHAPTER_ID = 'math-7-sample';
 
@@ -63,12 +63,14 @@ export function buildContent() {
   };
   const seeds = Array.from({ length: 20 }, (_, index) => buildSeed(index));
   const olympiad = { ...olympiads[0], classes: [7], coveredSubjects: ['math'] };
+  const blueprint = structuredClone(blueprints[0]);
+  blueprint.sections[0].subject = 'math';
   const content = {
     olympiads: [olympiad],
-    blueprints: [],
+    blueprints: [blueprint],
     chapters: [chapter],
     notesByChapterId: new Map([[SAMPLE_CHAPTER_ID, notes]]),
     seedsByChapterId: new Map([[SAMPLE_CHAPTER_ID, seeds]]),
   };
-  return { content, olympiad, chapter, notes, seeds };
+  return { content, olympiad, blueprint, chapter, notes, seeds };
 }

@@ -43,6 +43,27 @@ export function buildNewRevision(childId, questions) {
   };
 }
 
+export function buildNewMock(childId, overrides = {}) {
+  return {
+    id: randomUUID(),
+    childId,
+    startedAt: STARTED_AT,
+    kind: 'mock',
+    olympiadId: 'sof-imo',
+    ...overrides,
+  };
+}
+
+export function buildNewMistakes(childId, sessions) {
+  return {
+    id: randomUUID(),
+    childId,
+    startedAt: STARTED_AT,
+    kind: 'mistakes',
+    sourceSessionIds: sessions.map(({ id }) => id),
+  };
+}
+
 async function startSession(parent, newSession) {
   const response = await parent.post('/sessions', newSession);
   expect(response).toMatchObject({ status: 200 });
@@ -59,6 +80,14 @@ export function startTest({ parent, child }, overrides = {}) {
 
 export function startRevision({ parent, child }, questions) {
   return startSession(parent, buildNewRevision(child.id, questions));
+}
+
+export function startMock({ parent, child }, overrides = {}) {
+  return startSession(parent, buildNewMock(child.id, overrides));
+}
+
+export function startMistakes({ parent, child }, sessions) {
+  return startSession(parent, buildNewMistakes(child.id, sessions));
 }
 
 /** `time` is India's, as YYYY-MM-DDTHH:mm. */

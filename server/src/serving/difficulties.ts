@@ -1,0 +1,31 @@
+import {
+  difficultySchema,
+  type Difficulty,
+  type Mix,
+} from '../catalog/schemas.js';
+import { sumBy } from '../sum-by.js';
+
+/** Splits `count` by largest remainder, with ties to the easier level. Returns easiest first. */
+export function allocateDifficulties(count: number, mix: Mix): Difficulty[] {
+  const shares = difficultySchema.options.map(difficulty => ({
+    difficulty,
+    wholeCount: Math.floor((count * mix[difficulty]) / 100),
+    remainder: (count * mix[difficulty]) % 100,
+  }));
+  const roundedUp = shares
+    .toSorted((a, b) => b.remainder - a.remainder)
+    .slice(0, count - sumBy(shares, share => share.wholeCount));
+  return shares.flatMap(share =>
+    Array<Difficulty>(
+      share.wholeCount + Number(roundedUp.includes(share)),
+    ).fill(share.difficulty),
+  );
+}
+
+export function getDifficultyDistance(
+  first: Difficulty,
+  second: Difficulty,
+): number {
+  const { options } = difficultySchema;
+  return Math.abs(options.indexOf(first) - options.indexOf(second));
+}
