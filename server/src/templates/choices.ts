@@ -9,6 +9,7 @@ import type {
 } from './template.js';
 
 const DISTRACTOR_COUNT = 3;
+const NEAR_MISS_OFFSETS = [-4, -3, -2, -1, 1, 2, 3, 4];
 
 function getOptionKey(option: Option): string {
   return typeof option === 'string' ? option : computePictureKey(option.svg);
@@ -44,6 +45,19 @@ export interface NumberOptions {
   format?: (value: number) => string;
   /** Which values a child could take for an answer. By default, positive integers. */
   isPlausible?: (value: number) => boolean;
+  /**
+   * Fills a side of the key that has too few candidates with values a few `step`s away.
+   * It returns the check that such a value fails.
+   */
+  explainNearMiss?: (value: number) => string;
+  step?: number;
+}
+
+/** Whether `value` is positive and has at most three decimal places. */
+export function isShortDecimal(value: number): boolean {
+  return (
+    value > 1e-6 && Math.abs(value * 1000 - Math.round(value * 1000)) < 1e-6
+  );
 }
 
 export function isPositiveInteger(value: number): boolean {
@@ -61,12 +75,28 @@ export function chooseNumbers(
   {
     format = formatNumber,
     isPlausible = isPositiveInteger,
+    explainNearMiss,
+    step = 1,
   }: NumberOptions = {},
 ): Choices | null {
-  const plausible = candidates.filter(
-    ([value]) => Number.isFinite(value) && isPlausible(value),
+  const keepPlausible = (distractors: readonly Distractor<number>[]) =>
+    distractors.filter(
+      ([value]) => Number.isFinite(value) && isPlausible(value),
+    );
+  const named = shuffleArray(
+    removeRepeats(key, keepPlausible(candidates), format),
+    random,
   );
-  const distinct = shuffleArray(removeRepeats(key, plausible, format), random);
+  const nearMisses = explainNearMiss
+    ? shuffleArray(NEAR_MISS_OFFSETS, random)
+        .map(offset => key + offset * step)
+        .map((value): Distractor<number> => [value, explainNearMiss(value)])
+    : [];
+  const distinct = removeRepeats(
+    key,
+    [...named, ...keepPlausible(nearMisses)],
+    format,
+  );
   const distractors = [
     ...distinct.filter(([value]) => value < key).slice(0, keyRank),
     ...distinct

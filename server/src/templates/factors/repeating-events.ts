@@ -137,6 +137,10 @@ export const repeatingEvents: Template = {
   format: 'word_problem',
   hasFigure: false,
   difficulties: ALL_DIFFICULTIES,
-  topicIdsByChapterId: { 'math-6-1-5': 'common-factors', 'math-7-2-3': 'lcm' },
+  topicIdsByChapterId: {
+    'math-6-1-5': 'common-factors',
+    'math-6-hcf-lcm': 'lcm',
+    'math-7-2-3': 'lcm',
+  },
   buildDraft,
 };

@@ -1,24 +1,7 @@
-import { pickInteger, pickOne, type Random } from '../../random.js';
+import { pickInteger } from '../../random.js';
 import { composeAchievers, type PartBuilder } from '../composers.js';
 import { formatFraction } from '../numbers.js';
-
-const PROPER_FRACTIONS = [
-  [2, 3],
-  [3, 4],
-  [2, 5],
-  [3, 5],
-  [4, 5],
-  [5, 6],
-  [2, 7],
-  [3, 8],
-  [5, 8],
-  [4, 9],
-] as const;
-
-function pickFraction(random: Random) {
-  const [top, bottom] = pickOne(PROPER_FRACTIONS, random);
-  return { top, bottom, value: top / bottom, text: `${top}/${bottom}` };
-}
+import { pickFraction } from './proper-fractions.js';
 
 const buildProduct: PartBuilder = ({ random }) => {
   const [first, second] = [pickFraction(random), pickFraction(random)];

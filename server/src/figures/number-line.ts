@@ -1,0 +1,45 @@
+import { REGION_STYLES } from './marks.js';
+import {
+  drawArrow,
+  drawCircle,
+  drawLabel,
+  drawLine,
+  type Drawing,
+} from './shapes.js';
+
+const LINE_WIDTH = 240;
+const OVERHANG = 16;
+
+export interface LineMark {
+  /** Counts from 0 at the leftmost tick. */
+  index: number;
+  text: string;
+}
+
+/** Draws equally spaced ticks, with `values` below them and lettered `points` above. */
+export function drawNumberLine(
+  gapCount: number,
+  values: LineMark[],
+  points: LineMark[],
+): Drawing {
+  const getX = (index: number) => (index * LINE_WIDTH) / gapCount;
+  return [
+    drawArrow([0, 0], [LINE_WIDTH + OVERHANG, 0]),
+    drawArrow([0, 0], [-OVERHANG, 0]),
+    Array.from({ length: gapCount + 1 }, (_, index) => {
+      const reach = values.some(value => value.index === index) ? 9 : 5;
+      return drawLine(
+        [
+          [getX(index), -reach],
+          [getX(index), reach],
+        ],
+        { strokeWidth: 1.5 },
+      );
+    }),
+    values.map(({ index, text }) => drawLabel([getX(index), 22], text)),
+    points.map(({ index, text }) => [
+      drawCircle([getX(index), 0], 5, REGION_STYLES.unknown),
+      drawLabel([getX(index), -19], text),
+    ]),
+  ];
+}

@@ -1,0 +1,63 @@
+import { pickInteger } from '../../random.js';
+import { pickChildName } from '../children.js';
+import { chooseNumbers } from '../choices.js';
+import { formatNumber } from '../numbers.js';
+import type { Draft, Template, TemplateContext } from '../template.js';
+
+// Multiply a number by 3, add 12, double it and take away the number. The result is 59.
+function buildDraft(context: TemplateContext): Draft {
+  const { difficulty, random } = context;
+  const [key, factor, addend, multiplier] = [
+    pickInteger(5, 19, random),
+    pickInteger(2, 5, random),
+    pickInteger(3, 12, random),
+    pickInteger(2, 4, random),
+  ];
+  const takesOriginal = difficulty === 'medium';
+  const [slope, constant] = [
+    factor * multiplier - Number(takesOriginal),
+    addend * multiplier,
+  ];
+  const result = slope * key + constant;
+  const ending = takesOriginal
+    ? `, multiplies the sum by ${multiplier}, and takes away the original number`
+    : `, and multiplies the sum by ${multiplier}`;
+  return {
+    stem: `${pickChildName(random)} thinks of a number, multiplies it by ${factor}, adds ${addend}${ending}. The result is ${result}. What was the number?`,
+    choices: chooseNumbers(
+      context,
+      key,
+      [
+        [
+          (result - addend) / slope,
+          `The ${addend} is multiplied by ${multiplier} too.`,
+        ],
+        [
+          (result + constant) / slope,
+          `To undo adding ${constant}, subtract it.`,
+        ],
+        [factor * key, `That is ${factor} times the number.`],
+      ],
+      {
+        explainNearMiss: value =>
+          `Starting from ${formatNumber(value)} gives ${formatNumber(slope * value + constant)}.`,
+      },
+    ),
+    steps: [
+      `Starting from x, the steps give ${multiplier}(${factor}x + ${addend})${takesOriginal ? ' − x' : ''} = ${slope}x + ${constant}.`,
+      `So ${slope}x = ${result} − ${constant} = ${slope * key}, and x = **${key}**.`,
+    ],
+  };
+}
+
+export const thinkOfANumber: Template = {
+  id: 'think-of-a-number',
+  format: 'direct',
+  hasFigure: false,
+  difficulties: ['easy', 'medium'],
+  topicIdsByChapterId: {
+    'math-7-2-7': 'solving-systematically',
+    'math-8-2-6': 'think-number',
+  },
+  buildDraft,
+};

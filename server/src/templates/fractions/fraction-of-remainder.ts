@@ -1,0 +1,181 @@
+import { pickInteger, pickOne } from '../../random.js';
+import { chooseNumbers } from '../choices.js';
+import { dispatchByDifficulty } from '../dispatch.js';
+import { formatFraction, formatNumber } from '../numbers.js';
+import type { Draft, Template, TemplateContext } from '../template.js';
+import { pickFraction } from './proper-fractions.js';
+
+const SETTINGS = [
+  {
+    owner: 'A fruit seller',
+    items: 'mangoes',
+    verb: 'sold',
+    first: 'in the morning',
+    second: 'in the evening',
+  },
+  {
+    owner: 'A school library',
+    items: 'new books',
+    verb: 'lent',
+    first: 'on Monday',
+    second: 'on Tuesday',
+  },
+  {
+    owner: 'A sweet shop',
+    items: 'laddoos',
+    verb: 'sold',
+    first: 'before noon',
+    second: 'after noon',
+  },
+  {
+    owner: 'A nursery',
+    items: 'saplings',
+    verb: 'gave away',
+    first: 'in June',
+    second: 'in July',
+  },
+];
+
+function pickStory({ random }: TemplateContext) {
+  const [first, second] = [pickFraction(random), pickFraction(random)];
+  const unit = first.bottom * second.bottom;
+  const total = unit * pickInteger(3, 12, random);
+  const rest = total - (total / first.bottom) * first.top;
+  const left = rest - (rest / second.bottom) * second.top;
+  return {
+    setting: pickOne(SETTINGS, random),
+    first,
+    second,
+    total,
+    rest,
+    left,
+    unit,
+  };
+}
+
+/** Multiplies without the rounding error of `fraction.value`. */
+function takeFraction(
+  amount: number,
+  { top, bottom }: ReturnType<typeof pickFraction>,
+): number {
+  return (amount * top) / bottom;
+}
+
+// A seller sold 3/4 of 120 mangoes. How many were left?
+function askForRest(context: TemplateContext): Draft {
+  const { setting, first, total, rest } = pickStory(context);
+  const part = total / first.bottom;
+  return {
+    stem: `${setting.owner} had ${total} ${setting.items}, and ${setting.verb} ${first.text} of them. How many were left?`,
+    choices: chooseNumbers(
+      context,
+      rest,
+      [
+        [
+          total - rest,
+          `${total - rest} is the number that went, not the number left.`,
+        ],
+        [part, `${part} is only 1/${first.bottom} of the ${setting.items}.`],
+        [
+          total - part,
+          `That takes away 1/${first.bottom} of them, not ${first.text}.`,
+        ],
+        [
+          total - total / first.top,
+          'Divide by the denominator, and multiply by the numerator.',
+        ],
+      ],
+      {
+        step: first.bottom,
+        explainNearMiss: value =>
+          `Then ${formatNumber(total - value)} would have gone, which is not ${first.text} of ${total}.`,
+      },
+    ),
+    steps: [
+      `${first.text} of ${total} is ${total - rest}.`,
+      `${total} − ${total - rest} = **${rest}** were left.`,
+    ],
+  };
+}
+
+// A seller sold 1/4 of 120 mangoes, and then 2/3 of the rest. How many were left?
+function askForSecondRest(context: TemplateContext): Draft {
+  const { setting, first, second, total, rest, left } = pickStory(context);
+  return {
+    stem: `${setting.owner} had ${total} ${setting.items}, and ${setting.verb} ${first.text} of them ${setting.first} and ${second.text} of the rest ${setting.second}. How many were left?`,
+    choices: chooseNumbers(
+      context,
+      left,
+      [
+        [rest, `${rest} were left before any went ${setting.second}.`],
+        [
+          rest - left,
+          `${rest - left} is the number that went ${setting.second}.`,
+        ],
+        [
+          rest - takeFraction(total, second),
+          `The ${second.text} is a fraction of the remaining ${rest}, not of all ${total}.`,
+        ],
+        [total - left, `${total - left} is the number that went in all.`],
+      ],
+      {
+        step: second.bottom - second.top,
+        explainNearMiss: value =>
+          `Then ${formatNumber(rest - value)} would have gone ${setting.second}, which is not ${second.text} of ${rest}.`,
+      },
+    ),
+    steps: [
+      `${first.text} of ${total} is ${total - rest}, which leaves ${rest}.`,
+      `${second.text} of ${rest} is ${rest - left}, which leaves **${left}**.`,
+    ],
+  };
+}
+
+// A seller sold 1/4 of the mangoes, and then 2/3 of the rest. 30 were left. How many were there?
+function askForWhole(context: TemplateContext): Draft {
+  const { setting, first, second, total, rest, left, unit } =
+    pickStory(context);
+  const fractionLeft = formatFraction(left / total);
+  return {
+    stem: `${setting.owner} ${setting.verb} ${first.text} of a stock of ${setting.items} ${setting.first}, and ${second.text} of the rest ${setting.second}. Then ${left} were left. How many were there at first?`,
+    choices: chooseNumbers(
+      context,
+      total,
+      [
+        [rest, `${rest} is the stock after the first ${first.text} had gone.`],
+        [
+          total - left,
+          `${total - left} went, and the ${left} that were left must be added.`,
+        ],
+        [
+          (left * unit) / (first.top * second.top),
+          'Work with the fractions that stay, not the fractions that go.',
+        ],
+      ],
+      {
+        step: unit,
+        explainNearMiss: value =>
+          `A stock of ${formatNumber(value)} would leave ${formatNumber((value * left) / total)}, not ${left}.`,
+      },
+    ),
+    steps: [
+      `The fraction left is ${formatFraction(1 - first.value)} × ${formatFraction(1 - second.value)} = ${fractionLeft}.`,
+      `So the stock was ${left} ÷ ${fractionLeft} = **${total}**.`,
+    ],
+  };
+}
+
+export const fractionOfRemainder: Template = {
+  id: 'fraction-of-remainder',
+  format: 'word_problem',
+  hasFigure: false,
+  topicIdsByChapterId: {
+    'math-7-1-8': 'fraction-word',
+    'math-8-rational-numbers': 'word-problems',
+  },
+  ...dispatchByDifficulty({
+    easy: askForRest,
+    medium: askForSecondRest,
+    hard: askForWhole,
+  }),
+};

@@ -1,0 +1,123 @@
+import { pickInteger, pickOne } from '../../random.js';
+import { chooseNumbers } from '../choices.js';
+import { dispatchByDifficulty } from '../dispatch.js';
+import type {
+  Distractor,
+  Draft,
+  Template,
+  TemplateContext,
+} from '../template.js';
+
+const ROMAN_PLACES = [
+  ['', 'M', 'MM', 'MMM'],
+  ['', 'C', 'CC', 'CCC', 'CD', 'D', 'DC', 'DCC', 'DCCC', 'CM'],
+  ['', 'X', 'XX', 'XXX', 'XL', 'L', 'LX', 'LXX', 'LXXX', 'XC'],
+  ['', 'I', 'II', 'III', 'IV', 'V', 'VI', 'VII', 'VIII', 'IX'],
+];
+
+/** @param value From 1 to 3999. */
+export function formatRoman(value: number): string {
+  const digits = String(value).padStart(ROMAN_PLACES.length, '0');
+  return ROMAN_PLACES.map(
+    (symbols, index) => symbols[Number(digits[index])],
+  ).join('');
+}
+
+/** 1946 gives 1000, 900, 40 and 6. */
+function listPlaceValues(value: number): number[] {
+  return [1000, 100, 10, 1]
+    .map(place => (Math.floor(value / place) % 10) * place)
+    .filter(part => part > 0);
+}
+
+export function explainRoman(value: number): string {
+  return `${formatRoman(value)} is ${listPlaceValues(value).map(formatRoman).join(' + ')} = ${value}.`;
+}
+
+/** The values that result from reading one pair, such as IX or XI, in the wrong order. */
+function listMisreadings(value: number): Distractor<number>[] {
+  return listPlaceValues(value).flatMap((part): Distractor<number>[] => {
+    const place = 10 ** (String(part).length - 1);
+    const digit = part / place;
+    if (digit === 4 || digit === 9) {
+      return [
+        [
+          value + 2 * place,
+          `In ${formatRoman(part)}, the smaller symbol comes first, so it is subtracted.`,
+        ],
+      ];
+    }
+    return digit === 6
+      ? [
+          [
+            value - 2 * place,
+            `In ${formatRoman(part)}, the smaller symbol comes second, so it is added.`,
+          ],
+        ]
+      : [];
+  });
+}
+
+// A clock tower bears the year MCMXLVI. Which year is that?
+function askForYear(context: TemplateContext): Draft {
+  const { random } = context;
+  const year = pickInteger(1840, 1999, random);
+  return {
+    stem: `The year in which ${pickOne(['a clock tower', 'a railway station', 'a town hall', 'a college'], random)} was built is carved on it as ${formatRoman(year)}. Which year is that?`,
+    choices: chooseNumbers(context, year, listMisreadings(year), {
+      format: String,
+      step: pickOne([5, 10], random),
+      explainNearMiss: value => `${value} is written ${formatRoman(value)}.`,
+    }),
+    steps: [
+      `Split the numeral by place: ${listPlaceValues(year).map(formatRoman).join(', ')}.`,
+      `${listPlaceValues(year).join(' + ')} = **${year}**.`,
+    ],
+  };
+}
+
+// What is CDXLIV − XCVI?
+function askForDifference(context: TemplateContext): Draft {
+  const { random } = context;
+  const [larger, smaller] = [
+    pickInteger(340, 999, random),
+    pickInteger(41, 199, random),
+  ];
+  const key = larger - smaller;
+  return {
+    stem: `What is ${formatRoman(larger)} − ${formatRoman(smaller)}, in Roman numerals?`,
+    choices: chooseNumbers(
+      context,
+      key,
+      [
+        ...listMisreadings(larger).map(
+          ([value, mistake]): Distractor<number> => [value - smaller, mistake],
+        ),
+        ...listMisreadings(smaller).map(
+          ([value, mistake]): Distractor<number> => [larger - value, mistake],
+        ),
+      ],
+      {
+        format: formatRoman,
+        step: pickOne([1, 10], random),
+        explainNearMiss: value =>
+          `${formatRoman(value)} is ${value}, and ${value} + ${smaller} is not ${larger}.`,
+      },
+    ),
+    steps: [
+      `${formatRoman(larger)} is ${larger}, and ${formatRoman(smaller)} is ${smaller}.`,
+      `${larger} − ${smaller} = ${key}, which is **${formatRoman(key)}**.`,
+    ],
+  };
+}
+
+export const romanNumerals: Template = {
+  id: 'roman-numerals',
+  format: 'direct',
+  hasFigure: false,
+  topicIdsByChapterId: {
+    'math-6-large-numbers': 'roman-numerals',
+    'math-8-1-3': 'roman-numerals',
+  },
+  ...dispatchByDifficulty({ easy: askForYear, medium: askForDifference }),
+};
