@@ -82,9 +82,9 @@ const buildLargestAngle: PartBuilder = ({ random }) => {
   const partCount = sumBy(terms, term => term);
   const right = (180 * Math.max(...terms)) / partCount;
   return {
-    subject: `The largest angle of a triangle with angles in the ratio ${terms.join(' : ')}`,
-    right: `${right}°`,
-    wrong: `${2 * right}°`,
+    subject: `The number of degrees in the largest angle of a triangle with angles in the ratio ${terms.join(' : ')}`,
+    right: String(right),
+    wrong: String(2 * right),
     working: `One part is 180° ÷ ${partCount} = ${180 / partCount}°, so the largest angle is ${right}°.`,
     mistake: 'The angles of a triangle add up to 180°, not 360°.',
   };
