@@ -103,7 +103,18 @@ function renderGroup(defaults: Attributes, elements: string[]): string {
     : '';
 }
 
-function findLayoutProblem(shapes: Shape[], width: number): string | null {
+function measureViewBox(shapes: Shape[]) {
+  const { left, top, right, bottom } = measureShapes(shapes);
+  return {
+    x: left - MARGIN,
+    y: top - MARGIN,
+    width: Math.round(right - left) + 2 * MARGIN,
+    height: Math.round(bottom - top) + 2 * MARGIN,
+  };
+}
+
+function findLayoutProblem(shapes: Shape[]): string | null {
+  const { width } = measureViewBox(shapes);
   if (width > MAX_FIGURE_WIDTH) {
     return `the figure is ${width} wide, expected at most ${MAX_FIGURE_WIDTH}`;
   }
@@ -111,32 +122,34 @@ function findLayoutProblem(shapes: Shape[], width: number): string | null {
   return label ? `the label "${label.text}" touches a line or a label` : null;
 }
 
-/** The viewBox fits the drawing, so a drawing may use any coordinates. One unit is about one point. */
+function renderSvg(shapes: Shape[]): string {
+  const { x, y, width, height } = measureViewBox(shapes);
+  const outlines = shapes.filter(shape => shape.kind !== 'label');
+  const labels = shapes.filter(shape => shape.kind === 'label');
+  return renderElement(
+    'svg',
+    { viewBox: [x, y, width, height].map(formatCoordinate).join(' ') },
+    renderGroup(OUTLINE_DEFAULTS, outlines.map(renderOutline)) +
+      renderGroup(LABEL_DEFAULTS, labels.map(renderLabel)),
+  );
+}
+
+/**
+ * The viewBox fits the drawing, so a drawing may use any coordinates. One unit is about
+ * one point. The fields are computed when read, so a rejected sample costs little.
+ */
 export function renderFigure(
   drawing: Drawing,
   description: string,
 ): RenderedFigure {
-  const shapes = listShapes(drawing);
-  const { left, top, right, bottom } = measureShapes(shapes);
-  const [width, height] = [
-    Math.round(right - left) + 2 * MARGIN,
-    Math.round(bottom - top) + 2 * MARGIN,
-  ];
-  const viewBox = [left - MARGIN, top - MARGIN, width, height]
-    .map(formatCoordinate)
-    .join(' ');
-  const content =
-    renderGroup(
-      OUTLINE_DEFAULTS,
-      shapes.filter(shape => shape.kind !== 'label').map(renderOutline),
-    ) +
-    renderGroup(
-      LABEL_DEFAULTS,
-      shapes.filter(shape => shape.kind === 'label').map(renderLabel),
-    );
+  let svg: string | undefined;
   return {
-    svg: renderElement('svg', { viewBox }, content),
     description,
-    layoutProblem: findLayoutProblem(shapes, width),
+    get svg() {
+      return (svg ??= renderSvg(listShapes(drawing)));
+    },
+    get layoutProblem() {
+      return findLayoutProblem(listShapes(drawing));
+    },
   };
 }

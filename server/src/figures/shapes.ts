@@ -53,8 +53,13 @@ export type Drawing = Shape | readonly Drawing[];
 
 const ARROWHEAD = { length: 8, spread: 30 };
 
-export function listShapes(drawing: Drawing): Shape[] {
-  return 'kind' in drawing ? [drawing] : drawing.flatMap(listShapes);
+export function listShapes(drawing: Drawing, shapes: Shape[] = []): Shape[] {
+  if ('kind' in drawing) {
+    shapes.push(drawing);
+  } else {
+    drawing.forEach(part => listShapes(part, shapes));
+  }
+  return shapes;
 }
 
 export function drawLine(

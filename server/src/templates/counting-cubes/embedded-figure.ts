@@ -7,6 +7,7 @@ import {
   type Drawing,
   type ShapeStyle,
 } from '../../figures/shapes.js';
+import { getEntry } from '../../get-entry.js';
 import { pickOne, pickSeveral, type Random } from '../../random.js';
 import { chooseOptions } from '../choices.js';
 import { listIntegers } from '../numbers.js';
@@ -30,6 +31,7 @@ const STROKE_COUNTS = {
 const POINTS = listIntegers(0, 3).flatMap(row =>
   listIntegers(10 * row, 10 * row + 3),
 );
+const POINT_LIMIT = Math.max(...POINTS) + 1;
 const STROKES = POINTS.flatMap(from =>
   [1, 9, 10, 11].map((step): Stroke => [from, from + step]),
 ).filter(([, to]) => POINTS.includes(to));
@@ -39,15 +41,18 @@ const TARGET_STROKES = STROKES.filter(stroke =>
 
 /** Returns each copy of `target` that a slide puts on the lattice. */
 function listPlacements(target: Stroke[]): Stroke[][] {
-  return listIntegers(-22, 22)
-    .map(offset =>
-      target.flatMap(([from, to]) =>
-        STROKES.filter(
-          stroke => stroke[0] === from + offset && stroke[1] === to + offset,
+  const [origin] = getEntry(target, 0);
+  return POINTS.map(point =>
+    target
+      .map(([from, to]) =>
+        STROKES.find(
+          stroke =>
+            stroke[0] === from + point - origin &&
+            stroke[1] === to + point - origin,
         ),
-      ),
-    )
-    .filter(placement => placement.length === target.length);
+      )
+      .filter(stroke => stroke !== undefined),
+  ).filter(placement => placement.length === target.length);
 }
 
 /** Adds strokes at the loose ends of `start` where it can, so that the drawing stays in one piece. */
@@ -57,24 +62,22 @@ function growStrokes(
   allowed: Stroke[],
   random: Random,
 ): Stroke[] {
-  const strokes = [...start];
-  while (strokes.length < count) {
-    const points = strokes.flat();
+  const strokes = new Set(start);
+  while (strokes.size < count) {
+    const degrees = new Uint8Array(POINT_LIMIT);
+    for (const [from, to] of strokes) {
+      degrees[from] = (degrees[from] ?? 0) + 1;
+      degrees[to] = (degrees[to] ?? 0) + 1;
+    }
     const touching = allowed.filter(
-      stroke =>
-        !strokes.includes(stroke) &&
-        stroke.some(point => points.includes(point)),
+      stroke => !strokes.has(stroke) && stroke.some(point => degrees[point]),
     );
     const continuing = touching.filter(stroke =>
-      stroke.some(
-        point => points.filter(other => other === point).length === 1,
-      ),
+      stroke.some(point => degrees[point] === 1),
     );
-    strokes.push(
-      pickOne(continuing.length > 0 ? continuing : touching, random),
-    );
+    strokes.add(pickOne(continuing.length > 0 ? continuing : touching, random));
   }
-  return allowed.filter(stroke => strokes.includes(stroke));
+  return allowed.filter(stroke => strokes.has(stroke));
 }
 
 function drawStrokes(strokes: Stroke[], style?: ShapeStyle): Drawing {

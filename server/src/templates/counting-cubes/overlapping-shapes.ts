@@ -69,7 +69,7 @@ export function findDeepestPoint(
   region: Region,
 ): { point: Point; clearance: number } {
   let deepest = { point: [0, 0] as Point, clearance: -Infinity };
-  // Every region of a question lies in the circle or in the square.
+  // The region lies within the bounds of its first outline, which is never the triangle.
   const { center, inradius } = getEntry(outlines, region.indexOf(true));
   for (
     let x = center[0] - inradius;
