@@ -1,4 +1,4 @@
-import type { ChapterStatus, Difficulty } from '../api';
+import type { ChapterStatus, Difficulty, PracticeLevel } from '../api';
 import { tones, type Tone } from '../theme';
 
 type Label = { label: string; tone: Tone };
@@ -14,3 +14,12 @@ export const statusDetails = {
   in_progress: { label: 'In progress', tone: tones.warning },
   ready: { label: 'Ready', tone: tones.success },
 } satisfies Record<ChapterStatus, Label>;
+
+export const levelDetails = {
+  warm_up: { label: 'Warm-up', summary: 'Mostly easy, to get the ideas firm.' },
+  exam: { label: 'Exam', summary: 'Easy to hard, mixed as in the paper.' },
+  achievers: {
+    label: 'Achievers',
+    summary: 'Mostly hard, with several steps.',
+  },
+} satisfies Record<PracticeLevel, { label: string; summary: string }>;

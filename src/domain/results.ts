@@ -83,6 +83,11 @@ export function countToRevise(
   ).length;
 }
 
+/** Blank and skipped questions are not counted. */
+export function countWrongAnswers(items: ReviewItem[]): number {
+  return items.filter(({ outcome }) => outcome === 'wrong').length;
+}
+
 function countCorrect(items: ReviewItem[]): number {
   return items.filter(({ outcome }) => outcome === 'correct').length;
 }

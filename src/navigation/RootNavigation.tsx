@@ -14,6 +14,7 @@ import { ChapterScreen } from '../screens/Chapter/ChapterScreen';
 import { ChildFormScreen } from '../screens/ChildForm/ChildFormScreen';
 import { CodeEntryScreen } from '../screens/CodeEntry/CodeEntryScreen';
 import { LaunchScreen } from '../screens/Launch/LaunchScreen';
+import { MockStartScreen } from '../screens/MockStart/MockStartScreen';
 import { PaperPatternScreen } from '../screens/PaperPattern/PaperPatternScreen';
 import { PastResultsScreen } from '../screens/PastResults/PastResultsScreen';
 import { PlayerScreen } from '../screens/Player/PlayerScreen';
@@ -58,6 +59,7 @@ const RootStack = createNativeStackNavigator({
         ChapterSearch: ChapterSearchScreen,
         PaperPattern: PaperPatternScreen,
         TestBuilder: TestBuilderScreen,
+        MockStart: MockStartScreen,
         Player: { screen: PlayerScreen, options: { gestureEnabled: false } },
         Tutor: TutorScreen,
         Results: ResultsScreen,

@@ -3,7 +3,7 @@ import type {
   StaticScreenProps,
 } from '@react-navigation/native';
 
-import type { Subject } from '../api';
+import type { Stage, Subject } from '../api';
 import type { LocalDate } from '../utils/dates';
 
 export type TabParams = {
@@ -24,6 +24,7 @@ export type RootParams = {
   ChapterSearch: undefined;
   PaperPattern: undefined;
   TestBuilder: undefined;
+  MockStart: { olympiadId: string; stage?: Stage };
   Player: { sessionId: string };
   Tutor: { sessionId: string; questionId: string };
   Results: { sessionId: string };

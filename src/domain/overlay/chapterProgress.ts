@@ -1,4 +1,4 @@
-import type { ChapterProgress } from '../../api';
+import type { ChapterProgress, TopicProgress } from '../../api';
 import { rules } from '../../catalog/rules';
 
 const { minAttemptCount, minAccuracy } = rules.chapterReady;
@@ -63,9 +63,26 @@ function countAnswersToReady(tally: Tally): number {
   return answerCount;
 }
 
+/** The server also drops the oldest attempt from a full window, which the device cannot identify. */
+function addTopicResult(
+  topics: TopicProgress[],
+  topicId: string,
+  isCorrect: boolean,
+): TopicProgress[] {
+  const topic = topics.find(candidate => candidate.topicId === topicId);
+  return [
+    ...topics.filter(other => other !== topic),
+    {
+      topicId,
+      attemptCount: (topic?.attemptCount ?? 0) + 1,
+      correctCount: (topic?.correctCount ?? 0) + Number(isCorrect),
+    },
+  ];
+}
+
 export function addResult(
   chapter: ChapterProgress,
-  result: Result,
+  { topicId, ...result }: Result & { topicId: string | null },
 ): ChapterProgress {
   const tally = advanceTally(chapter, result);
   return {
@@ -74,5 +91,9 @@ export function addResult(
     recentAttempted: tally.recentResults.length,
     recentCorrect: countCorrect(tally.recentResults),
     correctAnswersToReady: countAnswersToReady(tally),
+    topics:
+      topicId === null
+        ? chapter.topics
+        : addTopicResult(chapter.topics, topicId, result.isCorrect),
   };
 }

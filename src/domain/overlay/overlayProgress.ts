@@ -1,6 +1,7 @@
 import type {
   Attempt,
   DailyActivity,
+  MockResult,
   Progress,
   Question,
   Streak,
@@ -23,7 +24,8 @@ export type Answer = {
 export type LocalEvent =
   | Answer
   | { kind: 'visit'; date: LocalDate; seconds: number }
-  | { kind: 'notesRead'; chapterId: string };
+  | { kind: 'notesRead'; chapterId: string }
+  | { kind: 'mock'; result: MockResult };
 
 const RECENT_DAY_COUNT = 7;
 
@@ -113,6 +115,7 @@ function overlayChapters(
     const { question, attempt } = answer;
     const result = {
       isCorrect: attempt.chosenIndex === question.correctIndex,
+      topicId: question.topicId,
       isMidStep: lastAnswerByStep.get(getStepKey(answer)) !== answer,
     };
     chapterById.set(question.chapterId, {
@@ -126,6 +129,18 @@ function overlayChapters(
     chapterById.set(chapterId, { ...getChapter(chapterId), notesRead: true });
   }
   return [...chapterById.values()];
+}
+
+function overlayMocks(mocks: MockResult[], events: LocalEvent[]): MockResult[] {
+  const localResults = events
+    .filter(event => event.kind === 'mock')
+    .map(({ result }) => result);
+  const resultById = new Map(
+    [...mocks, ...localResults].map(result => [result.sessionId, result]),
+  );
+  return [...resultById.values()].sort((a, b) =>
+    a.submittedAt.localeCompare(b.submittedAt),
+  );
 }
 
 /** What the server will answer once it has `events`, except for badges, which only it awards. */
@@ -149,5 +164,6 @@ export function overlayProgress(
     streak: overlayStreak(progress.streak, days),
     recentDays: days.slice(-RECENT_DAY_COUNT),
     chapters: overlayChapters(progress.chapters, events),
+    mocks: overlayMocks(progress.mocks, events),
   };
 }

@@ -15,6 +15,7 @@ import {
   isTest,
   type LocalSession,
 } from '../../store/sessions/localSession';
+import { selectIsAwaitingSources } from '../../store/sessions/sessionSelectors';
 import { timerStarted, timeSpent } from '../../store/sessions/sessionsSlice';
 import { findAttempt } from '../../domain/results';
 import { FinishDialog } from './FinishDialog';
@@ -33,7 +34,11 @@ export function OpenSession({ session }: { session: LocalSession }) {
   const question = findCurrentQuestion(session);
   const questionId = question?.id;
 
-  const shouldFetch = hasUndeliveredQuestions(session) && isOnline;
+  const isAwaitingSources = useAppSelector(state =>
+    selectIsAwaitingSources(state, sessionId),
+  );
+  const shouldFetch =
+    hasUndeliveredQuestions(session) && isOnline && !isAwaitingSources;
   useEffect(() => {
     if (shouldFetch) {
       dispatch(fetchSessionQuestions(sessionId));

@@ -7,20 +7,22 @@ import {
   Button,
   Card,
   Column,
-  ConfirmDialog,
   Footer,
   InlineError,
   ListCard,
   Screen,
   ScrollContent,
+  SecondTimerDialog,
   SegmentedControl,
   SwitchRow,
   TopBar,
 } from '../../components';
 import { useActiveChild } from '../../hooks/useActiveChild';
+import { useSessionLauncher } from '../../hooks/useSessionLauncher';
 import type { TestChoices } from '../../store/children/childLocalStateSlice';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsOnline } from '../../store/selectors';
+import { startTest } from '../../store/sessions/startThunks';
 import { toMinutes } from '../../utils/durations';
 import { OFFLINE_MESSAGE } from '../../api/errors';
 import { findChapter, listOfferedClasses } from '../../catalog/chapters';
@@ -28,7 +30,6 @@ import { createFormikValidator, describeRefusal } from '../../utils/forms';
 import { ChaptersCard } from './ChaptersCard';
 import { MixCard } from './MixCard';
 import { testSchema } from './testSchema';
-import { useStartTest } from './useStartTest';
 
 const { testQuestionCounts, defaultMix } = rules.session;
 
@@ -57,7 +58,7 @@ function keepOfferedChapters(
 }
 
 export function TestBuilderScreen() {
-  const { requestStart, confirmation } = useStartTest();
+  const { launchSession, confirmation } = useSessionLauncher();
   const child = useActiveChild();
   const isOnline = useAppSelector(selectIsOnline);
   const lastChoices = useAppSelector(
@@ -70,7 +71,10 @@ export function TestBuilderScreen() {
       child.classLevel,
     ),
     validate: createFormikValidator(testSchema),
-    onSubmit: async choices => requestStart(choices),
+    onSubmit: async choices =>
+      launchSession(startTest(child.id, choices), {
+        startsTimer: choices.timed,
+      }),
   });
   const { chapterIds, count, mix, timed } = form.values;
   // `createFormikValidator` reports one message per top-level field, where Formik's type expects nested errors.
@@ -130,16 +134,7 @@ export function TestBuilderScreen() {
           />
         </Column>
       </Footer>
-      {confirmation && (
-        <ConfirmDialog
-          icon="timer-outline"
-          title="A timed test is already running"
-          message="Its timer keeps running if you start another. You can continue it from Home."
-          confirmLabel="Start another"
-          cancelLabel="Not now"
-          {...confirmation}
-        />
-      )}
+      {confirmation && <SecondTimerDialog {...confirmation} />}
     </Screen>
   );
 }

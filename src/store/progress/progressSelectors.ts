@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { badgeDetails } from '../../catalog/badges';
 import { findChapter } from '../../catalog/chapters';
+import { toMockResult } from '../../domain/marks';
 import {
   overlayProgress,
   type LocalEvent,
@@ -30,20 +31,27 @@ function toLocalEvents(
     case 'recordAttempts':
     case 'submitSession': {
       const session = sessions.find(({ id }) => id === request.args.id);
-      return listRequestAttempts(request).flatMap(attempt => {
-        const question = session?.questions.find(
-          ({ id }) => id === attempt.questionId,
-        );
-        const stepId = session?.timed ? session.id : attempt.id;
-        return question
-          ? {
-              kind: 'answer',
-              question,
-              stepId,
-              attempt: { ...attempt, localDate: clampDate(attempt.localDate) },
-            }
-          : [];
-      });
+      const result = session && toMockResult(session);
+      const answers = listRequestAttempts(request).flatMap<LocalEvent>(
+        attempt => {
+          const question = session?.questions.find(
+            ({ id }) => id === attempt.questionId,
+          );
+          const stepId = session?.timed ? session.id : attempt.id;
+          return question
+            ? {
+                kind: 'answer',
+                question,
+                stepId,
+                attempt: {
+                  ...attempt,
+                  localDate: clampDate(attempt.localDate),
+                },
+              }
+            : [];
+        },
+      );
+      return result ? [...answers, { kind: 'mock', result }] : answers;
     }
     default:
       return [];

@@ -6,7 +6,7 @@ import { api, type PendingBatch } from '../../api';
 import { deliveryChanged } from './playerSlice';
 import type { AppThunk } from '../rootReducer';
 import { isSessionOpen } from './localSession';
-import { selectSession } from './sessionSelectors';
+import { selectIsAwaitingSources, selectSession } from './sessionSelectors';
 import { questionsDelivered } from './sessionsSlice';
 
 const UNTRACKED = { track: false };
@@ -21,7 +21,7 @@ function getBatchKey({ chapterId, difficulty }: PendingBatch): string {
 function createRemoteSession(sessionId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, { clock }) => {
     const request = selectSession(getState(), sessionId)?.unsentRequest;
-    if (request) {
+    if (request && !selectIsAwaitingSources(getState(), sessionId)) {
       // Dated anew, so that a retry succeeds after a wrong clock has been corrected.
       const newSession = { ...request, startedAt: toIsoInstant(clock.now()) };
       const delivered = await dispatch(

@@ -31,6 +31,8 @@ export type LocalSession = Session & {
   lastTickAt: number | null;
   /** True after `deadlineAt` or the age limit closed the session, until a screen has shown that. */
   isExpiryUnseen: boolean;
+  /** In a mistakes practice that this device started, the sessions whose wrong answers it follows. */
+  sourceSessionIds?: string[];
 };
 
 /** What the request itself says, shown until the server has described the session. */
@@ -105,6 +107,9 @@ export function createLocalSession(
     pendingBatches: [],
     attempts: [],
     unsentRequest: isRevision ? null : request,
+    ...(request.kind === 'mistakes' && {
+      sourceSessionIds: request.sourceSessionIds,
+    }),
   };
 }
 
@@ -148,7 +153,7 @@ export function getDraft(session: LocalSession, questionId: string): Draft {
 
 /** True for a session that scores every question: its choices count without a check, and blanks are wrong. */
 export function isTest({ kind }: Pick<Session, 'kind'>): boolean {
-  return kind !== 'practice' && kind !== 'revision';
+  return kind === 'test' || kind === 'mock';
 }
 
 /** In a test a choice counts as an answer; elsewhere only a checked one does. */

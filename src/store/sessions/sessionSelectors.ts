@@ -1,6 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import type { MockPaper } from '../../api';
+import { rules } from '../../catalog/rules';
+import { isSamePaper } from '../../domain/mocks';
+import { countWrongAnswers, listReviewItems } from '../../domain/results';
 import type { RootState } from '../rootReducer';
+import { selectToday } from '../selectors';
 import { isSessionOpen, type LocalSession } from './localSession';
 
 export function selectSession(
@@ -43,3 +48,60 @@ export function selectOpenPractice(
       session.chapterIds.includes(chapterId),
   );
 }
+
+export function selectOpenMock(
+  state: RootState,
+  childId: string,
+  paper: MockPaper,
+): LocalSession | undefined {
+  return selectChildSessions(state, childId).find(
+    session =>
+      isSessionOpen(session) &&
+      session.mock &&
+      isSamePaper(session.mock, paper),
+  );
+}
+
+/** True while the server cannot create the mistakes practice, since it lacks answers of its source sessions. */
+export function selectIsAwaitingSources(
+  state: RootState,
+  sessionId: string,
+): boolean {
+  const request = selectSession(state, sessionId)?.unsentRequest;
+  return (
+    request?.kind === 'mistakes' &&
+    state.syncQueue.some(
+      ({ orderingKey, status }) =>
+        status === 'pending' && request.sourceSessionIds.includes(orderingKey),
+    )
+  );
+}
+
+/** Today's wrong answers on this device, without those that a finished mistakes practice has followed. */
+export const selectTodayMistakes = createSelector(
+  [selectChildSessions, selectToday],
+  (sessions, today) => {
+    const fixedSessionIds = sessions
+      .filter(({ status }) => status === 'submitted')
+      .flatMap(({ sourceSessionIds = [] }) => sourceSessionIds);
+    const sources = sessions
+      .filter(({ id }) => !fixedSessionIds.includes(id))
+      .map(session => ({
+        id: session.id,
+        wrongCount: countWrongAnswers(
+          listReviewItems(session).filter(
+            ({ attempt }) => attempt?.localDate === today,
+          ),
+        ),
+      }))
+      .filter(({ wrongCount }) => wrongCount > 0)
+      .slice(0, rules.session.maxSourceSessionCount);
+    return {
+      sessionIds: sources.map(({ id }) => id),
+      wrongCount: sources.reduce(
+        (total, { wrongCount }) => total + wrongCount,
+        0,
+      ),
+    };
+  },
+);

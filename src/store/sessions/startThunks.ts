@@ -2,16 +2,23 @@ import { v4 as createUuid } from 'uuid';
 
 import { rules } from '../../catalog/rules';
 import { toIsoInstant } from '../../utils/dates';
-import type { NewSession, Question } from '../../api';
+import { suggestLevel } from '../../domain/levels';
+import { findChapterProgress } from '../../domain/progress';
+import type { MockPaper, NewSession, PracticeLevel, Question } from '../../api';
 import {
   testChoicesSaved,
   type TestChoices,
 } from '../children/childLocalStateSlice';
+import { selectProgress } from '../progress/progressSelectors';
 import type { AppThunk, RootState } from '../rootReducer';
 import { queueRequest } from '../sync/syncThunks';
 import { finishSession } from './answerThunks';
 import { createLocalSession, isSessionOpen } from './localSession';
-import { selectChildSessions, selectOpenPractice } from './sessionSelectors';
+import {
+  selectChildSessions,
+  selectOpenMock,
+  selectOpenPractice,
+} from './sessionSelectors';
 import { sessionAdded, sessionsRemoved } from './sessionsSlice';
 
 /** How many synced, closed sessions stay on the device so that their Results open offline. */
@@ -45,18 +52,67 @@ function addSession(
   };
 }
 
-/** Returns the id of the chapter's open practice, starting one if there is none. */
+/**
+ * Returns the id of the chapter's open practice, or of a new one at `level` (by default the suggested one).
+ * An open practice at another `level` is closed first.
+ */
 export function startPractice(
   childId: string,
   chapterId: string,
+  level?: PracticeLevel,
 ): AppThunk<string> {
-  return (dispatch, getState, { clock }) =>
-    selectOpenPractice(getState(), childId, chapterId)?.id ??
-    dispatch(
+  return (dispatch, getState, { clock }) => {
+    const openPractice = selectOpenPractice(getState(), childId, chapterId);
+    if (openPractice) {
+      if (level === undefined || level === openPractice.level) {
+        return openPractice.id;
+      }
+      dispatch(finishSession(openPractice.id));
+    }
+    const progress = selectProgress(getState(), childId);
+    return dispatch(
       addSession({
         ...createSessionFields(childId, clock.now()),
         kind: 'practice',
         chapterId,
+        level: level ?? suggestLevel(findChapterProgress(progress, chapterId)),
+      }),
+    );
+  };
+}
+
+/** Returns the id of the open mock of `paper`, starting one if there is none. */
+export function startMock(childId: string, paper: MockPaper): AppThunk<string> {
+  return (dispatch, getState, { clock }) =>
+    selectOpenMock(getState(), childId, paper)?.id ??
+    dispatch(
+      addSession({
+        ...createSessionFields(childId, clock.now()),
+        kind: 'mock',
+        ...paper,
+      }),
+    );
+}
+
+/** Returns the id of the open mistakes practice that follows `sourceSessionIds`, starting one if there is none. */
+export function startMistakes(
+  childId: string,
+  sourceSessionIds: string[],
+): AppThunk<string> {
+  return (dispatch, getState, { clock }) =>
+    selectChildSessions(getState(), childId).find(
+      session =>
+        isSessionOpen(session) &&
+        sourceSessionIds.every(
+          id => id === session.id || session.sourceSessionIds?.includes(id),
+        ) &&
+        session.kind === 'mistakes',
+    )?.id ??
+    dispatch(
+      addSession({
+        ...createSessionFields(childId, clock.now()),
+        kind: 'mistakes',
+        sourceSessionIds,
       }),
     );
 }
