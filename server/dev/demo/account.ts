@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { upsertAccount, type Account } from '../../src/auth/account-queries.js';
 import type { SignIn } from '../../src/auth/service.js';
 import { issueToken } from '../../src/auth/tokens.js';
+import { saveExam } from '../../src/children/exam-service.js';
 import { createChild } from '../../src/children/service.js';
 import {
   addDays,
@@ -42,12 +43,23 @@ async function addDemoChild(
   profile: DemoProfile,
   today: CalendarDate,
 ): Promise<SimulatedStudent> {
+  const { name, classLevel, targetOlympiadId } = profile;
+  const localDate = getIndiaDate(dependencies.clock.now());
   const child = await createChild(dependencies, accountId, {
-    ...profile,
+    name,
+    classLevel,
+    targetOlympiadId,
     id: randomUUID(),
     examDate: addDays(today, profile.daysUntilExam),
-    localDate: getIndiaDate(dependencies.clock.now()),
+    localDate,
   });
+  for (const { olympiadId, daysUntilExam } of profile.otherExams) {
+    await saveExam(
+      dependencies,
+      { accountId, childId: child.id, olympiadId },
+      { examDate: addDays(today, daysUntilExam), localDate },
+    );
+  }
   return new SimulatedStudent(dependencies, accountId, child.id, profile);
 }
 
@@ -72,6 +84,9 @@ async function simulateHistory(
     );
     if (daysAgo > DAYS_WITHOUT_REVISION) {
       await student.reviseDueItems();
+    }
+    for (const mock of profile.mocks.filter(mock => mock.daysAgo === daysAgo)) {
+      await student.takeMock(mock);
     }
     if (profile.testDays.includes(daysAgo)) {
       await student.takeTest(studiedChapterIds.slice(-TEST_CHAPTER_COUNT));

@@ -3,11 +3,20 @@ import type { ChildProfile } from '../../src/children/queries.js';
 export const DEMO_EMAIL = 'demo@example.com';
 export const HISTORY_DAY_COUNT = 42;
 
+export interface DemoMock {
+  daysAgo: number;
+  olympiadId: string;
+  accuracy: number;
+}
+
 export interface DemoProfile extends Pick<
   ChildProfile,
   'name' | 'classLevel' | 'targetOlympiadId'
 > {
   daysUntilExam: number;
+  otherExams: { olympiadId: string; daysUntilExam: number }[];
+  /** Each is sat on a day with study. */
+  mocks: DemoMock[];
   /** The days without study, counted back from today. */
   restDays: number[];
   /** The days with a test in place of a practice, counted back from today. */
@@ -22,6 +31,17 @@ export const DEMO_PROFILES: DemoProfile[] = [
     classLevel: 7,
     targetOlympiadId: 'sof-imo',
     daysUntilExam: 38,
+    otherExams: [
+      { olympiadId: 'sof-iso', daysUntilExam: 47 },
+      { olympiadId: 'sof-ieo', daysUntilExam: 59 },
+    ],
+    mocks: [
+      { daysAgo: 30, olympiadId: 'sof-imo', accuracy: 0.56 },
+      { daysAgo: 21, olympiadId: 'sof-imo', accuracy: 0.64 },
+      { daysAgo: 17, olympiadId: 'sof-iso', accuracy: 0.66 },
+      { daysAgo: 13, olympiadId: 'sof-imo', accuracy: 0.72 },
+      { daysAgo: 6, olympiadId: 'sof-imo', accuracy: 0.82 },
+    ],
     restDays: [39, 35, 34, 29, 24, 23, 10, 9],
     testDays: [27, 14, 4],
     chapters: [
@@ -45,6 +65,8 @@ export const DEMO_PROFILES: DemoProfile[] = [
     classLevel: 6,
     targetOlympiadId: 'crest-cso',
     daysUntilExam: 61,
+    otherExams: [],
+    mocks: [],
     restDays: [
       40, 38, 37, 35, 33, 32, 30, 28, 27, 26, 23, 21, 20, 18, 16, 15, 10, 9, 7,
       4, 3,

@@ -4,6 +4,7 @@ import { buildNewChild, createEmail } from '../support/accounts.js';
 import { TODAY } from '../support/app.js';
 import {
   buildAttempt,
+  buildNewMock,
   buildNewPractice,
   buildNewRevision,
   buildNewTest,
@@ -76,6 +77,7 @@ export async function buildExamples(
     createSession: () => [
       { body: buildNewPractice(childId, { id: session.id }) },
       { body: buildNewTest(childId) },
+      { body: buildNewMock(childId, { stage: 1 }) },
       { body: buildNewRevision(childId, session.questions.slice(0, 1)) },
     ],
     listSessions: () => ({ query: { childId } }),

@@ -27,9 +27,17 @@ describe.each(released.children)(
     const family = { parent, child };
 
     test('keeps the progress', async () => {
-      expect(await readChildData(family, '/progress')).toMatchObject(
-        child.progress,
-      );
+      const progress = await readChildData(family, '/progress');
+      const badges = progress.badges.slice(0, child.progress.badges.length);
+      expect({ ...progress, badges }).toMatchObject(child.progress);
+    });
+
+    test('gains the default exams and minutes', async () => {
+      const children = (await parent.get('/children')).body;
+      expect(children.find(({ id }) => id === child.id)).toMatchObject({
+        otherExams: [],
+        dailyMinutes: 20,
+      });
     });
 
     test('keeps the weekly report', async () => {
@@ -70,6 +78,12 @@ describe.each(released.children)(
     });
   },
 );
+
+test('the answers of 1.0.0 gain accuracy by topic', async () => {
+  const { rows } = await app.pool.query('SELECT topics FROM chapter_progress');
+  expect(rows).not.toContainEqual({ topics: null });
+  expect(rows.flatMap(({ topics }) => topics)).not.toEqual([]);
+});
 
 test('a tutor thread of 1.0.0 keeps its turns', async () => {
   const response = await parent.post('/tutor/threads', released.threadRequest);

@@ -1,9 +1,10 @@
 import { expect, test } from 'vitest';
 import { DemoAccount } from '../../dev/demo/account.js';
+import { TEMPLATES } from '../../src/templates/registry.js';
 import { createTestApp, TODAY } from '../support/app.js';
 import { readChildData } from '../support/sessions.js';
 
-const app = await createTestApp();
+const app = await createTestApp({ templates: TEMPLATES });
 const demoAccount = new DemoAccount(app.dependencies);
 
 async function signInToDemo() {
@@ -41,6 +42,29 @@ test('the demo account fills every screen for both children', async () => {
         .attempted,
     ).toBeGreaterThan(0);
   }
+});
+
+test('the first child has three exams, rising mocks, every level and topics', async () => {
+  const parent = await signInToDemo();
+  const [child] = (await parent.get('/children')).body;
+  const { mocks, chapters } = await readChildData(
+    { parent, child },
+    '/progress',
+  );
+  const sessions = await readChildData({ parent, child }, '/sessions');
+  const markList = mocks
+    .filter(mock => mock.olympiadId === 'sof-imo')
+    .map(mock => mock.marks);
+
+  expect(child.otherExams).toHaveLength(2);
+  expect(markList).toHaveLength(4);
+  expect(markList).toEqual([...new Set(markList)].sort((a, b) => a - b));
+  expect(sessions.map(({ kind, level }) => level ?? kind)).toEqual(
+    expect.arrayContaining(['warm_up', 'exam', 'achievers', 'mistakes']),
+  );
+  expect(
+    chapters.find(({ status }) => status === 'ready').topics.length,
+  ).toBeGreaterThan(1);
 });
 
 test('the demo account is reused on the same day', async () => {

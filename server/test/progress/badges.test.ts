@@ -35,7 +35,7 @@ async function completeRevision(family, questions, answers) {
   return attempts;
 }
 
-test('a new child has 12 locked badges', async () => {
+test('a new child has 16 locked badges', async () => {
   const badges = Object.values(await readBadges(await createFamily(app)));
 
   expect(badges).toMatchObject(Array(16).fill({ earnedAt: null, progress: 0 }));

@@ -76,6 +76,19 @@ test('a test across subjects has no single style', async () => {
   expect(session.styleOlympiadId).toBeNull();
 });
 
+test.each([
+  ['warm_up', [7, 3, 0]],
+  ['exam', [4, 4, 2]],
+  ['achievers', [0, 4, 6]],
+])('a practice at level %s has the mix %j', async (level, counts) => {
+  const session = await startPractice(await createFamily(app), { level });
+
+  expect(session.level).toBe(level);
+  expect(session.slots.map(slot => slot.difficulty)).toEqual(
+    listDifficulties(...counts),
+  );
+});
+
 test('slots that the pool cannot fill become pending batches', async () => {
   const family = await createFamily(app);
   await startPractice(family);
