@@ -73,36 +73,74 @@ export async function createFamily(...childOverrides) {
   return { ...signIn, children, child: children[0] };
 }
 
-/** Records a finished practice of 10 answers, of which the first `wrongCount` are wrong. Returns its session. */
-export async function recordPractice(
-  { token },
-  child,
-  { dayOffset = 0, wrongCount = 0, chapterId = FRACTIONS_ID } = {},
-) {
+/** Creates and submits a session at 09:00 on `dayOffset`. `getAnswer` gives each question's attempt fields. */
+async function recordSession({ token }, request, dayOffset, getAnswer) {
   const instant = getInstant(dayOffset, '09:00').toISOString();
   const session = await callApi('POST', '/sessions', {
     token,
-    body: {
-      id: randomUUID(),
-      childId: child.id,
-      startedAt: instant,
-      kind: 'practice',
-      chapterId,
-    },
+    body: { id: randomUUID(), startedAt: instant, ...request },
   });
   const attempts = session.questions.map((question, index) => ({
     id: randomUUID(),
     questionId: question.id,
-    chosenIndex: (question.correctIndex + (index < wrongCount ? 1 : 0)) % 4,
-    timeSec: 20,
     answeredAt: instant,
     localDate: getDate(dayOffset),
+    ...getAnswer(question, index, session.count),
   }));
+  const durationSec = attempts.reduce(
+    (total, { timeSec }) => total + timeSec,
+    0,
+  );
   await callApi('POST', `/sessions/${session.id}/submit`, {
     token,
-    body: { attempts, submittedAt: instant, durationSec: 200 },
+    body: { attempts, submittedAt: instant, durationSec },
   });
   return session;
+}
+
+export function getOptionIndex({ correctIndex }, isCorrect) {
+  return (correctIndex + (isCorrect ? 0 : 1)) % 4;
+}
+
+/** Records a finished practice of 10 answers, of which the first `wrongCount` are wrong. Returns its session. */
+export function recordPractice(
+  family,
+  child,
+  { dayOffset = 0, wrongCount = 0, chapterId = FRACTIONS_ID } = {},
+) {
+  const request = { childId: child.id, kind: 'practice', chapterId };
+  return recordSession(family, request, dayOffset, (question, index) => ({
+    chosenIndex: getOptionIndex(question, index >= wrongCount),
+    timeSec: 20,
+  }));
+}
+
+/**
+ * Records a submitted mock of the child's target. Every third question is wrong, up to `wrongCount`,
+ * and some of those are hurried. The last `blankCount` questions are blank.
+ */
+export function recordMock(
+  family,
+  child,
+  { dayOffset = 0, wrongCount = 0, blankCount = 0 } = {},
+) {
+  const request = {
+    childId: child.id,
+    kind: 'mock',
+    olympiadId: child.targetOlympiadId,
+  };
+  return recordSession(
+    family,
+    request,
+    dayOffset,
+    (question, index, questionCount) => ({
+      chosenIndex:
+        index >= questionCount - blankCount
+          ? null
+          : getOptionIndex(question, index % 3 > 0 || index >= 3 * wrongCount),
+      timeSec: index % 12 === 0 ? 9 : 70,
+    }),
+  );
 }
 
 /** Serves the child every question of the chapter that needs no model. */

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { getLastCode } from './server';
+import { getLastCode, getOptionIndex } from './server';
 
 export async function signInWithCode(phone, email) {
   await phone.enterText('Email', email);
@@ -72,8 +72,31 @@ export async function startTest(phone, { isTimed = true } = {}) {
   await phone.expectText(/^1\/25$/);
 }
 
+export async function openMockStart(phone) {
+  await phone.openTab('Prep');
+  await phone.tapControl(/^Start mock/);
+}
+
+export async function startMock(phone) {
+  await openMockStart(phone);
+  await phone.tapControl('Start the paper');
+  await phone.expectText(/^1\/50$/);
+}
+
+export async function openQuestion(phone, number) {
+  await phone.tapControl('All questions');
+  await phone.tapControl(`Question ${number},`);
+}
+
+export async function submitMock(phone) {
+  await phone.tapControl('All questions');
+  await phone.tapControl('Submit paper');
+  await phone.expectText('Submit your paper?');
+  await phone.tapControl(/^Submit$/);
+}
+
 /** The question on screen, read from the newest stored session, which holds its answer. */
-async function getCurrentQuestion(phone) {
+export async function getCurrentQuestion(phone) {
   await expect(
     phone.page.getByRole('radiogroup', { name: 'Options' }),
   ).toBeVisible();
@@ -94,7 +117,7 @@ export async function chooseOption(phone, isCorrect) {
     phone.page
       .getByRole('radiogroup', { name: 'Options' })
       .getByRole('radio')
-      .nth((question.correctIndex + (isCorrect ? 0 : 1)) % 4),
+      .nth(getOptionIndex(question, isCorrect)),
   );
   return question;
 }

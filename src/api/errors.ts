@@ -24,6 +24,8 @@ const MESSAGES: Partial<Record<ErrorCode, string>> = {
   generation_failed: "We couldn't write new questions just now.",
   generation_limit_reached:
     "That's all the new questions here for today. Try another chapter, or come back tomorrow.",
+  questions_exhausted:
+    "You've seen every question we have for one section. New ones are being written, so try again later.",
   model_unavailable: "The tutor couldn't reply just now.",
 
   tutor_turn_limit_reached: "You've used all your messages for this question.",

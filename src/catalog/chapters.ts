@@ -85,6 +85,13 @@ export function getChapterTopic(chapterId: string): string {
   return chapter ? (chapter.skillFocus ?? chapter.title) : 'Another chapter';
 }
 
+export function findTopicName(
+  chapterId: string,
+  topicId: string | null,
+): string | undefined {
+  return findChapter(chapterId)?.topics.find(({ id }) => id === topicId)?.name;
+}
+
 /** The plain words under a title such as "Geometric Twins", if the title needs any. */
 export function getChapterSubtitle({
   plainTopic,

@@ -16,10 +16,22 @@ export const statusDetails = {
 } satisfies Record<ChapterStatus, Label>;
 
 export const levelDetails = {
-  warm_up: { label: 'Warm-up', summary: 'Mostly easy, to get the ideas firm.' },
-  exam: { label: 'Exam', summary: 'Easy to hard, mixed as in the paper.' },
+  warm_up: {
+    label: 'Warm-up',
+    hint: 'Easier',
+    summary: 'Mostly easy questions, to get the ideas firm',
+  },
+  exam: {
+    label: 'Exam',
+    hint: 'Mixed',
+    summary: 'Easy to hard, mixed as in the paper',
+  },
   achievers: {
     label: 'Achievers',
-    summary: 'Mostly hard, with several steps.',
+    hint: 'Harder',
+    summary: 'Mostly hard questions, with several steps',
   },
-} satisfies Record<PracticeLevel, { label: string; summary: string }>;
+} satisfies Record<
+  PracticeLevel,
+  { label: string; hint: string; summary: string }
+>;

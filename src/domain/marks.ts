@@ -1,5 +1,5 @@
 import type { MockResult, Session } from '../api';
-import { listReviewItems, type ReviewItem } from './results';
+import { listMissedItems, listReviewItems, type ReviewItem } from './results';
 import { findSection, getTotalMarks, listSectionRanges } from './sections';
 
 /** A wrong answer that took fewer seconds than this was given in a hurry. */
@@ -104,9 +104,7 @@ function createLoss(cause: LossCause, items: MarkedItem[]): MarkLoss {
 
 /** Every lost mark, under exactly one cause: its chapter, a hurried answer, or a blank. */
 export function listMarkLosses(paper: Paper): MarkLoss[] {
-  const lostItems = listMarkedItems(paper).filter(
-    ({ outcome }) => outcome !== 'correct',
-  );
+  const lostItems = listMissedItems(listMarkedItems(paper));
   const wrongItems = lostItems.filter(({ outcome }) => outcome === 'wrong');
   const unhurriedItems = wrongItems.filter(item => !isHurried(item));
   const chapters = groupByMarks(

@@ -8,7 +8,7 @@ import {
   NUMBER_PLAY,
 } from '../../test/builders';
 import {
-  filterReviewItems,
+  listMissedItems,
   listReviewItems,
   summariseResults,
 } from './results';
@@ -54,7 +54,7 @@ test('a question is numbered by its slot, whatever has not arrived or was skippe
 });
 
 test('the wrong-only filter includes unanswered questions', () => {
-  expect(filterReviewItems(buildItems([0, 1, null]), true)).toMatchObject([
+  expect(listMissedItems(buildItems([0, 1, null]))).toMatchObject([
     { outcome: 'wrong' },
     { outcome: 'unanswered' },
   ]);

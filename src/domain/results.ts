@@ -118,11 +118,26 @@ export function summariseResults(items: ReviewItem[]) {
   };
 }
 
-export function filterReviewItems(
-  items: ReviewItem[],
-  isWrongOnly: boolean,
-): ReviewItem[] {
-  return isWrongOnly
-    ? items.filter(({ outcome }) => outcome !== 'correct')
-    : items;
+export type ScoreBand = 'perfect' | 'high' | 'middle' | 'low';
+
+/** A session is not perfect while one of its questions never arrived. */
+export function getScoreBand(
+  session: Pick<Session, 'slots' | 'questions' | 'attempts'>,
+): ScoreBand {
+  const items = listReviewItems(session);
+  const accuracy = countCorrect(items) / items.length;
+  if (accuracy === 1 && countUndelivered(session) === 0) {
+    return 'perfect';
+  }
+  if (accuracy >= 0.75) {
+    return 'high';
+  }
+  return accuracy >= 0.5 ? 'middle' : 'low';
+}
+
+/** The questions that were wrong, unanswered or skipped. */
+export function listMissedItems<Item extends ReviewItem>(
+  items: Item[],
+): Item[] {
+  return items.filter(({ outcome }) => outcome !== 'correct');
 }

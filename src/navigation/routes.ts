@@ -28,7 +28,7 @@ export type RootParams = {
   Player: { sessionId: string };
   Tutor: { sessionId: string; questionId: string };
   Results: { sessionId: string };
-  Review: { sessionId: string; questionId: string; isWrongOnly: boolean };
+  Review: { sessionId: string; questionId: string; questionIds: string[] };
   PastResults: undefined;
   Activity: undefined;
   Achievements: undefined;

@@ -24,6 +24,8 @@ const DISMISS_VELOCITY = 800;
 type BottomSheetProps = {
   title: string;
   isTitleHidden?: boolean;
+  /** Stays below the scrolling content, and clears the bottom inset itself. */
+  footer?: ReactNode;
   onClose: () => void;
   children: ReactNode;
 };
@@ -32,6 +34,7 @@ type BottomSheetProps = {
 export function BottomSheet({
   title,
   isTitleHidden = false,
+  footer,
   onClose,
   children,
 }: BottomSheetProps) {
@@ -96,8 +99,11 @@ export function BottomSheet({
             </DragArea>
           </GestureDetector>
           <ScrollView tabIndex={0}>
-            <Content $bottomInset={insets.bottom}>{children}</Content>
+            <Content $bottomInset={footer ? 0 : insets.bottom}>
+              {children}
+            </Content>
           </ScrollView>
+          {footer}
         </Sheet>
       </Root>
     </Modal>

@@ -3,6 +3,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 
 import { radii, type Spacing } from '../../theme';
+import { AppText } from './AppText';
 import { Column, Divider } from './layout';
 
 type CardProps = {
@@ -20,10 +21,17 @@ export function Card({ children, gap = 12, style }: CardProps) {
   );
 }
 
+type ListCardProps = { title?: string; children: ReactNode };
+
 /** A card of rows with a rule between each two. */
-export function ListCard({ children }: { children: ReactNode }) {
+export function ListCard({ title, children }: ListCardProps) {
   return (
     <ListSurface gap={0}>
+      {title !== undefined && (
+        <ListTitle role="heading" variant="label">
+          {title}
+        </ListTitle>
+      )}
       {Children.map(children, (row, index) => (
         <Fragment>
           {row && index > 0 && <Divider />}
@@ -43,4 +51,8 @@ const Surface = styled(Column)`
 const ListSurface = styled(Card)`
   padding-top: 4px;
   padding-bottom: 4px;
+`;
+
+const ListTitle = styled(AppText)`
+  margin-top: 12px;
 `;

@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 
 type SegmentedControlProps<Value> = {
   label: string;
-  choices: Choice<Value>[];
+  choices: (Choice<Value> & { caption?: string })[];
   value: Value | null;
   onChange: (value: Value) => void;
 };
@@ -23,6 +23,7 @@ export function SegmentedControl<Value extends string | number>({
     <Track role="radiogroup" aria-label={label} $align="stretch">
       {choices.map(choice => {
         const isSelected = choice.value === value;
+        const color = isSelected ? 'textInverse' : 'textSecondary';
         return (
           <Segment
             key={choice.value}
@@ -32,13 +33,19 @@ export function SegmentedControl<Value extends string | number>({
             onPress={() => onChange(choice.value)}
             $isSelected={isSelected}
           >
-            <AppText
-              isBold
-              isCentered
-              color={isSelected ? 'textInverse' : 'textSecondary'}
-            >
+            <AppText isBold isCentered color={color}>
               {choice.label}
             </AppText>
+            {choice.caption !== undefined && (
+              <AppText
+                variant="caption"
+                isCentered
+                color={color}
+                numberOfLines={1}
+              >
+                {choice.caption}
+              </AppText>
+            )}
           </Segment>
         );
       })}
@@ -56,7 +63,7 @@ const Segment = styled(Touchable)<{ $isSelected: boolean }>`
   flex: 1;
   min-height: ${MIN_TOUCH_SIZE}px;
   justify-content: center;
-  padding: 4px 6px;
+  padding: 2px;
   border-radius: 11px;
   background-color: ${({ theme, $isSelected }) => theme.colors[$isSelected ? 'primary' : 'transparent']};
 `;

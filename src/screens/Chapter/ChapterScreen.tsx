@@ -24,16 +24,16 @@ import {
 } from '../../components';
 import { useActiveChild } from '../../hooks/useActiveChild';
 import { useProgress } from '../../hooks/useProgress';
-import { useStartPractice } from '../../hooks/useStartPractice';
 import { useVisitTime } from '../../hooks/useVisitTime';
 import type { ScreenProps } from '../../navigation/routes';
 import type { ChapterProgress } from '../../api';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectOpenPractice } from '../../store/sessions/sessionSelectors';
+import { useAppDispatch } from '../../store/hooks';
 import { markNotesRead } from '../../store/sync/syncThunks';
 import { describeReadyGoal, findChapterProgress } from '../../domain/progress';
 import { formatCount, formatPercent } from '../../utils/text';
 import { NotesContent } from './NotesContent';
+import { PracticeFooter } from './PracticeFooter';
+import { TopicAccuracyCard } from './TopicAccuracyCard';
 import { useChapterNotes } from './useChapterNotes';
 
 const WORDS_PER_MINUTE = 130;
@@ -63,11 +63,6 @@ export function ChapterScreen({ route }: ScreenProps<'Chapter'>) {
     useProgress().currentData,
     chapter.id,
   );
-  const isResuming = useAppSelector(
-    state =>
-      selectOpenPractice(state, child.id, chapter.id)?.status === 'active',
-  );
-  const startPractice = useStartPractice();
 
   useVisitTime('notes');
   useEffect(
@@ -109,25 +104,27 @@ export function ChapterScreen({ route }: ScreenProps<'Chapter'>) {
       }
       hero={hero}
       footer={
-        <Footer>
-          {route.params.isFromQuestion ? (
+        route.params.isFromQuestion ? (
+          <Footer>
             <Button
               isFlexible
               label="Back to the question"
               onPress={navigation.goBack}
             />
-          ) : (
-            <Button
-              isFlexible
-              label={isResuming ? 'Continue practice' : 'Practise this chapter'}
-              onPress={() => startPractice(chapter.id)}
-            />
-          )}
-        </Footer>
+          </Footer>
+        ) : (
+          <PracticeFooter
+            chapterId={chapter.id}
+            chapterProgress={chapterProgress}
+          />
+        )
       }
     >
       {chapterProgress?.status === 'in_progress' && (
         <Banner icon="flag-outline" message={describeGoal(chapterProgress)} />
+      )}
+      {chapterProgress && !route.params.isFromQuestion && (
+        <TopicAccuracyCard chapterProgress={chapterProgress} />
       )}
       <FractionScope chapterId={chapter.id}>
         <NotesContent {...notes} />

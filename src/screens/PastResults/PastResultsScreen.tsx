@@ -18,6 +18,7 @@ import {
   type Choice,
 } from '../../components';
 import type { SessionKind, SessionSummary } from '../../api';
+import { useMockResults } from '../../hooks/useMockResults';
 import { tones } from '../../theme';
 import { formatDate } from '../../utils/dates';
 import { getAccuracyTone } from '../../domain/progress';
@@ -37,14 +38,23 @@ const KIND_ICONS = {
 
 const KIND_CHOICES: Choice<SessionKind | null>[] = [
   { value: null, label: 'All' },
+  { value: 'mock', label: 'Mocks' },
   { value: 'test', label: 'Tests' },
   { value: 'practice', label: 'Practice' },
   { value: 'revision', label: 'Revision' },
 ];
 
+function getFilterKind({ kind }: SessionSummary): SessionKind {
+  return kind === 'mistakes' ? 'practice' : kind;
+}
+
 function ResultCard({ summary }: { summary: SessionSummary }) {
   const navigation = useNavigation();
   const { id, kind, correctCount, questionCount, submittedAt } = summary;
+  const mockResult = useMockResults().find(({ sessionId }) => sessionId === id);
+  const [score, total] = mockResult
+    ? [mockResult.marks, mockResult.totalMarks]
+    : [correctCount, questionCount];
   return (
     <ListCard>
       <ListRow
@@ -53,8 +63,8 @@ function ResultCard({ summary }: { summary: SessionSummary }) {
         subtitle={`${formatSessionKind(summary)} · ${formatDate(submittedAt, 'medium')}`}
         trailing={
           <Pill
-            label={`${correctCount}/${questionCount}`}
-            tone={tones[getAccuracyTone(correctCount, questionCount)]}
+            label={`${score}/${total}${mockResult ? ' marks' : ''}`}
+            tone={tones[getAccuracyTone(score, total)]}
           />
         }
         onPress={() => navigation.navigate('Results', { sessionId: id })}
@@ -106,7 +116,7 @@ export function PastResultsScreen() {
       <TopBar title="Past results" />
       <FlatList
         data={summaries?.filter(
-          summary => kind === null || summary.kind === kind,
+          summary => kind === null || getFilterKind(summary) === kind,
         )}
         renderItem={({ item }) => <ResultCard summary={item} />}
         contentContainerStyle={useContentStyle()}

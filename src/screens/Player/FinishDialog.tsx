@@ -1,5 +1,6 @@
 import { ConfirmDialog } from '../../components';
 import { countUndelivered } from '../../domain/results';
+import { formatSessionNoun } from '../../domain/sessionLabels';
 import {
   countAnswered,
   countMarked,
@@ -36,7 +37,11 @@ export function FinishDialog({ session, ...handlers }: FinishDialogProps) {
   return (
     <ConfirmDialog
       icon="flag-checkered"
-      title={isTest(session) ? 'Submit your test?' : 'Finish now?'}
+      title={
+        isTest(session)
+          ? `Submit your ${formatSessionNoun(session)}?`
+          : 'Finish now?'
+      }
       message={describeRemainder(session)}
       confirmLabel={isTest(session) ? 'Submit' : 'Finish'}
       cancelLabel="Not yet"

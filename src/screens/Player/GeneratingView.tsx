@@ -14,6 +14,27 @@ import {
 import type { LocalSession } from '../../store/sessions/localSession';
 import { radii } from '../../theme';
 
+function describeWait(session: LocalSession) {
+  if (session.kind === 'mock') {
+    return {
+      title: 'Setting your paper',
+      caption: 'The clock starts once every question is here.',
+    };
+  }
+  const title = session.unsentRequest
+    ? 'Picking your questions'
+    : 'Writing new questions';
+  if (session.kind === 'mistakes') {
+    return { title, caption: 'New ones, on the topics you got wrong.' };
+  }
+  // The server can choose an Olympiad that is newer than the bundled catalogue.
+  const style = findOlympiad(session.styleOlympiadId)?.shortName;
+  return {
+    title,
+    caption: `${style ? `In ${style} style. ` : ''}AI double-checks each answer.`,
+  };
+}
+
 export function GeneratingView({
   session,
   onRetry,
@@ -21,22 +42,15 @@ export function GeneratingView({
   session: LocalSession;
   onRetry: () => void;
 }) {
-  // The server can choose an Olympiad that is newer than the bundled catalogue.
-  const style = findOlympiad(session.styleOlympiadId)?.shortName;
+  const { title, caption } = describeWait(session);
   return (
     <>
       <Column $gap={4} $align="center" role="status" aria-live="polite">
         <Row $gap={4}>
           <Icon name="creation" color="primaryFill" />
-          <AppText variant="heading">
-            {session.unsentRequest
-              ? 'Picking your questions'
-              : 'Writing new questions'}
-          </AppText>
+          <AppText variant="heading">{title}</AppText>
         </Row>
-        <Caption isCentered>
-          {style ? `In ${style} style. ` : ''}AI double-checks each answer.
-        </Caption>
+        <Caption isCentered>{caption}</Caption>
       </Column>
       <SlowCallRetry onRetry={onRetry} />
       <Card>

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 
-import { ConfirmDialog, SolutionTime } from '../../components';
+import { ConfirmDialog, SectionStrip, SolutionTime } from '../../components';
 import { useForegroundStopwatch } from '../../hooks/useForegroundStopwatch';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useServices } from '../../hooks/useServices';
@@ -18,6 +18,7 @@ import {
 import { selectIsAwaitingSources } from '../../store/sessions/sessionSelectors';
 import { timerStarted, timeSpent } from '../../store/sessions/sessionsSlice';
 import { findAttempt } from '../../domain/results';
+import { formatSessionNoun } from '../../domain/sessionLabels';
 import { FinishDialog } from './FinishDialog';
 import { PlayerBar } from './PlayerBar';
 import { PlayerFooter } from './PlayerFooter';
@@ -93,6 +94,10 @@ export function OpenSession({ session }: { session: LocalSession }) {
       />
       {question ? (
         <>
+          <SectionStrip
+            sections={session.sections}
+            slotIndex={session.currentIndex}
+          />
           <QuestionView
             key={question.id}
             session={session}
@@ -121,7 +126,7 @@ export function OpenSession({ session }: { session: LocalSession }) {
       {leaveGuard.isConfirming && (
         <ConfirmDialog
           icon="timer-outline"
-          title="Leave the test?"
+          title={`Leave the ${formatSessionNoun(session)}?`}
           message="The timer keeps running. You can come back from Home until the time is up."
           confirmLabel="Leave"
           cancelLabel="Stay"

@@ -7,6 +7,7 @@ import {
   TopBar,
 } from '../../components';
 import type { Question } from '../../api';
+import { formatSessionKind } from '../../domain/sessionLabels';
 import type { LocalSession } from '../../store/sessions/localSession';
 import { TestTimer } from './TestTimer';
 
@@ -33,7 +34,10 @@ export function PlayerBar({ session, question, onTimeUp }: PlayerBarProps) {
   return (
     <TopBar
       leading="close"
-      center={progress}
+      // Only the server knows the length of a mock or a mistakes practice.
+      {...(session.count > 0
+        ? { center: progress }
+        : { title: formatSessionKind(session) })}
       trailing={
         <>
           {session.deadlineAt !== null && (

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 
 import { rules } from '../../catalog/rules';
 import { EmptyState, Screen, ScrollContent, TopBar } from '../../components';
+import { formatSessionNoun } from '../../domain/sessionLabels';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { playerClosed, playerOpened } from '../../store/sessions/playerSlice';
@@ -41,7 +42,7 @@ export function PlayerScreen({ route }: ScreenProps<'Player'>) {
         <ScrollContent>
           <EmptyState
             icon="clock-alert-outline"
-            title={`This ${session.kind} has closed`}
+            title={`This ${formatSessionNoun(session)} has closed`}
             message={`It was open for more than ${rules.session.abandonAfterHours} hours. The answers you gave still count.`}
             action={{ label: 'Go back', onPress: navigation.goBack }}
           />

@@ -17,7 +17,11 @@ import { useServices } from '../../hooks/useServices';
 import type { Question } from '../../api';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectReportedIds } from '../../store/selectors';
-import { getDraft, type LocalSession } from '../../store/sessions/localSession';
+import {
+  getDraft,
+  isTest,
+  type LocalSession,
+} from '../../store/sessions/localSession';
 import { choiceChanged, markToggled } from '../../store/sessions/sessionsSlice';
 import { findAttempt } from '../../domain/results';
 
@@ -97,7 +101,7 @@ export function QuestionView({ session, question }: QuestionViewProps) {
           />
         </View>
       )}
-      {session.kind === 'test' && (
+      {isTest(session) && (
         <Row $justify="space-between" $wrap>
           <Button
             variant="plain"

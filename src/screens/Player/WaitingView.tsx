@@ -81,7 +81,9 @@ export function WaitingView({ session, onFinish }: WaitingViewProps) {
       return (
         <EmptyState
           icon="cloud-alert-outline"
-          title="No new questions yet"
+          title={
+            session.mock ? "Your paper isn't ready" : 'No new questions yet'
+          }
           message={describeError(delivery.error)}
           {...actions}
         />

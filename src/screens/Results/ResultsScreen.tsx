@@ -1,10 +1,12 @@
 import { useEffect } from 'react';
 
 import { QueryFallback, Screen, ScrollContent, TopBar } from '../../components';
+import { toMockResult } from '../../domain/marks';
 import { useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppDispatch } from '../../store/hooks';
 import { expiryAcknowledged } from '../../store/sessions/sessionsSlice';
+import { MockResults } from './MockResults';
 import { SessionResults } from './SessionResults';
 
 export function ResultsScreen({ route }: ScreenProps<'Results'>) {
@@ -17,7 +19,12 @@ export function ResultsScreen({ route }: ScreenProps<'Results'>) {
   }, [dispatch, sessionId]);
 
   if (session) {
-    return <SessionResults session={session} />;
+    const mockResult = toMockResult(session);
+    return mockResult ? (
+      <MockResults session={session} result={mockResult} />
+    ) : (
+      <SessionResults session={session} />
+    );
   }
   return (
     <Screen>

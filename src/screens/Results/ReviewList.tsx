@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { IconTile, ListCard, ListRow, SectionHeader } from '../../components';
 import { tones } from '../../theme';
-import { filterReviewItems, type ReviewItem } from '../../domain/results';
+import { listMissedItems, type ReviewItem } from '../../domain/results';
 import { toPlainPreview } from '../../utils/text';
+import { useOpenReview } from './useOpenReview';
 
 const OUTCOME_DETAILS = {
   correct: { icon: 'check-bold', tone: tones.success, label: 'Right' },
@@ -24,9 +24,10 @@ export function ReviewList({
   sessionId: string;
   items: ReviewItem[];
 }) {
-  const navigation = useNavigation();
+  const openReview = useOpenReview(sessionId);
   const [isWrongOnly, setIsWrongOnly] = useState(false);
-  const hasWrongItems = filterReviewItems(items, true).length > 0;
+  const missedItems = listMissedItems(items);
+  const shownItems = isWrongOnly ? missedItems : items;
   const filterAction = {
     label: isWrongOnly ? 'Show all' : 'Wrong only',
     onPress: () => setIsWrongOnly(!isWrongOnly),
@@ -35,30 +36,23 @@ export function ReviewList({
     <>
       <SectionHeader
         title="Review"
-        action={hasWrongItems ? filterAction : undefined}
+        action={missedItems.length > 0 ? filterAction : undefined}
       />
       <ListCard>
-        {filterReviewItems(items, isWrongOnly).map(
-          ({ number, question, outcome }) => {
-            const { icon, tone, label } = OUTCOME_DETAILS[outcome];
-            return (
-              <ListRow
-                key={question.id}
-                leading={<IconTile icon={icon} tone={tone} />}
-                title={`Question ${number} · ${label}`}
-                subtitle={toPlainPreview(question.stem)}
-                subtitleLineCount={1}
-                onPress={() =>
-                  navigation.navigate('Review', {
-                    sessionId,
-                    questionId: question.id,
-                    isWrongOnly,
-                  })
-                }
-              />
-            );
-          },
-        )}
+        {shownItems.map(item => {
+          const { number, question, outcome } = item;
+          const { icon, tone, label } = OUTCOME_DETAILS[outcome];
+          return (
+            <ListRow
+              key={question.id}
+              leading={<IconTile icon={icon} tone={tone} />}
+              title={`Question ${number} · ${label}`}
+              subtitle={toPlainPreview(question.stem)}
+              subtitleLineCount={1}
+              onPress={() => openReview(shownItems, item)}
+            />
+          );
+        })}
       </ListCard>
     </>
   );

@@ -1,75 +1,58 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
-
-import { findChapter, getChapterTopic } from '../../catalog/chapters';
+import { getChapterTopic } from '../../catalog/chapters';
 import {
   AccuracyBar,
   AppText,
-  Banner,
-  Button,
   Card,
   Celebration,
-  Footer,
   HeroScreen,
+  IconTile,
+  ListCard,
+  ListRow,
   StatsCard,
-  SyncBanner,
   TopBar,
 } from '../../components';
 import type { Session } from '../../api';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
 import { selectReportedIds } from '../../store/selectors';
-import { startPractice } from '../../store/sessions/startThunks';
 import { formatMinutesAndSeconds } from '../../utils/durations';
 import {
   countToRevise,
-  countUndelivered,
+  countWrongAnswers,
+  getScoreBand,
   listReviewItems,
   summariseResults,
 } from '../../domain/results';
-import { formatCount, formatPercent } from '../../utils/text';
+import { formatPercent } from '../../utils/text';
+import { ResultsFooter } from './ResultsFooter';
+import { ResultsNotices } from './ResultsNotices';
 import { ReviewList } from './ReviewList';
 import { ScoreHero } from './ScoreHero';
+import { useNextSteps } from './useNextSteps';
 
 export function SessionResults({ session }: { session: Session }) {
-  const dispatch = useAppDispatch();
-  const navigation = useNavigation();
   const items = listReviewItems(session);
-  const { chapterScores, ...score } = summariseResults(items);
-  const weakestChapter = chapterScores
-    .filter(({ chapterId }) => findChapter(chapterId))
-    .at(-1);
-  const undeliveredCount = countUndelivered(session);
+  const { chapterScores, skippedCount, ...score } = summariseResults(items);
+  const band = getScoreBand(session);
   const reportedIds = useAppSelector(state =>
     selectReportedIds(state, session.childId),
   );
-  const hasRunOutOfTime =
-    session.timeLimitSec !== null &&
-    session.durationSec >= session.timeLimitSec;
-
-  function practiseChapter(chapterId: string) {
-    const sessionId = dispatch(startPractice(session.childId, chapterId));
-    navigation.dispatch(StackActions.replace('Player', { sessionId }));
-  }
-
-  const footer = weakestChapter && (
-    <Footer>
-      <Button
-        isFlexible
-        label={
-          chapterScores.length > 1
-            ? 'Practise my weakest chapter'
-            : 'Practise again'
-        }
-        onPress={() => practiseChapter(weakestChapter.chapterId)}
-      />
-    </Footer>
+  const { advice, practiceStep } = useNextSteps(
+    session,
+    band,
+    chapterScores.map(({ chapterId }) => chapterId),
   );
+  // After a wrong answer the footer offers "Fix my mistakes" in place of the practice step.
+  const listedSteps =
+    practiceStep && countWrongAnswers(items) > 0
+      ? [...advice, practiceStep]
+      : advice;
 
   return (
     <HeroScreen
       bar={<TopBar isInverse leading="close" title="Results" />}
-      hero={<ScoreHero {...score} isComplete={undeliveredCount === 0} />}
+      hero={<ScoreHero {...score} band={band} />}
       isOverlapping
-      footer={footer}
+      footer={<ResultsFooter session={session} fallbackAction={practiceStep} />}
     >
       <StatsCard
         stats={[
@@ -87,25 +70,20 @@ export function SessionResults({ session }: { session: Session }) {
           },
         ]}
       />
-      {hasRunOutOfTime && (
-        <Banner
-          icon="timer-alert-outline"
-          message="Time ran out, so the test was submitted. Unanswered questions count as wrong."
-        />
+      <ResultsNotices session={session} skippedCount={skippedCount} />
+      {listedSteps.length > 0 && (
+        <ListCard title="What to do next">
+          {listedSteps.map(({ icon, label, detail, onPress }) => (
+            <ListRow
+              key={label}
+              leading={<IconTile icon={icon} />}
+              title={label}
+              subtitle={detail}
+              onPress={onPress}
+            />
+          ))}
+        </ListCard>
       )}
-      {score.skippedCount > 0 && (
-        <Banner
-          icon="debug-step-over"
-          message={`You skipped ${formatCount(score.skippedCount, 'question')}. The solutions are under Review.`}
-        />
-      )}
-      {undeliveredCount > 0 && (
-        <Banner
-          icon="cloud-alert-outline"
-          message={`${undeliveredCount} of the ${session.count} questions never arrived, so the score leaves them out.`}
-        />
-      )}
-      <SyncBanner />
       <Card>
         <AppText role="heading" variant="label">
           By chapter

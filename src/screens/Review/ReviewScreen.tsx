@@ -4,6 +4,7 @@ import { useState } from 'react';
 import {
   AskTutorButton,
   Button,
+  Caption,
   Feedback,
   Footer,
   QueryFallback,
@@ -11,21 +12,24 @@ import {
   ReportQuestionButton,
   Screen,
   ScrollContent,
+  SectionStrip,
   SolutionTime,
   TopBar,
 } from '../../components';
 import { useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
 import { formatMinutesAndSeconds } from '../../utils/durations';
-import { filterReviewItems, listReviewItems } from '../../domain/results';
+import { listReviewItems } from '../../domain/results';
 
 export function ReviewScreen({ route }: ScreenProps<'Review'>) {
-  const { sessionId, isWrongOnly } = route.params;
+  const { sessionId, questionIds } = route.params;
   const navigation = useNavigation();
   const { session, query } = useSession(sessionId);
   const [questionId, setQuestionId] = useState(route.params.questionId);
   const items = session
-    ? filterReviewItems(listReviewItems(session), isWrongOnly)
+    ? listReviewItems(session).filter(({ question }) =>
+        questionIds.includes(question.id),
+      )
     : [];
   const index = items.findIndex(({ question }) => question.id === questionId);
   const [previous, current, next] = [
@@ -34,7 +38,7 @@ export function ReviewScreen({ route }: ScreenProps<'Review'>) {
     items[index + 1],
   ];
 
-  if (!current) {
+  if (!session || !current) {
     return (
       <Screen>
         <TopBar title="Review" />
@@ -51,8 +55,14 @@ export function ReviewScreen({ route }: ScreenProps<'Review'>) {
     <Screen>
       <TopBar
         title={`Question ${number}`}
-        trailing={<ReportQuestionButton questionId={questionId} />}
+        trailing={
+          <>
+            <Caption>{`${index + 1} of ${items.length}`}</Caption>
+            <ReportQuestionButton questionId={questionId} />
+          </>
+        }
       />
+      <SectionStrip sections={session.sections} slotIndex={number - 1} />
       <ScrollContent key={questionId}>
         <QuestionCard
           question={question}

@@ -22,6 +22,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { startRevision } from '../../store/sessions/startThunks';
 import { getItemSubject, type RevisionSchedule } from '../../domain/revision';
 import { formatCount, toPlainPreview } from '../../utils/text';
+import { TodayMistakesCard } from './TodayMistakesCard';
 import { UpcomingCard } from './UpcomingCard';
 
 const { maxRevisionQuestionCount } = rules.session;
@@ -123,6 +124,7 @@ export function DueRevision({
           />
         )}
       </ListCard>
+      <TodayMistakesCard />
       <UpcomingCard days={schedule.upcomingDays} />
     </TabScreen>
   );

@@ -11,6 +11,7 @@ import { formatDate } from '../../utils/dates';
 import type { RevisionSchedule } from '../../domain/revision';
 import { formatCount } from '../../utils/text';
 import { DueRevision } from './DueRevision';
+import { TodayMistakesCard } from './TodayMistakesCard';
 import { UpcomingCard } from './UpcomingCard';
 
 function describeUpcoming({ upcomingDays, nextDay }: RevisionSchedule): string {
@@ -59,6 +60,7 @@ export function RevisionScreen() {
       {schedule ? (
         <>
           <SyncBanner query={query} />
+          <TodayMistakesCard />
           <NothingDue schedule={schedule} />
         </>
       ) : (

@@ -1,0 +1,94 @@
+import type { MockResult, Session } from '../../api';
+import {
+  AppText,
+  Caption,
+  Celebration,
+  Column,
+  Confetti,
+  HeroScreen,
+  MockChangePill,
+  PaperTrend,
+  Pill,
+  Row,
+  TopBar,
+} from '../../components';
+import {
+  compareMock,
+  formatPaperName,
+  listPaperResults,
+} from '../../domain/mocks';
+import { listReviewItems, summariseResults } from '../../domain/results';
+import { useMockResults } from '../../hooks/useMockResults';
+import { toMinutes } from '../../utils/durations';
+import { formatNumber } from '../../utils/text';
+import { MarkLossesCard } from './MarkLossesCard';
+import { ResultsFooter } from './ResultsFooter';
+import { ResultsNotices } from './ResultsNotices';
+import { ReviewList } from './ReviewList';
+import { SectionScoresCard } from './SectionScoresCard';
+import { HERO_PILL_TONE, XpPill } from './XpPill';
+
+type MockResultsProps = { session: Session; result: MockResult };
+
+function MarksHero({ session, result }: MockResultsProps) {
+  const { number, change, isBest } = compareMock(result, useMockResults());
+  const marks = formatNumber(result.marks);
+  const totalMarks = formatNumber(result.totalMarks);
+  const { durationSec, timeLimitSec } = session;
+  return (
+    <Column $gap={4} $align="center">
+      {(isBest || result.marks === result.totalMarks) && <Confetti />}
+      <AppText variant="overline" color="textInverseSecondary" isCentered>
+        {`${formatPaperName(result)} · Mock ${number}`}
+      </AppText>
+      <Row
+        accessible
+        role="group"
+        aria-label={`Marks: ${marks} out of ${totalMarks}`}
+        $gap={8}
+        $align="baseline"
+      >
+        <AppText variant="score" color="textInverse" allowFontScaling={false}>
+          {marks}
+        </AppText>
+        <AppText variant="title" color="textInverseSecondary">
+          {`/ ${totalMarks}`}
+        </AppText>
+      </Row>
+      <Row $gap={8} $wrap $justify="center">
+        <MockChangePill change={change} isBest={isBest} />
+        {timeLimitSec !== null && (
+          <Pill
+            icon="timer-outline"
+            tone={HERO_PILL_TONE}
+            label={`${toMinutes(durationSec)} of ${toMinutes(timeLimitSec)} min`}
+          />
+        )}
+        <XpPill xp={summariseResults(listReviewItems(session)).xp} />
+      </Row>
+      {number === 1 && (
+        <Caption color="textInverseSecondary" isCentered>
+          Your first mock of this paper: the mark to beat next time.
+        </Caption>
+      )}
+    </Column>
+  );
+}
+
+export function MockResults({ session, result }: MockResultsProps) {
+  const hasTrend = listPaperResults(useMockResults(), result).length > 1;
+  return (
+    <HeroScreen
+      bar={<TopBar isInverse leading="close" title="Results" />}
+      hero={<MarksHero session={session} result={result} />}
+      footer={<ResultsFooter session={session} />}
+    >
+      <ResultsNotices session={session} skippedCount={0} />
+      <SectionScoresCard session={session} />
+      <MarkLossesCard session={session} />
+      {hasTrend && <PaperTrend paper={result} />}
+      <ReviewList sessionId={session.id} items={listReviewItems(session)} />
+      <Celebration />
+    </HeroScreen>
+  );
+}
