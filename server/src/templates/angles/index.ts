@@ -1,3 +1,16 @@
+import { anglePairAchievers, turnAchievers } from './angle-achievers.js';
+import { anglesAtAPoint } from './angles-at-a-point.js';
 import { bendBetweenParallels } from './bend-between-parallels.js';
+import { clockAngles } from './clock-angles.js';
+import { protractorReading } from './protractor-reading.js';
+import { transversalAngles } from './transversal-angles.js';
 
-export const angleTemplates = [bendBetweenParallels];
+export const angleTemplates = [
+  ...turnAchievers,
+  ...anglePairAchievers,
+  anglesAtAPoint,
+  bendBetweenParallels,
+  clockAngles,
+  protractorReading,
+  transversalAngles,
+];

@@ -1,0 +1,142 @@
+import { pickInteger, pickOne } from '../../random.js';
+import { composeAchievers, type PartBuilder } from '../composers.js';
+import { buildAnglePart, buildMeasurePart } from '../measured-parts.js';
+import { pickAngle } from '../measures.js';
+
+const buildCompassOpening: PartBuilder = ({ random }) => {
+  const radius = pickInteger(10, 24, random);
+  return buildMeasurePart(
+    'mm',
+    `The compass opening for a circle ${2 * radius} mm across`,
+    `${2 * radius} ÷ 2`,
+    radius,
+    [2 * radius, 'A compass opens to the radius, not to the full width.'],
+  );
+};
+
+const buildSquareRow: PartBuilder = ({ random }) => {
+  const [count, side] = [
+    pickInteger(3, 5, random),
+    pickInteger(11, 19, random),
+  ];
+  return buildMeasurePart(
+    'mm',
+    `The length of a rectangle ${side} mm wide that splits into a row of ${count} identical squares`,
+    `${count} × ${side}`,
+    count * side,
+    [
+      (count - 1) * side,
+      `${count} squares need ${count} widths, although there are only ${count - 1} cuts.`,
+    ],
+  );
+};
+
+const buildTouchingCircles: PartBuilder = ({ random }) => {
+  const [first, second] = [
+    pickInteger(6, 12, random),
+    pickInteger(13, 24, random),
+  ];
+  return buildMeasurePart(
+    'mm',
+    `The distance between the centres of circles ${2 * first} mm and ${2 * second} mm across that touch side by side`,
+    `${first} + ${second}`,
+    first + second,
+    [2 * (first + second), 'Add the radii, not the diameters.'],
+  );
+};
+
+const buildSecondDiagonal: PartBuilder = ({ random }) => {
+  const half = pickInteger(12, 30, random);
+  return buildMeasurePart(
+    'mm',
+    `The diagonal BD of a rectangle ABCD whose centre is ${half} mm from A`,
+    `BD = AC = 2 × ${half}`,
+    2 * half,
+    [half, 'The centre is only halfway along each diagonal.'],
+  );
+};
+
+const buildDoubleBisection: PartBuilder = ({ random }) => {
+  const part = 2 * pickInteger(10, 22, random);
+  return buildAnglePart(
+    `The angle made by bisecting ${4 * part}° and then bisecting one half`,
+    `${4 * part}° ÷ 2 ÷ 2`,
+    part,
+    [part / 2, 'The angle is halved twice, not three times.'],
+  );
+};
+
+const buildTileGap: PartBuilder = ({ random }) => {
+  const [count, name, angle, wrongAngle] = pickOne(
+    [
+      [2, 'equilateral triangles', 60, 45],
+      [3, 'equilateral triangles', 60, 45],
+      [4, 'equilateral triangles', 60, 45],
+      [2, 'regular hexagons', 120, 60],
+    ] as const,
+    random,
+  );
+  return buildAnglePart(
+    `The gap left round a point where ${count} ${name} meet`,
+    `360° − ${count} × ${angle}°`,
+    360 - count * angle,
+    [
+      360 - count * wrongAngle,
+      `Each corner of these tiles is ${angle}°, not ${wrongAngle}°.`,
+    ],
+  );
+};
+
+const buildMiddleRay: PartBuilder = ({ random }) => {
+  const [first, second] = pickOne(
+    [
+      [30, 60],
+      [60, 90],
+      [90, 120],
+      [120, 150],
+      [120, 180],
+      [90, 180],
+    ] as const,
+    random,
+  );
+  return buildAnglePart(
+    `The angle with the base line of the bisector between rays at ${first}° and ${second}°`,
+    `(${first}° + ${second}°) ÷ 2`,
+    (first + second) / 2,
+    [
+      second / 2,
+      `The angle that is bisected starts at ${first}°, not at the base line.`,
+    ],
+  );
+};
+
+const buildEquidistant: PartBuilder = ({ random }) => {
+  const angle = pickAngle(25, 75, random);
+  return buildAnglePart(
+    `With P on the perpendicular bisector of AB and ∠PAB = ${angle}°, the size of ∠APB`,
+    `PA = PB, and 180° − 2 × ${angle}°`,
+    180 - 2 * angle,
+    [180 - angle, '∠PBA equals ∠PAB, and has to be taken away too.'],
+  );
+};
+
+export const compassAchievers = composeAchievers(
+  {
+    id: 'compass-measures',
+    topicIdsByChapterId: { 'math-6-1-8': 'ruler-compass' },
+  },
+  [
+    buildCompassOpening,
+    buildSquareRow,
+    buildTouchingCircles,
+    buildSecondDiagonal,
+  ],
+);
+
+export const bisectorAchievers = composeAchievers(
+  {
+    id: 'bisectors-and-tiles',
+    topicIdsByChapterId: { 'math-7-2-6': 'angle-bisection' },
+  },
+  [buildDoubleBisection, buildTileGap, buildMiddleRay, buildEquidistant],
+);

@@ -1,0 +1,65 @@
+import { pickInteger, type Random } from '../../random.js';
+import { composeAchievers, type PartBuilder } from '../composers.js';
+
+function pickScale(random: Random) {
+  const [step, count] = [
+    2 * pickInteger(2, 5, random),
+    pickInteger(10, 16, random),
+  ];
+  return { step, count, value: step * count };
+}
+
+const buildHalfSymbol: PartBuilder = ({ random }) => {
+  const { step, count, value } = pickScale(random);
+  return {
+    subject: `The number shown by ${count} and a half symbols, at ${step} to a symbol,`,
+    right: String(value + step / 2),
+    wrong: String(value + 1),
+    working: `${count} × ${step} + ${step / 2} = ${value + step / 2}.`,
+    mistake: `Half a symbol stands for ${step / 2}, not for 1.`,
+  };
+};
+
+const buildBarHeight: PartBuilder = ({ random }) => {
+  const { step, count, value } = pickScale(random);
+  return {
+    subject: `The height in cm of a bar for ${value} votes, at ${step} votes to 1 cm,`,
+    right: String(count),
+    wrong: String(value - step),
+    working: `${value} ÷ ${step} = ${count}.`,
+    mistake: `Divide ${value} by the scale; do not subtract the scale.`,
+  };
+};
+
+const buildTally: PartBuilder = ({ random }) => {
+  const [bundleCount, strokeCount] = [
+    pickInteger(3, 9, random),
+    pickInteger(2, 4, random),
+  ];
+  return {
+    subject: `The count shown by ${bundleCount} tally bundles and ${strokeCount} single strokes`,
+    right: String(5 * bundleCount + strokeCount),
+    wrong: String(4 * bundleCount + strokeCount),
+    working: `${bundleCount} × 5 + ${strokeCount} = ${5 * bundleCount + strokeCount}.`,
+    mistake: 'The stroke across a bundle counts too, so a bundle is 5.',
+  };
+};
+
+const buildRescaling: PartBuilder = ({ random }) => {
+  const { step, count, value } = pickScale(random);
+  return {
+    subject: `The number of symbols worth ${step} each that replace ${2 * count} symbols worth ${step / 2} each`,
+    right: String(count),
+    wrong: String(4 * count),
+    working: `${2 * count} × ${step / 2} = ${value}, and ${value} ÷ ${step} = ${count}.`,
+    mistake: 'When a symbol stands for more, fewer symbols are needed.',
+  };
+};
+
+export const scaleAchievers = composeAchievers(
+  {
+    id: 'chart-scales',
+    topicIdsByChapterId: { 'math-6-1-4': 'choosing-scale' },
+  },
+  [buildHalfSymbol, buildBarHeight, buildTally, buildRescaling],
+);

@@ -1,0 +1,159 @@
+import { pickInteger } from '../../random.js';
+import { composeAchievers, type PartBuilder } from '../composers.js';
+import { buildMeasurePart } from '../measured-parts.js';
+
+const buildSquarePerimeter: PartBuilder = ({ random }) => {
+  const side = pickInteger(5, 15, random);
+  return buildMeasurePart(
+    'cm',
+    `The perimeter of a square of area ${side ** 2} cm²`,
+    `The side is ${side} cm, and 4 × ${side}`,
+    4 * side,
+    [2 * side, 'A square has four sides, not two.'],
+  );
+};
+
+const buildBreadth: PartBuilder = ({ random }) => {
+  const [length, breadth] = [
+    pickInteger(20, 30, random),
+    pickInteger(10, 19, random),
+  ];
+  return buildMeasurePart(
+    'cm',
+    `The breadth of a rectangle of length ${length} cm and perimeter ${2 * (length + breadth)} cm`,
+    `${2 * (length + breadth)} ÷ 2 − ${length}`,
+    breadth,
+    [2 * breadth, 'What is left of the perimeter is shared by two breadths.'],
+  );
+};
+
+const buildRebentWire: PartBuilder = ({ random }) => {
+  const factor = pickInteger(4, 12, random);
+  return buildMeasurePart(
+    'cm',
+    `The side of a regular hexagon bent from a wire square of side ${3 * factor} cm`,
+    `4 × ${3 * factor} ÷ 6`,
+    2 * factor,
+    [4 * factor, 'A hexagon has 6 sides, not 3.'],
+  );
+};
+
+const buildTriangleHeight: PartBuilder = ({ random }) => {
+  const [base, height] = [
+    pickInteger(5, 12, random),
+    2 * pickInteger(10, 16, random),
+  ];
+  return buildMeasurePart(
+    'cm',
+    `The height of a triangle of base ${base} cm and area ${(base * height) / 2} cm²`,
+    `2 × ${(base * height) / 2} ÷ ${base}`,
+    height,
+    [
+      height / 2,
+      'A triangle is half of a rectangle, so double its area before dividing.',
+    ],
+  );
+};
+
+const buildRadius: PartBuilder = ({ random }) => {
+  const factor = pickInteger(2, 7, random);
+  return buildMeasurePart(
+    'cm',
+    `The radius of a circle of circumference ${44 * factor} cm (π = 22/7)`,
+    `${44 * factor} × 7/22 ÷ 2`,
+    7 * factor,
+    [14 * factor, 'The circumference divided by π is the diameter.'],
+  );
+};
+
+const buildSemicirclePerimeter: PartBuilder = ({ random }) => {
+  const factor = pickInteger(5, 10, random);
+  return buildMeasurePart(
+    'cm',
+    `The perimeter of a semicircular plate of radius ${7 * factor} cm (π = 22/7)`,
+    `22/7 × ${7 * factor} + ${14 * factor}`,
+    36 * factor,
+    [22 * factor, 'The straight edge is part of the perimeter too.'],
+  );
+};
+
+const buildParallelogramBase: PartBuilder = ({ random }) => {
+  const [base, height] = [
+    pickInteger(11, 25, random),
+    pickInteger(4, 9, random),
+  ];
+  return buildMeasurePart(
+    'cm',
+    `The base of a parallelogram of height ${height} cm and area ${base * height} cm²`,
+    `${base * height} ÷ ${height}`,
+    base,
+    [
+      2 * base,
+      'The area of a parallelogram has no half in it, so do not double.',
+    ],
+  );
+};
+
+const buildRhombusDiagonal: PartBuilder = ({ random }) => {
+  const [known, other] = [
+    pickInteger(5, 15, random),
+    2 * pickInteger(10, 16, random),
+  ];
+  return buildMeasurePart(
+    'cm',
+    `The other diagonal of a rhombus with a diagonal of ${known} cm and area ${(known * other) / 2} cm²`,
+    `2 × ${(known * other) / 2} ÷ ${known}`,
+    other,
+    [other / 2, 'The area of a rhombus is half the product of its diagonals.'],
+  );
+};
+
+const buildTrapeziumHeight: PartBuilder = ({ random }) => {
+  const [top, base, height] = [
+    pickInteger(4, 9, random),
+    pickInteger(10, 16, random),
+    2 * pickInteger(5, 12, random),
+  ];
+  const area = ((top + base) * height) / 2;
+  return buildMeasurePart(
+    'cm',
+    `The height of a trapezium with parallel sides ${top} cm and ${base} cm and area ${area} cm²`,
+    `2 × ${area} ÷ ${top + base}`,
+    height,
+    [
+      2 * height,
+      'Double the area or halve the sum of the parallel sides, but not both.',
+    ],
+  );
+};
+
+export const rectangleAchievers = composeAchievers(
+  {
+    id: 'perimeter-lengths',
+    topicIdsByChapterId: { 'math-6-1-6': 'perimeter-rectangle' },
+  },
+  [buildSquarePerimeter, buildBreadth, buildRebentWire, buildTriangleHeight],
+);
+
+export const circleAchievers = composeAchievers(
+  {
+    id: 'circle-lengths',
+    topicIdsByChapterId: { 'math-7-perimeter-area': 'circumference' },
+  },
+  [
+    buildRadius,
+    buildSemicirclePerimeter,
+    buildParallelogramBase,
+    buildTriangleHeight,
+  ],
+);
+
+export const areaAchievers = composeAchievers(
+  { id: 'area-lengths', topicIdsByChapterId: { 'math-8-2-7': 'trapezium' } },
+  [
+    buildRhombusDiagonal,
+    buildTrapeziumHeight,
+    buildParallelogramBase,
+    buildTriangleHeight,
+  ],
+);

@@ -1,0 +1,23 @@
+import { congruentTriangles } from './congruent-triangles.js';
+import { isoscelesAngles } from './isosceles-angles.js';
+import { pythagorasAchievers } from './pythagoras-achievers.js';
+import { pythagorasFigures } from './pythagoras-figures.js';
+import { pythagorasStories } from './pythagoras-stories.js';
+import { thirdSide } from './third-side.js';
+import {
+  congruenceAchievers,
+  triangleAchievers,
+} from './triangle-achievers.js';
+import { triangleAngles } from './triangle-angles.js';
+
+export const triangleTemplates = [
+  congruentTriangles,
+  isoscelesAngles,
+  ...pythagorasAchievers,
+  pythagorasFigures,
+  pythagorasStories,
+  thirdSide,
+  ...triangleAchievers,
+  ...congruenceAchievers,
+  triangleAngles,
+];
