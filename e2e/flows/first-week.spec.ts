@@ -2,6 +2,7 @@ import { getDate, getInstant, MINUTE_MS } from '../support/dates';
 import { createEmail, createFamily } from '../support/server';
 import {
   answerQuestions,
+  dismissRewards,
   fillChildForm,
   signInWithCode,
   startPractice,
@@ -19,7 +20,7 @@ test('a new parent adds a child, who finishes three practices with no question t
   await startPractice(phone, 'Earth, Moon', 'Science');
 
   const questions = await answerQuestions(phone, 10, 4);
-  await phone.tapControl('Nice!');
+  await dismissRewards(phone);
   for (let round = 0; round < 2; round += 1) {
     await phone.tapControl('Practise again');
     questions.push(...(await answerQuestions(phone, 10, 4)));

@@ -1,6 +1,7 @@
 import { createFamily, getProgress, recordPractice } from '../support/server';
 import {
   answerQuestions,
+  dismissRewards,
   openChapter,
   startPractice,
   switchChild,
@@ -42,6 +43,7 @@ test.describe('a practice finished offline', () => {
     await startPractice(phone);
     await phone.setSwitch('offline', true);
     await answerQuestions(phone, 10, 3);
+    await dismissRewards(phone, 'Today counts');
   });
 
   test('syncs on reconnecting', async ({ phone }) => {

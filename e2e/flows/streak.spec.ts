@@ -1,6 +1,10 @@
 import { DAY_MS, getInstant } from '../support/dates';
 import { createFamily, recordPractice } from '../support/server';
-import { answerQuestions, startPractice } from '../support/steps';
+import {
+  answerQuestions,
+  dismissRewards,
+  startPractice,
+} from '../support/steps';
 import { expect, test } from '../support/test';
 
 test('a 3-day streak, a skipped day and a practice give a streak of 1', async ({
@@ -23,6 +27,8 @@ test('a 3-day streak, a skipped day and a practice give a streak of 1', async ({
 
   await startPractice(phone);
   await answerQuestions(phone, 10);
+  await phone.expectText('Streak started!');
+  await dismissRewards(phone, 'Today counts');
   await phone.tapControl('Close');
   await phone.tapControl('Back');
   await phone.tapControl('Back');

@@ -4,6 +4,7 @@ import {
   answerQuestion,
   chooseOption,
   chooseTestChapters,
+  dismissRewards,
   startTest,
 } from '../support/steps';
 import { expect, test } from '../support/test';
@@ -47,7 +48,7 @@ test('a timed test submits itself, with unanswered questions marked wrong', asyn
   await startTest(phone);
   await chooseRightAnswers(phone, 2);
   await page.clock.fastForward(25 * MINUTE_MS);
-  await phone.tapControl('Nice!');
+  await dismissRewards(phone);
 
   await expect(
     page.getByRole('group', { name: 'Score: 2 out of 25' }),

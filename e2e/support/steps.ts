@@ -144,3 +144,15 @@ export async function switchChild(phone, name) {
     phone.page.getByRole('dialog').getByRole('radio', { name }),
   );
 }
+
+/** Dismisses reward sheets, up to and including the one named `lastName`. Their order is streak, chapter, level, badge. */
+export async function dismissRewards(phone, lastName = 'New badge') {
+  const sheet = phone.page
+    .getByRole('dialog')
+    .filter({ has: phone.page.getByRole('button', { name: 'Nice!' }) });
+  const name = await sheet.getAttribute('aria-label');
+  await phone.tapControl('Nice!');
+  if (name !== lastName) {
+    await dismissRewards(phone, lastName);
+  }
+}

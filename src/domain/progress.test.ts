@@ -9,7 +9,7 @@ import {
   getAccuracyTone,
   getCurrentStreak,
   getStreakDayFraction,
-  listWonBadges,
+  listEarnedBadges,
 } from './progress';
 
 test.each([
@@ -69,7 +69,7 @@ test('won badges are listed newest first', () => {
     null,
     '2027-01-09T00:00:00Z',
   ].map(earnedAt => ({ earnedAt }));
-  expect(listWonBadges([older, locked, newer])).toEqual([newer, older]);
+  expect(listEarnedBadges([older, locked, newer])).toEqual([newer, older]);
 });
 
 test('after 15 wrong and then 20 right, the goal names the all-time accuracy', () => {

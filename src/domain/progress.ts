@@ -88,7 +88,7 @@ export function describeDailyActivity({
 }
 
 /** The earned badges, newest first. */
-export function listWonBadges(badges: Badge[]): Badge[] {
+export function listEarnedBadges(badges: Badge[]): Badge[] {
   return badges
     .filter(({ earnedAt }) => earnedAt !== null)
     .sort((a, b) => (b.earnedAt ?? '').localeCompare(a.earnedAt ?? ''));

@@ -16,4 +16,9 @@ export const radii = {
   round: 999,
 } as const;
 
-export const durations = { short: 150, medium: 250 } as const;
+export const durations = {
+  short: 150,
+  medium: 250,
+  long: 300,
+  reward: 600,
+} as const;

@@ -42,6 +42,45 @@ export const activityTones = [
   { text: 'textOnStrongActivity', tint: 'activity4' },
 ] as const;
 
+function createMedalTone<Family extends string>(family: Family) {
+  return {
+    rim: `${family}MedalRim`,
+    face: `${family}MedalFace`,
+    shine: 'paper',
+    emblem: 'ink',
+    leftRibbon: `${family}MedalFace`,
+    rightRibbon: 'accent',
+  } as const;
+}
+
+export const medalTones = {
+  milestone: {
+    rim: 'medalRim',
+    face: 'accent',
+    shine: 'medalShine',
+    emblem: 'medalEmblem',
+    leftRibbon: 'violet',
+    rightRibbon: 'rose',
+  },
+  streak: createMedalTone('streak'),
+  chapter: createMedalTone('chapter'),
+  answer: createMedalTone('answer'),
+  revision: createMedalTone('revision'),
+  mock: createMedalTone('mock'),
+  level: createMedalTone('level'),
+} as const;
+
+export type MedalFamily = keyof typeof medalTones;
+
+export const lockedMedalTone = {
+  rim: 'lockedMedalRim',
+  face: 'lockedMedalFace',
+  shine: 'lockedMedalShine',
+  emblem: 'iconMuted',
+  leftRibbon: 'border',
+  rightRibbon: 'border',
+} as const;
+
 export const avatarColors = [
   'accent',
   'avatarTeal',

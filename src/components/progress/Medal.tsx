@@ -1,66 +1,74 @@
 import { View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
+import Svg, { G, Path } from 'react-native-svg';
 import styled, { useTheme } from 'styled-components/native';
 
+import type { BadgeCode } from '../../api';
+import { badgeDetails } from '../../catalog/badges';
+import { lockedMedalTone, medalTones, type MedalFamily } from '../../theme';
 import { Icon, type IconName } from '../ui/Icon';
+import { MEDAL_SHAPES } from './medalShapes';
 
 const HEIGHT_RATIO = 1.3;
 
-const PALETTES = {
-  won: {
-    rim: 'medalRim',
-    face: 'accent',
-    shine: 'medalShine',
-    emblem: 'medalEmblem',
-    leftRibbon: 'violet',
-    rightRibbon: 'rose',
-  },
-  locked: {
-    rim: 'lockedMedalRim',
-    face: 'lockedMedalFace',
-    shine: 'lockedMedalShine',
-    emblem: 'iconMuted',
-    leftRibbon: 'border',
-    rightRibbon: 'border',
-  },
-} as const;
+type MedalProps = {
+  size: number;
+  family?: MedalFamily;
+  icon?: IconName;
+  isLocked?: boolean;
+};
 
-type MedalProps = { size: number; icon?: IconName; isLocked?: boolean };
-
-/** Padak's medal: the logo with its star, or a badge with that badge's icon. */
-export function Medal({ size, icon = 'star', isLocked = false }: MedalProps) {
+/** A medal in its family's shape and colours. The defaults draw Padak's logo. */
+export function Medal({
+  size,
+  family = 'milestone',
+  icon = 'star',
+  isLocked = false,
+}: MedalProps) {
   const { colors } = useTheme();
-  const palette = PALETTES[isLocked ? 'locked' : 'won'];
+  const tone = isLocked ? lockedMedalTone : medalTones[family];
+  const { rim, face, shine, emblemY } = MEDAL_SHAPES[family];
   return (
     <View aria-hidden>
       <Svg width={size} height={size * HEIGHT_RATIO} viewBox="0 0 100 130">
         <Path
-          d="M24 80 L10 120 L29 116 L41 130 L53 90 Z"
-          fill={colors[palette.leftRibbon]}
+          d="M28 70 L10 120 L29 116 L41 130 L55 82 Z"
+          fill={colors[tone.leftRibbon]}
         />
         <Path
-          d="M76 80 L90 120 L71 116 L59 130 L47 90 Z"
-          fill={colors[palette.rightRibbon]}
+          d="M72 70 L90 120 L71 116 L59 130 L45 82 Z"
+          fill={colors[tone.rightRibbon]}
         />
-        <Circle cx={50} cy={50} r={50} fill={colors[palette.rim]} />
-        <Circle cx={50} cy={50} r={40} fill={colors[palette.face]} />
+        <G strokeWidth={8} strokeLinejoin="round">
+          <Path d={rim} fill={colors[tone.rim]} stroke={colors[tone.rim]} />
+          <Path d={face} fill={colors[tone.face]} stroke={colors[tone.face]} />
+        </G>
         <Path
-          d="M20 43 A31 31 0 0 1 41 20"
-          stroke={colors[palette.shine]}
+          d={shine}
+          stroke={colors[tone.shine]}
           strokeWidth={4.5}
           strokeLinecap="round"
+          strokeLinejoin="round"
           fill="none"
         />
       </Svg>
-      <Emblem $size={size}>
-        <Icon name={icon} size={size * 0.46} color={palette.emblem} />
+      <Emblem $size={size} $top={(size * (emblemY - 50)) / 100}>
+        <Icon name={icon} size={size * 0.44} color={tone.emblem} />
       </Emblem>
     </View>
   );
 }
 
-const Emblem = styled.View<{ $size: number }>`
+export function BadgeMedal({
+  code,
+  ...medalProps
+}: Pick<MedalProps, 'size' | 'isLocked'> & { code: BadgeCode }) {
+  const { family, icon } = badgeDetails[code];
+  return <Medal family={family} icon={icon} {...medalProps} />;
+}
+
+const Emblem = styled.View<{ $size: number; $top: number }>`
   position: absolute;
+  top: ${({ $top }) => $top}px;
   width: ${({ $size }) => $size}px;
   height: ${({ $size }) => $size}px;
   align-items: center;

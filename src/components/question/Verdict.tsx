@@ -2,8 +2,11 @@ import styled from 'styled-components/native';
 
 import type { Question } from '../../api';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { durations } from '../../theme';
 import { InlineText } from '../markdown/InlineText';
-import { Column, Row } from '../ui/layout';
+import { Icon } from '../ui/Icon';
+import { Circle, Column, Row } from '../ui/layout';
+import { PopIn } from '../ui/motion';
 import { OptionDrawing } from './FigureOption';
 import { getOptionLetter } from './optionParts';
 
@@ -47,6 +50,13 @@ export function Verdict({ question, chosenIndex }: VerdictProps) {
 
   return (
     <Row role="alert" $gap={12}>
+      {isCorrect && (
+        <PopIn delayMs={durations.short}>
+          <Circle $size={32} $fill="successSolid">
+            <Icon name="check-bold" size={20} color="textInverse" />
+          </Circle>
+        </PopIn>
+      )}
       <Column $grow $gap={2}>
         <InlineText
           variant="heading"

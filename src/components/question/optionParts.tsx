@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import styled from 'styled-components/native';
 
 import { radii, type ColorName } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
+import { Burst, PopIn } from '../ui/motion';
 import { Touchable } from '../ui/Touchable';
 
 const APPEARANCES = {
@@ -92,10 +93,22 @@ export function OptionLetter({
   );
 }
 
-/** The tick or cross of a revealed option. */
-export function OptionMark({ state }: Pick<OptionProps, 'state'>) {
+/** The tick or cross of a revealed option. The tick is animated when the child's own choice turns out correct. */
+export function OptionMark({
+  state,
+  isChosen,
+}: Pick<OptionProps, 'state' | 'isChosen'>) {
+  const [initialState] = useState(state);
   const { border, mark } = APPEARANCES[state];
-  return mark && <Icon name={mark.icon} size={24} color={border} />;
+  const icon = mark && <Icon name={mark.icon} size={24} color={border} />;
+  return isChosen && state === 'correct' && initialState !== 'correct' ? (
+    <View>
+      <Burst radius={44} />
+      <PopIn>{icon}</PopIn>
+    </View>
+  ) : (
+    icon
+  );
 }
 
 const Frame = styled(Touchable)<{ $border: ColorName; $fill: ColorName }>`

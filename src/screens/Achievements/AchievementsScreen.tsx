@@ -1,11 +1,13 @@
+import styled from 'styled-components/native';
+
 import { rules } from '../../catalog/rules';
+import { getXpLevelName } from '../../catalog/xpLevels';
 import {
-  AppText,
   Caption,
-  Column,
   HeroRing,
   HeroScreen,
   HeroText,
+  Medal,
   QueryFallback,
   Row,
   SyncBanner,
@@ -13,28 +15,23 @@ import {
 } from '../../components';
 import { useProgress } from '../../hooks/useProgress';
 import type { Progress } from '../../api';
-import { getXpWithinLevel, listWonBadges } from '../../domain/progress';
+import { getXpWithinLevel, listEarnedBadges } from '../../domain/progress';
 import { formatNumber } from '../../utils/text';
 import { BadgeGrid } from './BadgeGrid';
 
 function LevelHero({ progress: { level, xp } }: { progress: Progress }) {
   const levelXp = getXpWithinLevel(xp);
   return (
-    <Row $gap={20}>
+    <Row $gap={16} $wrap>
       <HeroRing fraction={levelXp / rules.xp.perLevel}>
-        <Caption color="textInverseSecondary" allowFontScaling={false}>
-          Level
-        </Caption>
-        <AppText variant="display" color="textInverse" allowFontScaling={false}>
-          {level}
-        </AppText>
+        <Medal size={54} family="level" icon="chevron-triple-up" />
       </HeroRing>
-      <Column $grow>
+      <NameColumn>
         <HeroText
-          title={`${formatNumber(xp)} XP`}
-          subtitle={`${rules.xp.perLevel - levelXp} XP to level ${level + 1}`}
+          title={getXpLevelName(level)}
+          subtitle={`${formatNumber(xp)} XP\n${rules.xp.perLevel - levelXp} more to reach ${getXpLevelName(level + 1)}`}
         />
-      </Column>
+      </NameColumn>
     </Row>
   );
 }
@@ -50,7 +47,7 @@ export function AchievementsScreen() {
       {progress ? (
         <>
           <SyncBanner query={query} />
-          <BadgeGrid title="Won" badges={listWonBadges(progress.badges)} />
+          <BadgeGrid title="Won" badges={listEarnedBadges(progress.badges)} />
           <BadgeGrid
             title="Still to win"
             badges={progress.badges.filter(({ earnedAt }) => earnedAt === null)}
@@ -66,3 +63,9 @@ export function AchievementsScreen() {
     </HeroScreen>
   );
 }
+
+/** Wraps below the ring when the level's name does not fit beside it. */
+const NameColumn = styled.View`
+  flex-grow: 1;
+  max-width: 100%;
+`;

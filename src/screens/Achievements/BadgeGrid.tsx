@@ -4,10 +4,10 @@ import styled, { useTheme } from 'styled-components/native';
 import { badgeDetails } from '../../catalog/badges';
 import {
   AppText,
+  BadgeMedal,
   BottomSheet,
   Caption,
   Column,
-  Medal,
   ProgressBar,
   Row,
   SectionHeader,
@@ -25,12 +25,12 @@ function describeBadge({ code, earnedAt, progress, target }: Badge): string {
 }
 
 function BadgeSheet({ badge, onClose }: { badge: Badge; onClose: () => void }) {
-  const { title, icon, goal, praise } = badgeDetails[badge.code];
+  const { title, goal, praise } = badgeDetails[badge.code];
   const { earnedAt, progress, target } = badge;
   return (
     <BottomSheet title={title} isTitleHidden onClose={onClose}>
       <Column $gap={4} $align="center">
-        <Medal size={88} icon={icon} isLocked={earnedAt === null} />
+        <BadgeMedal size={88} code={badge.code} isLocked={earnedAt === null} />
         <AppText role="heading" variant="title">
           {title}
         </AppText>
@@ -69,9 +69,9 @@ export function BadgeGrid({
         {badges.map(badge => (
           <Slot key={badge.code}>
             <Tile style={cardShadow} onPress={() => setOpenBadge(badge)}>
-              <Medal
+              <BadgeMedal
                 size={54}
-                icon={badgeDetails[badge.code].icon}
+                code={badge.code}
                 isLocked={badge.earnedAt === null}
               />
               <AppText variant="caption" isBold isCentered>

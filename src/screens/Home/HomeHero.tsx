@@ -3,6 +3,7 @@ import styled from 'styled-components/native';
 
 import { getOlympiad } from '../../catalog/olympiads';
 import { rules } from '../../catalog/rules';
+import { getXpLevelName } from '../../catalog/xpLevels';
 import {
   Caption,
   Column,
@@ -50,7 +51,7 @@ export function HomeHero({ progress }: { progress: Progress | undefined }) {
       {dayCount < 0 && <NextOlympiadButton />}
       <LevelRow $gap={12} onPress={() => navigation.navigate('Achievements')}>
         <Caption color="textInverseSecondary">
-          Level {progress?.level ?? '–'}
+          {progress ? getXpLevelName(progress.level) : '–'}
         </Caption>
         <Column aria-hidden $grow>
           <ProgressBar

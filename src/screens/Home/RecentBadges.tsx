@@ -3,30 +3,30 @@ import { useNavigation } from '@react-navigation/native';
 import { badgeDetails } from '../../catalog/badges';
 import {
   AppText,
+  BadgeMedal,
   Card,
   Column,
-  Medal,
   Row,
   SectionHeader,
 } from '../../components';
 import type { Badge } from '../../api';
-import { listWonBadges } from '../../domain/progress';
+import { listEarnedBadges } from '../../domain/progress';
 
 const SHOWN_BADGE_COUNT = 3;
 
 /** The newest badges, filled up with the next ones to win. */
 export function RecentBadges({ badges }: { badges: Badge[] }) {
   const navigation = useNavigation();
-  const wonBadges = listWonBadges(badges);
+  const earnedBadges = listEarnedBadges(badges);
   const shownBadges = [
-    ...wonBadges,
+    ...earnedBadges,
     ...badges.filter(({ earnedAt }) => earnedAt === null),
   ].slice(0, SHOWN_BADGE_COUNT);
   return (
     <>
       <SectionHeader
         title={
-          wonBadges.length >= SHOWN_BADGE_COUNT ? 'Recent badges' : 'Badges'
+          earnedBadges.length >= SHOWN_BADGE_COUNT ? 'Recent badges' : 'Badges'
         }
         action={{
           label: 'See all',
@@ -36,7 +36,7 @@ export function RecentBadges({ badges }: { badges: Badge[] }) {
       <Card>
         <Row $gap={4} $align="flex-start">
           {shownBadges.map(({ code, earnedAt }) => {
-            const { title, icon } = badgeDetails[code];
+            const { title } = badgeDetails[code];
             const isLocked = earnedAt === null;
             return (
               <Column
@@ -48,7 +48,7 @@ export function RecentBadges({ badges }: { badges: Badge[] }) {
                 $gap={4}
                 $align="center"
               >
-                <Medal size={38} icon={icon} isLocked={isLocked} />
+                <BadgeMedal size={38} code={code} isLocked={isLocked} />
                 <AppText
                   variant="caption"
                   isBold

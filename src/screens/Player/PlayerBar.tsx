@@ -1,6 +1,7 @@
 import {
   AppText,
   Column,
+  CorrectRunPill,
   ProgressBar,
   ReportQuestionButton,
   Row,
@@ -28,6 +29,7 @@ export function PlayerBar({ session, question, onTimeUp }: PlayerBarProps) {
           trackColor="primaryTint"
         />
       </Column>
+      <CorrectRunPill session={session} />
       <AppText isBold>{`${number}/${session.count}`}</AppText>
     </Row>
   );

@@ -1,6 +1,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { BadgeCode, Mix } from '../../api';
+import type { Mix } from '../../api';
+import {
+  addReward,
+  createCelebrated,
+  type Celebrated,
+  type Reward,
+} from '../../domain/rewards';
 import { childRemoved, signedOut } from '../account/accountEvents';
 import { snapshotReceived } from '../progress/snapshotsSlice';
 
@@ -10,8 +16,6 @@ export type TestChoices = {
   mix: Mix;
   timed: boolean;
 };
-
-export type Celebrated = { level: number; badgeCodes: BadgeCode[] };
 
 /** What only this device knows about a child. */
 type ChildLocalState = {
@@ -45,11 +49,12 @@ export const childLocalStateSlice = createSlice({
     ) {
       getLocalState(state, payload.childId).testChoices = payload.testChoices;
     },
-    celebrationShown(
-      state,
-      { payload }: ChildAction<{ celebrated: Celebrated }>,
-    ) {
-      getLocalState(state, payload.childId).celebrated = payload.celebrated;
+    rewardShown(state, { payload }: ChildAction<{ reward: Reward }>) {
+      const localState = getLocalState(state, payload.childId);
+      localState.celebrated &&= addReward(
+        localState.celebrated,
+        payload.reward,
+      );
     },
     contentReported(state, { payload }: ChildAction<{ reportedId: string }>) {
       const localState = getLocalState(state, payload.childId);
@@ -65,19 +70,20 @@ export const childLocalStateSlice = createSlice({
       .addCase(childRemoved, (state, { payload }) => {
         delete state[payload.childId];
       })
-      // What a child won before this device first saw them is not celebrated again.
+      // Rewards earned before this device's first snapshot of the child are not celebrated.
       .addCase(
         snapshotReceived,
         (state, { payload: { childId, progress } }) => {
-          getLocalState(state, childId).celebrated ??= {
-            level: progress.level,
-            badgeCodes: progress.badges
-              .filter(({ earnedAt }) => earnedAt !== null)
-              .map(({ code }) => code),
-          };
+          const localState = getLocalState(state, childId);
+          if (!localState.celebrated?.readyChapterIds) {
+            localState.celebrated = {
+              ...createCelebrated(progress),
+              ...localState.celebrated,
+            };
+          }
         },
       ),
 });
 
-export const { testChoicesSaved, celebrationShown, contentReported } =
+export const { testChoicesSaved, rewardShown, contentReported } =
   childLocalStateSlice.actions;

@@ -1,0 +1,25 @@
+const XP_LEVEL_NAMES = [
+  'Rookie',
+  'Explorer',
+  'Seeker',
+  'Thinker',
+  'Solver',
+  'Scholar',
+  'Challenger',
+  'Trailblazer',
+  'Strategist',
+  'Ace',
+  'Expert',
+  'Wizard',
+  'Champion',
+  'Mastermind',
+  'Grandmaster',
+  'Legend',
+];
+
+/** Screens show this name instead of `level`, because "Level 2" is an Olympiad's second round. */
+export function getXpLevelName(level: number): string {
+  return (
+    XP_LEVEL_NAMES[level - 1] ?? `Legend ${level - XP_LEVEL_NAMES.length + 1}`
+  );
+}
