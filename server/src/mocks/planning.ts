@@ -22,7 +22,8 @@ const MAX_TEMPLATE_COUNT = 2;
 interface SlotTarget extends SlotGroup {
   classLevel: number;
   hasFigure: boolean;
-  drawnFormat: QuestionFormat;
+  /** Undefined where the section's formats or the need for a figure decide. */
+  drawnFormat: QuestionFormat | undefined;
 }
 
 export interface MockSlot extends FlexibleSlot {
@@ -69,7 +70,7 @@ function listPenalties(
     getDifficultyDistance(source.difficulty, target.difficulty),
     usage.chapterCount,
     Number(source.isOtherStyle),
-    Number(source.format !== target.drawnFormat),
+    Number(source.format !== (target.drawnFormat ?? source.format)),
   ];
 }
 
@@ -113,12 +114,13 @@ function planSection(
       chapters,
       index % chapters.length,
     );
+    const hasFigure = getEntry(figureFlags, index);
     const target = {
       chapterId,
       classLevel,
       difficulty,
-      hasFigure: getEntry(figureFlags, index),
-      drawnFormat: getEntry(formats, index),
+      hasFigure,
+      drawnFormat: hasFigure || section.formats ? undefined : formats[index],
     };
     return {
       target,

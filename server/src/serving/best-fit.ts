@@ -1,5 +1,5 @@
 import type { ChapterStyle } from '../catalog/queries.js';
-import { difficultySchema } from '../catalog/schemas.js';
+import type { Difficulty } from '../catalog/schemas.js';
 import { PASSAGE_SET } from '../questions/item.js';
 import { shuffleArray, type Random } from '../random.js';
 import { sumBy } from '../sum-by.js';
@@ -17,7 +17,7 @@ import { Selection, type CandidateTraits } from './selection.js';
 import { listDemands } from './service.js';
 import type { Slot, SlotGroup } from './slots.js';
 import { assignUnseenSamples } from './template-questions.js';
-import { describeTemplate, servesGroup } from './template-selection.js';
+import { describeTemplate } from './template-selection.js';
 
 /** An unseen question, or a template at one chapter and difficulty. */
 export interface Source extends CandidateTraits, SlotGroup {
@@ -34,7 +34,7 @@ export interface Usage {
 /** A slot that can take a question of any of its chapters, at any difficulty. */
 export interface FlexibleSlot {
   chapterIds: ReadonlySet<string>;
-  /** Compared in order, lower first. */
+  /** Compared in order, lower first. All zeros is a perfect fit. */
   listPenalties: (source: Source, usage: Usage) => number[];
 }
 
@@ -45,6 +45,27 @@ function isLower(penalties: number[], others: number[]): boolean {
   return (penalties[index] ?? 0) < (others[index] ?? 0);
 }
 
+/** Names each field, since a spread gives objects of many shapes, which are slow to compare. */
+function createSource(
+  style: ChapterStyle,
+  difficulty: Difficulty,
+  traits: CandidateTraits,
+  origin: Source['origin'],
+): Source {
+  return {
+    chapterId: style.chapterId,
+    difficulty,
+    format: traits.format,
+    topicId: traits.topicId,
+    templateId: traits.templateId,
+    hasFigure: traits.hasFigure,
+    passageHash: traits.passageHash,
+    isOtherStyle: traits.isOtherStyle,
+    style,
+    origin,
+  };
+}
+
 /** In random order, with the templates that the child has met last, least recently served first. */
 function listSources(
   { styles, templates }: ServingContext,
@@ -52,29 +73,30 @@ function listSources(
   servedTemplateIds: string[],
   random: Random,
 ): Source[] {
-  const sources = styles.flatMap(style => {
-    const { chapterId } = style;
-    const pooled = candidates
-      .filter(candidate => candidate.chapterId === chapterId)
-      .map(candidate => ({ ...candidate, style, origin: candidate }));
-    const templated = difficultySchema.options.flatMap(difficulty => {
-      const group = { chapterId, difficulty };
-      return templates
-        .filter(template => servesGroup(template, group))
-        .map(template => ({
-          ...describeTemplate(template, group),
-          ...group,
-          style,
-          origin: template,
-        }));
-    });
-    return [...pooled, ...templated];
+  const stylesByChapterId = new Map(
+    styles.map(style => [style.chapterId, style]),
+  );
+  const pooled = candidates.flatMap(candidate => {
+    const style = stylesByChapterId.get(candidate.chapterId);
+    return style
+      ? createSource(style, candidate.difficulty, candidate, candidate)
+      : [];
   });
+  const templated = templates.flatMap(template =>
+    Object.keys(template.topicIdsByChapterId)
+      .flatMap(chapterId => stylesByChapterId.get(chapterId) ?? [])
+      .flatMap(style => {
+        const traits = describeTemplate(template, style);
+        return template.difficulties.map(difficulty =>
+          createSource(style, difficulty, traits, template),
+        );
+      }),
+  );
   const recencies = new Map<string | null, number>(
     servedTemplateIds.map((id, index) => [id, index + 1]),
   );
   const getRecency = (source: Source) => recencies.get(source.templateId) ?? 0;
-  return shuffleArray<Source>(sources, random).sort(
+  return shuffleArray([...pooled, ...templated], random).sort(
     (first, second) => getRecency(first) - getRecency(second),
   );
 }
@@ -223,17 +245,24 @@ export class BestFitSelection {
   private findBestSource(slot: FlexibleSlot): Source | undefined {
     let best: { source: Source; penalties: number[] } | undefined;
     for (const source of this.sources) {
-      const { chapterId, origin } = source;
+      if (!slot.chapterIds.has(source.chapterId)) {
+        continue;
+      }
+      const penalties = slot.listPenalties(source, this.getUsage(source));
       if (
-        slot.chapterIds.has(chapterId) &&
-        (!('questionId' in origin) || this.selection.canTake(origin))
+        (!best || isLower(penalties, best.penalties)) &&
+        this.canTake(source)
       ) {
-        const penalties = slot.listPenalties(source, this.getUsage(source));
-        if (!best || isLower(penalties, best.penalties)) {
-          best = { source, penalties };
+        best = { source, penalties };
+        if (penalties.every(penalty => penalty === 0)) {
+          break;
         }
       }
     }
     return best?.source;
+  }
+
+  private canTake({ origin }: Source): boolean {
+    return !('questionId' in origin) || this.selection.canTake(origin);
   }
 }

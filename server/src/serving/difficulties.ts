@@ -5,6 +5,12 @@ import {
 } from '../catalog/schemas.js';
 import { sumBy } from '../sum-by.js';
 
+const DIFFICULTY_RANKS: Record<Difficulty, number> = {
+  easy: 0,
+  medium: 1,
+  hard: 2,
+};
+
 /** Splits `count` by largest remainder, with ties to the easier level. Returns easiest first. */
 export function allocateDifficulties(count: number, mix: Mix): Difficulty[] {
   const shares = difficultySchema.options.map(difficulty => ({
@@ -26,6 +32,5 @@ export function getDifficultyDistance(
   first: Difficulty,
   second: Difficulty,
 ): number {
-  const { options } = difficultySchema;
-  return Math.abs(options.indexOf(first) - options.indexOf(second));
+  return Math.abs(DIFFICULTY_RANKS[first] - DIFFICULTY_RANKS[second]);
 }

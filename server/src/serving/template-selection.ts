@@ -26,7 +26,7 @@ export function servesGroup(template: Template, group: SlotGroup): boolean {
 
 export function describeTemplate(
   { id, format, hasFigure, topicIdsByChapterId }: Template,
-  { chapterId }: SlotGroup,
+  { chapterId }: Pick<SlotGroup, 'chapterId'>,
 ): CandidateTraits {
   return {
     templateId: id,
