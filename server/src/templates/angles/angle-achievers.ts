@@ -74,7 +74,7 @@ const buildOpposite: PartBuilder = ({ random }) => {
     angle,
     [
       180 - angle,
-      'That is the neighbouring angle. Vertically opposite angles are equal halves of the total.',
+      'Vertically opposite angles are equal, so each is half of their total.',
     ],
   );
 };

@@ -1,4 +1,5 @@
 import { averageAchievers } from './average-achievers.js';
+import { coordinatePoints } from './coordinate-points.js';
 import { barGraph, pictograph } from './count-charts.js';
 import { dotPlot } from './dot-plot.js';
 import { doubleBarGraph } from './double-bar-graph.js';
@@ -11,6 +12,7 @@ import { spinner } from './spinner.js';
 
 export const dataTemplates = [
   ...averageAchievers,
+  coordinatePoints,
   pictograph,
   barGraph,
   dotPlot,

@@ -3,6 +3,7 @@ import { cylinderMeasures } from './cylinder-measures.js';
 import { solidPartAchievers, volumeAchievers } from './solid-achievers.js';
 import { solidParts } from './solid-parts.js';
 import { solidViews } from './solid-views.js';
+import { waterTanks } from './water-tanks.js';
 
 export const solidTemplates = [
   cuboidMeasures,
@@ -11,4 +12,5 @@ export const solidTemplates = [
   ...volumeAchievers,
   solidParts,
   solidViews,
+  waterTanks,
 ];

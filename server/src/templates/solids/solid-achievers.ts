@@ -80,7 +80,7 @@ const buildRecasting: PartBuilder = ({ random }) => {
     `The number of ${edge} cm cubes that can be cast from one ${edge * ratio} cm cube`,
     `${ratio} fit along each edge, and ${ratio}³`,
     ratio ** 3,
-    [ratio ** 2, 'That is only one layer of cubes.'],
+    [ratio ** 2, 'Count every layer of small cubes, not just one.'],
   );
 };
 

@@ -9,6 +9,7 @@ import {
   triangleAchievers,
 } from './triangle-achievers.js';
 import { triangleAngles } from './triangle-angles.js';
+import { triangleTypes } from './triangle-types.js';
 
 export const triangleTemplates = [
   congruentTriangles,
@@ -20,4 +21,5 @@ export const triangleTemplates = [
   ...triangleAchievers,
   ...congruenceAchievers,
   triangleAngles,
+  triangleTypes,
 ];

@@ -15,7 +15,7 @@ const buildExterior: PartBuilder = ({ random }) => {
     first + second,
     [
       180 - first - second,
-      'That is the interior angle beside the exterior one.',
+      'An exterior angle is the sum of the opposite angles, not what they leave of 180°.',
     ],
   );
 };
