@@ -7,6 +7,7 @@ import {
   getInitial,
   matchesSearch,
   toPlainPreview,
+  truncateWords,
 } from './text';
 
 test.each([
@@ -75,4 +76,16 @@ test.each([
 
 test('a Devanagari vowel sign is not counted as a character', () => {
   expect(countCharacters('रिया')).toBe(2);
+});
+
+test('a preview does not break inside a mixed number', () => {
+  expect(toPlainPreview('Invert 3 2/5')).toBe('Invert 3\u00A02/5');
+});
+
+test.each([
+  ['Add 11/13', 9, 'Add 11/13'],
+  ['Add 11/13 to it', 8, 'Add…'],
+  ['Mathematical', 4, 'Math…'],
+])('%s truncated to %i characters is %s', (text, maxLength, expectedText) => {
+  expect(truncateWords(text, maxLength)).toBe(expectedText);
 });

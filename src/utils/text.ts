@@ -88,13 +88,31 @@ export function isExponentOperator(text: string, index: number): boolean {
 
 /** A one-line preview of Markdown text, without tables, passages or bold markers. */
 export function toPlainPreview(markdown: string): string {
-  return markdown
+  const text = markdown
     .split('\n')
     .filter(line => !/^\s*[|>]/.test(line))
     .join(' ')
-    .replace(/\*\*(.+?)\*\*/g, (pair, content, index, text) =>
-      isExponentOperator(text, index) ? pair : content,
+    .replace(/\*\*(.+?)\*\*/g, (pair, content, index, line) =>
+      isExponentOperator(line, index) ? pair : content,
     )
     .replace(/\s+/g, ' ')
     .trim();
+  return joinExpressions(text);
+}
+
+/** Uses no-break spaces inside "3 2/5", "1/4 kg" and "5 × 30", which a line break would make hard to read. */
+export function joinExpressions(text: string): string {
+  return text
+    .replace(/(\d) (?=\d+\/\d)/g, '$1\u00A0')
+    .replace(/(\d\/\d+) (?=([ckm]?m|k?g|m?L|h)\b)/g, '$1\u00A0')
+    .replace(/ ([×÷]) /g, '\u00A0$1\u00A0');
+}
+
+/** Cuts `text` at the last space within `maxLength` characters, and appends an ellipsis. */
+export function truncateWords(text: string, maxLength: number): string {
+  if (text.length <= maxLength) {
+    return text;
+  }
+  const spaceIndex = text.lastIndexOf(' ', maxLength);
+  return `${text.slice(0, spaceIndex > 0 ? spaceIndex : maxLength)}…`;
 }

@@ -31,7 +31,11 @@ export const tutorInputSchema = z.object({
   classLevel: z.number(),
   chapter: z.string(),
   language: languageSchema,
-  question: z.object({ stem: z.string(), options: optionsSchema }),
+  question: z.object({
+    stem: z.string(),
+    options: optionsSchema,
+    optionsArePictures: z.boolean().optional(),
+  }),
   answerKey: z.object({
     correctOption: letterSchema,
     solution: z.string(),

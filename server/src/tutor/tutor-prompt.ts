@@ -49,6 +49,7 @@ TEXT
 - Write in "language", unless the child writes in or asks for another one; then use that, and keep to it. Answer Hindi in Roman letters in the same way.
 - At most 130 words, in short sentences that a child of that class can read. Do not greet the child or restate the question.
 - Use only line breaks, **bold** and lists, with each numbered step on its own line. Write mathematics in Unicode (×, ÷, −, ², √). No LaTeX, backslashes, headings, italics, backticks, links or emoji.
+- Where the options are pictures, the child sees the pictures and not their descriptions: name one by its letter, as in "picture B".
 - Never ask for or repeat personal details. If asked, say that you are an AI tutor.`;
 
 const tutorOutputSchema = z.object({

@@ -4,10 +4,9 @@ import styled from 'styled-components/native';
 import type { Subject } from '../../api';
 import { findChapter } from '../../catalog/chapters';
 import { getTextStyle, type ColorName, type TextVariant } from '../../theme';
-import { containsDevanagari } from '../../utils/text';
+import { containsDevanagari, joinExpressions } from '../../utils/text';
 import { AppText } from '../ui/AppText';
 import { Column, Row } from '../ui/layout';
-import { joinExpressions } from './astText';
 import {
   containsFraction,
   splitRuns,

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { FRACTIONS } from '../../../test/builders';
 import { listBrowserOnlyStyles } from '../../../test/renderedTree';
 import { renderThemed } from '../../../test/renderThemed';
-import { joinExpressions } from './astText';
+import { joinExpressions } from '../../utils/text';
 import { splitWords } from './fractions';
 import { FractionScope } from './InlineText';
 import { RichText } from './RichText';
@@ -30,6 +30,10 @@ function renderStem(chapterId, markdown) {
 test.each([
   ['Add 3/8 and 1/4.', ['Add', '[3|8]', 'and', '[1|4].']],
   ['(−2/3)²', ['(−[2|3])²']],
+  ['(4/9) + (3/8)', ['[4|9]', '+', '[3|8]']],
+  ['1 + (2/3)²', ['1', '+', '([2|3])²']],
+  ['3(1/2) + 1', ['3([1|2])', '+', '1']],
+  ['half (1/2) of', ['half', '([1|2])', 'of']],
   ['1/2+1/3', ['[1|2]+[1|3]']],
   ['2 3/4 kg', ['2[3|4]\u00A0kg']],
 ])('%s is stacked', (line, expectedWords) => {

@@ -9,6 +9,23 @@ export type Piece = Run & { denominator?: string };
 const FRACTION_PATTERN =
   /(?<![\p{L}\p{N}/^√]|\d[.,:])(0|[1-9]\d*)\/(0|[1-9]\d*)(?![\p{L}\p{N}/^⁻]|[.,:]\d)/u;
 
+/** Brackets round one fraction, which stacking makes redundant. They stay where they show a product, a power or a root. */
+const BRACKETED_FRACTION_PATTERN =
+  /(?<![\p{L}\p{N})/^√]|\d\u00A0)\(([1-9]\d*\/[1-9]\d*)\)(?![\p{L}\p{N}(/^⁻])/gu;
+
+/** Keeps the brackets of an aside, as in "half (1/2) of it": only an operand's are removed. */
+function removeOperandBrackets(run: Run): Run {
+  const text = run.text.replace(
+    BRACKETED_FRACTION_PATTERN,
+    (bracketed: string, fraction: string, index: number) =>
+      /[×÷+−=]\s$/.test(run.text.slice(0, index)) ||
+      /^\s[×÷+−=]/.test(run.text.slice(index + bracketed.length))
+        ? fraction
+        : bracketed,
+  );
+  return { ...run, text };
+}
+
 export function containsFraction(runs: Run[]): boolean {
   return runs.some(({ text }) => FRACTION_PATTERN.test(text));
 }
@@ -53,7 +70,7 @@ function splitFractions(run: Run): Piece[] {
 
 /** The words of one line. A line may break only between two of them. */
 export function splitWords(line: Run[]): Piece[][] {
-  return splitRuns(line.flatMap(splitFractions), ' ')
+  return splitRuns(line.map(removeOperandBrackets).flatMap(splitFractions), ' ')
     .map(word => word.filter(({ text }) => text !== ''))
     .filter(word => word.length > 0);
 }

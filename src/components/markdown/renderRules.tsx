@@ -56,7 +56,7 @@ const CALLOUTS: Record<string, CalloutDetails> = {
   },
 };
 
-type MarkdownAppearance = {
+export type MarkdownAppearance = {
   paragraphVariant: TextVariant;
   /** For lists, passages, and paragraphs that open with a bold label such as "Statement I:". */
   detailVariant: TextVariant;

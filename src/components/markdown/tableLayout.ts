@@ -2,7 +2,8 @@ import { PixelRatio } from 'react-native';
 import type { ASTNode } from 'react-native-markdown-display';
 
 import { getTextStyle, type TextVariant } from '../../theme';
-import { getNodeText, joinExpressions } from './astText';
+import { joinExpressions } from '../../utils/text';
+import { getNodeText } from './astText';
 
 export const CELL_PADDING = 8;
 

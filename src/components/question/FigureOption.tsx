@@ -16,15 +16,6 @@ import {
 
 const MAX_SCALE = 1.3;
 
-/** An option's figure on white. */
-export function OptionDrawing({ svg }: Pick<Figure, 'svg'>) {
-  return (
-    <Paper>
-      <FigureDrawing svg={svg} maxScale={MAX_SCALE} />
-    </Paper>
-  );
-}
-
 /** One cell of the 2 × 2 grid. A tap chooses it, so enlarging has a button of its own. */
 export function FigureOption({
   figure,
@@ -40,7 +31,9 @@ export function FigureOption({
           <OptionMark {...option} />
         </Column>
         <Column $grow $justify="center">
-          <OptionDrawing svg={figure.svg} />
+          <Paper>
+            <FigureDrawing svg={figure.svg} maxScale={MAX_SCALE} />
+          </Paper>
         </Column>
       </Frame>
       <ZoomSlot>

@@ -56,6 +56,12 @@ describe('a drawn question', () => {
     expect(screen.getByLabelText('Figure: Four arrows.')).toBeOnTheScreen();
   });
 
+  test('shows the chosen figure beside the correct one', async () => {
+    await pressControls('C: Left', 'Check');
+    expect(screen.getByText('You chose C')).toBeOnTheScreen();
+    expect(screen.getByText('Answer: A')).toBeOnTheScreen();
+  });
+
   test('enlarges an option without choosing it', async () => {
     await pressControls('Enlarge Option B');
     expect(screen.getByRole('img', { name: 'Down' })).toBeOnTheScreen();

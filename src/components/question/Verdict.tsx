@@ -1,17 +1,16 @@
-import styled from 'styled-components/native';
-
 import type { Question } from '../../api';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { durations } from '../../theme';
+import { durations, type ColorName } from '../../theme';
+import { FigureThumbnail } from '../figure/FigureThumbnail';
 import { InlineText } from '../markdown/InlineText';
+import { Caption } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Circle, Column, Row } from '../ui/layout';
 import { PopIn } from '../ui/motion';
-import { OptionDrawing } from './FigureOption';
 import { getOptionLetter } from './optionParts';
 
 /** A longer answer gets a line of its own under the heading. */
-const MAX_QUOTED_ANSWER_LENGTH = 24;
+const MAX_QUOTED_ANSWER_LENGTH = 16;
 
 function isQuotable(
   { options, optionFigures }: Question,
@@ -35,6 +34,31 @@ function nameOption(question: Question, index: number): string {
 
 type VerdictProps = { question: Question; chosenIndex: number | null };
 
+/** The chosen figure beside the correct one. */
+function FigureComparison({ question, chosenIndex }: VerdictProps) {
+  function renderOption(index: number | null, label: string, color: ColorName) {
+    const figure = index === null ? undefined : question.optionFigures?.[index];
+    return (
+      index !== null &&
+      figure && (
+        <Column $gap={4} $align="center">
+          <Caption
+            isBold
+            color={color}
+          >{`${label} ${getOptionLetter(index)}`}</Caption>
+          <FigureThumbnail svg={figure.svg} width={104} height={88} />
+        </Column>
+      )
+    );
+  }
+  return (
+    <Row $gap={16}>
+      {renderOption(chosenIndex, 'You chose', 'dangerText')}
+      {renderOption(question.correctIndex, 'Answer:', 'successText')}
+    </Row>
+  );
+}
+
 /** Right or wrong. A wrong verdict shows the answer, whose option may be scrolled out of view. */
 export function Verdict({ question, chosenIndex }: VerdictProps) {
   const { correctIndex, options, optionFigures } = question;
@@ -43,7 +67,6 @@ export function Verdict({ question, chosenIndex }: VerdictProps) {
   const heading = isCorrect
     ? "That's right!"
     : `${opening} It's\u00A0${nameOption(question, correctIndex)}.`;
-  const answerFigure = isCorrect ? undefined : optionFigures?.[correctIndex];
   const hasAnswerLine =
     !isCorrect && !optionFigures && !isQuotable(question, correctIndex);
   useAnnouncement(heading);
@@ -66,7 +89,10 @@ export function Verdict({ question, chosenIndex }: VerdictProps) {
         {hasAnswerLine && (
           <InlineText isBold runs={[{ text: options[correctIndex] ?? '' }]} />
         )}
-        {!isCorrect && chosenIndex !== null && (
+        {!isCorrect && optionFigures && (
+          <FigureComparison question={question} chosenIndex={chosenIndex} />
+        )}
+        {!isCorrect && !optionFigures && chosenIndex !== null && (
           <InlineText
             variant="caption"
             color="textSecondary"
@@ -74,15 +100,6 @@ export function Verdict({ question, chosenIndex }: VerdictProps) {
           />
         )}
       </Column>
-      {answerFigure && (
-        <Thumbnail>
-          <OptionDrawing svg={answerFigure.svg} />
-        </Thumbnail>
-      )}
     </Row>
   );
 }
-
-const Thumbnail = styled.View`
-  width: 82px;
-`;

@@ -1,12 +1,19 @@
 import { Children } from 'react';
-import { type TextProps } from 'react-native';
-import styled from 'styled-components/native';
+import { Text, type TextProps, type TextStyle } from 'react-native';
+import { useTheme } from 'styled-components/native';
 
 import { getTextStyle, type ColorName, type TextVariant } from '../../theme';
 import { containsDevanagari } from '../../utils/text';
 
 /** Layouts are designed for up to this multiple of the default font size. */
 export const MAX_FONT_SCALE = 1.5;
+
+const SHRINKING_STYLE: TextStyle = { flexShrink: 1 };
+const CENTERED_STYLE: TextStyle = { textAlign: 'center' };
+const UPPERCASE_STYLE: TextStyle = {
+  letterSpacing: 0.8,
+  textTransform: 'uppercase',
+};
 
 type AppTextProps = TextProps & {
   variant?: TextVariant;
@@ -17,28 +24,35 @@ type AppTextProps = TextProps & {
   isDevanagari?: boolean;
 };
 
+/** The most frequent component, so it uses style objects: a styled one would build and hash its CSS at every render. */
 export function AppText({
   variant = 'body',
   color = 'text',
   isBold,
   isCentered,
+  style,
   children,
   isDevanagari = Children.toArray(children).some(
     child => typeof child === 'string' && containsDevanagari(child),
   ),
   ...textProps
 }: AppTextProps) {
+  const { colors } = useTheme();
   return (
-    <StyledText
+    <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
-      $font={getTextStyle(variant, { isBold, isDevanagari })}
-      $color={color}
-      $isCentered={isCentered}
-      $isUppercase={variant === 'overline' && !isDevanagari}
+      style={[
+        SHRINKING_STYLE,
+        getTextStyle(variant, { isBold, isDevanagari }),
+        { color: colors[color] },
+        isCentered && CENTERED_STYLE,
+        variant === 'overline' && !isDevanagari && UPPERCASE_STYLE,
+        style,
+      ]}
     >
       {children}
-    </StyledText>
+    </Text>
   );
 }
 
@@ -46,18 +60,3 @@ export function AppText({
 export function Caption(props: AppTextProps) {
   return <AppText variant="caption" color="textSecondary" {...props} />;
 }
-
-const StyledText = styled.Text<{
-  $font: ReturnType<typeof getTextStyle>;
-  $color: ColorName;
-  $isCentered?: boolean;
-  $isUppercase: boolean;
-}>`
-  flex-shrink: 1;
-  font-family: ${({ $font }) => $font.fontFamily};
-  font-size: ${({ $font }) => $font.fontSize}px;
-  line-height: ${({ $font }) => $font.lineHeight}px;
-  color: ${({ theme, $color }) => theme.colors[$color]};
-  ${({ $isCentered }) => ($isCentered ? 'text-align: center;' : '')}
-  ${({ $isUppercase }) => ($isUppercase ? 'letter-spacing: 0.8px; text-transform: uppercase;' : '')}
-`;

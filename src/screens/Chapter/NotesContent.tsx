@@ -1,31 +1,37 @@
-import { Fragment } from 'react';
+import { Fragment, memo } from 'react';
 
 import type { Notes } from '../../catalog/notes';
-import { FigurePanel, RichText } from '../../components';
+import { Deferred, FigurePanel, RichText } from '../../components';
 
-/** The notes' text, cut where each figure stands. */
-export function NotesContent({ markdownBlocks, figures }: Notes) {
-  function renderTextBefore(figureIndex: number) {
-    const blocks = markdownBlocks.slice(
-      figures[figureIndex - 1]?.blockIndex ?? 0,
-      figures[figureIndex]?.blockIndex,
-    );
-    return (
-      blocks.length > 0 && (
-        <RichText kind="notes" markdown={blocks.join('\n\n')} />
-      )
-    );
+/** About what fits under the chapter's header. */
+const FIRST_RENDER_BLOCK_COUNT = 3;
+
+/** The notes' blocks, each after the figures that stand before it. */
+export const NotesContent = memo(function NotesContentView({
+  markdownBlocks,
+  figures,
+}: Notes) {
+  function renderFigures(blockIndex: number) {
+    return figures
+      .filter(figure => figure.blockIndex === blockIndex)
+      .map((figure, index) => (
+        <FigurePanel key={index} figure={figure} caption={figure.caption} />
+      ));
   }
 
+  const blocks = markdownBlocks.map((markdown, index) => (
+    <Fragment key={index}>
+      {renderFigures(index)}
+      <RichText kind="notes" markdown={markdown} />
+    </Fragment>
+  ));
   return (
     <>
-      {figures.map((figure, index) => (
-        <Fragment key={index}>
-          {renderTextBefore(index)}
-          <FigurePanel figure={figure} caption={figure.caption} />
-        </Fragment>
-      ))}
-      {renderTextBefore(figures.length)}
+      {blocks.slice(0, FIRST_RENDER_BLOCK_COUNT)}
+      <Deferred>
+        {blocks.slice(FIRST_RENDER_BLOCK_COUNT)}
+        {renderFigures(markdownBlocks.length)}
+      </Deferred>
     </>
   );
-}
+});

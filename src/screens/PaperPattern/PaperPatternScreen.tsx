@@ -14,7 +14,6 @@ import {
   HeroText,
   ListCard,
   ListRow,
-  Pill,
   SectionHeader,
   StatsCard,
   TopBar,
@@ -43,14 +42,14 @@ function PatternDetails({ pattern }: { pattern: PaperPattern }) {
                   key={name}
                   title={name}
                   subtitle={
-                    marksPerQuestion === null
-                      ? undefined
-                      : `${formatCount(marksPerQuestion, 'mark')} each`
-                  }
-                  trailing={
-                    questionCount !== null && (
-                      <Pill label={formatCount(questionCount, 'question')} />
-                    )
+                    [
+                      questionCount !== null &&
+                        formatCount(questionCount, 'question'),
+                      marksPerQuestion !== null &&
+                        `${formatCount(marksPerQuestion, 'mark')} each`,
+                    ]
+                      .filter(Boolean)
+                      .join(' · ') || undefined
                   }
                 />
               ),

@@ -7,6 +7,7 @@ import { subjectDetails, SUBJECTS } from '../../catalog/subjects';
 import {
   Button,
   ChipRow,
+  FigureThumbnail,
   TabScreen,
   HeroText,
   ListCard,
@@ -28,6 +29,17 @@ import { UpcomingCard } from './UpcomingCard';
 const { maxRevisionQuestionCount } = rules.session;
 
 const COLLAPSED_ROW_COUNT = 3;
+
+/** Drawn questions often share a stem, so the figure identifies them. */
+function ItemTile({ item }: { item: RevisionItem }) {
+  const { figure, optionFigures } = item.question;
+  const svg = (figure ?? optionFigures?.[0])?.svg;
+  return svg ? (
+    <FigureThumbnail svg={svg} width={44} height={44} />
+  ) : (
+    <SubjectTile subject={getItemSubject(item)} />
+  );
+}
 
 export function DueRevision({
   schedule,
@@ -103,10 +115,11 @@ export function DueRevision({
         ).map(item => (
           <ListRow
             key={item.question.id}
-            leading={<SubjectTile subject={getItemSubject(item)} />}
+            leading={<ItemTile item={item} />}
             title={toPlainPreview(item.question.stem)}
             titleLineCount={2}
             subtitle={getChapterTopic(item.question.chapterId)}
+            subtitleLineCount={1}
             onPress={() =>
               openRevision([
                 item,

@@ -2,20 +2,21 @@ import { useState } from 'react';
 import styled from 'styled-components/native';
 
 import {
-  AppText,
   BottomSheet,
   Column,
-  FigureDrawing,
-  getViewBoxSize,
+  FigureThumbnail,
+  FractionScope,
   Icon,
+  InlineText,
   QuestionCard,
   Touchable,
 } from '../../components';
 import type { Attempt, Question } from '../../api';
 import { radii, SCREEN_GUTTER } from '../../theme';
-import { toPlainPreview } from '../../utils/text';
+import { toPlainPreview, truncateWords } from '../../utils/text';
 
-const THUMBNAIL_SIZE = 40;
+/** About two lines. Text with stacked fractions is a row of views, which `numberOfLines` cannot cut. */
+const MAX_PREVIEW_LENGTHS = { withFigure: 44, withoutFigure: 64 };
 
 /** The start of the question above the chat. It opens the whole question in a sheet. */
 export function QuestionPreview({
@@ -26,6 +27,8 @@ export function QuestionPreview({
   attempt: Attempt | undefined;
 }) {
   const [isOpen, setIsOpen] = useState(false);
+  const maxLength =
+    MAX_PREVIEW_LENGTHS[question.figure ? 'withFigure' : 'withoutFigure'];
   return (
     <>
       <PreviewButton
@@ -33,19 +36,20 @@ export function QuestionPreview({
         onPress={() => setIsOpen(true)}
       >
         {question.figure && (
-          <Thumbnail>
-            <FigureDrawing
-              svg={question.figure.svg}
-              maxScale={
-                THUMBNAIL_SIZE / getViewBoxSize(question.figure.svg).height
-              }
-            />
-          </Thumbnail>
+          <FigureThumbnail svg={question.figure.svg} width={64} height={44} />
         )}
         <Column $grow>
-          <AppText variant="caption" color="primaryText" numberOfLines={2}>
-            {toPlainPreview(question.stem)}
-          </AppText>
+          <FractionScope chapterId={question.chapterId}>
+            <InlineText
+              variant="caption"
+              color="primaryText"
+              runs={[
+                {
+                  text: truncateWords(toPlainPreview(question.stem), maxLength),
+                },
+              ]}
+            />
+          </FractionScope>
         </Column>
         <Icon name="chevron-down" />
       </PreviewButton>
@@ -71,13 +75,4 @@ const PreviewButton = styled(Touchable)`
   padding: 8px 14px;
   border-radius: ${radii.option}px;
   background-color: ${({ theme }) => theme.colors.primaryTint};
-`;
-
-const Thumbnail = styled.View`
-  justify-content: center;
-  width: 64px;
-  height: ${THUMBNAIL_SIZE + 4}px;
-  padding: 2px;
-  border-radius: 8px;
-  background-color: ${({ theme }) => theme.colors.paper};
 `;

@@ -1,7 +1,9 @@
+import { OPTION_LETTERS } from '../../../src/questions/item.js';
 import { extractNumbers } from '../../../src/questions/normalize.js';
 import type { TutorInput } from '../inputs.js';
 import type { ParsedNotes } from '../notes.js';
 import { splitSteps } from '../steps.js';
+import { removeFullStop } from '../text.js';
 import { PHRASES } from './phrases.js';
 import { searchTexts, sortByRelevance } from './relevance.js';
 
@@ -13,6 +15,14 @@ function removeOverlaps(texts: string[]): string[] {
         .slice(0, index)
         .some(earlier => earlier.includes(text) || text.includes(earlier)),
   );
+}
+
+/** The child does not see a picture's description, so replies name it by its letter. */
+export function nameOption({ question }: TutorInput, option: string): string {
+  const letter = OPTION_LETTERS.find(key => question.options[key] === option);
+  return question.optionsArePictures && letter
+    ? `picture ${letter}`
+    : removeFullStop(option);
 }
 
 /** Collects what replies are made of, with the notes sorted by relevance to the question. */

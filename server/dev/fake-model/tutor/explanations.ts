@@ -1,7 +1,12 @@
 import { extractNumbers } from '../../../src/questions/normalize.js';
 import { OPTION_LETTERS } from '../../../src/questions/item.js';
-import { containsPhrase, removeFullStop } from '../text.js';
-import { joinParagraphs, prefixEach, type Context } from './context.js';
+import { containsPhrase } from '../text.js';
+import {
+  joinParagraphs,
+  nameOption,
+  prefixEach,
+  type Context,
+} from './context.js';
 import type { Intent } from './intent.js';
 import { searchTexts } from './relevance.js';
 
@@ -47,12 +52,12 @@ function listGuessReplies(context: Context): string[] {
   const lastStepsFirst = steps.toReversed();
   if (guess === answer) {
     return prefixEach(
-      phrases.confirmGuess(removeFullStop(answer)),
+      phrases.confirmGuess(nameOption(context.input, answer)),
       lastStepsFirst,
     );
   }
   const mistake = guess && findMistake(guess, context);
-  return prefixEach(phrases.correctGuess(removeFullStop(answer)), [
+  return prefixEach(phrases.correctGuess(nameOption(context.input, answer)), [
     ...(mistake ? [mistake] : []),
     ...lastStepsFirst,
   ]);
@@ -64,7 +69,7 @@ function describeWrongChoice(choice: string, context: Context): string {
     /^\d/.test(choice) &&
     steps.slice(0, -1).some(step => step.endsWith(` ${choice}.`));
   return [
-    phrases.describeChoice(removeFullStop(choice)),
+    phrases.describeChoice(nameOption(context.input, choice)),
     findMistake(choice, context) ?? (isIntermediate && phrases.stoppedEarly),
   ]
     .filter(Boolean)
@@ -102,14 +107,14 @@ export function writeFirstExplanation(context: Context): string {
   return joinParagraphs(
     wrongChoice ? describeWrongChoice(wrongChoice, context) : opening,
     input.answerKey.solution,
-    phrases.conclude(removeFullStop(answer)),
+    phrases.conclude(nameOption(context.input, answer)),
   );
 }
 
 /** Returns the replies that suit `intent` once the child has answered, best first. */
 export function listExplanations(intent: Intent, context: Context): string[] {
   const { phrases, input, message, steps } = context;
-  const answer = removeFullStop(context.answer);
+  const answer = nameOption(context.input, context.answer);
   const examples = prefixEach(phrases.example, context.examples);
   const elimination = joinParagraphs(
     phrases.elimination,
