@@ -13,6 +13,25 @@ const databaseUrl = new URL(
 );
 databaseUrl.pathname = `/padak_browser_test_${API_PORT}`;
 
+export const apiServer = {
+  command: 'npm run dev --prefix server -- --reset',
+  url: `${API_URL}/ready`,
+  env: {
+    PORT: String(API_PORT),
+    DATABASE_URL: databaseUrl.href,
+    LLM_BASE_URL: '',
+    LLM_MODEL: '',
+    LLM_API_KEY: '',
+  },
+  timeout: 180_000,
+};
+
+export const previewServer = {
+  command: `metro serve --config dev/metro.config.js --host localhost --port ${PREVIEW_PORT}`,
+  url: `${PREVIEW_URL}/dev/preview/app.bundle?platform=web&dev=true&lazy=false`,
+  timeout: 400_000,
+};
+
 export default defineConfig<{ hasFixedClock: boolean }>({
   timeout: 150_000,
   expect: { timeout: 20_000 },
@@ -34,26 +53,7 @@ export default defineConfig<{ hasFixedClock: boolean }>({
   },
   projects: [
     { name: 'flows', testDir: 'e2e/flows', use: { hasFixedClock: true } },
-    { name: 'bench', testDir: 'e2e/bench' },
     { name: 'screens', testDir: 'e2e/screens', timeout: 600_000 },
   ],
-  webServer: [
-    {
-      command: 'npm run dev --prefix server -- --reset',
-      url: `${API_URL}/ready`,
-      env: {
-        PORT: String(API_PORT),
-        DATABASE_URL: databaseUrl.href,
-        LLM_BASE_URL: '',
-        LLM_MODEL: '',
-        LLM_API_KEY: '',
-      },
-      timeout: 180_000,
-    },
-    {
-      command: `metro serve --config dev/metro.config.js --host localhost --port ${PREVIEW_PORT}`,
-      url: `${PREVIEW_URL}/dev/preview/app.bundle?platform=web&dev=true&lazy=false`,
-      timeout: 400_000,
-    },
-  ],
+  webServer: [apiServer, previewServer],
 });

@@ -51,16 +51,21 @@ export class Phone {
     );
   }
 
+  /** Stores `storageEntries` before the first launch. */
+  async seedStorage(storageEntries) {
+    await this.page.addInitScript(entries => {
+      if (localStorage.length === 0) {
+        Object.entries(entries).forEach(([key, value]) =>
+          localStorage.setItem(key, value),
+        );
+      }
+    }, storageEntries);
+  }
+
   /** Opens the app as a fresh install, or already signed in when `signIn` is given. */
   async launchAppWithoutWaiting(signIn?) {
     if (signIn) {
-      await this.page.addInitScript(entries => {
-        if (localStorage.length === 0) {
-          Object.entries(entries).forEach(([key, value]) =>
-            localStorage.setItem(key, value),
-          );
-        }
-      }, buildSignedInStorage(signIn));
+      await this.seedStorage(buildSignedInStorage(signIn));
     }
     await this.page.goto(APP_PATH);
   }

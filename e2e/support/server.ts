@@ -44,17 +44,20 @@ export function signInAsDemo() {
   return callApi('POST', '/dev/demo-sign-in');
 }
 
-/** Signs a new parent in through the API, and adds a child for each of `childOverrides`. */
-export async function createFamily(...childOverrides) {
-  const email = createEmail();
+export async function signInByEmail(email) {
   await callApi('POST', '/auth/code', { body: { email } });
-  const signIn = await callApi('POST', '/auth/verify', {
+  return callApi('POST', '/auth/verify', {
     body: {
       email,
       code: await getLastCode(email),
       privacyNoticeVersion: rules.privacyNoticeVersion,
     },
   });
+}
+
+/** Signs a new parent in through the API, and adds a child for each of `childOverrides`. */
+export async function createFamily(...childOverrides) {
+  const signIn = await signInByEmail(createEmail());
   const children = [];
   for (const overrides of childOverrides) {
     const body = {
