@@ -10,7 +10,10 @@ export async function prepareDatabase(
   databaseUrl: string,
   logger: Logger,
 ): Promise<void> {
-  const pool = createPool(databaseUrl, POOL_SIZE, logger);
+  // An upgrade rewrites rows of every child, and may first wait for another replica's.
+  const pool = createPool(databaseUrl, POOL_SIZE, logger, {
+    queryTimeoutMs: 0,
+  });
   try {
     await checkConnection(pool);
     await migrateDatabase(databaseUrl, logger);

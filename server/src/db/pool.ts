@@ -11,16 +11,18 @@ types.setTypeParser(pg.types.builtins.DATE, value => value);
 // count() and sum() return bigint, which the default parser leaves as a string.
 types.setTypeParser(pg.types.builtins.INT8, Number);
 
+/** A `queryTimeoutMs` of 0 disables the timeout. */
 export function createPool(
   databaseUrl: string,
   size: number,
   logger: Logger,
+  { queryTimeoutMs = QUERY_TIMEOUT_MS } = {},
 ): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: size,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    query_timeout: QUERY_TIMEOUT_MS,
+    query_timeout: queryTimeoutMs,
     keepAlive: true,
     types,
   });
