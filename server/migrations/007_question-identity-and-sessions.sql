@@ -34,6 +34,11 @@ ALTER TABLE questions ALTER has_stale_hash SET DEFAULT false;
 UPDATE questions SET disabled_reason = 'removed' WHERE disabled_reason = 'withdrawn' AND source = 'seed';
 UPDATE questions SET disabled_at = NULL, disabled_reason = NULL
 WHERE disabled_reason = 'reported' AND source = 'seed';
+-- Without the reports of three accounts, it was the operator who disabled the question.
+UPDATE questions SET disabled_reason = 'withdrawn'
+WHERE disabled_reason = 'reported' AND 3 > (
+  SELECT count(DISTINCT account_id) FROM content_reports JOIN children ON children.id = child_id
+  WHERE question_id = questions.id AND tutor_turn_id IS NULL);
 ALTER TABLE questions ADD CHECK (disabled_reason IN ('removed', 'withdrawn', 'reported'));
 
 DROP INDEX questions_chapter_id_difficulty_olympiad_id_created_at_idx, questions_chapter_id_stem_hash_idx;

@@ -13,6 +13,13 @@ const released = JSON.parse(await readFixture('responses-1.0.0.json'));
 const app = await createTestApp();
 await app.pool.query('DROP SCHEMA public CASCADE; CREATE SCHEMA public');
 await app.pool.query(await readFixture('database-1.0.0.sql'));
+// The statement by which the 1.0.0 docs told an operator to disable a generated question.
+const { rows: disabledQuestions } = await app.pool.query(
+  `UPDATE questions SET disabled_at = now(), disabled_reason = 'reported'
+   WHERE id = (SELECT id FROM questions WHERE olympiad_id IS NOT NULL
+     AND id NOT IN (SELECT question_id FROM revision_items) LIMIT 1)
+   RETURNING id`,
+);
 await prepareDatabase(app.databaseUrl, app.logger);
 const parent = await signIn(app, released.email);
 
@@ -101,4 +108,12 @@ test('two seen questions that differed only in typography share one hash', async
      JOIN questions ON questions.id = question_id WHERE stem LIKE '%tastes sour?'`,
   );
   expect(rows).toHaveLength(1);
+});
+
+test('a question that the operator disabled in 1.0.0 is withdrawn, not held back', async () => {
+  const { rows } = await app.pool.query(
+    'SELECT disabled_reason FROM questions WHERE id = $1',
+    [disabledQuestions[0].id],
+  );
+  expect(rows).toEqual([{ disabled_reason: 'withdrawn' }]);
 });
