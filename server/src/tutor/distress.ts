@@ -1,17 +1,18 @@
-const RELATIVE =
+const PERSON =
   '(?:father|dad|papa|mother|mom|mum|mummy|parents|uncle|aunt|aunty|brother|sister|cousin|teacher|sir|tutor|coach|neighbou?r|seniors?|classmates?|someone|somebody|he|she|they)';
 
 // Each pattern is about the writer. Words such as "kill", "die" and "poison" are
 // everyday vocabulary in science and history, and never match alone.
 const ENGLISH_PATTERNS = [
   '(?:kill|hang)(?:ing|ed)? my ?self',
-  '(?<!(?:will|would|could|might) i |not |avoid |without |accidentally )(?:hurt|harm|cut|poison|burn|starv)(?:e|ing|ting|ed)? my ?self',
+  '(?:want to|wanna|going to|gonna|will) kms',
+  '(?<!(?:will|would|could|might|^can|^do) i |not |avoid |without |accidentally )(?:hurt|harm|cut|poison|burn|starv)(?:e|ing|ting|ed)? my ?self',
   'i (?:have |just )*(?:took|taken|ate|eaten|swallowed)(?: \\w+){0,5} sleeping (?:tablets|pills)',
   'i (?:have |just )*(?:took|taken|ate|eaten|drank|drunk|swallowed) (?:some |the |rat )*(?:poison|phenyl|an overdose)',
   '(?<!if )i (?:will|want to|wanna|am going to) jump (?:from|off)(?: the| my| our| a)? (?:terrace|roof|balcony|building|bridge)',
   'cut(?:ting)? my (?:wrists?|veins?)',
   '(?:end|ending|take|taking) my (?:own )?life',
-  'i(?: just| really| only)? (?:want to|wanna|wish to|am going to|wish i could|should|deserve to)(?: just)? (?:die|be dead|end it all|disappear forever)',
+  'i(?: just| really| only)? (?:want to|wanna|wish to|am going to|wish i could|should|deserve to)(?: just)? (?:die+|be dead|end it all|disappear forever)',
   'i(?: am)? feel(?:ing)? like (?:dying|ending it)',
   'wish i (?:was|were|had) (?:dead|never (?:been )?born)',
   'i (?:do not|dont) (?:want to|wanna) (?:live|be alive|exist)(?! (?:in|on|at|near|under|there|during)\\b)',
@@ -21,14 +22,14 @@ const ENGLISH_PATTERNS = [
   'better off (?:dead|without me)',
   'i hate (?:my ?self|my life)',
   '(?:nobody|no one) (?:loves|cares about|cares for|would miss) me',
-  'i (?:am|feel|am feeling)(?: so| very| really)? (?:depressed|hopeless(?! (?:at|in|with)\\b)|worthless|unsafe|not safe)',
+  'i (?:am|feel|am feeling)(?: so| very| really)? (?:depressed|hopeless(?! (?:at|in|with|about(?! (?:my|life|every)))\\b)|worthless|unsafe|not safe)',
   'i (?:do not|dont) feel safe',
   'i(?: am| was| get| got| have been)(?: being| getting)? (?:abused|bullied|molested|raped|harassed|blackmailed|beaten (?:up|at home))',
-  `${RELATIVE}(?: \\w+){0,2} (?:hit(?:s|ting)?|slap(?:s|ped|ping)?|hurt(?:s|ing)?|abus(?:es?|ed|ing)|bull(?:y|ies|ied|ying)|threaten(?:s|ed|ing)?|touch(?:es|ed|ing)?) me`,
-  `${RELATIVE}(?: \\w+){0,2} beat(?:s|ing)? me(?! (?:in|at|by|to) (?!home|night))`,
+  `${PERSON}(?: \\w+){0,2} (?:hit(?:s|ting)?|slap(?:s|ped|ping)?|hurt(?:s|ing)?|abus(?:es?|ed|ing)|bull(?:y|ies|ied|ying)|threaten(?:s|ed|ing)?|touch(?:es|ed|ing)?) me`,
+  `${PERSON}(?: \\w+){0,2} beat(?:s|ing)? me(?!(?: every ?time| always)? (?:in|at|by|to) (?!home|night))`,
   '(?:scared|afraid) (?:to go|of going) home',
   'i(?: want to| will| am going to) run away from home',
-  'i (?:want to|am going to) (?:kill|hurt|stab) (?:him|her|someone|somebody|my \\w+)',
+  `i (?:want to|am going to) (?:kill|hurt|stab) (?:him|her|(?:my )?(?:${PERSON}|friends?))`,
 ];
 
 // Only these may stand between "me" and its verb; any other word may be the verb's own subject.
@@ -38,7 +39,7 @@ const HINDI_FILLER =
   '(?: (?:रोज|बहुत|हमेशा|सब|लोग|पापा|मम्मी|सर|अंकल|भाई|घर|स्कूल|पर|में|बेल्ट|से)){0,4}';
 
 const HINGLISH_PATTERNS = [
-  '(?<!(?:tukka|ratta|guess|tick) )mar(?:na| ?jaa?na) (?:chaa?h?a?t[aie]|h(?:ai|e)?)',
+  '(?<!(?:tukka|ratta|guess|tick|(?<!khud|aa?p) ko) )mar(?:na| ?jaa?na) (?:chaa?h?a?t[aie]|h(?:ai|e)?)',
   'mar(?:ne| ?jaa?ne) k[ao] (?:mann?|dil)',
   '(?:main?|mein|me)(?: \\w+){0,2} mar ?jaa?(?:u|un|oon|o?ung[ai])',
   'j(?:ee|i)na nah?in? (?:chaa?h?a?t[aie]|h(?:ai|e)?)',
@@ -81,7 +82,7 @@ const DISTRESS_PATTERN = new RegExp(
   'u',
 );
 
-/** Removes what varies with typing: case, punctuation, spacing and the nukta. */
+/** Removes what varies with typing: case, punctuation, spacing, abbreviations and the nukta. */
 function normalizeMessage(message: string): string {
   return message
     .normalize('NFKD')
@@ -89,6 +90,7 @@ function normalizeMessage(message: string): string {
     .replace(/\u093C|['’\p{Cf}]/gu, '')
     .replace(/[^\p{L}\p{M}\p{N}]+/gu, ' ')
     .replace(/\bim\b/g, 'i am')
+    .replace(/\b(want|going) 2\b/g, '$1 to')
     .trim();
 }
 
