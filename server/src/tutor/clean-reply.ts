@@ -15,8 +15,15 @@ export function cleanReply(text: string): string {
     .replace(/<(i|em|u|p|code)>(.+?)<\/\1>/gi, '$2')
     .replace(/&\w+;/g, entity => CHARACTERS_BY_ENTITY[entity] ?? entity)
     .replace(/^(?:```\w*|-{3,}|\*{3,})$\n?|`/gm, '')
-    .replace(/^#{1,6} +\**(.+?)\**$/gm, '**$1**')
+    .replace(
+      /^#{1,6} +(.+?)(?: +#+)?$/gm,
+      (_, heading: string) => `**${heading.replaceAll('**', '')}**`,
+    )
+    .replace(/(?<![\w*])(\*{3}|__)(\p{L}[^*_\n]*)\1(?![\w*])/gu, '**$2**')
     .replace(/^( *)\* /gm, '$1- ')
-    .replace(/(?<![\w*])([*_])(\p{L}(?:[^*_\n]*[^*_\s])?)\1(?![\w*])/gu, '$2')
+    .replace(
+      /(?<![\w*)])([*_])([\p{L}\p{N}](?:[^*_\n]*[^*_\s])?)\1(?![\w*(])/gu,
+      '$2',
+    )
     .trim();
 }

@@ -92,6 +92,9 @@ describe('after the child has answered', () => {
 
   test.each([
     ['### Step 1\nAdd them.', '**Step 1**\nAdd them.'],
+    ['### **Step 1:** Add them. ###', '**Step 1: Add them.**'],
+    ['Add ***both*** of __them__.', 'Add **both** of **them**.'],
+    ['It takes *2 steps*, as 2*3*4 does.', 'It takes 2 steps, as 2*3*4 does.'],
     ['Work out `8 + 4`.', 'Work out 8 + 4.'],
     ['Read it *slowly*, then _check_.', 'Read it slowly, then check.'],
     ['One.<br>Two &lt; <b>three</b>.', 'One.\nTwo < **three**.'],
