@@ -79,8 +79,8 @@ function leaksLetter(hint: string, { correctIndex }: Question): boolean {
   const label = `(?:\\(?\\b${letter}\\b\\)?|\\([${lowerCaseLetter}${'कखगघ'.charAt(correctIndex)}]\\))`;
   return new RegExp(
     [
-      `(?:[Oo]ption|[Cc]hoice|[Aa]nswer(?: is|:)|[Cc]hoose|[Pp]ick|[Gg]o (?:with|for)|विकल्प|उत्तर) ${label}`,
-      `(?:[Oo]ption|[Cc]hoice) ${lowerCaseLetter}(?: is\\b|[.,!]|$)`,
+      `(?:[Oo]ption|OPTION|[Cc]hoice|[Aa]nswer(?: is|:)|[Cc]hoose|[Pp]ick|[Gg]o (?:with|for)|विकल्प|उत्तर) ${label}`,
+      `(?:[Oo]ption|[Cc]hoice|[Gg]o (?:with|for)) ${lowerCaseLetter}(?: is\\b|[.,!]|$)`,
       `${label} (?:is (?:the )?(?:correct|right|answer)\\b(?![- ]angle)|सही (?:उत्तर )?है)`,
     ].join('|'),
   ).test(hint);

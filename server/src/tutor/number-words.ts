@@ -40,10 +40,11 @@ function parseNumberWords(phrase: string): number {
   return total + group;
 }
 
-/** Rewrites "thirty-six" as "36", and "1¾" as "1 3/4". */
+/** Rewrites "thirty-six" and "३६" as "36", and "1¾" as "1 3/4". */
 export function convertNumbersToDigits(text: string): string {
   return text
     .replace(NUMBER_PATTERN, phrase => String(parseNumberWords(phrase)))
+    .replace(/[०-९]/g, digit => String('०१२३४५६७८९'.indexOf(digit)))
     .replace(/[¼-¾⅐-⅞]/g, fraction => ` ${fraction.normalize('NFKC')}`)
     .replaceAll('⁄', '/');
 }
