@@ -3,7 +3,7 @@ import type { Item } from './item.js';
 import { listTokens } from './normalize.js';
 
 const PUNCTUATION_TERM_PATTERN =
-  /punctuat|comma|apostrophe|quotation|full stop|(?:question|exclamation) mark|विराम/i;
+  /punctuat|commas?\b|apostrophe|quotation|full stop|(?:question|exclamation) mark|विराम/i;
 const SENTENCE_END_PATTERN = /^[.?!:।]$/;
 
 /**
@@ -19,9 +19,10 @@ export function listSignificantTokens(text: string): string[] {
     tokens.pop();
   }
   let isQuoted = false;
-  return tokens.flatMap(token => {
+  return tokens.flatMap((token, index) => {
     if (token === "'") {
-      isQuoted = !isQuoted;
+      // An unpaired mark is an apostrophe, as in "the boys' bags".
+      isQuoted = !isQuoted && tokens.includes("'", index + 1);
       return [];
     }
     return (isQuoted ? token : token.replaceAll(',', '')) || [];

@@ -18,6 +18,11 @@ describe('identity', () => {
     ['What does ‘brisk’ mean?', 'What does "brisk" mean?'],
     ['Which is not a metal?', 'Which is **not** a metal?'],
     ['In a leaf what is made?', 'In a leaf, what is made ?'],
+    ['Who gave the command, and why?', 'Who gave the command and why'],
+    [
+      'The boys’ bags are full, so who is right?',
+      'The boys’ bags are full so who is right?',
+    ],
     ['Add 12,18 and 5cm.', 'add 12, 18  and\n5 cm'],
     ['A cow eats _____.', 'A cow eats __________.'],
     ['Find −6 + 1/2.', 'Find -6+1 / 2.'],
