@@ -3,7 +3,7 @@ import type { Item } from './item.js';
 
 /** An option that speaks of the others, such as "All the above" or "दोनों". */
 const TRAILING_OPTION_PATTERN =
-  /^(?:(?:none|all|both|neither|either|any)(?: of)?(?: the)?(?: these| them| above)?|(?:(?:उपरोक्त|उपर्युक्त|इनमें|इन|ये)(?: में)?(?: से)? )?(?:सभी|दोनों|कोई(?: भी)? नहीं))[.।]?$/i;
+  /^(?:(?:none|all|both|neither|either|any)(?: of)?(?: the)?(?: these| them| above| given)?(?: options)?(?: (?:is|are) (?:correct|true|right))?|(?:(?:उपरोक्त|उपर्युक्त|इनमें|इन|ये)(?: में)?(?: से)? )?(?:सभी|दोनों|कोई(?: भी)? नहीं))[.।]?$/i;
 
 /** Puts the option at `oldIndexes[n]` in position n, with all that refers to it. */
 export function reorderOptions(item: Item, oldIndexes: number[]): Item {

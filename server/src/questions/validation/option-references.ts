@@ -4,18 +4,18 @@ const LABEL = String.raw`(?:\((?:[A-Da-d1-4]|[कखगघ])\)|\b[A-Da-d]\b)`;
 const LABEL_PATTERN = new RegExp(LABEL, 'g');
 
 const LETTER_REFERENCE_PATTERN =
-  /(?:\b[Oo]ptions?|\b[Cc]hoices?|विकल्प) (?:\((?:[A-Da-d1-4]|[कखगघ])\)|[A-D]\b)/;
+  /(?:\b[Oo]ptions?|\b[Cc]hoices?|विकल्प|[Cc]orrect option(?: is|:)) (?:\((?:[A-Da-d1-4]|[कखगघ])\)|[A-D]\b)/;
 const POSITION_REFERENCE_PATTERN =
   /\b(?:first|second|third|fourth|last) option\b|\boption [1-4](?=[.,]?(?: is\b|$))|(?:पहला|दूसरा|तीसरा|चौथा|अंतिम) विकल्प/im;
 const LABEL_VERDICT_PATTERN = new RegExp(
   [
-    String.raw`(?:\b[Aa]nswer|\bAns\.?|उत्तर)(?: is| है)?:? (${LABEL})(?: है)?(?:[.।]|$)`,
+    String.raw`(?:\b[Aa]nswer|\bAns\.?|उत्तर)(?: is| है)?(?::| [-–])? (${LABEL})(?: है)?(?:[.।]|$| \(|(?<=\)) )`,
     `(${LABEL}) (?:is (?:the )?(?:correct|right|answer)|सही (?:उत्तर )?है)`,
   ].join('|'),
   'gm',
 );
 const COMBINATION_PATTERN = new RegExp(
-  `^(?:(?:both|only|either|neither|केवल|दोनों) )?${LABEL}(?:, ${LABEL})*,? (?:and|&|or|nor|और|तथा|एवं|या) ${LABEL}(?: (?:only|both|दोनों))?[.।]?$`,
+  `^(?:(?:both|only|either|neither|केवल|दोनों) )?${LABEL}(?:, ${LABEL})*,? (?:and|&|or|nor|और|तथा|एवं|या) ${LABEL}(?: (?:only|both|दोनों))?(?: (?:are correct|are true|सही हैं))?[.।]?$`,
   'i',
 );
 const PRECEDING_OPTIONS_PATTERN = /^(?:both|either|neither) of the above\.?$/i;
