@@ -65,6 +65,9 @@ export function describeError(error: unknown): string {
   if (apiError.field === 'email') {
     return INVALID_EMAIL_MESSAGE;
   }
+  if (apiError.field === 'sourceSessionIds') {
+    return "Those answers haven't synced yet. Try again in a little while.";
+  }
   if (isDeviceDateError(error)) {
     return "This phone's date looks wrong. Correct it and try again.";
   }

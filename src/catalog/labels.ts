@@ -19,7 +19,7 @@ export const levelDetails = {
   warm_up: {
     label: 'Warm-up',
     hint: 'Easier',
-    summary: 'Mostly easy questions, to get the ideas firm',
+    summary: 'Easier questions, one idea at a time',
   },
   exam: {
     label: 'Exam',
@@ -29,7 +29,7 @@ export const levelDetails = {
   achievers: {
     label: 'Achievers',
     hint: 'Harder',
-    summary: 'Mostly hard questions, with several steps',
+    summary: 'Harder questions, with more steps',
   },
 } satisfies Record<
   PracticeLevel,

@@ -36,7 +36,6 @@ export * from './ui/Button';
 export * from './ui/Callout';
 export * from './ui/Card';
 export * from './ui/ChipRow';
-export * from './ui/Confetti';
 export * from './ui/ConfirmDialog';
 export * from './ui/Deferred';
 export * from './ui/DoubleTapGuard';

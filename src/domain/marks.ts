@@ -102,7 +102,7 @@ function createLoss(cause: LossCause, items: MarkedItem[]): MarkLoss {
   return { ...cause, items, marks: sumMarks(items) };
 }
 
-/** Every lost mark, under exactly one cause: its chapter, a hurried answer, or a blank. */
+/** Every lost mark, under exactly one cause: its chapter, a hurried answer, or a blank. The costliest comes first. */
 export function listMarkLosses(paper: Paper): MarkLoss[] {
   const lostItems = listMissedItems(listMarkedItems(paper));
   const wrongItems = lostItems.filter(({ outcome }) => outcome === 'wrong');
@@ -111,17 +111,11 @@ export function listMarkLosses(paper: Paper): MarkLoss[] {
     unhurriedItems,
     ({ question }) => question.chapterId,
   ).slice(0, MAX_CHAPTER_LOSS_COUNT);
-  return [
+  const namedLosses = [
     ...chapters.map(({ key: chapterId, items }) =>
       createLoss(
         { cause: 'chapter', chapterId, mainTopicId: findMainTopicId(items) },
         items,
-      ),
-    ),
-    createLoss(
-      { cause: 'otherChapters' },
-      unhurriedItems.filter(({ question }) =>
-        chapters.every(({ key }) => key !== question.chapterId),
       ),
     ),
     createLoss({ cause: 'hurry' }, wrongItems.filter(isHurried)),
@@ -129,5 +123,12 @@ export function listMarkLosses(paper: Paper): MarkLoss[] {
       { cause: 'blank' },
       lostItems.filter(({ outcome }) => outcome !== 'wrong'),
     ),
+  ].sort((a, b) => b.marks - a.marks);
+  const otherItems = unhurriedItems.filter(({ question }) =>
+    chapters.every(({ key }) => key !== question.chapterId),
+  );
+  return [
+    ...namedLosses,
+    createLoss({ cause: 'otherChapters' }, otherItems),
   ].filter(({ items }) => items.length > 0);
 }

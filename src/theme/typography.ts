@@ -13,7 +13,7 @@ const fontFamilies = {
 } as const;
 
 const textVariants = {
-  score: { fontSize: 64, lineHeight: 76, weight: 'black' },
+  score: { fontSize: 64, lineHeight: 70, weight: 'black' },
   display: { fontSize: 40, lineHeight: 48, weight: 'black' },
   title: { fontSize: 26, lineHeight: 32, weight: 'black' },
   heading: { fontSize: 19, lineHeight: 28, weight: 'bold' },

@@ -11,6 +11,10 @@ export function formatCount(
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
+export function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 export function formatNumber(value: number): string {
   return value.toLocaleString('en-IN');
 }

@@ -60,7 +60,7 @@ const Track = styled(Row)`
 `;
 
 const Segment = styled(Touchable)<{ $isSelected: boolean }>`
-  flex: 1;
+  flex: 1 1 auto;
   min-height: ${MIN_TOUCH_SIZE}px;
   justify-content: center;
   padding: 2px;

@@ -27,6 +27,7 @@ async function openNotes(markdownBlocks, figures) {
   });
   await launchSignedInApp(services);
   await pressControls('Start this chapter');
+  return services;
 }
 
 test('each figure stands before its block', async () => {
@@ -85,4 +86,15 @@ test("a visit's foreground time is recorded, up to 10 minutes in all", async () 
       .listRequests('POST /activity')
       .map(({ body }) => body.seconds),
   ).toEqual([240, 360]);
+});
+
+test('the child can practise at another level than the suggested one', async () => {
+  const { server } = await openNotes(['Block 0'], []);
+  expect(
+    screen.getByRole('radio', { name: 'Suggested', checked: true }),
+  ).toBeOnTheScreen();
+  await pressControls('Achievers', 'Practise this chapter');
+  expect(server.listRequests('POST /sessions')).toMatchObject([
+    { body: { level: 'achievers' } },
+  ]);
 });

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import type { ChapterProgress } from '../../api';
 import { AccuracyBar, AppText, Card, Row, TextLink } from '../../components';
 import { listTopicScores } from '../../domain/topics';
+import { capitalize } from '../../utils/text';
 
 const COLLAPSED_ROW_COUNT = 3;
 
@@ -34,7 +35,7 @@ export function TopicAccuracyCard({
         ({ topicId, name, correctCount, attemptCount }) => (
           <AccuracyBar
             key={topicId}
-            title={name}
+            title={capitalize(name)}
             value={`${correctCount} of ${attemptCount}`}
             correct={correctCount}
             attempted={attemptCount}

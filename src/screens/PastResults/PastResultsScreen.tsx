@@ -63,7 +63,7 @@ function ResultCard({ summary }: { summary: SessionSummary }) {
         subtitle={`${formatSessionKind(summary)} · ${formatDate(submittedAt, 'medium')}`}
         trailing={
           <Pill
-            label={`${score}/${total}${mockResult ? ' marks' : ''}`}
+            label={`${score}/${total}`}
             tone={tones[getAccuracyTone(score, total)]}
           />
         }

@@ -1,10 +1,10 @@
 import type { MockResult, Session } from '../../api';
 import {
   AppText,
+  Burst,
   Caption,
   Celebration,
   Column,
-  Confetti,
   HeroScreen,
   MockChangePill,
   PaperTrend,
@@ -19,6 +19,7 @@ import {
 } from '../../domain/mocks';
 import { listReviewItems, summariseResults } from '../../domain/results';
 import { useMockResults } from '../../hooks/useMockResults';
+import { durations } from '../../theme';
 import { toMinutes } from '../../utils/durations';
 import { formatNumber } from '../../utils/text';
 import { MarkLossesCard } from './MarkLossesCard';
@@ -36,8 +37,10 @@ function MarksHero({ session, result }: MockResultsProps) {
   const totalMarks = formatNumber(result.totalMarks);
   const { durationSec, timeLimitSec } = session;
   return (
-    <Column $gap={4} $align="center">
-      {(isBest || result.marks === result.totalMarks) && <Confetti />}
+    <Column $gap={8} $align="center">
+      {(isBest || result.marks === result.totalMarks) && (
+        <Burst radius={140} delayMs={durations.long} />
+      )}
       <AppText variant="overline" color="textInverseSecondary" isCentered>
         {`${formatPaperName(result)} · Mock ${number}`}
       </AppText>
@@ -55,8 +58,8 @@ function MarksHero({ session, result }: MockResultsProps) {
           {`/ ${totalMarks}`}
         </AppText>
       </Row>
+      <MockChangePill change={change} isBest={isBest} />
       <Row $gap={8} $wrap $justify="center">
-        <MockChangePill change={change} isBest={isBest} />
         {timeLimitSec !== null && (
           <Pill
             icon="timer-outline"
@@ -68,7 +71,7 @@ function MarksHero({ session, result }: MockResultsProps) {
       </Row>
       {number === 1 && (
         <Caption color="textInverseSecondary" isCentered>
-          Your first mock of this paper: the mark to beat next time.
+          Your first mock: the mark to beat.
         </Caption>
       )}
     </Column>

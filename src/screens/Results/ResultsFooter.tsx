@@ -36,7 +36,7 @@ export function ResultsFooter({ session, fallbackAction }: ResultsFooterProps) {
       </ReviewArea>
       {mainAction && (
         <MainArea>
-          <Button {...mainAction} />
+          <Button label={mainAction.label} onPress={mainAction.onPress} />
         </MainArea>
       )}
     </Footer>

@@ -92,3 +92,28 @@ describe('when only 6 of 10 questions arrive, and all are answered right', () =>
     expect(screen.queryByText(/^Perfect/)).toBeNull();
   });
 });
+
+function listBursts() {
+  return screen.queryAllByTestId('burst', { includeHiddenElements: true });
+}
+
+test('10 out of 10 celebrates, and offers the next level', async () => {
+  await openLastSlot(Array(10).fill(0));
+  await pressControls('Finish');
+  expect(listBursts()).not.toHaveLength(0);
+  expect(screen.queryByText('Fix my mistakes')).toBeNull();
+
+  await pressControls('Step up to Achievers');
+  expect(services.server.listRequests('POST /sessions').at(-1)).toMatchObject({
+    body: { level: 'achievers' },
+  });
+});
+
+test('2 out of 10 does not celebrate, and says what to do next', async () => {
+  await openLastSlot([0, 0, ...Array(8).fill(1)]);
+  await pressControls('Finish');
+  expect(listBursts()).toHaveLength(0);
+  for (const step of ['Read the notes', 'Try a Warm-up', 'Fix my mistakes']) {
+    expect(screen.getByText(step)).toBeOnTheScreen();
+  }
+});

@@ -1,21 +1,21 @@
-import Animated, { ZoomIn } from 'react-native-reanimated';
 import styled from 'styled-components/native';
 
 import {
   AppText,
+  Burst,
   Caption,
   Circle,
   Column,
-  Confetti,
   HeroRing,
   HeroText,
   Icon,
+  PopIn,
   Row,
   Sparkle,
 } from '../../components';
 import type { ScoreBand } from '../../domain/results';
 import { useActiveChild } from '../../hooks/useActiveChild';
-import { durations, radii } from '../../theme';
+import { durations } from '../../theme';
 import { XpPill } from './XpPill';
 
 /** A longer name would push the greeting past the score ring. */
@@ -65,15 +65,16 @@ function ScoreText({
 function PerfectMedal(score: Score) {
   return (
     <MedalArea>
-      <Confetti />
-      <Animated.View entering={ZoomIn.duration(durations.medium)}>
+      <Burst radius={120} delayMs={durations.long} />
+      <Burst radius={170} delayMs={durations.reward} />
+      <PopIn delayMs={durations.short}>
         <Circle $size={140} $fill="medalRim">
           <MedalFace $size={118} $fill="accent">
             <Icon name="crown" size={24} color="medalEmblem" />
             <ScoreText {...score} isOnAccent />
           </MedalFace>
         </Circle>
-      </Animated.View>
+      </PopIn>
       <Sparkle color="rose" size={24} left={16} top={8} />
       <Sparkle color="accent" size={30} left={218} top={4} />
       <Sparkle color="avatarSky" size={18} left={0} top={92} />
@@ -129,5 +130,4 @@ const MedalArea = styled.View`
 const MedalFace = styled(Circle)`
   padding-bottom: 6px;
   border: 3px solid ${({ theme }) => theme.colors.medalShine};
-  border-radius: ${radii.round}px;
 `;

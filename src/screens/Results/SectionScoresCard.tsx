@@ -39,7 +39,6 @@ export function SectionScoresCard({ session }: { session: Session }) {
               <Column $grow>
                 <AppText isBold>{name}</AppText>
               </Column>
-              <Caption>{formatSectionTime(timeSec)}</Caption>
               <Row>
                 <AppText isBold>
                   {`${formatNumber(marks)}/${formatNumber(totalMarks)}`}
@@ -47,12 +46,17 @@ export function SectionScoresCard({ session }: { session: Session }) {
                 <Icon name="chevron-right" size={18} color="iconMuted" />
               </Row>
             </Row>
-            <ProgressBar
-              label={`${name} marks`}
-              fraction={marks / totalMarks}
-              color={tones[getAccuracyTone(marks, totalMarks)].fill}
-              trackColor="primaryTint"
-            />
+            <Row $gap={8}>
+              <Column $grow>
+                <ProgressBar
+                  label={`${name} marks`}
+                  fraction={marks / totalMarks}
+                  color={tones[getAccuracyTone(marks, totalMarks)].fill}
+                  trackColor="primaryTint"
+                />
+              </Column>
+              <SectionTime>{formatSectionTime(timeSec)}</SectionTime>
+            </Row>
           </SectionButton>
         ),
       )}
@@ -62,6 +66,10 @@ export function SectionScoresCard({ session }: { session: Session }) {
 
 const SectionButton = styled(Touchable)`
   min-height: ${MIN_TOUCH_SIZE}px;
-  gap: 4px;
-  padding: 5px 0px;
+  padding: 4px 0px;
+`;
+
+const SectionTime = styled(Caption)`
+  min-width: 56px;
+  text-align: right;
 `;

@@ -10,7 +10,6 @@ import {
 import { useStartMistakes } from '../../hooks/useStartMistakes';
 import { useTodayMistakes } from '../../hooks/useTodayMistakes';
 import { tones } from '../../theme';
-import { formatCount } from '../../utils/text';
 
 /** Renders nothing on a day without a wrong answer. */
 export function TodayMistakesCard() {
@@ -25,11 +24,9 @@ export function TodayMistakesCard() {
         <IconTile icon="wrench-outline" tone={tones.warning} />
         <Column $grow>
           <AppText role="heading" variant="label">
-            {`${formatCount(wrongCount, 'mistake')} today`}
+            Today's mistakes
           </AppText>
-          <Caption>
-            No need to wait for tomorrow: try new questions on the same topics.
-          </Caption>
+          <Caption>Try new questions on the same topics.</Caption>
         </Column>
       </Row>
       <Button

@@ -3,13 +3,13 @@ import {
   ASHA,
   buildQuestion,
   buildRevision,
-  buildSession,
   buildProgress,
   FRACTIONS,
   KABIR,
 } from '../../../test/builders';
 import { withholdResponse } from '../../../test/fakeServer';
 import { createFakeServices } from '../../../test/fakeServices';
+import { IMO_PAPER, openMock } from '../../../test/mockPapers';
 import format2 from '../../../test/fixtures/storage-format-2.json';
 import { createServicesWithStorage } from '../../../test/storageDriver';
 import {
@@ -17,10 +17,10 @@ import {
   getSession,
   launchSignedInStore,
   launchStore,
-  openTest,
   relaunchStore,
   watchSnapshot,
 } from '../../../test/storeDriver';
+import { findBlueprint } from '../../catalog/blueprints';
 import {
   choiceChanged,
   questionOpened,
@@ -111,15 +111,14 @@ test('a failed write is included in the next one', async () => {
   expect((await relaunchStore(store)).getState().syncQueue).toHaveLength(3);
 });
 
-test('the last answer of 50 with figures writes under 20 KB, offline with a long history', async () => {
+test('the last answer of a mock of 50 with figures writes under 20 KB, offline with a long history', async () => {
   const services = createFakeServices();
   const questions = Array.from({ length: 50 }, (_, index) =>
     buildLargeQuestion(index),
   );
-  services.server.handlers['POST /sessions'] = ({ body }) =>
-    buildSession(body, { questions });
+  const { sections } = findBlueprint(IMO_PAPER, ASHA.classLevel);
   const store = await launchSignedInStore(services);
-  const sessionId = await openTest(store, { count: 50 });
+  const sessionId = await openMock(store, { questions, sections });
   services.network.setOnline(false);
   store.dispatch(timerStarted({ sessionId, now: services.clock.now() }));
   Array.from({ length: 500 }).forEach(() =>
