@@ -9,11 +9,18 @@ export function waitUntil(predicate) {
 }
 
 /** Runs `dist/<entryName>.js` with `settings` as its whole environment. */
-export function spawnEntry(entryName, settings) {
+export function spawnEntry(
+  entryName,
+  settings,
+  { args = [], stdin = '' } = {},
+) {
   const path = fileURLToPath(
     new URL(`../../dist/${entryName}.js`, import.meta.url),
   );
-  const childProcess = spawn(process.execPath, [path], { env: settings });
+  const childProcess = spawn(process.execPath, [path, ...args], {
+    env: settings,
+  });
+  childProcess.stdin.end(stdin);
   const lines = [];
   for (const input of [childProcess.stdout, childProcess.stderr]) {
     createInterface({ input }).on('line', line => lines.push(line));
@@ -28,6 +35,7 @@ export function spawnEntry(entryName, settings) {
   return {
     closed,
     isRunning,
+    listLogLines: () => [...lines],
 
     /** Resolves to the first log entry with `message`. */
     async waitForLog(message) {

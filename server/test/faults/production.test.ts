@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { createFamily } from '../support/accounts.js';
+import { addChild, createFamily } from '../support/accounts.js';
 import { findTablesContaining } from '../support/database.js';
 import { describeError } from '../support/errors.js';
 import { completeSession } from '../support/question-pool.js';
@@ -15,6 +15,9 @@ import { startPracticeNow } from './device.js';
 import { spawnEntry, waitUntil } from './processes.js';
 
 const cluster = await createCluster();
+
+const runCommand = (entryName, options) =>
+  spawnEntry(entryName, cluster.settings, options).closed;
 
 test('a new parent signs in, the child finishes three practices with no stem twice, and deletion erases it all', async () => {
   const family = await createFamily(cluster);
@@ -71,6 +74,50 @@ test('a new parent signs in, the child finishes three practices with no stem twi
   expect(
     await findTablesContaining(cluster.pool, [parent.account.id, child.id]),
   ).toEqual([]);
+});
+
+test('content:resolve withdraws a question that content:reports lists, and clears its reports', async () => {
+  const family = await createFamily(cluster);
+  const [question] = (await startPracticeNow(family, CHAPTER_ID)).questions;
+  await family.parent.post('/content-reports', {
+    id: randomUUID(),
+    childId: family.child.id,
+    questionId: question.id,
+    tutorTurnId: null,
+    reason: 'wrong_answer',
+  });
+
+  expect((await runCommand('content-reports/list-command')).output).toContain(
+    `=== Question ${question.id}`,
+  );
+  expect(
+    await runCommand('content-reports/resolve-command', {
+      args: ['withdraw', question.id],
+    }),
+  ).toEqual({
+    exitCode: 0,
+    output: `Question ${question.id} is withdrawn; its reports are cleared.`,
+  });
+  expect((await runCommand('content-reports/list-command')).output).toBe(
+    'Items reported in the last 30 days: 0',
+  );
+});
+
+test("deletions:apply reads the API's log, and erases a child that a restore brought back", async () => {
+  const { parent, child } = await createFamily(cluster);
+  const [api] = cluster.apis;
+  await api.client.withToken(parent.token).delete(`/children/${child.id}`);
+  const isLogged = line => line.includes(`child:${child.id}`);
+  await waitUntil(() => api.listLogLines().some(isLogged));
+  await addChild(cluster, parent, { id: child.id });
+
+  const { exitCode, output } = await runCommand('deletions/apply-command', {
+    stdin: api.listLogLines().join('\n'),
+  });
+
+  expect(exitCode).toBe(0);
+  expect(output).toContain('Erased again: 1.');
+  expect((await parent.get('/children')).body).toEqual([]);
 });
 
 test('the dev routes do not exist', async () => {

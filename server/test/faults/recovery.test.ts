@@ -154,6 +154,8 @@ test('while the model hangs the pool serves and attempts sync, and generation fa
   expect(await failure).toMatchObject(describeError(503, 'generation_failed'));
 
   cluster.model.resume();
+  // No request waits for a failing model, so this one only enqueues the batches.
+  await requestBatch(family, session);
   await cluster.waitForEmptyQueue();
   expect((await completeSession(family, session)).questions).toHaveLength(10);
   expectNoProcessToHaveExited();
