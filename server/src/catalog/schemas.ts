@@ -42,19 +42,20 @@ export const questionFormatSchema = z
   .openapi('QuestionFormat');
 
 const textSchema = z.string().min(1);
-const optionalFigureSchema = z.number().positive().nullable();
+/** Null where the organiser publishes no number. */
+const nullableNumberSchema = z.number().positive().nullable();
 
 const paperPatternSchema = z.strictObject({
   classes: z.array(classLevelSchema).min(1),
-  questionCount: optionalFigureSchema,
-  durationMinutes: optionalFigureSchema,
-  totalMarks: optionalFigureSchema,
+  questionCount: nullableNumberSchema,
+  durationMinutes: nullableNumberSchema,
+  totalMarks: nullableNumberSchema,
   negativeMarking: z.boolean().nullable(),
   sections: z.array(
     z.strictObject({
       name: textSchema,
-      questionCount: optionalFigureSchema,
-      marksPerQuestion: optionalFigureSchema,
+      questionCount: nullableNumberSchema,
+      marksPerQuestion: nullableNumberSchema,
     }),
   ),
 });

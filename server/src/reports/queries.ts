@@ -18,7 +18,7 @@ export function listChapterScores(
   return queryRows(
     db,
     `SELECT chapter_id AS "chapterId", (SELECT subject FROM chapters WHERE id = chapter_id),
-       count(*) AS attempted, count(*) FILTER (WHERE is_correct) AS correct
+       count(*) AS "attemptCount", count(*) FILTER (WHERE is_correct) AS "correctCount"
      FROM attempts
      WHERE child_id = $1 AND local_date >= $2 AND local_date < $2::date + ${DAYS_PER_WEEK}
      GROUP BY chapter_id

@@ -10,34 +10,34 @@ const WEAK_CHAPTER_COUNT = 3;
 export interface ChapterScore {
   chapterId: string;
   subject: Subject;
-  attempted: number;
-  correct: number;
+  attemptCount: number;
+  correctCount: number;
 }
 
 export type WeekSummary = Omit<WeeklyReport, 'previousWeek' | 'streak'>;
 
+/** Returns the totals under the API's field names. */
 function sumScores(scores: ChapterScore[]) {
   return {
-    attempted: sumBy(scores, score => score.attempted),
-    correct: sumBy(scores, score => score.correct),
+    attempted: sumBy(scores, score => score.attemptCount),
+    correct: sumBy(scores, score => score.correctCount),
   };
+}
+
+function getAccuracy(score: ChapterScore): number {
+  return score.correctCount / score.attemptCount;
 }
 
 /** Lowest accuracy first; at equal accuracy, the chapter with more attempts. */
 function findWeakChapters(scores: ChapterScore[]): WeekSummary['weakChapters'] {
   return scores
-    .filter(score => score.attempted >= rules.weakChapter.minAttemptCount)
+    .filter(score => score.attemptCount >= rules.weakChapter.minAttemptCount)
     .sort(
       (a, b) =>
-        a.correct / a.attempted - b.correct / b.attempted ||
-        b.attempted - a.attempted,
+        getAccuracy(a) - getAccuracy(b) || b.attemptCount - a.attemptCount,
     )
     .slice(0, WEAK_CHAPTER_COUNT)
-    .map(({ chapterId, attempted, correct }) => ({
-      chapterId,
-      attempted,
-      correct,
-    }));
+    .map(score => ({ chapterId: score.chapterId, ...sumScores([score]) }));
 }
 
 /** `scores` are those of the week; `activity` may also hold days outside it. */
