@@ -1,54 +1,14 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { buildArithmeticQuestion } from '../../dev/fake-model/arithmetic-writer.js';
-import { readContent } from '../../src/content/content-files.js';
-import { buildMessages } from '../../src/llm/build-request.js';
 import { ModelError } from '../../src/llm/language-model.js';
-import { drawFormats } from '../../src/questions/generation/batch-plan.js';
-import { generateItems } from '../../src/questions/generation/pipeline.js';
 import {
   ASSERTION_REASON_OPTIONS,
   getCorrectOption,
 } from '../../src/questions/item.js';
 import { shuffleOptions } from '../../src/questions/shuffle.js';
 import { buildItem, createRandom, ScriptedModel } from '../support/items.js';
-
-const { olympiads } = await readContent();
-const findStyle = id => olympiads.find(olympiad => olympiad.id === id);
-
-const CHAPTER = {
-  id: 'math-7-1-1',
-  subject: 'math',
-  classLevel: 7,
-  title: 'Percentages',
-  skillFocus: null,
-  topics: [
-    { id: 'of-a-number', name: 'of a number' },
-    { id: 'discount', name: 'discount' },
-    { id: 'profit', name: 'profit' },
-  ],
-  summary: 'Percentages of whole numbers.',
-};
-
-function runPipeline(model, context = {}, options = {}) {
-  return generateItems(
-    model,
-    {
-      chapter: CHAPTER,
-      style: findStyle('sof-imo'),
-      difficulty: 'easy',
-      ...context,
-    },
-    {
-      count: 5,
-      topicOffset: 0,
-      recentStems: [],
-      pooledItems: [],
-      random: createRandom(),
-      ...options,
-    },
-  );
-}
+import { runPipeline } from '../support/pipeline.js';
 
 /** A model that writes `items`, and whose solver takes 12 for the answer to each. */
 function createModelWriting(...items) {
@@ -231,76 +191,4 @@ describe('shuffling', () => {
     });
     expect(shuffleOptions(item, createRandom())).toEqual(item);
   });
-});
-
-describe('the generation prompt', () => {
-  async function captureRequest(context, options?) {
-    const model = new ScriptedModel();
-    await runPipeline(model, context, options);
-    return model.requests[0];
-  }
-
-  test('has the chapter, class, style, difficulty, count and stems to avoid', async () => {
-    const request = await captureRequest(
-      { difficulty: 'hard' },
-      { recentStems: ['What is 1% of 300?'] },
-    );
-    expect(JSON.parse(buildMessages(request)[1].content)).toMatchObject({
-      classLevel: 7,
-      chapter: { title: CHAPTER.title, summary: CHAPTER.summary },
-      paper: { style: findStyle('sof-imo').styleProfile.guidance },
-      difficulty: {
-        level: 'hard',
-        meaning: expect.stringContaining('Achievers'),
-      },
-      count: 5,
-      recentStems: ['What is 1% of 300?'],
-    });
-  });
-
-  test('differs in guidance and formats between two Olympiads', async () => {
-    const sof = await captureRequest({ style: findStyle('sof-imo') });
-    const crest = await captureRequest({ style: findStyle('crest-cmo') });
-    expect(sof.input.paper).not.toEqual(crest.input.paper);
-    expect(sof.input.plan).not.toEqual(crest.input.plan);
-  });
-
-  test('rotates over the topics', async () => {
-    const { input } = await captureRequest({}, { count: 2, topicOffset: 5 });
-    expect(input.plan.map(entry => entry.topic)).toEqual([
-      'profit',
-      'of a number',
-    ]);
-  });
-
-  test('asks for Hindi, on the language skills, for a Hindi lesson', async () => {
-    const { input } = await captureRequest({
-      chapter: { ...CHAPTER, subject: 'hindi', skillFocus: 'संधि' },
-    });
-    expect(input).toMatchObject({
-      language: 'Hindi',
-      chapter: { skillFocus: 'संधि' },
-    });
-    expect(input.formatLayouts.statements).toContain('**कथन I:**');
-  });
-});
-
-test('every batch has each format within one item of its weight', () => {
-  fc.assert(
-    fc.property(
-      fc.constantFrom(...olympiads),
-      fc.double({ min: 0, max: 0.999, noNaN: true }),
-      (olympiad, start) => {
-        const weights = olympiad.styleProfile.formatWeights;
-        const formats = drawFormats(weights, 5, () => start);
-        for (const format of new Set([...formats, ...Object.keys(weights)])) {
-          const count = formats.filter(other => other === format).length;
-          expect(
-            Math.abs(count - (5 * weights[format]) / 100),
-          ).toBeLessThanOrEqual(1);
-        }
-      },
-    ),
-    { seed: 1 },
-  );
 });
