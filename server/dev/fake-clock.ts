@@ -1,7 +1,7 @@
 import type { Clock } from '../src/clock.js';
 import { addTime } from '../src/dates.js';
 
-/** A clock that stands still until it is set or advanced. */
+/** A clock that changes only when it is set or advanced. */
 export class FakeClock implements Clock {
   constructor(private instant: Date) {}
 

@@ -6,7 +6,7 @@ import type { LanguageModel } from './llm/language-model.js';
 import type { Logger } from './logger.js';
 import type { Template } from './templates/template.js';
 
-/** What jobs need from outside. Only an entry point chooses implementations. */
+/** The external dependencies of jobs. Only an entry point chooses implementations. */
 export interface WorkerDependencies {
   pool: Pool;
   clock: Clock;
@@ -14,7 +14,7 @@ export interface WorkerDependencies {
   languageModel: LanguageModel;
 }
 
-/** What routes need from outside. */
+/** The external dependencies of routes. */
 export interface AppDependencies extends WorkerDependencies {
   templates: readonly Template[];
   mailer: Mailer;

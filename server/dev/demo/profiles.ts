@@ -15,7 +15,7 @@ export interface DemoProfile extends Pick<
 > {
   daysUntilExam: number;
   otherExams: { olympiadId: string; daysUntilExam: number }[];
-  /** Each is sat on a day with study. */
+  /** Each is taken on a day with study. */
   mocks: DemoMock[];
   /** The days without study, counted back from today. */
   restDays: number[];

@@ -1,6 +1,6 @@
 import { shuffleArray, type Random } from '../../src/random.js';
 
-/** Hands out every value once, in a random order, before it repeats one. */
+/** Returns every value once, in a random order, before it repeats one. */
 export class Rotation<T> {
   private unusedValues: T[] = [];
 

@@ -4,7 +4,7 @@ import {
   selectUuids,
   type Queryable,
 } from '../db/query.js';
-import type { GradedAttempt } from './history.js';
+import type { GradedAttempt } from './merging.js';
 import type { Attempt } from './schemas.js';
 
 const ATTEMPT_COLUMNS = `id, question_id AS "questionId", chosen_index AS "chosenIndex",

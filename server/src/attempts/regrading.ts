@@ -1,7 +1,7 @@
 import type { Pool } from 'pg';
 import { lockChild } from '../children/access.js';
 import { queryRows, withTransaction } from '../db/query.js';
-import type { GradedAttempt } from './history.js';
+import type { GradedAttempt } from './merging.js';
 import { rebuildDerivedState } from './service.js';
 
 const IS_MISGRADED = `questions.id = question_id AND correction_count > 0

@@ -15,7 +15,7 @@ import {
 } from '../progress/queries.js';
 import { deleteRevisionItems } from '../revision/queries.js';
 import { updateSchedules } from '../revision/service.js';
-import { mergeAttempts, type GradedAttempt } from './history.js';
+import { mergeAttempts, type GradedAttempt } from './merging.js';
 import {
   deleteAttempt,
   insertAttempts,

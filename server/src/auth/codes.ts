@@ -26,7 +26,7 @@ const EMAIL_LIMITS: RateLimit[] = [
   { maxCount: 1, windowSec: RESEND_INTERVAL_SEC },
   { maxCount: 5, windowSec: 3600 },
 ];
-/** A school, or a mobile carrier's gateway, puts hundreds of parents behind one address. */
+/** Hundreds of parents can share the IP address of a school or a mobile carrier. */
 export const IP_ADDRESS_LIMIT: RateLimit = { maxCount: 2000, windowSec: 3600 };
 const MAX_FAILED_ATTEMPTS_PER_CODE = 5;
 /** Counted over the retained codes, so that asking for a new code does not reset it. */

@@ -49,7 +49,7 @@ export async function findThreadIdOfReply(
   return row?.threadId;
 }
 
-/** Makes simultaneous reports of one question see each other. Returns false if it does not exist. */
+/** Serialises the reports of one question. Returns false if it does not exist. */
 export async function lockQuestion(client: PoolClient, questionId: string) {
   const row = await queryOptionalRow(
     client,
@@ -138,7 +138,7 @@ export async function holdBackReportedQuestion(
   );
 }
 
-/** `withdrawnAt` is null to serve the question. A seed that has left the files stays removed. */
+/** `withdrawnAt` is null to serve the question. A seed deleted from its file stays removed. */
 export async function setWithdrawal(
   db: Queryable,
   questionId: string,

@@ -38,7 +38,7 @@ const REMOVALS =
 
 /**
  * A removed seed's row stays, so past results show what the child saw. Its replacement
- * counts as seen by the same children, and takes its place in their revision.
+ * counts as seen by the same children, and replaces it in their revision.
  */
 async function applyRemovals(
   client: PoolClient,

@@ -77,7 +77,7 @@ export async function executeStatement(
   await queryRows(db, text, values);
 }
 
-// The timeout frees the locks of a frozen process. PgBouncer rejects it as a startup parameter.
+// The timeout releases the locks of an unresponsive process. PgBouncer rejects it as a startup parameter.
 const BEGIN_STATEMENT =
   "BEGIN; SET LOCAL idle_in_transaction_session_timeout = '30s'";
 

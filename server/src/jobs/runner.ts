@@ -10,7 +10,7 @@ import { createJobLogger } from '../db/job-logger.js';
 import { unlockStaleJobs } from '../db/job-queue.js';
 import { createTasks, cronItems } from './tasks.js';
 
-/** How often stale locks are looked for, and the time allowed for recording a timeout. */
+/** The interval between checks for stale locks, and the time allowed for recording a timeout. */
 const UNLOCK_INTERVAL_SEC = 5;
 
 const MAINTENANCE_CONCURRENCY = 2;

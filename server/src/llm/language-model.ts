@@ -57,7 +57,7 @@ export class ModelError extends Error {
     return ['quota_exhausted', 'request_rejected'].includes(this.kind);
   }
 
-  /** Any other failure has outlasted the client's retries, so the model is down. */
+  /** Any other failure persisted through the client's retries, so the model is unavailable. */
   get logLevel(): 'error' | 'warn' {
     return this.isCausedByReply ? 'warn' : 'error';
   }

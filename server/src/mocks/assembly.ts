@@ -23,7 +23,7 @@ interface MockRequest {
   paper: MockPaper;
 }
 
-/** A section's passage sets stand at its end. */
+/** Passage sets take the last slots of a section. */
 function listPassageRuns({ section, slots }: SectionPlan): MockSlot[][] {
   const { questionCount } = PASSAGE_SET;
   return Array.from({ length: section.passageSetCount ?? 0 }, (_, index) => {

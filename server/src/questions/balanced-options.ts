@@ -63,15 +63,15 @@ export function buildTruthOptions(
 }
 
 /**
- * Builds options such as "P-3, Q-1, R-4, S-2". The rows form two couples, and each
- * couple's numbers are swapped in two of the options.
+ * Builds options such as "P-3, Q-1, R-4, S-2". The rows form two pairs, and each
+ * pair's numbers are swapped in two of the options.
  * @param matchedNumbers The number, 1 to 4, that each of the rows P to S matches.
  */
 export function buildMatchingOptions(
   matchedNumbers: number[],
   random: Random,
 ): BalancedOptions {
-  // XOR with 1, 2 or 3 gives the three ways to divide four rows into couples.
+  // XOR with 1, 2 or 3 gives the three ways to divide four rows into pairs.
   const coupling = pickInteger(1, 3, random);
   const parts = MATCHING_ROW_LABELS.map((label, row) => ({
     right: `${label}-${String(matchedNumbers[row])}`,

@@ -1,7 +1,7 @@
 import { shuffleArray, type Random } from '../random.js';
 import type { Item } from './item.js';
 
-/** An option that speaks of the others, such as "All the above" or "दोनों". */
+/** An option that refers to the others, such as "All the above" or "दोनों". */
 const TRAILING_OPTION_PATTERN =
   /^(?:(?:none|all|both|neither|either|any)(?: of)?(?: the)?(?: these| them| above| given)?(?: options)?(?: (?:is|are) (?:correct|true|right))?|(?:(?:उपरोक्त|उपर्युक्त|इनमें|इन|ये)(?: में)?(?: से)? )?(?:सभी|दोनों|कोई(?: भी)? नहीं))[.।]?$/i;
 

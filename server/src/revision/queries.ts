@@ -50,7 +50,7 @@ export function getRevisionRows(
 /** Revision is kept under the latest version of a question. */
 const LATEST_VERSION_IDS = `SELECT coalesce(replaced_by_id, id) FROM questions WHERE id = ANY (${selectUuids('$2')})`;
 
-/** Keeps the question out of the child's revision for good. */
+/** Permanently excludes the question from the child's revision. */
 export async function excludeFromRevision(
   db: Queryable,
   childId: string,

@@ -66,7 +66,7 @@ function createSource(
   };
 }
 
-/** In random order, with the templates that the child has met last, least recently served first. */
+/** In random order, except that already served templates come last, least recently served first. */
 function listSources(
   { styles, templates }: ServingContext,
   candidates: Candidate[],

@@ -1,6 +1,6 @@
 import type { Difficulty, QuestionFormat } from '../catalog/schemas.js';
 
-/** Met where an unseen question allows it, earlier fields first. None makes a child wait. */
+/** Soft constraints, in order of priority. An unmet one never leaves the slot pending. */
 export interface SlotPreferences {
   templateId?: string;
   topicId?: string;

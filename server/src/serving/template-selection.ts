@@ -91,7 +91,7 @@ export function chooseForOpenSlots(
 }
 
 /**
- * Chooses templates to take the place of pooled questions that fit their slots no better,
+ * Chooses templates to replace pooled questions that fit their slots no better,
  * greatest gain first. No template is used twice, and the session has at most `maxCount`.
  */
 export function chooseReplacements(

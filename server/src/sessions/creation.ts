@@ -42,7 +42,7 @@ interface SessionPlan extends Partial<
   slots: Slot[];
 }
 
-type Request<Kind> = Extract<NewSession, { kind: Kind }>;
+type SessionRequest<Kind> = Extract<NewSession, { kind: Kind }>;
 
 async function validateChapterIds(
   db: Queryable,
@@ -84,7 +84,7 @@ function createContext(
 
 async function planPractice(
   { client }: Creation,
-  { chapterId, level = 'exam' }: Request<'practice'>,
+  { chapterId, level = 'exam' }: SessionRequest<'practice'>,
 ): Promise<SessionPlan> {
   const { practiceQuestionCount, mixByLevel } = rules.session;
   await validateChapterIds(client, 'chapterId', [chapterId]);
@@ -96,7 +96,7 @@ async function planPractice(
 
 async function planTest(
   { client }: Creation,
-  { chapterIds, count, mix, timed }: Request<'test'>,
+  { chapterIds, count, mix, timed }: SessionRequest<'test'>,
 ): Promise<SessionPlan> {
   await validateChapterIds(client, 'chapterIds', chapterIds);
   return {
@@ -107,7 +107,7 @@ async function planTest(
 
 async function planRevision(
   { client, child }: Creation,
-  { questionIds }: Request<'revision'>,
+  { questionIds }: SessionRequest<'revision'>,
 ): Promise<SessionPlan> {
   const slots = await listServedSlots(client, child.id, questionIds);
   const unservedId = questionIds.find(
@@ -124,7 +124,7 @@ async function planRevision(
 
 async function planMistakes(
   creation: Creation,
-  { sourceSessionIds }: Request<'mistakes'>,
+  { sourceSessionIds }: SessionRequest<'mistakes'>,
 ): Promise<SessionPlan> {
   const mistakes = await listMistakes(
     creation.client,
@@ -143,7 +143,7 @@ async function planMistakes(
 
 async function planMock(
   { dependencies, client, accountId, child }: Creation,
-  { olympiadId, stage = 1 }: Request<'mock'>,
+  { olympiadId, stage = 1 }: SessionRequest<'mock'>,
 ): Promise<SessionPlan | undefined> {
   const paper = { olympiadId, stage };
   const mock = await assembleMock(dependencies, client, {

@@ -199,7 +199,7 @@ export function listSessionSummaries(
   );
 }
 
-/** Of several submissions the earliest stands, in whichever order they arrive. */
+/** Stores the submission with the earliest `submittedAt`, in whichever order they arrive. */
 export async function markSessionSubmitted(
   db: Queryable,
   sessionId: string,

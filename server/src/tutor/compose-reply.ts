@@ -84,7 +84,7 @@ async function requestDraft(
   rejectedDraft: RejectedDraft | null,
 ) {
   const reply = await model.complete(buildTutorRequest(context, rejectedDraft));
-  // A model that is alarmed by a message drops the format to speak to the child.
+  // A model may answer a message about harm in prose, so prose counts as a refusal.
   if (isProse(reply.text)) {
     throw new ModelError('refused', 'The reply is prose instead of JSON');
   }

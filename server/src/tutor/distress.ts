@@ -95,7 +95,7 @@ function normalizeMessage(message: string): string {
 }
 
 /**
- * Recognises unambiguous ways of telling of harm, in English, Hindi and Hindi in Roman
+ * Recognises unambiguous statements about harm, in English, Hindi and Hindi in Roman
  * letters. It needs no model; the model's own classification catches the rest.
  */
 export function showsDistress(message: string): boolean {

@@ -80,7 +80,7 @@ test('every token is revoked before the erasure job runs', async () => {
   ]).toMatchObject([{ status: 401 }, { status: 401 }]);
 });
 
-test('signing in again gives an empty account, which the erasure job leaves alone', async () => {
+test('signing in again gives an empty account, which the erasure job does not erase', async () => {
   const { parent } = await createFamily(app);
   await parent.delete('/account/data');
 
@@ -159,7 +159,7 @@ test('a repeated deletion of a child succeeds, at once or later', async () => {
   expect(responses.map(({ status }) => status)).toEqual([204, 204, 204]);
 });
 
-test('a repeated deletion of the account succeeds, and spares a new account of that email', async () => {
+test('a repeated deletion of the account succeeds, and does not delete a new account of that email', async () => {
   const { parent } = await createFamily(app);
   await parent.delete('/account/data');
   await app.runJobs();

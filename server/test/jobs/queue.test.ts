@@ -28,7 +28,7 @@ test('a job enqueued in a transaction that rolls back does not exist', async () 
   expect(await findJob('rolled-back')).toBeUndefined();
 });
 
-test('a job that outlasts the timeout fails and is scheduled again', async () => {
+test('a job that exceeds the timeout fails and is scheduled again', async () => {
   const lockingClient = await app.pool.connect();
   await app.startWorker({ jobTimeoutSec: 1 });
   await lockingClient.query('BEGIN; LOCK TABLE weekly_report_runs');

@@ -64,7 +64,7 @@ test.each([
   expect(await listEarnedCodes(family)).toEqual(expected);
 });
 
-test('streak badges are dated at the deciding day, and outlast the streak', async () => {
+test('streak badges are dated at the deciding day, and remain after the streak ends', async () => {
   const family = await createFamily(app);
   for (const offset of [0, 1, 2, 3, 4, 5, 6, 7, 20]) {
     await sendVisit(family, { localDate: addDays('2026-12-01', offset) });

@@ -90,7 +90,7 @@ describe('POST /questions/generate', () => {
     );
   });
 
-  test('a call after a failure tries afresh', async () => {
+  test('a call after a failure starts a new batch', async () => {
     model.fault = 'unavailable';
     await app.startWorker();
     const { family, session } = await startWaitingSession(app);

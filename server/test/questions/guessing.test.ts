@@ -25,9 +25,12 @@ test.each([
   ['the second smallest number', ['−3', '1/2', '0.75', '1,000']],
   ['option B', ['a', 'b', 'c', 'd']],
   ['always "Only II"', ['Only I', 'Only II', 'Both', 'Neither']],
-])('choosing %s finds a key that it betrays', (strategy, options) => {
-  expect(getPercent(strategy, [{ options, correctIndex: 1 }])).toBe(100);
-});
+])(
+  'the strategy "%s" finds the key of guessable options',
+  (strategy, options) => {
+    expect(getPercent(strategy, [{ options, correctIndex: 1 }])).toBe(100);
+  },
+);
 
 test('a strategy that cannot tell the options apart scores 25%', () => {
   expect(

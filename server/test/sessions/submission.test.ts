@@ -61,7 +61,7 @@ test('a timed test that ran out with 4 answers scores 21 as wrong, once', async 
   expect((await readChildData(family, '/revision')).items).toHaveLength(21);
 });
 
-test('of several submissions the earliest stands', async () => {
+test('of several submissions the earliest is stored', async () => {
   const family = await createFamily(app);
   const session = await startPractice(family);
 

@@ -186,7 +186,7 @@ describe('the daily limit', () => {
     expect((await sendMessage()).status).toBe(200);
   });
 
-  test('does not hold back the helpline', async () => {
+  test('does not block the helpline', async () => {
     const { sendMessage } = await createThreadNearLimit(0);
     expect(
       getLastText(await sendMessage({ message: 'mujhe marna hai' })),

@@ -2,7 +2,7 @@ import type { Difficulty, QuestionFormat } from '../../catalog/schemas.js';
 import { pickBoolean, pickOne, type Random } from '../../random.js';
 import { ASSERTION_REASON_OPTIONS, type Language } from '../item.js';
 
-/** Left to choose, a model favours some answers, such as "Only II". So the plan chooses. */
+/** Sets the correct answer, because a model is biased towards some, such as "Only II". */
 export interface AnswerPlan {
   /** Whether each statement is to be true, in order. */
   truthValues?: boolean[];

@@ -82,7 +82,7 @@ export function findPendingBatch(
   );
 }
 
-/** Prefers the questions that the batch's children have met: its difficulty, its style and seeds. */
+/** Prefers the questions that the batch's children have seen: its difficulty, its style and seeds. */
 export async function listRecentStems(
   db: Queryable,
   { chapter, style, difficulty }: BatchContext,
