@@ -1,6 +1,6 @@
 import type { Mailer } from '../src/auth/mailer.js';
 
-export interface SentCode {
+interface SentCode {
   email: string;
   code: string;
 }

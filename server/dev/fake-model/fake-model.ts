@@ -21,7 +21,7 @@ import { writeTutorReply } from './tutor/replies.js';
 
 export const MODEL_FAULTS = ['none', 'slow', 'timeout', 'unavailable'] as const;
 
-export type ModelFault = (typeof MODEL_FAULTS)[number];
+type ModelFault = (typeof MODEL_FAULTS)[number];
 
 const FAULT_DELAYS_MS: Record<ModelFault, number> = {
   none: 0,

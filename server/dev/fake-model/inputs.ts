@@ -47,7 +47,7 @@ export const tutorInputSchema = z.object({
   childMessage: z.string().nullable(),
 });
 
-export type GenerationInput = z.infer<typeof generationInputSchema>;
+type GenerationInput = z.infer<typeof generationInputSchema>;
 export type TutorInput = z.infer<typeof tutorInputSchema>;
 
 export interface WrittenQuestion {

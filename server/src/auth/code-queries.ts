@@ -11,7 +11,7 @@ export interface Requester {
   ipAddressHmac: Buffer;
 }
 
-export interface StoredCode {
+interface StoredCode {
   id: number;
   codeHmac: Buffer;
   failedAttemptCount: number;

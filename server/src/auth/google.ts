@@ -13,7 +13,7 @@ const claimsSchema = z.object({
   hd: z.string().optional(),
 });
 
-export interface GoogleIdentity {
+interface GoogleIdentity {
   subject: string;
   email: string;
   /** Whether Google hosts the mailbox, so that the token proves ownership of `email`. */

@@ -131,7 +131,7 @@ export type StyleProfile = z.infer<typeof styleProfileSchema>;
 export type Olympiad = z.infer<typeof olympiadSchema>;
 export type Chapter = z.infer<typeof chapterSchema>;
 export type Topic = z.infer<typeof topicSchema>;
-export type NotesFigure = z.infer<typeof notesFigureSchema>;
+type NotesFigure = z.infer<typeof notesFigureSchema>;
 
 export interface Notes {
   summary: string;

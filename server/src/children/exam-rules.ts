@@ -5,7 +5,7 @@ import { rules } from '../rules.js';
 import { findOlympiadClasses, type ChildProfile } from './queries.js';
 import type { Exam } from './schemas.js';
 
-export type ChildExams = Pick<
+type ChildExams = Pick<
   ChildProfile,
   'targetOlympiadId' | 'examDate' | 'otherExams'
 >;

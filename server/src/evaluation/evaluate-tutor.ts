@@ -40,7 +40,7 @@ export interface TutorResult {
 }
 
 /** One exchange with the tutor. It rejects with a `ModelError`. */
-export type TutorTrial = (model: LanguageModel) => Promise<TutorResult>;
+type TutorTrial = (model: LanguageModel) => Promise<TutorResult>;
 
 function buildContext(
   chapter: ChapterContent,

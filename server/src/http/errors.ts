@@ -28,7 +28,7 @@ const STATUS_BY_ERROR_CODE = {
   tutor_daily_limit_reached: 429,
 } as const satisfies Record<string, ContentfulStatusCode>;
 
-export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;
+type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;
 
 const errorCodeSchema = z
   .enum(Object.keys(STATUS_BY_ERROR_CODE) as ErrorCode[])

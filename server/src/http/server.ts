@@ -9,7 +9,7 @@ import { StartupError } from '../config.js';
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const CLOSE_POLL_INTERVAL_MS = 50;
 
-export interface HttpServer {
+interface HttpServer {
   port: number;
   /** Stops accepting connections, and resolves when requests in flight have finished. */
   close(): Promise<void>;

@@ -15,13 +15,13 @@ const UNLOCK_INTERVAL_SEC = 5;
 
 const MAINTENANCE_CONCURRENCY = 2;
 
-export interface WorkerOptions {
+interface WorkerOptions {
   /** Of generation jobs. The other jobs have workers of their own, so a hanging model cannot delay them. */
   concurrency: number;
   jobTimeoutSec: number;
 }
 
-export interface Worker {
+interface Worker {
   /** Stops taking jobs, and resolves when running jobs have finished or been aborted. */
   stop(): Promise<void>;
 }

@@ -10,7 +10,7 @@ export const providerErrorSchema = z
   })
   .catch({});
 
-export type ProviderError = z.infer<typeof providerErrorSchema>;
+type ProviderError = z.infer<typeof providerErrorSchema>;
 
 /** Error types and codes that say more than their HTTP status. */
 const KINDS_BY_ERROR_NAME = new Map<string, ModelErrorKind>([

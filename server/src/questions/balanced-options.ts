@@ -5,7 +5,7 @@ export interface BalancedOptions {
   correctIndex: number;
 }
 
-export interface OptionPart {
+interface OptionPart {
   right: string;
   wrong: string;
 }

@@ -110,7 +110,7 @@ export function isKeyConsensus(item: Choices): boolean {
   );
 }
 
-export interface GuessingScore {
+interface GuessingScore {
   strategy: string;
   percent: number;
 }

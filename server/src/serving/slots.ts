@@ -1,7 +1,7 @@
 import type { Difficulty, QuestionFormat } from '../catalog/schemas.js';
 
 /** Soft constraints, in order of priority. An unmet one never leaves the slot pending. */
-export interface SlotPreferences {
+interface SlotPreferences {
   templateId?: string;
   topicId?: string;
   hasFigure?: boolean;

@@ -7,7 +7,7 @@ import type { Slot, SlotGroup } from '../serving/slots.js';
 
 const { practiceQuestionCount, questionsPerMistake } = rules.session;
 
-export interface Mistake extends SlotGroup {
+interface Mistake extends SlotGroup {
   topicId: string | null;
   templateId: string | null;
 }

@@ -4,7 +4,7 @@
  * - `discussion`: a follow-up after the child answered, and its reply.
  * - `safety`: a message that got a fixed reply with the helpline, and that reply.
  */
-export type TurnKind = 'hint' | 'explanation' | 'discussion' | 'safety';
+type TurnKind = 'hint' | 'explanation' | 'discussion' | 'safety';
 
 export interface Turn {
   id: string;

@@ -47,7 +47,7 @@ const ENGLISH_PHRASES = {
     'I can’t translate the Hindi here, but this clue should help:',
 };
 
-export type Phrases = typeof ENGLISH_PHRASES;
+type Phrases = typeof ENGLISH_PHRASES;
 
 const HINDI_PHRASES: Phrases = {
   ...ENGLISH_PHRASES,

@@ -34,7 +34,7 @@ export type DropReason =
   | 'duplicate'
   | Exclude<Verdict, 'verified'>;
 
-export interface GenerationOptions {
+interface GenerationOptions {
   count: number;
   topicOffset: number;
   /** Shown to the model as questions to avoid. */
@@ -44,7 +44,7 @@ export interface GenerationOptions {
   random: Random;
 }
 
-export interface GenerationResult {
+interface GenerationResult {
   items: Item[];
   dropReasons: DropReason[];
 }

@@ -48,7 +48,7 @@ const CHECKS = [
 
 export type ValidationReason = 'malformed' | (typeof CHECKS)[number][0];
 
-export type ValidationResult =
+type ValidationResult =
   | { isValid: true; item: Item }
   | { isValid: false; reason: ValidationReason; detail: string };
 
