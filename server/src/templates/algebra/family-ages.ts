@@ -1,8 +1,8 @@
 import { pickInteger, pickOne } from '../../random.js';
-import { pickChildName } from '../children.js';
 import { chooseNumbers } from '../choices.js';
 import { dispatchByDifficulty } from '../dispatch.js';
 import { formatPolynomial } from '../expressions.js';
+import { pickName } from '../names.js';
 import { createUnitFormat, formatNumber } from '../numbers.js';
 import type { Draft, Template, TemplateContext } from '../template.js';
 
@@ -14,7 +14,7 @@ function pickFamily({ random }: TemplateContext) {
     pickInteger(3, 6, random),
   ];
   const [name, parent] = [
-    pickChildName(random),
+    pickName(random),
     pickOne(['mother', 'father', 'aunt', 'uncle'], random),
   ];
   const gap = age * (multiple - 1);

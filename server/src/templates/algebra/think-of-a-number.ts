@@ -1,6 +1,6 @@
 import { pickInteger } from '../../random.js';
-import { pickChildName } from '../children.js';
 import { chooseNumbers } from '../choices.js';
+import { pickName } from '../names.js';
 import { formatNumber } from '../numbers.js';
 import type { Draft, Template, TemplateContext } from '../template.js';
 
@@ -23,7 +23,7 @@ function buildDraft(context: TemplateContext): Draft {
     ? `, multiplies the sum by ${multiplier}, and takes away the original number`
     : `, and multiplies the sum by ${multiplier}`;
   return {
-    stem: `${pickChildName(random)} thinks of a number, multiplies it by ${factor}, adds ${addend}${ending}. The result is ${result}. What was the number?`,
+    stem: `${pickName(random)} thinks of a number, multiplies it by ${factor}, adds ${addend}${ending}. The result is ${result}. What was the number?`,
     choices: chooseNumbers(
       context,
       key,

@@ -1,7 +1,7 @@
 import { pickInteger, pickOne } from '../../random.js';
-import { pickChildNames } from '../children.js';
 import { chooseGrid } from '../choices.js';
 import { formatPolynomial } from '../expressions.js';
+import { pickTwoNames } from '../names.js';
 import type { Draft, Template, TemplateContext } from '../template.js';
 
 const COLLECTIONS = [
@@ -15,7 +15,7 @@ const COLLECTIONS = [
 // Sana has x stamps, and Imran has 4 fewer than 3 times as many. How many has Imran, or have both?
 function buildDraft(context: TemplateContext): Draft {
   const { difficulty, random } = context;
-  const [firstName, secondName] = pickChildNames(random);
+  const [firstName, secondName] = pickTwoNames(random);
   const [multiple, count, items] = [
     pickInteger(2, 6, random),
     pickInteger(4, 15, random),

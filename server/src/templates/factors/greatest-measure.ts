@@ -2,12 +2,7 @@ import { pickOne, pickSeveral } from '../../random.js';
 import { sumBy } from '../../sum-by.js';
 import { chooseNumbers } from '../choices.js';
 import { dispatchByDifficulty } from '../dispatch.js';
-import {
-  computeHcf,
-  createUnitFormat,
-  formatList,
-  listIntegers,
-} from '../numbers.js';
+import { createUnitFormat, formatList, listIntegers } from '../numbers.js';
 import type {
   Distractor,
   Draft,
@@ -39,20 +34,22 @@ const SETTINGS = [
     unit: 'L',
   },
 ];
+/** No two share a factor. */
+const MULTIPLIERS = [3, 4, 5, 7, 11];
 const MEASURES = [6, 8, 12, 14, 15, 16, 18, 20, 24];
 
 function pickSizes({ difficulty, random }: TemplateContext) {
   const multipliers = pickSeveral(
-    [2, 3, 4, 5, 7, 9],
+    MULTIPLIERS,
     difficulty === 'easy' ? 2 : 3,
     random,
   ).sort((first, second) => first - second);
-  const measure = pickOne(MEASURES, random);
-  const sizes = multipliers.map(multiplier => multiplier * measure);
+  const hcf = pickOne(MEASURES, random);
+  const sizes = multipliers.map(multiplier => multiplier * hcf);
   return {
     setting: pickOne(SETTINGS, random),
     sizes,
-    hcf: sizes.reduce(computeHcf),
+    hcf,
   };
 }
 

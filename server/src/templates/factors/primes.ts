@@ -1,11 +1,11 @@
-import { listIntegers } from '../numbers.js';
-
 /** In increasing order, with repeats. */
 export function listPrimeFactors(value: number): number[] {
-  const prime = listIntegers(2, Math.sqrt(value)).find(
-    divisor => value % divisor === 0,
-  );
-  return prime ? [prime, ...listPrimeFactors(value / prime)] : [value];
+  for (let divisor = 2; divisor ** 2 <= value; divisor++) {
+    if (value % divisor === 0) {
+      return [divisor, ...listPrimeFactors(value / divisor)];
+    }
+  }
+  return [value];
 }
 
 /** "12 = 2 × 2 × 3" */

@@ -1,5 +1,5 @@
 import { pickInteger, pickOne } from '../../random.js';
-import { chooseNumbers } from '../choices.js';
+import { chooseNumbers, isPositiveInteger } from '../choices.js';
 import { dispatchByDifficulty } from '../dispatch.js';
 import { formatFraction, formatNumber } from '../numbers.js';
 import type { Draft, Template, TemplateContext } from '../template.js';
@@ -86,6 +86,7 @@ function askForRest(context: TemplateContext): Draft {
         ],
       ],
       {
+        isPlausible: value => isPositiveInteger(value) && value < total,
         step: first.bottom,
         explainNearMiss: value =>
           `Then ${formatNumber(total - value)} would have gone, which is not ${first.text} of ${total}.`,
@@ -121,7 +122,7 @@ function askForSecondRest(context: TemplateContext): Draft {
       {
         step: second.bottom - second.top,
         explainNearMiss: value =>
-          `Then ${formatNumber(rest - value)} would have gone ${setting.second}, which is not ${second.text} of ${rest}.`,
+          `${formatNumber(value)} is not ${formatFraction(1 - second.value)} of the ${rest} that remained at first.`,
       },
     ),
     steps: [

@@ -12,7 +12,7 @@ function formatFactors(first: number, second: number): string {
 }
 
 // Factorise x² + 7x + 12, or with negative terms, x² − x − 12.
-function askForFactors(context: TemplateContext): Draft | null {
+function askForFactors(context: TemplateContext): Draft {
   const { difficulty, random } = context;
   const product = pickOne(
     [12, 16, 18, 20, 24, 28, 30, 32, 36, 40, 42, 45, 48],

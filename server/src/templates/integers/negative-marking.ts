@@ -1,7 +1,7 @@
 import { pickInteger } from '../../random.js';
-import { pickChildName } from '../children.js';
 import { chooseNumbers, isPositiveInteger } from '../choices.js';
 import { dispatchByDifficulty } from '../dispatch.js';
+import { pickName } from '../names.js';
 import { formatNumber } from '../numbers.js';
 import type { Draft, Template, TemplateContext } from '../template.js';
 
@@ -19,7 +19,7 @@ function pickQuiz({ random }: TemplateContext) {
     penalty,
     rightCount,
     wrongCount,
-    name: pickChildName(random),
+    name: pickName(random),
     score: reward * rightCount - penalty * wrongCount,
     rules: `A quiz gives ${reward} marks for a right answer and −${penalty} marks for a wrong one.`,
   };

@@ -1,6 +1,6 @@
 import { pickBoolean, pickInteger, pickOne } from '../../random.js';
-import { pickChildName } from '../children.js';
 import { chooseGrid } from '../choices.js';
+import { pickName } from '../names.js';
 import type { Draft, Template, TemplateContext } from '../template.js';
 
 const PURCHASES = [
@@ -25,7 +25,7 @@ function buildDraft(context: TemplateContext): Draft {
   const detail = isDiscount
     ? `, and gets ₹${amount} off ${isOnEach ? 'each' : 'the whole bill'}`
     : isOnEach
-      ? `, and pays a booking fee of ₹${amount} on each`
+      ? `, and pays a service fee of ₹${amount} on each`
       : `, and ${extra} for ₹${amount}`;
   const writeExpression = (sign: string, isBracketed: boolean) =>
     isBracketed
@@ -33,7 +33,7 @@ function buildDraft(context: TemplateContext): Draft {
       : `1000 − (${count} × ${price} ${sign} ${amount})`;
   const key = writeExpression(innerSign, isOnEach);
   return {
-    stem: `${pickChildName(random)} orders ${count} ${items} at ₹${price} each${detail}. Which expression gives the change from ₹1000, in rupees?`,
+    stem: `${pickName(random)} orders ${count} ${items} at ₹${price} each${detail}. Which expression gives the change from ₹1000, in rupees?`,
     choices: chooseGrid(
       context,
       {

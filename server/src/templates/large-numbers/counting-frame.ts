@@ -45,7 +45,7 @@ function readDigits(digits: number[], base: number): number {
 // In base 5, the rods hold 2, 0 and 3 beads. Which number is that?
 function buildDraft(context: TemplateContext): Draft {
   const { difficulty, random } = context;
-  const base = pickInteger(3, 7, random);
+  const base = pickInteger(4, 7, random);
   const lowerDigits = Array.from(
     { length: difficulty === 'easy' ? 2 : 3 },
     () => pickInteger(0, base - 1, random),
@@ -54,7 +54,7 @@ function buildDraft(context: TemplateContext): Draft {
   const places = digits.map((_, index) => base ** (digits.length - 1 - index));
   const key = readDigits(digits, base);
   return {
-    stem: `This counting frame works in base ${base}. A bead on the right-hand rod is worth 1, and a bead on any other rod is worth ${base} beads of the rod to its right. Which number does the frame show?`,
+    stem: `This counting frame works in base ${base}. A bead on the right-hand rod is worth 1, and a bead on any other rod is worth ${base} beads of the rod to its right. Which number does the frame show, in our usual base 10?`,
     figure: renderFrame(digits),
     choices: chooseNumbers(
       context,

@@ -74,13 +74,13 @@ function askForBound(context: TemplateContext): Draft {
     least + 1,
     greatest,
     greatest + 1,
-    rounded - size,
+    least - size / 10,
     rounded - size + 1,
     rounded - size / 20,
     rounded - 1,
     rounded + size / 20 - 1,
     rounded + size - 1,
-    rounded + size,
+    greatest + size / 10,
   ];
   return {
     stem: `Rounded to the nearest ${name}, there were ${formatNumber(rounded)} ${pickOne(CROWDS, random)}. What is the **${word}** that the exact number could be?`,

@@ -72,6 +72,19 @@ function askForPoint(
 ): Draft {
   const { start, step, gapCount, format, isPlausible } = line;
   const key = start + offset * step;
+  // A value that is labelled, or far off the line, would tempt nobody.
+  const isTempting = (value: number) => {
+    const gaps = (value - start) / step;
+    const isLabelled = [0, gapCount].some(
+      labelled => Math.abs(gaps - labelled) < 1e-6,
+    );
+    return (
+      isPlausible(value) &&
+      !isLabelled &&
+      gaps > -line.startIndex - 3 &&
+      gaps < GAP_COUNT + 1
+    );
+  };
   const describeOffset = (gaps: number) =>
     `${formatGaps(Math.abs(gaps))} to the ${gaps < 0 ? 'left' : 'right'} of`;
   return {
@@ -93,7 +106,7 @@ function askForPoint(
       ],
       {
         format,
-        isPlausible,
+        isPlausible: isTempting,
         step,
         explainNearMiss: value =>
           `${format(value)} lies ${describeOffset(Math.round((value - key) / step))} P.`,

@@ -12,7 +12,7 @@ import type {
   TemplateContext,
 } from '../template.js';
 
-const DOT_PITCH = 13;
+const DOT_PITCH = 11;
 const DRAWN_STEPS = [1, 2, 3, 4];
 
 interface Pattern {
@@ -50,7 +50,7 @@ function countDots(pattern: Pattern, step: number): number {
 
 function renderPattern({ listRowLengths }: Pattern) {
   const drawing = DRAWN_STEPS.map(step => {
-    const centerX = step * step * 6 + step * 42;
+    const centerX = step * step * 7 + step * 38;
     return [
       listRowLengths(step).map((length, row) =>
         listIntegers(1, length).map(column =>
@@ -59,7 +59,7 @@ function renderPattern({ listRowLengths }: Pattern) {
               centerX + (column - (length + 1) / 2) * DOT_PITCH,
               (row - step) * DOT_PITCH,
             ],
-            4.5,
+            4,
             PALETTE.primary,
           ),
         ),

@@ -2,6 +2,7 @@ import { PALETTE } from '../../figures/palette.js';
 import { renderFigure } from '../../figures/render.js';
 import { drawLabel, drawLine } from '../../figures/shapes.js';
 import { pickInteger } from '../../random.js';
+import { sumBy } from '../../sum-by.js';
 import { chooseNumbers } from '../choices.js';
 import { formatNumber } from '../numbers.js';
 import type { Draft, Template, TemplateContext } from '../template.js';
@@ -38,59 +39,65 @@ function renderAddition(rows: [string, string, string]) {
   );
 }
 
-// 3A7 + 25B = 623. What is A + B, or A × B?
+// 3P7 + 25Q = 623. What is P + Q? With 3P7 + R5Q, what is P + Q + R?
 function buildDraft(context: TemplateContext): Draft | null {
   const { difficulty, random } = context;
-  const [a, b, ones, tens] = [
+  const [p, q, r] = [
+    pickInteger(2, 8, random),
     pickInteger(2, 9, random),
-    pickInteger(2, 9, random),
-    pickInteger(3, 9, random),
-    pickInteger(1, 9, random),
+    pickInteger(1, 4, random),
   ];
-  if (a === b || ones + b < 10) {
+  const [hundreds, tens, ones] = [
+    pickInteger(1, 4, random),
+    pickInteger(1, 9, random),
+    pickInteger(3, 9, random),
+  ];
+  const hasThirdLetter = difficulty === 'medium';
+  if (
+    new Set([p, q, r]).size < 3 ||
+    ones + q < 10 ||
+    (hasThirdLetter && p + tens < 9)
+  ) {
     return null;
   }
-  const [firstHundreds, secondHundreds] = [
-    pickInteger(1, 4, random),
-    pickInteger(1, 4, random),
-  ];
-  const total =
-    100 * (firstHundreds + secondHundreds) + 10 * (a + tens) + ones + b;
-  const isSum = difficulty === 'easy';
-  const combine = (first: number, second: number) =>
-    isSum ? first + second : first * second;
-  const expression = isSum ? 'A + B' : 'A × B';
-  const [onesDigit, tensDigit] = [(ones + b) % 10, (a + tens + 1) % 10];
+  const total = 100 * (hundreds + r) + 10 * (p + tens) + ones + q;
+  const [expression, digits] = hasThirdLetter
+    ? ['P + Q + R', [p, q, r]]
+    : ['P + Q', [p, q]];
+  const key = sumBy(digits, digit => digit);
+  const [onesDigit, tensDigit] = [(ones + q) % 10, (p + tens + 1) % 10];
   return {
-    stem: `A and B stand for digits in this addition. What is **${expression}**?`,
+    stem: `Each letter in this addition stands for a digit. What is **${expression}**?`,
     figure: renderAddition([
-      `${firstHundreds}A${ones}`,
-      `${secondHundreds}${tens}B`,
+      `${hundreds}P${ones}`,
+      `${hasThirdLetter ? 'R' : r}${tens}Q`,
       String(total),
     ]),
     choices: chooseNumbers(
       context,
-      combine(a, b),
+      key,
       [
+        [key + 1, 'That forgets a 1 that is carried to the next column.'],
+
         [
-          combine((a + 1) % 10, b),
-          'That forgets the 1 carried from the ones column.',
-        ],
-        [
-          combine(a, ones - onesDigit),
-          `The ones column adds up to ${ones + b}, so B is not ${ones} − ${onesDigit}.`,
+          key - q + ones - onesDigit,
+          `The ones column adds up to ${ones + q}, so Q is not ${ones} − ${onesDigit}.`,
         ],
       ],
       {
-        step: isSum ? 1 : b,
         explainNearMiss: value =>
-          `B is ${b}, so that needs A = ${formatNumber(isSum ? value - b : value / b)}, which does not fit the tens column.`,
+          `No digits that add up to ${formatNumber(value)} give the total ${total}. Work from the ones column.`,
       },
     ),
     steps: [
-      `In the ones column, ${ones} + B ends in ${onesDigit}, so B = ${b} and 1 is carried.`,
-      `In the tens column, A + ${tens} + 1 ends in ${tensDigit}, so A = ${a}.`,
-      `${expression} = **${combine(a, b)}**.`,
+      `In the ones column, ${ones} + Q ends in ${onesDigit}, so Q = ${q} and 1 is carried.`,
+      `In the tens column, P + ${tens} + 1 ends in ${tensDigit}, so P = ${p}.`,
+      ...(hasThirdLetter
+        ? [
+            `With the carry, ${hundreds} + R + 1 = ${hundreds + r + 1}, so R = ${r}.`,
+          ]
+        : []),
+      `${expression} = ${digits.join(' + ')} = **${key}**.`,
     ],
   };
 }

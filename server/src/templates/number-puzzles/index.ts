@@ -1,3 +1,4 @@
+import { calendarBlock } from './calendar-block.js';
 import { cryptarithm } from './cryptarithm.js';
 import { magicSquare } from './magic-square.js';
 import { missingDigit } from './missing-digit.js';
@@ -6,6 +7,7 @@ import { puzzleAchievers } from './puzzle-achievers.js';
 import { supercells } from './supercells.js';
 
 export const numberPuzzleTemplates = [
+  calendarBlock,
   cryptarithm,
   magicSquare,
   missingDigit,

@@ -1,5 +1,6 @@
 import { discountAndTax } from './discount-and-tax.js';
 import { simpleInterest, compoundInterest } from './interest.js';
+import { percentOfAGroup } from './percent-of-a-group.js';
 import { percentageAchievers } from './percentage-achievers.js';
 import { profitAndLoss } from './profit-and-loss.js';
 
@@ -7,6 +8,7 @@ export const percentageTemplates = [
   discountAndTax,
   simpleInterest,
   compoundInterest,
+  percentOfAGroup,
   ...percentageAchievers,
   profitAndLoss,
 ];

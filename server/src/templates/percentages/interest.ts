@@ -1,7 +1,7 @@
 import { pickInteger, pickOne } from '../../random.js';
-import { pickChildName } from '../children.js';
 import { chooseNumbers } from '../choices.js';
 import { dispatchByDifficulty } from '../dispatch.js';
+import { pickName } from '../names.js';
 import { formatNumber, formatRupees } from '../numbers.js';
 import type { Draft, Template, TemplateContext } from '../template.js';
 import { applyPercentChange, formatPercent } from './percent.js';
@@ -17,7 +17,7 @@ function pickDeposit({ random }: TemplateContext) {
     rate,
     years,
     yearly: (principal * rate) / 100,
-    opening: `${pickChildName(random)}'s family deposits ${formatRupees(principal)} in a bank`,
+    opening: `${pickName(random)}'s family deposits ${formatRupees(principal)} in a bank`,
   };
 }
 
@@ -65,7 +65,7 @@ function askForRate(context: TemplateContext): Draft {
     choices: chooseNumbers(
       context,
       rate,
-      [[rate * years, `That is the interest of all ${years} years together.`]],
+      [[rate * years, `That is the interest of the ${years} years together.`]],
       {
         format: formatPercent,
         explainNearMiss: value =>

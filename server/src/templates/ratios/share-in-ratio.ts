@@ -1,7 +1,7 @@
 import { pickInteger, pickOne } from '../../random.js';
-import { pickChildNames } from '../children.js';
 import { chooseNumbers } from '../choices.js';
 import { dispatchByDifficulty } from '../dispatch.js';
+import { pickTwoNames } from '../names.js';
 import { formatRupees } from '../numbers.js';
 import type { Draft, Template, TemplateContext } from '../template.js';
 
@@ -25,7 +25,7 @@ const SUMS = [
 
 function pickSharing({ random }: TemplateContext) {
   const [low, high] = pickOne(RATIOS, random);
-  const [firstName, secondName] = pickChildNames(random);
+  const [firstName, secondName] = pickTwoNames(random);
   return {
     low,
     high,

@@ -1,7 +1,7 @@
 import { pickInteger, pickOne } from '../../random.js';
-import { pickChildNames } from '../children.js';
 import { chooseNumbers } from '../choices.js';
 import { dispatchByDifficulty } from '../dispatch.js';
+import { pickTwoNames } from '../names.js';
 import { formatFraction, formatNumber, listIntegers } from '../numbers.js';
 import type { Draft, Template, TemplateContext } from '../template.js';
 
@@ -70,7 +70,7 @@ function askForInverseTime(context: TemplateContext): Draft | null {
 function askForTimeTogether(context: TemplateContext): Draft {
   const { random } = context;
   const { faster, slower, together } = pickOne(PARTNERSHIPS, random);
-  const [firstName, secondName] = pickChildNames(random);
+  const [firstName, secondName] = pickTwoNames(random);
   return {
     stem: `${firstName} can ${pickOne(JOBS, random)} in ${faster} days, and ${secondName} can do it in ${slower} days. How long do they take together?`,
     choices: chooseNumbers(
@@ -104,7 +104,7 @@ function askForTimeTogether(context: TemplateContext): Draft {
 function askForTimeAlone(context: TemplateContext): Draft {
   const { random } = context;
   const { faster, slower, together } = pickOne(PARTNERSHIPS, random);
-  const [firstName, secondName] = pickChildNames(random);
+  const [firstName, secondName] = pickTwoNames(random);
   return {
     stem: `${firstName} and ${secondName} together can ${pickOne(JOBS, random)} in ${together} days. ${firstName} alone takes ${faster} days. How long does ${secondName} take alone?`,
     choices: chooseNumbers(

@@ -1,5 +1,5 @@
 import { pickInteger, pickOne } from '../../random.js';
-import { pickChildName } from '../children.js';
+import { pickName } from '../names.js';
 import { dispatchByDifficulty } from '../dispatch.js';
 import { chooseMeasures } from '../measures.js';
 import type { Draft, Template, TemplateContext } from '../template.js';
@@ -15,7 +15,7 @@ import {
 function askForDistance(context: TemplateContext): Draft {
   const { random } = context;
   const triple = pickTriple(random);
-  const name = pickChildName(random);
+  const name = pickName(random);
   return {
     stem: `${name} walks ${triple.base} m due ${pickOne(['east', 'west'], random)} from a flagpole, and then ${triple.height} m due ${pickOne(['north', 'south'], random)}. How far is ${name} from the flagpole, in a straight line?`,
     choices: chooseMeasures(
@@ -84,7 +84,7 @@ function askForSaving(context: TemplateContext): Draft {
   const { base, height, hypotenuse } = triple;
   const key = base + height - hypotenuse;
   return {
-    stem: `One side of a rectangular lawn is ${base} m, and its diagonal is ${hypotenuse} m. ${pickChildName(context.random)} walks along the diagonal instead of along two sides. How much shorter is that?`,
+    stem: `One side of a rectangular lawn is ${base} m, and its diagonal is ${hypotenuse} m. ${pickName(context.random)} walks along the diagonal instead of along two sides. How much shorter is that?`,
     choices: chooseMeasures(context, key, 'm', [
       [height, 'That is the other side of the lawn.'],
       [base + height, 'That is the walk along two sides.'],

@@ -1,6 +1,7 @@
 import { pickOne } from '../../random.js';
 import { sumBy } from '../../sum-by.js';
 import { chooseOptions } from '../choices.js';
+import { NAMES } from '../names.js';
 import { listIntegers } from '../numbers.js';
 import {
   ALL_DIFFICULTIES,
@@ -10,7 +11,6 @@ import {
   type TemplateContext,
 } from '../template.js';
 import { describeBearing } from './bearings.js';
-import { NAMES } from './names.js';
 
 const TURN_COUNTS = { easy: 2, medium: 3, hard: 3 };
 

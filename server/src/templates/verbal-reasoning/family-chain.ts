@@ -1,13 +1,13 @@
 import { getEntry } from '../../get-entry.js';
 import { pickBoolean, shuffleArray } from '../../random.js';
 import { chooseOptions } from '../choices.js';
+import { FEMALE_NAMES, MALE_NAMES } from '../names.js';
 import {
   ALL_DIFFICULTIES,
   type Draft,
   type Template,
   type TemplateContext,
 } from '../template.js';
-import { FEMALE_NAMES, MALE_NAMES } from './names.js';
 
 /** The female and the male word for each relation. */
 const RELATIONS = {

@@ -1,5 +1,6 @@
 import { pickInteger, pickSeveral } from '../../random.js';
 import { chooseNumbers } from '../choices.js';
+import { NAMES } from '../names.js';
 import { formatOrdinal } from '../numbers.js';
 import {
   ALL_DIFFICULTIES,
@@ -8,7 +9,6 @@ import {
   type Template,
   type TemplateContext,
 } from '../template.js';
-import { NAMES } from './names.js';
 
 interface Variant {
   stem: string;

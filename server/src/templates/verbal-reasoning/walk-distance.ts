@@ -15,6 +15,7 @@ import { getEntry } from '../../get-entry.js';
 import { pickInteger, pickOne } from '../../random.js';
 import { sumBy } from '../../sum-by.js';
 import { chooseNumbers } from '../choices.js';
+import { NAMES } from '../names.js';
 import { createUnitFormat } from '../numbers.js';
 import {
   ALL_DIFFICULTIES,
@@ -24,7 +25,6 @@ import {
   type TemplateContext,
 } from '../template.js';
 import { describeBearing } from './bearings.js';
-import { NAMES } from './names.js';
 
 const RIGHT_TRIANGLES = [
   [3, 4],
