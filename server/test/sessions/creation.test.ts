@@ -4,6 +4,7 @@ import { createFamily } from '../support/accounts.js';
 import { createTestApp } from '../support/app.js';
 import { checksumTables } from '../support/database.js';
 import { describeFieldError } from '../support/errors.js';
+import { addEmptyChapter, addQuestions } from '../support/question-pool.js';
 import {
   buildNewPractice,
   buildNewRevision,
@@ -17,6 +18,13 @@ import {
 } from '../support/sessions.js';
 
 const app = await createTestApp();
+
+/** Its 15 questions fill one practice and half of another. */
+async function addSmallChapter() {
+  const chapterId = await addEmptyChapter(app);
+  await addQuestions(app, chapterId, { easy: 6, medium: 6, hard: 3 });
+  return chapterId;
+}
 
 function listDifficulties(easyCount, mediumCount, hardCount) {
   return [
@@ -91,17 +99,18 @@ test.each([
 
 test('slots that the pool cannot fill become pending batches', async () => {
   const family = await createFamily(app);
-  await startPractice(family);
+  const chapterId = await addSmallChapter();
+  await startPractice(family, { chapterId });
 
-  expect(await startPractice(family)).toMatchObject({
+  expect(await startPractice(family, { chapterId })).toMatchObject({
     status: 'active',
     pendingBatches: [
-      { chapterId: CHAPTER_ID, difficulty: 'easy', count: 2 },
-      { chapterId: CHAPTER_ID, difficulty: 'medium', count: 2 },
-      { chapterId: CHAPTER_ID, difficulty: 'hard', count: 1 },
+      { chapterId, difficulty: 'easy', count: 2 },
+      { chapterId, difficulty: 'medium', count: 2 },
+      { chapterId, difficulty: 'hard', count: 1 },
     ],
   });
-  expect(await startPractice(family)).toMatchObject({
+  expect(await startPractice(family, { chapterId })).toMatchObject({
     status: 'generating',
     questions: [],
   });
@@ -128,10 +137,11 @@ test('a request sent twice at once creates one session', async () => {
 
 test('two sessions started at once share no stem', async () => {
   const family = await createFamily(app);
+  const chapterId = await addSmallChapter();
 
   const sessions = await Promise.all([
-    startPractice(family),
-    startPractice(family),
+    startPractice(family, { chapterId }),
+    startPractice(family, { chapterId }),
   ]);
 
   const stems = sessions.flatMap(session =>
