@@ -1,5 +1,6 @@
 import {
   ASHA,
+  buildChild,
   buildProgress,
   buildRevision,
   buildSession,
@@ -12,6 +13,8 @@ import {
 export const ATTEMPTS_ROUTE = 'POST /sessions/:id/attempts';
 export const SUBMIT_ROUTE = 'POST /sessions/:id/submit';
 
+export const SAVE_EXAM_ROUTE = 'PUT /children/:id/exams/:olympiadId';
+export const DELETE_EXAM_ROUTE = 'DELETE /children/:id/exams/:olympiadId';
 export const OPEN_SESSIONS_ROUTE = 'GET /children/:id/open-sessions';
 
 export function createErrorResponse(
@@ -35,6 +38,15 @@ function sendNoContent() {
 }
 
 function createDefaultHandlers(children) {
+  function changeOtherExams(childId, olympiadId, replacements) {
+    const index = children.findIndex(({ id }) => id === childId);
+    const otherExams = children[index].otherExams
+      .filter(exam => exam.olympiadId !== olympiadId)
+      .concat(replacements);
+    children[index] = { ...children[index], otherExams };
+    return children[index];
+  }
+
   return {
     'POST /auth/code': () => ({ resendAfterSec: 30 }),
     'POST /auth/verify': () => ({ token: 'token-parent', account: PARENT }),
@@ -42,7 +54,7 @@ function createDefaultHandlers(children) {
     'DELETE /account/data': sendNoContent,
     'GET /children': () => children,
     'POST /children': ({ body }) => {
-      children.push({ ...body, createdAt: ASHA.createdAt });
+      children.push(buildChild(body));
       return children.at(-1);
     },
     'PATCH /children/:id': ({ id, body }) => {
@@ -50,6 +62,10 @@ function createDefaultHandlers(children) {
       children[index] = { ...children[index], ...body };
       return children[index];
     },
+    [SAVE_EXAM_ROUTE]: ({ id, olympiadId, body: { examDate } }) =>
+      changeOtherExams(id, olympiadId, [{ olympiadId, examDate }]),
+    [DELETE_EXAM_ROUTE]: ({ id, olympiadId }) =>
+      changeOtherExams(id, olympiadId, []),
     'DELETE /children/:id': ({ id }) => {
       children.splice(
         children.findIndex(child => child.id === id),
@@ -86,13 +102,18 @@ export function createFakeServer(children = [ASHA, KABIR]) {
 
   async function handleRequest(request: Request) {
     const url = new URL(request.url);
-    const [, resource, id] = url.pathname.split('/');
+    const [, resource, id, , olympiadId] = url.pathname.split('/');
     const hasId = id && ['children', 'chapters', 'sessions'].includes(resource);
-    const path = hasId ? url.pathname.replace(id, ':id') : url.pathname;
+    const path = hasId
+      ? url.pathname
+          .replace(id, ':id')
+          .replace(/exams\/.+/, 'exams/:olympiadId')
+      : url.pathname;
     const bodyText = await request.text();
     const received = {
       route: `${request.method} ${path}`,
       id,
+      olympiadId,
       query: Object.fromEntries(url.searchParams),
       body: bodyText === '' ? undefined : JSON.parse(bodyText),
       authorization: request.headers.get('Authorization'),

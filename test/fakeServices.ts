@@ -98,6 +98,7 @@ export function createFakeServices({
     tokenStorage: createMemoryTokenStorage(),
     network: createFakeNetwork(server),
     notifications: createFakeNotifications(),
+    sharing: { shareText: jest.fn(async () => {}) },
     figureFiles: diskFigures,
     googleSignIn: { requestIdToken: jest.fn(async () => null) },
   };

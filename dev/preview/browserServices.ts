@@ -6,6 +6,7 @@ import type {
   Network,
   Notifications,
   Services,
+  Sharing,
   TokenStorage,
 } from '../../src/services/types';
 import {
@@ -69,6 +70,11 @@ const notifications: Notifications = {
     }),
 };
 
+/** The panel shows the text in place of a share sheet. */
+const sharing: Sharing = {
+  shareText: async text => localStorage.setItem(STORAGE_KEYS.sharedText, text),
+};
+
 const googleSignIn: GoogleSignIn = {
   async requestIdToken() {
     if (isSwitchOn('cancelGoogle')) {
@@ -98,5 +104,6 @@ export const browserServices: Services = {
   tokenStorage,
   network,
   notifications,
+  sharing,
   googleSignIn,
 };

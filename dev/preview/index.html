@@ -106,6 +106,10 @@
         <div id="schedule"></div>
       </section>
       <section>
+        <h2>Share sheet</h2>
+        <div id="shared-text"></div>
+      </section>
+      <section>
         <h2>Phone</h2>
         <button id="restart">Restart the app</button>
         <button id="reinstall">Reinstall the app</button>

@@ -69,6 +69,12 @@ function showSchedule() {
   );
 }
 
+function showSharedText() {
+  getElement('shared-text').innerText =
+    localStorage.getItem(STORAGE_KEYS.sharedText) ??
+    'Nothing yet. Share a week from Reports.';
+}
+
 for (const checkbox of document.querySelectorAll<HTMLInputElement>(
   'input[type=checkbox]',
 )) {
@@ -87,7 +93,9 @@ getElement('restart').onclick = restartApp;
 getElement('reinstall').onclick = () => reinstallApp();
 
 subscribeToStorage(showSchedule);
+subscribeToStorage(showSharedText);
 setInterval(showServerState, POLL_INTERVAL_MS);
 showSchedule();
+showSharedText();
 showServerState();
 restartApp();

@@ -7,6 +7,7 @@ export const STORAGE_KEYS = {
   appPrefix: 'padak:',
   token: 'preview:token',
   schedule: 'preview:schedule',
+  sharedText: 'preview:sharedText',
   pressedNotification: 'preview:pressedNotification',
 };
 

@@ -58,7 +58,9 @@ test.describe('a practice finished offline', () => {
   }) => {
     async function expectHomeNumbers() {
       await phone.expectText('76 / 500 XP');
-      await phone.expectText('10 more right answers to be Ready');
+      await phone.tapControl(/^Mathematics$/);
+      await phone.expectText('In progress · 7 of last 10 right');
+      await phone.tapControl('Back');
       await expect(phone.getButton('Streak: 1 day')).toBeVisible();
     }
     await phone.restartApp();

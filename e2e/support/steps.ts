@@ -156,3 +156,12 @@ export async function dismissRewards(phone, lastName = 'New badge') {
     await dismissRewards(phone, lastName);
   }
 }
+
+/** From Prep or Edit Child. `code` is an SOF Olympiad's, such as IEO. */
+export async function fillExamForm(phone, code, examDate) {
+  await phone.tapControl('Add an exam');
+  await phone.tapControl(/^Olympiad:/);
+  await phone.enterText('Search by name or organiser', `sof ${code}`);
+  await phone.tapControl(new RegExp(`\\b${code}\\b`), 'radio');
+  await chooseExamDate(phone, examDate);
+}

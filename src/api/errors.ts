@@ -21,6 +21,9 @@ const MESSAGES: Partial<Record<ErrorCode, string>> = {
   email_code_required: 'Please sign in to this account with an emailed code.',
   child_limit_reached:
     'This account already has as many children as it can hold.',
+  exam_limit_reached: 'This child already has as many exams as Padak can plan.',
+  duplicate_exam: 'That Olympiad is already one of the exams.',
+  only_exam: 'Add another exam before you remove this one.',
   generation_failed: "We couldn't write new questions just now.",
   generation_limit_reached:
     "That's all the new questions here for today. Try another chapter, or come back tomorrow.",

@@ -1,7 +1,6 @@
 import chapterList from '../../content/chapters.json';
-import type { Child, ClassLevel, Subject } from '../api';
+import type { ClassLevel, Subject } from '../api';
 import { matchesSearch } from '../utils/text';
-import { getOlympiad } from './olympiads';
 import { CLASS_LEVELS } from './rules';
 import { subjectDetails } from './subjects';
 
@@ -45,13 +44,6 @@ export function listChapters(
 ): Chapter[] {
   return chapters.filter(
     chapter => chapter.classLevel === classLevel && chapter.subject === subject,
-  );
-}
-
-/** The chapters of the child's own class that the target Olympiad covers. */
-export function listTargetChapters(child: Child): Chapter[] {
-  return getOlympiad(child.targetOlympiadId).coveredSubjects.flatMap(subject =>
-    listChapters(child.classLevel, subject),
   );
 }
 

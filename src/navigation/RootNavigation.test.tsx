@@ -120,7 +120,7 @@ describe('renders with native styles', () => {
     ],
     ['Subject', ['Mathematics'], /chapters ready/],
     ['Chapter', ['Mathematics', 'Working with Fractions'], /min read/],
-    ['Prep', ['Prep'], /^1 of \d+ ready/],
+    ['Prep', ['Prep'], /^1 of \d+ chapters ready/],
     ['Paper pattern', ['Prep', 'Paper pattern'], 'Sections'],
     ['Past results', ['Prep', 'Past results'], '20/25'],
     ['Revision', ['Revision'], '1 question to revise'],
@@ -199,7 +199,7 @@ describe('renders with native styles', () => {
     const services = createPopulatedServices();
     services.server.handlers['POST /sessions'] = handler;
     await launchSignedInApp(services);
-    await pressControls('Continue practice');
+    await pressControls('Working with Fractions');
     expectNativeView(expectedText);
   });
 

@@ -13,6 +13,7 @@ import { ActivityScreen } from '../screens/Activity/ActivityScreen';
 import { ChapterScreen } from '../screens/Chapter/ChapterScreen';
 import { ChildFormScreen } from '../screens/ChildForm/ChildFormScreen';
 import { CodeEntryScreen } from '../screens/CodeEntry/CodeEntryScreen';
+import { ExamFormScreen } from '../screens/ExamForm/ExamFormScreen';
 import { LaunchScreen } from '../screens/Launch/LaunchScreen';
 import { MockStartScreen } from '../screens/MockStart/MockStartScreen';
 import { PaperPatternScreen } from '../screens/PaperPattern/PaperPatternScreen';
@@ -57,6 +58,7 @@ const RootStack = createNativeStackNavigator({
         Subject: SubjectScreen,
         Chapter: ChapterScreen,
         ChapterSearch: ChapterSearchScreen,
+        ExamForm: ExamFormScreen,
         PaperPattern: PaperPatternScreen,
         TestBuilder: TestBuilderScreen,
         MockStart: MockStartScreen,

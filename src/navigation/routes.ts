@@ -3,7 +3,7 @@ import type {
   StaticScreenProps,
 } from '@react-navigation/native';
 
-import type { Stage, Subject } from '../api';
+import type { ClassLevel, Stage, Subject } from '../api';
 import type { LocalDate } from '../utils/dates';
 
 export type TabParams = {
@@ -19,10 +19,11 @@ export type RootParams = {
   AccountLoading: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   ChildForm: { childId?: string } | undefined;
-  Subject: { subject: Subject };
+  ExamForm: { childId: string; olympiadId?: string };
+  Subject: { subject: Subject; classLevel?: ClassLevel };
   Chapter: { chapterId: string; isFromQuestion?: boolean };
   ChapterSearch: undefined;
-  PaperPattern: undefined;
+  PaperPattern: { olympiadId: string };
   TestBuilder: undefined;
   MockStart: { olympiadId: string; stage?: Stage };
   Player: { sessionId: string };

@@ -8,6 +8,7 @@ import { bundledFigures } from './bundledFigures';
 import { keychainTokenStorage } from './keychainTokenStorage';
 import { createNetInfoNetwork } from './netInfoNetwork';
 import { createNotifeeNotifications } from './notifeeNotifications';
+import { shareSheet } from './shareSheet';
 import type { Services } from './types';
 
 const APPLICATION_ID = 'com.padak.app';
@@ -51,6 +52,7 @@ export function createNativeServices(): Services {
     tokenStorage: keychainTokenStorage,
     network: createNetInfoNetwork(),
     notifications: createNotifeeNotifications(),
+    sharing: shareSheet,
     googleSignIn: createGoogleSignIn(),
   };
 }

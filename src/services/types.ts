@@ -61,6 +61,11 @@ export interface GoogleSignIn {
   requestIdToken(): Promise<string | null>;
 }
 
+export interface Sharing {
+  /** Opens the phone's share sheet. Resolves also when the user dismisses it. */
+  shareText(text: string): Promise<void>;
+}
+
 export interface FigureFiles {
   /** `file` is a figure of the notes, relative to content/figures/. */
   readSvg(file: string): string;
@@ -75,6 +80,7 @@ export type Services = {
   tokenStorage: TokenStorage;
   network: Network;
   notifications: Notifications;
+  sharing: Sharing;
   /** Null when the build has no Google client id for this platform. */
   googleSignIn: GoogleSignIn | null;
 };

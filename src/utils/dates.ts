@@ -46,6 +46,24 @@ export function countDaysBetween(from: LocalDate, to: LocalDate): number {
   return dayjs(to).diff(from, 'day');
 }
 
+/** Days since 1 January 1970, for arithmetic on many dates. */
+export function toDayNumber(date: LocalDate): number {
+  return Date.parse(date) / (24 * HOUR_MS);
+}
+
+export function fromDayNumber(dayNumber: number): LocalDate {
+  return toIsoInstant(dayNumber * 24 * HOUR_MS).slice(0, 10);
+}
+
+/** From day number 0, a Thursday. */
+const WEEKDAYS = ['Thu', 'Fri', 'Sat', 'Sun', 'Mon', 'Tue', 'Wed'] as const;
+
+export type Weekday = (typeof WEEKDAYS)[number];
+
+export function getWeekday(dayNumber: number): Weekday {
+  return WEEKDAYS[dayNumber % WEEKDAYS.length] as Weekday;
+}
+
 /** The Monday of the week that holds `date`. */
 export function getWeekStart(date: LocalDate): LocalDate {
   return addDays(date, -((dayjs(date).day() + 6) % 7));
@@ -86,6 +104,7 @@ const DATE_FORMATS = {
   long: 'dddd, D MMMM',
   medium: 'D MMM YYYY',
   short: 'D MMM',
+  shortWithWeekday: 'ddd, D MMM',
   month: 'MMMM YYYY',
   weekday: 'ddd',
   day: 'D',

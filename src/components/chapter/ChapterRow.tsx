@@ -1,80 +1,120 @@
 import { useNavigation } from '@react-navigation/native';
-import { useWindowDimensions } from 'react-native';
+import styled from 'styled-components/native';
 
+import type { ChapterProgress } from '../../api';
 import { describeChapter, type Chapter } from '../../catalog/chapters';
 import { statusDetails } from '../../catalog/labels';
-import type { ChapterProgress } from '../../api';
-import { describeReadyGoal, getReadyFraction } from '../../domain/progress';
+import { subjectDetails } from '../../catalog/subjects';
+import { getReadyFraction } from '../../domain/progress';
+import { subjectTones } from '../../theme';
+import { AppText, Caption } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
-import { Circle } from '../ui/layout';
-import { ListRow } from '../ui/ListRow';
-import { Pill } from '../ui/Pill';
+import { Circle, Column } from '../ui/layout';
 import { ProgressRing } from '../ui/ProgressRing';
+import { TouchableRow } from '../ui/Touchable';
 
-const MARK_SIZE = 40;
-
-/** Below this width, in font-scaled points, the status moves from a pill into the subtitle. */
-const MIN_WIDTH_FOR_PILL = 350;
+export const CHAPTER_MARK_SIZE = 40;
 
 type ChapterRowProps = {
   chapter: Chapter;
   chapterProgress: ChapterProgress | undefined;
+  /** The chapter's position on a route, shown in its mark. */
+  stepNumber?: number;
+  /** Marks the chapter that the plan takes next. */
+  isNext?: boolean;
 };
 
-function describeProgress(
-  chapterProgress: ChapterProgress | undefined,
-): string | null {
-  if (!chapterProgress || chapterProgress.attempted === 0) {
-    return chapterProgress?.notesRead ? 'Notes read' : null;
-  }
-  const { recentCorrect, recentAttempted } = chapterProgress;
-  const accuracy = `${recentCorrect} of last ${recentAttempted} right`;
-  return chapterProgress.status === 'ready'
-    ? accuracy
-    : `${accuracy}\n${describeReadyGoal(chapterProgress)}`;
+function describeProgress({
+  recentCorrect,
+  recentAttempted,
+}: ChapterProgress): string {
+  return `${recentCorrect} of last ${recentAttempted} right`;
 }
 
-function CoverageMark({
+function ChapterMark({
+  chapter: { subject },
   chapterProgress,
-}: Pick<ChapterRowProps, 'chapterProgress'>) {
+  stepNumber,
+  isNext,
+}: ChapterRowProps) {
+  if (isNext) {
+    return (
+      <Circle $size={CHAPTER_MARK_SIZE} $fill="primary">
+        <Icon name="play" color="textInverse" />
+      </Circle>
+    );
+  }
   if (chapterProgress?.status === 'ready') {
     return (
-      <Circle $size={MARK_SIZE} $fill="successSolid">
+      <Circle $size={CHAPTER_MARK_SIZE} $fill="successSolid">
         <Icon name="check-bold" color="textInverse" />
       </Circle>
     );
   }
-  const fraction =
-    chapterProgress?.status === 'in_progress'
-      ? getReadyFraction(chapterProgress)
-      : 0;
-  return (
-    <ProgressRing
-      fraction={fraction}
-      size={MARK_SIZE}
-      thickness={5}
-      color="warningFill"
-    />
+  const tone = subjectTones[subject];
+  const emblem =
+    stepNumber === undefined ? (
+      <Icon name={subjectDetails[subject].icon} size={20} color={tone.text} />
+    ) : (
+      <AppText aria-hidden isBold color={tone.text} maxFontSizeMultiplier={1.1}>
+        {stepNumber}
+      </AppText>
+    );
+  return chapterProgress?.status === 'in_progress' ? (
+    <Circle $size={CHAPTER_MARK_SIZE} $fill="surface">
+      <ProgressRing
+        fraction={getReadyFraction(chapterProgress)}
+        size={CHAPTER_MARK_SIZE}
+        thickness={5}
+        color="warningFill"
+      >
+        {emblem}
+      </ProgressRing>
+    </Circle>
+  ) : (
+    <Circle $size={CHAPTER_MARK_SIZE} $fill={tone.tint}>
+      {emblem}
+    </Circle>
   );
 }
 
-export function ChapterRow({ chapter, chapterProgress }: ChapterRowProps) {
+/** The status leads the line under the title, which leaves the title the row's whole width. */
+export function ChapterRow(props: ChapterRowProps) {
+  const { chapter, chapterProgress, isNext = false } = props;
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
-  const isPillVisible = width / fontScale >= MIN_WIDTH_FOR_PILL;
-  const status = statusDetails[chapterProgress?.status ?? 'not_started'];
-  const details = [
-    describeChapter(chapter),
-    isPillVisible ? null : status.label,
-    describeProgress(chapterProgress),
-  ];
+  const status = chapterProgress?.status ?? 'not_started';
+  const { label, tone } = statusDetails[status];
+  const isStarted = chapterProgress !== undefined && status !== 'not_started';
   return (
-    <ListRow
-      leading={<CoverageMark chapterProgress={chapterProgress} />}
-      title={chapter.title}
-      subtitle={details.filter(Boolean).join('\n')}
-      trailing={isPillVisible ? <Pill {...status} /> : undefined}
+    <Container
+      $gap={12}
       onPress={() => navigation.navigate('Chapter', { chapterId: chapter.id })}
-    />
+    >
+      <ChapterMark {...props} />
+      <Column $grow>
+        {isNext && (
+          <AppText variant="overline" color="primaryText">
+            Up next
+          </AppText>
+        )}
+        <AppText variant="label">{chapter.title}</AppText>
+        {isStarted && chapter.plainTopic !== null && (
+          <Caption numberOfLines={1}>{chapter.plainTopic}</Caption>
+        )}
+        <Caption numberOfLines={2}>
+          <Caption
+            isBold={isStarted}
+            color={isStarted ? tone.text : 'textSecondary'}
+          >
+            {chapterProgress && !isStarted ? `${label}, notes read` : label}
+          </Caption>
+          {` · ${isStarted ? describeProgress(chapterProgress) : describeChapter(chapter)}`}
+        </Caption>
+      </Column>
+    </Container>
   );
 }
+
+const Container = styled(TouchableRow)`
+  padding: 12px 0px;
+`;

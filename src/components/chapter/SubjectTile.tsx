@@ -1,13 +1,15 @@
 import type { Subject } from '../../api';
 import { subjectDetails } from '../../catalog/subjects';
 import { subjectTones } from '../../theme';
+import type { IconName } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 
-export function SubjectTile({ subject }: { subject: Subject }) {
-  return (
-    <IconTile
-      icon={subjectDetails[subject].icon}
-      tone={subjectTones[subject]}
-    />
-  );
+export function SubjectTile({
+  subject,
+  icon = subjectDetails[subject].icon,
+}: {
+  subject: Subject;
+  icon?: IconName;
+}) {
+  return <IconTile icon={icon} tone={subjectTones[subject]} />;
 }

@@ -1,5 +1,11 @@
-import { createContext, use, useState, type ReactNode } from 'react';
-import { RefreshControl, View } from 'react-native';
+import {
+  createContext,
+  use,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { RefreshControl, View, type ScrollViewProps } from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
   useAnimatedStyle,
@@ -13,7 +19,11 @@ import { Column } from './layout';
 import { CONTENT_TOP_PADDING, Screen, useContentStyle } from './Screen';
 
 const CARD_OVERLAP = 36;
+const INITIAL_ROW_COUNT = 2;
+const ROWS_PER_BATCH = 6;
+const WINDOW_SCREEN_COUNT = 7;
 const SCROLL_CONTENT_STYLE = { flexGrow: 1 };
+const ABOVE_ROWS_STYLE = { paddingBottom: 0 };
 
 const ScrollOffsetContext = createContext<SharedValue<number> | null>(null);
 
@@ -36,6 +46,8 @@ export type HeroScreenProps = {
   /** Enables pull to refresh. */
   refresh?: { refreshing: boolean; onRefresh: () => void };
   children: ReactNode;
+  /** Keyed elements below `children`, mounted only as they near the viewport. */
+  rows?: ReactElement[];
 };
 
 /** A screen that opens with the indigo header. */
@@ -46,6 +58,7 @@ export function HeroScreen({
   footer,
   refresh,
   children,
+  rows,
 }: HeroScreenProps) {
   const [barHeight, setBarHeight] = useState(0);
   const { colors } = useTheme();
@@ -57,6 +70,41 @@ export function HeroScreen({
   const circleMotion = useAnimatedStyle(() => ({
     transform: [{ translateY: -scrollOffset.get() }],
   }));
+  const scrollProps = {
+    onScroll: handleScroll,
+    refreshControl: refresh && (
+      <RefreshControl
+        {...refresh}
+        tintColor={colors.textInverse}
+        colors={[colors.primary]}
+        progressBackgroundColor={colors.surface}
+      />
+    ),
+    tabIndex: 0,
+    keyboardShouldPersistTaps: 'handled',
+    contentContainerStyle: [
+      SCROLL_CONTENT_STYLE,
+      rows && { paddingBottom: contentStyle.paddingBottom },
+    ],
+  } satisfies ScrollViewProps;
+  const content = (
+    <>
+      <OverscrollFill />
+      <Hero
+        $gap={12}
+        $bottomPadding={
+          (hero ? 20 : 16) + (isOverlapping ? CARD_OVERLAP - 4 : 0)
+        }
+      >
+        <LargeCircle $offset={barHeight} />
+        {hero && <SmallCircle />}
+        {hero}
+      </Hero>
+      <Body $isOverlapping={isOverlapping}>
+        <View style={[contentStyle, rows && ABOVE_ROWS_STYLE]}>{children}</View>
+      </Body>
+    </>
+  );
   return (
     <Screen hasDarkTop>
       <IndigoArea
@@ -67,37 +115,21 @@ export function HeroScreen({
         </Animated.View>
         <ScrollOffsetContext value={scrollOffset}>{bar}</ScrollOffsetContext>
       </IndigoArea>
-      <Animated.ScrollView
-        onScroll={handleScroll}
-        refreshControl={
-          refresh && (
-            <RefreshControl
-              {...refresh}
-              tintColor={colors.textInverse}
-              colors={[colors.primary]}
-              progressBackgroundColor={colors.surface}
-            />
-          )
-        }
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={SCROLL_CONTENT_STYLE}
-      >
-        <OverscrollFill />
-        <Hero
-          $gap={12}
-          $bottomPadding={
-            (hero ? 20 : 16) + (isOverlapping ? CARD_OVERLAP - 4 : 0)
-          }
-        >
-          <LargeCircle $offset={barHeight} />
-          {hero && <SmallCircle />}
-          {hero}
-        </Hero>
-        <Body $isOverlapping={isOverlapping}>
-          <View style={contentStyle}>{children}</View>
-        </Body>
-      </Animated.ScrollView>
+      {rows ? (
+        <Animated.FlatList
+          {...scrollProps}
+          data={rows}
+          keyExtractor={row => String(row.key)}
+          renderItem={({ item }) => <Gutters>{item}</Gutters>}
+          initialNumToRender={INITIAL_ROW_COUNT}
+          maxToRenderPerBatch={ROWS_PER_BATCH}
+          windowSize={WINDOW_SCREEN_COUNT}
+          ListHeaderComponent={content}
+          ListHeaderComponentStyle={rows.length === 0 && SCROLL_CONTENT_STYLE}
+        />
+      ) : (
+        <Animated.ScrollView {...scrollProps}>{content}</Animated.ScrollView>
+      )}
       {footer}
     </Screen>
   );
@@ -147,4 +179,8 @@ const SmallCircle = styled(DecorativeCircle)`
 const Body = styled.View<{ $isOverlapping: boolean }>`
   flex-grow: 1;
   margin-top: ${({ $isOverlapping }) => ($isOverlapping ? -CARD_OVERLAP : SCREEN_GUTTER) - CONTENT_TOP_PADDING}px;
+`;
+
+const Gutters = styled.View`
+  padding: 0px ${SCREEN_GUTTER}px;
 `;

@@ -65,7 +65,7 @@ test('fetched notes are shown again after an offline restart', async () => {
   terminateApp();
   services.network.setOnline(false);
   await launchApp(services);
-  await pressControls('Start this chapter');
+  await pressControls('Read Large Numbers Around Us');
   expect(screen.getByText('Revised notes')).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Figure: A circle/)).toBeOnTheScreen();
 });

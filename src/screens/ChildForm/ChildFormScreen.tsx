@@ -8,6 +8,7 @@ import {
   Footer,
   IconButton,
   InlineError,
+  LeaveDialog,
   Screen,
   ScrollContent,
   TopBar,
@@ -20,27 +21,21 @@ import { selectChildren } from '../../store/selectors';
 import { describeRefusal } from '../../utils/forms';
 import { describeError } from '../../api/errors';
 import { ChildFields } from './ChildFields';
+import { DailyMinutesCard } from './DailyMinutesCard';
+import { OtherExamList } from './OtherExamList';
 import { useChildForm } from './useChildForm';
-
-const UNSAVED_WARNING = {
-  title: 'Leave without saving?',
-  message: 'The changes you made here will be lost.',
-};
-
-const SAVING_WARNING = {
-  title: 'Still saving',
-  message:
-    "If you leave, saving carries on, but you won't see whether it worked.",
-};
 
 /** Child Setup, or Edit Child when the route names one. */
 export function ChildFormScreen({ route }: ScreenProps<'ChildForm'>) {
   const navigation = useNavigation();
   const children = useAppSelector(selectChildren) ?? [];
-  const [savedChild] = useState(
-    children.find(({ id }) => id === route.params?.childId),
+  const currentChild = children.find(({ id }) => id === route.params?.childId);
+  const [savedChild] = useState(currentChild);
+  const { form, childId, save } = useChildForm(
+    savedChild,
+    currentChild?.otherExams ?? [],
   );
-  const { form, childId, save } = useChildForm(savedChild);
+  const { dailyMinutes } = form.values;
   const [deleteChild, deletion] = useDeleteChildMutation();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const isFirstChild = children.length === 0;
@@ -70,6 +65,13 @@ export function ChildFormScreen({ route }: ScreenProps<'ChildForm'>) {
       />
       <ScrollContent>
         <ChildFields form={form} childId={childId} />
+        {dailyMinutes !== undefined && (
+          <DailyMinutesCard
+            minutes={dailyMinutes}
+            onChange={value => form.setFieldValue('dailyMinutes', value)}
+          />
+        )}
+        {currentChild && <OtherExamList child={currentChild} />}
         {savedChild && (
           <Button
             variant="dangerPlain"
@@ -106,16 +108,7 @@ export function ChildFormScreen({ route }: ScreenProps<'ChildForm'>) {
           onCancel={() => setIsConfirmingDelete(false)}
         />
       )}
-      {leaveGuard.isConfirming && (
-        <ConfirmDialog
-          icon="pencil-outline"
-          {...(save.isLoading ? SAVING_WARNING : UNSAVED_WARNING)}
-          confirmLabel="Leave"
-          cancelLabel="Stay"
-          onConfirm={leaveGuard.confirmLeave}
-          onCancel={leaveGuard.cancelLeave}
-        />
-      )}
+      <LeaveDialog guard={leaveGuard} isSaving={save.isLoading} />
     </Screen>
   );
 }

@@ -9,9 +9,9 @@ import { createChildSchema } from './childSchema';
 
 const TODAY = '2027-01-10';
 
-function listInvalidFields(fields, { today = TODAY, savedExamDate } = {}) {
+function listInvalidFields(fields, { today = TODAY, savedChild } = {}) {
   return Object.keys(
-    createFormikValidator(createChildSchema(today, savedExamDate))(
+    createFormikValidator(createChildSchema(today, savedChild))(
       buildChild(fields),
     ),
   );
@@ -55,7 +55,17 @@ test('a saved exam date stays valid after it has passed', () => {
   expect(
     listInvalidFields(
       { examDate: '2026-12-01' },
-      { savedExamDate: '2026-12-01' },
+      { savedChild: buildChild({ examDate: '2026-12-01' }) },
     ),
   ).toEqual([]);
+});
+
+test('the target cannot become one of the other exams', () => {
+  const otherExams = [{ olympiadId: 'sof-iso', examDate: '2027-02-20' }];
+  expect(
+    listInvalidFields(
+      { targetOlympiadId: 'sof-iso' },
+      { savedChild: buildChild({ otherExams }) },
+    ),
+  ).toEqual(['targetOlympiadId']);
 });

@@ -1,17 +1,21 @@
 import * as v from 'valibot';
 
+import type { Child } from '../../api';
 import { CLASS_LEVELS, rules } from '../../catalog/rules';
-import { addDays, type LocalDate } from '../../utils/dates';
+import {
+  createExamDateSchema,
+  createOlympiadIdSchema,
+} from '../../domain/examSchemas';
+import type { LocalDate } from '../../utils/dates';
 import { countCharacters, hasVisibleCharacter } from '../../utils/text';
 
-const { maxNameLength, maxExamDaysAhead } = rules.child;
+const { maxNameLength } = rules.child;
 
-export function getLatestExamDate(today: LocalDate): LocalDate {
-  return addDays(today, maxExamDaysAhead);
-}
-
-/** `savedExamDate` stays valid after it has passed, so that other fields can change. */
-export function createChildSchema(today: LocalDate, savedExamDate?: LocalDate) {
+/** `savedChild` is undefined for a new child. */
+export function createChildSchema(
+  today: LocalDate,
+  savedChild?: Pick<Child, 'examDate' | 'otherExams'>,
+) {
   return v.object({
     name: v.pipe(
       v.string(),
@@ -23,15 +27,8 @@ export function createChildSchema(today: LocalDate, savedExamDate?: LocalDate) {
       ),
     ),
     classLevel: v.picklist(CLASS_LEVELS, 'Choose a class.'),
-    targetOlympiadId: v.string('Choose an Olympiad.'),
-    examDate: v.pipe(
-      v.string('Choose the exam date. You can change it later.'),
-      v.check(
-        date =>
-          date === savedExamDate ||
-          (date >= today && date <= getLatestExamDate(today)),
-        `Choose a date from today up to ${maxExamDaysAhead} days ahead.`,
-      ),
-    ),
+    targetOlympiadId: createOlympiadIdSchema(savedChild?.otherExams ?? []),
+    examDate: createExamDateSchema(today, savedChild?.examDate),
+    dailyMinutes: v.optional(v.number()),
   });
 }

@@ -8,6 +8,7 @@ import {
   useUpdateChildMutation,
   type Child,
   type ClassLevel,
+  type Exam,
 } from '../../api';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/selectors';
@@ -20,6 +21,8 @@ type ChildValues = {
   classLevel: ClassLevel | null;
   targetOlympiadId: string | null;
   examDate: LocalDate | null;
+  /** Asked only in Edit Child, to keep first set-up short. */
+  dailyMinutes?: number;
 };
 
 const EMPTY_VALUES: ChildValues = {
@@ -41,14 +44,20 @@ function pickChanges(
   );
 }
 
-/** The form for `savedChild`, or for a new child when it is undefined. */
-export function useChildForm(savedChild: Child | undefined) {
+/** The form for `savedChild`, or for a new child when it is undefined. `otherExams` can change while it is open. */
+export function useChildForm(
+  savedChild: Child | undefined,
+  otherExams: Exam[],
+) {
   const today = useAppSelector(selectToday);
   // Fixed for the form's lifetime, so that a retried save cannot add the child twice.
   const [childId] = useState(() => savedChild?.id ?? createUuid());
   const [createChild, creation] = useCreateChildMutation();
   const [updateChild, update] = useUpdateChildMutation();
-  const schema = createChildSchema(today, savedChild?.examDate);
+  const schema = createChildSchema(
+    today,
+    savedChild && { examDate: savedChild.examDate, otherExams },
+  );
 
   const form = useFormik<ChildValues>({
     initialValues: savedChild ?? EMPTY_VALUES,

@@ -6,7 +6,10 @@ import { useActiveChild } from '../../hooks/useActiveChild';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectChildSessions } from '../../store/sessions/sessionSelectors';
 import { expiryAcknowledged } from '../../store/sessions/sessionsSlice';
-import { formatSessionChapters } from '../../domain/sessionLabels';
+import {
+  formatSessionChapters,
+  formatSessionNoun,
+} from '../../domain/sessionLabels';
 
 /** Tells the child about a session that closed while they were away. */
 export function ExpiredSessionBanner() {
@@ -25,7 +28,7 @@ export function ExpiredSessionBanner() {
   return session.status === 'submitted' ? (
     <Banner
       icon="timer-alert-outline"
-      message="Time ran out, so your test was submitted."
+      message={`Time ran out, so your ${formatSessionNoun(session)} was submitted.`}
       action={{
         label: 'See results',
         onPress: () => navigation.navigate('Results', { sessionId }),
@@ -34,7 +37,7 @@ export function ExpiredSessionBanner() {
   ) : (
     <Banner
       icon="clock-alert-outline"
-      message={`Your unfinished ${session.kind} closed after ${rules.session.abandonAfterHours} hours: ${formatSessionChapters(session)}.${session.attempts.length > 0 ? ' Your answers still count.' : ''}`}
+      message={`Your unfinished ${formatSessionNoun(session)} closed after ${rules.session.abandonAfterHours} hours: ${formatSessionChapters(session)}.${session.attempts.length > 0 ? ' Your answers still count.' : ''}`}
       action={{
         label: 'OK',
         onPress: () => dispatch(expiryAcknowledged({ sessionId })),

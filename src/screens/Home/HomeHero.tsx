@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import styled from 'styled-components/native';
 
-import { getOlympiad } from '../../catalog/olympiads';
 import { rules } from '../../catalog/rules';
 import { getXpLevelName } from '../../catalog/xpLevels';
 import {
@@ -17,6 +16,7 @@ import type { Progress } from '../../api';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/selectors';
 import { EXAM_PASSED_MESSAGE } from '../../domain/countdown';
+import { getExamName, getNearestExam } from '../../domain/exams';
 import { countDaysBetween } from '../../utils/dates';
 import { getXpWithinLevel } from '../../domain/progress';
 
@@ -35,19 +35,13 @@ function getHeadline(dayCount: number, examName: string): string {
 export function HomeHero({ progress }: { progress: Progress | undefined }) {
   const navigation = useNavigation();
   const child = useActiveChild();
-  const dayCount = countDaysBetween(
-    useAppSelector(selectToday),
-    child.examDate,
-  );
+  const today = useAppSelector(selectToday);
+  const exam = getNearestExam(child, today);
+  const dayCount = countDaysBetween(today, exam.examDate);
   const levelXp = getXpWithinLevel(progress?.xp ?? 0);
   return (
     <>
-      <HeroText
-        title={getHeadline(
-          dayCount,
-          getOlympiad(child.targetOlympiadId).shortName,
-        )}
-      />
+      <HeroText title={getHeadline(dayCount, getExamName(exam))} />
       {dayCount < 0 && <NextOlympiadButton />}
       <LevelRow $gap={12} onPress={() => navigation.navigate('Achievements')}>
         <Caption color="textInverseSecondary">

@@ -1,10 +1,10 @@
 import { TabScreen, SyncBanner } from '../../components';
 import { useActiveChild } from '../../hooks/useActiveChild';
 import { useProgress } from '../../hooks/useProgress';
-import { ContinueCard } from './ContinueCard';
 import { ExpiredSessionBanner } from './ExpiredSessionBanner';
 import { HomeHero } from './HomeHero';
 import { OpenSessionList } from './OpenSessionList';
+import { PlanCard } from './PlanCard';
 import { RecentBadges } from './RecentBadges';
 import { ShortcutTiles } from './ShortcutTiles';
 import { SubjectShortcuts } from './SubjectShortcuts';
@@ -20,15 +20,12 @@ export function HomeScreen() {
       hero={<HomeHero progress={progress} />}
       isOverlapping
     >
-      <ContinueCard
-        progress={progress}
-        isLoading={!progress && query.isFetching}
-      />
+      <PlanCard />
       <SyncBanner query={query} />
       <ExpiredSessionBanner />
-      <ShortcutTiles />
       <OpenSessionList />
       <SubjectShortcuts />
+      <ShortcutTiles />
       {progress && <TodayCard progress={progress} />}
       {progress && <RecentBadges badges={progress.badges} />}
     </TabScreen>

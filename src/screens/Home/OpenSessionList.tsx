@@ -39,7 +39,7 @@ export function SessionTile({ session }: { session: LocalSession }) {
   );
 }
 
-/** The open sessions after the first, which `ContinueCard` shows. */
+/** The open sessions after the first, which `PlanCard` shows. */
 export function OpenSessionList() {
   const navigation = useNavigation();
   const child = useActiveChild();

@@ -5,22 +5,22 @@ import styled from 'styled-components/native';
 import { subjectDetails, SUBJECTS } from '../../catalog/subjects';
 import {
   AppText,
-  EdgeToEdgeRow,
+  Row,
   SectionHeader,
   SubjectTile,
   Touchable,
 } from '../../components';
 import { SCREEN_GUTTER } from '../../theme';
 
-const MIN_COLUMN_WIDTH = 70;
+/** Fits the longest label at the default font size. */
+const MIN_COLUMN_WIDTH = 84;
 
 export function SubjectShortcuts() {
-  const { width, fontScale } = useWindowDimensions();
-  // Half a column shows at the edge, as a hint that the row scrolls.
-  const rowWidth = width - SCREEN_GUTTER;
-  const columnWidth =
-    rowWidth / (Math.floor(rowWidth / (MIN_COLUMN_WIDTH * fontScale)) + 0.5);
   const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const columnCount = Math.floor(
+    (width - 2 * SCREEN_GUTTER) / (MIN_COLUMN_WIDTH * fontScale),
+  );
   return (
     <>
       <SectionHeader
@@ -30,28 +30,28 @@ export function SubjectShortcuts() {
           onPress: () => navigation.navigate('ChapterSearch'),
         }}
       />
-      <EdgeToEdgeRow>
+      <Row $wrap $align="flex-start">
         {SUBJECTS.map(subject => (
           <Shortcut
             key={subject}
-            $width={columnWidth}
+            $widthPercent={Math.floor(100 / columnCount)}
             aria-label={subjectDetails[subject].name}
             onPress={() => navigation.navigate('Subject', { subject })}
           >
             <SubjectTile subject={subject} />
-            <AppText variant="caption" isBold>
+            <AppText variant="caption" isBold isCentered>
               {subjectDetails[subject].shortName}
             </AppText>
           </Shortcut>
         ))}
-      </EdgeToEdgeRow>
+      </Row>
     </>
   );
 }
 
-const Shortcut = styled(Touchable)<{ $width: number }>`
-  width: ${({ $width }) => $width}px;
-  margin: 0px -4px;
+const Shortcut = styled(Touchable)<{ $widthPercent: number }>`
+  width: ${({ $widthPercent }) => $widthPercent}%;
+  padding: 4px 0px 8px;
   align-items: center;
   gap: 4px;
 `;

@@ -19,6 +19,7 @@ import {
   TopBar,
 } from '../../components';
 import { useActiveChild } from '../../hooks/useActiveChild';
+import type { ScreenProps } from '../../navigation/routes';
 import { formatCount } from '../../utils/text';
 
 function PatternDetails({ pattern }: { pattern: PaperPattern }) {
@@ -73,9 +74,9 @@ function PatternDetails({ pattern }: { pattern: PaperPattern }) {
   );
 }
 
-export function PaperPatternScreen() {
+export function PaperPatternScreen({ route }: ScreenProps<'PaperPattern'>) {
   const child = useActiveChild();
-  const olympiad = getOlympiad(child.targetOlympiadId);
+  const olympiad = getOlympiad(route.params.olympiadId);
   const pattern = findPaperPattern(olympiad, child.classLevel);
   return (
     <HeroScreen

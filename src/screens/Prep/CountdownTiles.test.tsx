@@ -13,5 +13,7 @@ test('the countdown says that it runs to the end of exam day', async () => {
   expect(
     screen.getByLabelText('2 days, 14 hours, 59 minutes'),
   ).toBeOnTheScreen();
-  expect(screen.getByText('Until the end of exam day')).toBeOnTheScreen();
+  expect(
+    screen.getByText('Until the end of exam day, Wed, 10 Feb'),
+  ).toBeOnTheScreen();
 });

@@ -1,12 +1,6 @@
 import styled from 'styled-components/native';
 
-import {
-  AppText,
-  Caption,
-  Column,
-  NextOlympiadButton,
-  Row,
-} from '../../components';
+import { AppText, Caption, Column, Row } from '../../components';
 import { useAppSelector } from '../../store/hooks';
 import { radii } from '../../theme';
 import { EXAM_PASSED_MESSAGE, getCountdown } from '../../domain/countdown';
@@ -38,13 +32,10 @@ export function CountdownTiles({ examDate }: { examDate: LocalDate }) {
   );
   if (countdown.phase === 'passed') {
     return (
-      <>
-        <MessageTile
-          title={EXAM_PASSED_MESSAGE}
-          detail="Your progress and revision stay."
-        />
-        <NextOlympiadButton />
-      </>
+      <MessageTile
+        title={EXAM_PASSED_MESSAGE}
+        detail="Your progress and revision stay."
+      />
     );
   }
   if (countdown.phase === 'today') {
@@ -70,32 +61,27 @@ export function CountdownTiles({ examDate }: { examDate: LocalDate }) {
     { value: minutes, label: minutes === 1 ? 'minute' : 'minutes' },
   ];
   return (
-    <Column $gap={8}>
-      <Row
-        accessible
-        role="timer"
-        aria-label={units
-          .map(({ value, label }) => `${value} ${label}`)
-          .join(', ')}
-        $gap={8}
-      >
-        {units.map(({ value, label }, index) => (
-          <Tile key={index} $grow $align="center">
-            <AppText
-              variant="display"
-              color="textInverse"
-              maxFontSizeMultiplier={1.1}
-            >
-              {value}
-            </AppText>
-            <Caption color="textInverseSecondary">{label}</Caption>
-          </Tile>
-        ))}
-      </Row>
-      <Caption isCentered color="textInverseSecondary">
-        Until the end of exam day
-      </Caption>
-    </Column>
+    <Row
+      accessible
+      role="timer"
+      aria-label={units
+        .map(({ value, label }) => `${value} ${label}`)
+        .join(', ')}
+      $gap={8}
+    >
+      {units.map(({ value, label }, index) => (
+        <Tile key={index} $grow $align="center">
+          <AppText
+            variant="display"
+            color="textInverse"
+            maxFontSizeMultiplier={1.1}
+          >
+            {value}
+          </AppText>
+          <Caption color="textInverseSecondary">{label}</Caption>
+        </Tile>
+      ))}
+    </Row>
   );
 }
 

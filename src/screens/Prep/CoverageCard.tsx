@@ -1,68 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
-import styled from 'styled-components/native';
 
-import type { Chapter } from '../../catalog/chapters';
-import {
-  AppText,
-  Button,
-  Caption,
-  Card,
-  Column,
-  ProgressRing,
-  Row,
-} from '../../components';
-import type { Progress } from '../../api';
-import { countChaptersByStatus } from '../../domain/progress';
+import { Button, Card, ReadinessSummary } from '../../components';
+import type { Readiness } from '../../domain/plan/readiness';
+import { useActiveChild } from '../../hooks/useActiveChild';
 
-export function CoverageCard({
-  chapters,
-  progress,
-}: {
-  chapters: Chapter[];
-  progress: Progress;
-}) {
+export function CoverageCard({ readiness }: { readiness: Readiness }) {
   const navigation = useNavigation();
-  const readyCount = countChaptersByStatus(chapters, progress, 'ready');
+  const { id: childId } = useActiveChild();
+  const { readyCount, inProgressCount, chapterCount, forecast } = readiness;
   return (
     <Card>
-      <Row $gap={12} $wrap>
-        <ProgressRing
-          fraction={readyCount / chapters.length}
-          size={56}
-          thickness={7}
-          color="successFill"
-        >
-          <AppText variant="label" aria-hidden>
-            {readyCount}
-          </AppText>
-        </ProgressRing>
-        <Summary>
-          <AppText variant="label">
-            {readyCount} of {chapters.length} ready
-          </AppText>
-          <Caption>
-            {countChaptersByStatus(chapters, progress, 'in_progress')} in
-            progress
-          </Caption>
-        </Summary>
-        <ButtonSlot>
-          <Button
-            variant="tonal"
-            isCompact
-            label="Build a test"
-            onPress={() => navigation.navigate('TestBuilder')}
-          />
-        </ButtonSlot>
-      </Row>
+      <ReadinessSummary
+        title={`${readyCount} of ${chapterCount} chapters ready`}
+        detail={
+          inProgressCount > 0 ? `${inProgressCount} in progress` : undefined
+        }
+        readiness={readiness}
+      />
+      {forecast?.outlook === 'short' && forecast.neededMinutes !== null && (
+        <Button
+          variant="tonal"
+          isCompact
+          label="Change the minutes a day"
+          onPress={() => navigation.navigate('ChildForm', { childId })}
+        />
+      )}
     </Card>
   );
 }
-
-const Summary = styled(Column)`
-  flex-grow: 100;
-`;
-
-/** Grows only when a narrow screen wraps it onto a line of its own. */
-const ButtonSlot = styled(Column)`
-  flex-grow: 1;
-`;

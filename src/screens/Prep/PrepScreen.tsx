@@ -1,89 +1,82 @@
-import { useNavigation } from '@react-navigation/native';
-import { Fragment } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 
-import { listChapters, listTargetChapters } from '../../catalog/chapters';
-import { getOlympiad } from '../../catalog/olympiads';
-import { subjectDetails } from '../../catalog/subjects';
+import type { Exam } from '../../api';
 import {
-  Button,
-  ChapterRow,
   ChapterSearchButton,
-  TabScreen,
-  HeroText,
-  ListCard,
+  MockCard,
   QueryFallback,
-  Row,
-  SectionHeader,
   SyncBanner,
+  TabScreen,
 } from '../../components';
+import { getNearestExam, listExams } from '../../domain/exams';
+import { buildPlanState, type PlanInput } from '../../domain/plan/planState';
+import { findNextChapter } from '../../domain/plan/priorities';
+import { assessReadiness } from '../../domain/plan/readiness';
 import { useActiveChild } from '../../hooks/useActiveChild';
-import { useProgress } from '../../hooks/useProgress';
-import { formatDate } from '../../utils/dates';
-import { findChapterProgress } from '../../domain/progress';
-import { CountdownTiles } from './CountdownTiles';
+import { usePlanInput } from '../../hooks/usePlanInput';
+import { useAppSelector } from '../../store/hooks';
+import { selectToday } from '../../store/selectors';
 import { CoverageCard } from './CoverageCard';
+import { PrepHero } from './PrepHero';
+import { PrepShortcuts } from './PrepShortcuts';
+import { listRouteEntries } from './route';
+import { RouteRow } from './RouteRow';
 
-export function PrepScreen() {
-  const navigation = useNavigation();
-  const child = useActiveChild();
-  const query = useProgress();
-  const progress = query.currentData;
-  const olympiad = getOlympiad(child.targetOlympiadId);
-  const pastResultsAction = {
-    label: 'Past results',
-    onPress: () => navigation.navigate('PastResults'),
+function buildContent(exam: Exam, input: PlanInput) {
+  const state = buildPlanState(input);
+  const nextChapterId = findNextChapter(state, exam.olympiadId)?.id;
+  return {
+    readiness: assessReadiness(exam, input, state),
+    rows: listRouteEntries(exam.olympiadId, input).map(entry => (
+      <RouteRow
+        key={entry.key}
+        entry={entry}
+        isNext={entry.key === nextChapterId}
+      />
+    )),
   };
+}
 
-  const hero = (
-    <>
-      <Row $gap={8} $wrap $justify="space-between">
-        <HeroText
-          title={olympiad.shortName}
-          subtitle={formatDate(child.examDate, 'full')}
-        />
-        <Button
-          variant="inverse"
-          isCompact
-          icon="file-document-outline"
-          label="Paper pattern"
-          onPress={() => navigation.navigate('PaperPattern')}
-        />
-      </Row>
-      <CountdownTiles examDate={child.examDate} />
-    </>
+function ChildPrep() {
+  const child = useActiveChild();
+  const today = useAppSelector(selectToday);
+  const { input, query } = usePlanInput();
+  const [selectedId, setSelectedId] = useState<string>();
+  const exam = useMemo(
+    () =>
+      listExams(child).find(({ olympiadId }) => olympiadId === selectedId) ??
+      getNearestExam(child, today),
+    [child, selectedId, today],
   );
+  const content = useMemo(
+    () => input && buildContent(exam, input),
+    [exam, input],
+  );
+  // The route starts below the first screenful.
+  const rows = useDeferredValue(content?.rows, []) ?? [];
 
   return (
-    <TabScreen hero={hero}>
-      {progress ? (
+    <TabScreen
+      hero={<PrepHero exam={exam} onSelect={setSelectedId} />}
+      rows={rows}
+    >
+      {content ? (
         <>
           <SyncBanner query={query} />
-          <CoverageCard
-            chapters={listTargetChapters(child)}
-            progress={progress}
-          />
+          <MockCard olympiadId={exam.olympiadId} />
+          <CoverageCard readiness={content.readiness} />
+
+          <PrepShortcuts olympiadId={exam.olympiadId} />
           <ChapterSearchButton />
-          {olympiad.coveredSubjects.map((subject, index) => (
-            <Fragment key={subject}>
-              <SectionHeader
-                title={subjectDetails[subject].name}
-                action={index === 0 ? pastResultsAction : undefined}
-              />
-              <ListCard>
-                {listChapters(child.classLevel, subject).map(chapter => (
-                  <ChapterRow
-                    key={chapter.id}
-                    chapter={chapter}
-                    chapterProgress={findChapterProgress(progress, chapter.id)}
-                  />
-                ))}
-              </ListCard>
-            </Fragment>
-          ))}
         </>
       ) : (
         <QueryFallback query={query} />
       )}
     </TabScreen>
   );
+}
+
+/** Each child opens on their own nearest exam. */
+export function PrepScreen() {
+  return <ChildPrep key={useActiveChild().id} />;
 }

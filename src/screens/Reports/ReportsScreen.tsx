@@ -1,14 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
 
 import {
   ChipRow,
   EmptyState,
+  MockTrend,
   TabScreen,
   Pager,
   QueryFallback,
   SyncBanner,
 } from '../../components';
+import { buildOutlook } from '../../domain/plan/readiness';
 import { useActiveChild } from '../../hooks/useActiveChild';
+import { usePlanInput } from '../../hooks/usePlanInput';
 import type { ScreenProps } from '../../navigation/routes';
 import { childActivated } from '../../store/account/accountSlice';
 import { useGetWeeklyReportQuery } from '../../api';
@@ -16,12 +20,14 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectChildren, selectToday } from '../../store/selectors';
 import {
   addDays,
-  formatDate,
   getWeekStart,
   toLocalDate,
   type LocalDate,
 } from '../../utils/dates';
+import { OutlookCards } from './OutlookCards';
 import { UnreadReportBanner, WeeklyNoticeOffer } from './ReportNotices';
+import { formatReportText, formatWeek } from './reportText';
+import { ShareReportButton } from './ShareReportButton';
 import { WeekReport } from './WeekReport';
 
 export function ReportsScreen({ route }: ScreenProps<'Reports'>) {
@@ -29,13 +35,16 @@ export function ReportsScreen({ route }: ScreenProps<'Reports'>) {
   const navigation = useNavigation();
   const child = useActiveChild();
   const children = useAppSelector(selectChildren) ?? [];
-  const currentWeek = getWeekStart(useAppSelector(selectToday));
+  const today = useAppSelector(selectToday);
+  const currentWeek = getWeekStart(today);
   const firstWeek = getWeekStart(toLocalDate(child.createdAt));
   // The route keeps its week across a switch to a child who was added later.
   const chosenWeek = route.params?.week;
   const week = chosenWeek && chosenWeek >= firstWeek ? chosenWeek : currentWeek;
   const query = useGetWeeklyReportQuery({ childId: child.id, week });
   const report = query.currentData;
+  const { input } = usePlanInput();
+  const outlook = useMemo(() => input && buildOutlook(input), [input]);
 
   function openWeek(weekStart: LocalDate) {
     // Without a week in the route, the screen follows the calendar into the next one.
@@ -90,13 +99,20 @@ export function ReportsScreen({ route }: ScreenProps<'Reports'>) {
       <UnreadReportBanner shownWeek={week} onOpenWeek={openWeek} />
       {report && <SyncBanner query={query} />}
       <Pager
-        title={`${formatDate(week, 'short')} – ${formatDate(addDays(week, 6), 'short')}`}
+        title={formatWeek(week)}
         unit="week"
         canGoBack={week > firstWeek}
         canGoForward={week < currentWeek}
         onStep={step => openWeek(addDays(week, 7 * step))}
       />
       {renderReport()}
+      {outlook && <OutlookCards {...outlook} />}
+      <MockTrend />
+      {report && outlook && (
+        <ShareReportButton
+          text={formatReportText({ child, report, outlook, today })}
+        />
+      )}
       {report && <WeeklyNoticeOffer />}
     </TabScreen>
   );

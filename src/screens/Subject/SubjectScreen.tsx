@@ -30,7 +30,9 @@ export function SubjectScreen({ route }: ScreenProps<'Subject'>) {
   const { name } = subjectDetails[subject];
   const child = useActiveChild();
   const query = useProgress();
-  const [classLevel, setClassLevel] = useState(child.classLevel);
+  const [classLevel, setClassLevel] = useState(
+    route.params.classLevel ?? child.classLevel,
+  );
   const classChoices = listOfferedClasses(child.classLevel).map(value => ({
     value,
     label: `Class ${value}`,

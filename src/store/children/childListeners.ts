@@ -29,16 +29,19 @@ export function listenForChildChanges(startListening: StartListening) {
     },
   });
 
-  startListening({
-    matcher: api.endpoints.updateChild.matchFulfilled,
-    effect: ({ payload: updated }, { dispatch }) => {
-      dispatch(
-        changeChildren(children =>
-          children.map(child => (child.id === updated.id ? updated : child)),
-        ),
-      );
-    },
-  });
+  const { updateChild, saveExam, deleteExam } = api.endpoints;
+  for (const endpoint of [updateChild, saveExam, deleteExam]) {
+    startListening({
+      matcher: endpoint.matchFulfilled,
+      effect: ({ payload: updated }, { dispatch }) => {
+        dispatch(
+          changeChildren(children =>
+            children.map(child => (child.id === updated.id ? updated : child)),
+          ),
+        );
+      },
+    });
+  }
 
   startListening({
     matcher: api.endpoints.deleteChild.matchFulfilled,

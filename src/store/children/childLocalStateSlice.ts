@@ -7,6 +7,7 @@ import {
   type Celebrated,
   type Reward,
 } from '../../domain/rewards';
+import type { PlanTask } from '../../domain/plan/tasks';
 import { childRemoved, signedOut } from '../account/accountEvents';
 import { snapshotReceived } from '../progress/snapshotsSlice';
 
@@ -17,10 +18,19 @@ export type TestChoices = {
   timed: boolean;
 };
 
+/** A day's tasks, kept so that the list stays the same while it is done. */
+export type DayPlan = {
+  /** The date and the child's settings that the tasks were planned for. */
+  key: string;
+  tasks: PlanTask[];
+  isCelebrated: boolean;
+};
+
 /** What only this device knows about a child. */
 type ChildLocalState = {
   testChoices?: TestChoices;
   celebrated?: Celebrated;
+  dayPlan?: DayPlan;
   /** Ids of reported questions and tutor turns. */
   reportedIds?: string[];
 };
@@ -56,6 +66,9 @@ export const childLocalStateSlice = createSlice({
         payload.reward,
       );
     },
+    dayPlanSaved(state, { payload }: ChildAction<{ dayPlan: DayPlan }>) {
+      getLocalState(state, payload.childId).dayPlan = payload.dayPlan;
+    },
     contentReported(state, { payload }: ChildAction<{ reportedId: string }>) {
       const localState = getLocalState(state, payload.childId);
       localState.reportedIds = [
@@ -85,5 +98,5 @@ export const childLocalStateSlice = createSlice({
       ),
 });
 
-export const { testChoicesSaved, rewardShown, contentReported } =
+export const { testChoicesSaved, rewardShown, dayPlanSaved, contentReported } =
   childLocalStateSlice.actions;

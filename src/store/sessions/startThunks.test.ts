@@ -58,8 +58,9 @@ test('a new revision closes the open one', () => {
   ]);
 });
 
-test('only five synced sessions stay beside a new one', async () => {
+test('only five synced sessions of earlier days stay beside a new one', async () => {
   await completePractices(8);
+  store.services.clock.setTime('2027-01-11 16:00');
   await openPractice(store);
   expect(store.getState().sessions).toHaveLength(6);
 });

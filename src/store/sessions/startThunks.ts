@@ -1,7 +1,8 @@
 import { v4 as createUuid } from 'uuid';
 
 import { rules } from '../../catalog/rules';
-import { toIsoInstant } from '../../utils/dates';
+import { hasAttemptOn } from '../../domain/plan/taskStatus';
+import { toIsoInstant, toLocalDate, type LocalDate } from '../../utils/dates';
 import { suggestLevel } from '../../domain/levels';
 import { findChapterProgress } from '../../domain/progress';
 import type { MockPaper, NewSession, PracticeLevel, Question } from '../../api';
@@ -24,7 +25,11 @@ import { sessionAdded, sessionsRemoved } from './sessionsSlice';
 /** How many synced, closed sessions stay on the device so that their Results open offline. */
 const KEPT_CLOSED_SESSION_COUNT = 5;
 
-function selectDisposableSessionIds(state: RootState): string[] {
+/** A session with an answer from today stays too, since the day's plan counts it. */
+function selectDisposableSessionIds(
+  state: RootState,
+  today: LocalDate,
+): string[] {
   return state.sessions
     .filter(
       session =>
@@ -32,6 +37,7 @@ function selectDisposableSessionIds(state: RootState): string[] {
         !state.syncQueue.some(({ orderingKey }) => orderingKey === session.id),
     )
     .slice(0, -KEPT_CLOSED_SESSION_COUNT)
+    .filter(session => !hasAttemptOn(session, today))
     .map(({ id }) => id);
 }
 
@@ -45,7 +51,12 @@ function addSession(
 ): AppThunk<string> {
   return (dispatch, getState) => {
     dispatch(
-      sessionsRemoved({ sessionIds: selectDisposableSessionIds(getState()) }),
+      sessionsRemoved({
+        sessionIds: selectDisposableSessionIds(
+          getState(),
+          toLocalDate(request.startedAt),
+        ),
+      }),
     );
     dispatch(sessionAdded(createLocalSession(request, questions)));
     return request.id;

@@ -7,14 +7,11 @@ import {
   type Olympiad,
 } from '../../catalog/olympiads';
 import { SUBJECTS } from '../../catalog/subjects';
-import {
-  Caption,
-  EMPTY_FILTER,
-  Icon,
-  ListRow,
-  SearchModal,
-  SubjectTile,
-} from '../../components';
+import { EMPTY_FILTER, SearchModal } from '../chapter/SearchModal';
+import { SubjectTile } from '../chapter/SubjectTile';
+import { Caption } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { ListRow } from '../ui/ListRow';
 
 const BODY_NAMES = [...new Set(olympiads.map(({ body }) => body.name))];
 const OLYMPIAD_SUBJECTS = SUBJECTS.filter(subject =>

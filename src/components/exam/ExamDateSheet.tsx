@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import styled from 'styled-components/native';
 
-import { BottomSheet, Caption, MonthGrid } from '../../components';
+import { getLatestExamDate } from '../../domain/examSchemas';
 import type { Tone } from '../../theme';
 import { formatDate, toMonth, type LocalDate } from '../../utils/dates';
-import { getLatestExamDate } from './childSchema';
+import { Caption } from '../ui/AppText';
+import { BottomSheet } from '../ui/BottomSheet';
+import { MonthGrid } from '../ui/MonthGrid';
 
 const SELECTED_TONE: Tone = { text: 'textInverse', tint: 'primary' };
 const IDLE_TONE: Tone = { text: 'text', tint: 'background' };
