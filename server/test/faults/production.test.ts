@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { computeIdentityHash } from '../../src/questions/identity.js';
+import { toStoredItem } from '../../src/questions/queries.js';
 import { addChild, createFamily } from '../support/accounts.js';
 import { findTablesContaining } from '../support/database.js';
 import { describeError } from '../support/errors.js';
@@ -19,7 +21,7 @@ const cluster = await createCluster();
 const runCommand = (entryName, options) =>
   spawnEntry(entryName, cluster.settings, options).closed;
 
-test('a new parent signs in, the child finishes three practices with no stem twice, and deletion erases it all', async () => {
+test('a new parent signs in, the child finishes three practices with no question twice, and deletion erases it all', async () => {
   const family = await createFamily(cluster);
   const { parent, child } = family;
   expect(
@@ -57,7 +59,9 @@ test('a new parent signs in, the child finishes three practices with no stem twi
     chosenIndex: 0,
   });
 
-  expect(new Set(questions.map(question => question.stem)).size).toBe(30);
+  expect(
+    new Set(questions.map(toStoredItem).map(computeIdentityHash)).size,
+  ).toBe(30);
   expect(followUp.body.turns.map(turn => turn.role)).toEqual([
     'tutor',
     'student',
