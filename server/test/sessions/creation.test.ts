@@ -34,13 +34,6 @@ function listDifficulties(easyCount, mediumCount, hardCount) {
   ];
 }
 
-/** Adds a chapter whose 15 questions fill one practice and a half. Returns its id. */
-async function addSmallChapter() {
-  const chapterId = await addEmptyChapter(app);
-  await addQuestions(app, chapterId, { easy: 6, medium: 6, hard: 3 });
-  return chapterId;
-}
-
 test('a practice has 10 whole questions, easier first', async () => {
   const session = await startPractice(await createFamily(app));
 
