@@ -38,14 +38,16 @@ const REMOVALS =
 
 /**
  * A removed seed's row stays, so past results show what the child saw. Its replacement
- * counts as seen by the same children, and replaces it in their revision.
+ * counts as seen by the same children, and replaces it in their revision. A seed stored
+ * without a topic takes the replacement's, so that its attempts count by topic.
  */
 async function applyRemovals(
   client: PoolClient,
   removals: SeedChanges['removals'],
 ) {
   const statements = [
-    `UPDATE questions SET disabled_at = now(), disabled_reason = 'removed', replaced_by_id = "replacedById"
+    `UPDATE questions SET disabled_at = now(), disabled_reason = 'removed', replaced_by_id = "replacedById",
+       topic_id = coalesce(topic_id, (SELECT topic_id FROM questions replacement WHERE replacement.id = "replacedById"))
      FROM ${REMOVALS} WHERE questions.id = removal.id`,
     `UPDATE questions SET replaced_by_id = "replacedById"
      FROM ${REMOVALS} WHERE replaced_by_id = removal.id AND "replacedById" IS NOT NULL`,

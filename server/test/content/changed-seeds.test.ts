@@ -82,6 +82,13 @@ describe.each([
     expect(await readResult()).toEqual(result);
   });
 
+  test('gives its topic to the old version, if that has none', async () => {
+    const { family, session, changeSeed } = await answerSeed({ wrong: 1 });
+    await changeSeed({ ...changes, topicId: 'tables' });
+    const { body } = await family.parent.get(`/sessions/${session.id}`);
+    expect(body.questions).toMatchObject([{ topicId: 'tables' }]);
+  });
+
   test('stays seen', async () => {
     const { family, chapterId, changeSeed } = await answerSeed({ correct: 1 });
     await changeSeed(changes);
