@@ -22,7 +22,8 @@ test('the plan, the route and readiness', async ({ phone }) => {
 test("a new child's route and exams", async ({ phone }) => {
   await phone.launchApp(await createFamily({ targetOlympiadId: 'sof-ieo' }));
   await phone.openTab('Prep');
-  await scrollDown(phone, 560);
+  await phone.expectText('Milestone');
+  await scrollDown(phone, 640);
   await captureScreen(phone, 'prep-route-new');
   await phone.getText('Class 6 English').scrollIntoViewIfNeeded();
   await captureScreen(phone, 'prep-class-below');

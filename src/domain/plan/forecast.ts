@@ -103,7 +103,7 @@ export function describeForecast(
     case 'covered':
       return 'Every chapter is covered. The plan now works on the weakest.';
     case 'on_track':
-      return `At ${dailyMinutes} minutes a day, the rest are covered by ${formatDate(forecast.coveredBy, 'short')}.`;
+      return `At ${dailyMinutes} minutes a day, every chapter is covered by ${formatDate(forecast.coveredBy, 'short')}.`;
     case 'short': {
       const { coveredCount, chapterCount, neededMinutes } = forecast;
       const remedy =

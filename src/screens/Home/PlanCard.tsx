@@ -173,7 +173,7 @@ function MissingPlan({ query }: { query: QueryStatus }) {
       <ListRow
         leading={<IconTile icon="cloud-off-outline" tone={tones.neutral} />}
         title="The plan hasn't loaded yet"
-        subtitle="It needs the internet once. Tap to try again."
+        subtitle="Tap to try again."
         onPress={query.refetch}
       />
     );

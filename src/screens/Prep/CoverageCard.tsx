@@ -1,10 +1,43 @@
 import { useNavigation } from '@react-navigation/native';
+import styled from 'styled-components/native';
 
-import { Button, Card, ReadinessSummary } from '../../components';
+import { getChapter } from '../../catalog/chapters';
+import {
+  Button,
+  Card,
+  ChapterRow,
+  Divider,
+  ReadinessSummary,
+} from '../../components';
 import type { Readiness } from '../../domain/plan/readiness';
+import { findChapterProgress } from '../../domain/progress';
 import { useActiveChild } from '../../hooks/useActiveChild';
+import { useAppSelector } from '../../store/hooks';
+import { selectProgress } from '../../store/progress/progressSelectors';
 
-export function CoverageCard({ readiness }: { readiness: Readiness }) {
+type CoverageCardProps = {
+  readiness: Readiness;
+  nextChapterId: string | undefined;
+};
+
+function NextChapter({ chapterId }: { chapterId: string }) {
+  const { id: childId } = useActiveChild();
+  const chapterProgress = useAppSelector(state =>
+    findChapterProgress(selectProgress(state, childId), chapterId),
+  );
+  return (
+    <LastRow>
+      <Divider />
+      <ChapterRow
+        isNext
+        chapter={getChapter(chapterId)}
+        chapterProgress={chapterProgress}
+      />
+    </LastRow>
+  );
+}
+
+export function CoverageCard({ readiness, nextChapterId }: CoverageCardProps) {
   const navigation = useNavigation();
   const { id: childId } = useActiveChild();
   const { readyCount, inProgressCount, chapterCount, forecast } = readiness;
@@ -25,6 +58,12 @@ export function CoverageCard({ readiness }: { readiness: Readiness }) {
           onPress={() => navigation.navigate('ChildForm', { childId })}
         />
       )}
+      {nextChapterId !== undefined && <NextChapter chapterId={nextChapterId} />}
     </Card>
   );
 }
+
+/** The row's own padding replaces part of the card's. */
+const LastRow = styled.View`
+  margin-bottom: -12px;
+`;

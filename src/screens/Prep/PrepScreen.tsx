@@ -3,6 +3,7 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import type { Exam } from '../../api';
 import {
   ChapterSearchButton,
+  Deferred,
   MockCard,
   QueryFallback,
   SyncBanner,
@@ -14,6 +15,7 @@ import { findNextChapter } from '../../domain/plan/priorities';
 import { assessReadiness } from '../../domain/plan/readiness';
 import { useActiveChild } from '../../hooks/useActiveChild';
 import { usePlanInput } from '../../hooks/usePlanInput';
+import { useValueWhileFocused } from '../../hooks/useValueWhileFocused';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/selectors';
 import { CoverageCard } from './CoverageCard';
@@ -26,6 +28,7 @@ function buildContent(exam: Exam, input: PlanInput) {
   const state = buildPlanState(input);
   const nextChapterId = findNextChapter(state, exam.olympiadId)?.id;
   return {
+    nextChapterId,
     readiness: assessReadiness(exam, input, state),
     rows: listRouteEntries(exam.olympiadId, input).map(entry => (
       <RouteRow
@@ -40,7 +43,8 @@ function buildContent(exam: Exam, input: PlanInput) {
 function ChildPrep() {
   const child = useActiveChild();
   const today = useAppSelector(selectToday);
-  const { input, query } = usePlanInput();
+  const { input: currentInput, query } = usePlanInput();
+  const input = useValueWhileFocused(currentInput);
   const [selectedId, setSelectedId] = useState<string>();
   const exam = useMemo(
     () =>
@@ -64,10 +68,15 @@ function ChildPrep() {
         <>
           <SyncBanner query={query} />
           <MockCard olympiadId={exam.olympiadId} />
-          <CoverageCard readiness={content.readiness} />
+          <CoverageCard
+            readiness={content.readiness}
+            nextChapterId={content.nextChapterId}
+          />
 
-          <PrepShortcuts olympiadId={exam.olympiadId} />
-          <ChapterSearchButton />
+          <Deferred>
+            <PrepShortcuts olympiadId={exam.olympiadId} />
+            <ChapterSearchButton />
+          </Deferred>
         </>
       ) : (
         <QueryFallback query={query} />

@@ -13,6 +13,7 @@ import {
 import { buildOutlook } from '../../domain/plan/readiness';
 import { useActiveChild } from '../../hooks/useActiveChild';
 import { usePlanInput } from '../../hooks/usePlanInput';
+import { useValueWhileFocused } from '../../hooks/useValueWhileFocused';
 import type { ScreenProps } from '../../navigation/routes';
 import { childActivated } from '../../store/account/accountSlice';
 import { useGetWeeklyReportQuery } from '../../api';
@@ -43,7 +44,7 @@ export function ReportsScreen({ route }: ScreenProps<'Reports'>) {
   const week = chosenWeek && chosenWeek >= firstWeek ? chosenWeek : currentWeek;
   const query = useGetWeeklyReportQuery({ childId: child.id, week });
   const report = query.currentData;
-  const { input } = usePlanInput();
+  const input = useValueWhileFocused(usePlanInput().input);
   const outlook = useMemo(() => input && buildOutlook(input), [input]);
 
   function openWeek(weekStart: LocalDate) {
