@@ -51,3 +51,13 @@ export function listBrowserOnlyStyles(tree): string[] {
     .filter(([property, value]) => isBrowserOnly(property, value))
     .map(([property, value]) => `${property}: ${value}`);
 }
+
+/** The strings of a `toJSON()` tree that are outside any Text element, which is an error on a phone. */
+export function listStringsOutsideText(tree): string[] {
+  return [tree ?? []].flat().flatMap(node => {
+    if (typeof node === 'string') {
+      return node;
+    }
+    return node.type === 'Text' ? [] : listStringsOutsideText(node.children);
+  });
+}

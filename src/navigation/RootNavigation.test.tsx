@@ -21,7 +21,10 @@ import {
   withholdResponse,
 } from '../../test/fakeServer';
 import { createFakeServices } from '../../test/fakeServices';
-import { listBrowserOnlyStyles } from '../../test/renderedTree';
+import {
+  listBrowserOnlyStyles,
+  listStringsOutsideText,
+} from '../../test/renderedTree';
 import { openPractice, openTest } from '../../test/storeDriver';
 
 function createPopulatedServices() {
@@ -65,6 +68,7 @@ function createPopulatedServices() {
 function expectNativeView(text: string | RegExp) {
   expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
   expect(listBrowserOnlyStyles(screen.toJSON())).toEqual([]);
+  expect(listStringsOutsideText(screen.toJSON())).toEqual([]);
 }
 
 describe('renders with native styles', () => {

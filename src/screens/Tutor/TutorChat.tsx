@@ -149,7 +149,6 @@ export function TutorChat({
         onLayout={scrollToLatest}
       >
         <FractionScope chapterId={question.chapterId}>
-          {' '}
           {thread?.turns.map(({ id, role, text }) =>
             role === 'tutor' ? (
               <TutorBubble
