@@ -68,6 +68,16 @@ describe('editing the name', () => {
     });
   });
 
+  test('and undoing the edit after a save without a response sends the original name', async () => {
+    server.handlers['PATCH /children/:id'] = failConnection;
+    await pressControls('Save changes');
+    await enterText('Name', 'Asha');
+    await pressControls('Save changes');
+    expect(server.listRequests('PATCH /children/:id')[1].body.name).toBe(
+      'Asha',
+    );
+  });
+
   test('Back during a slow save says that it carries on', async () => {
     server.handlers['PATCH /children/:id'] = withholdResponse;
     await pressControls('Save changes', 'Back');

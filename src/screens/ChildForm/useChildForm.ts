@@ -1,5 +1,5 @@
 import { useFormik } from 'formik';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 import * as v from 'valibot';
 
@@ -32,14 +32,19 @@ const EMPTY_VALUES: ChildValues = {
   examDate: null,
 };
 
-/** Sending only what changed keeps an edit that another phone has made to the other fields. */
+/**
+ * Sending only what changed keeps an edit that another phone has made to the other fields.
+ * The fields of `sentChanges` are always included, since a save without a response may have been applied.
+ */
 function pickChanges(
   fields: Partial<Child>,
   savedChild: Child,
+  sentChanges: Partial<Child>,
 ): Partial<Child> {
   return Object.fromEntries(
     Object.entries(fields).filter(
-      ([name, value]) => value !== savedChild[name as keyof Child],
+      ([name, value]) =>
+        name in sentChanges || value !== savedChild[name as keyof Child],
     ),
   );
 }
@@ -54,6 +59,7 @@ export function useChildForm(
   const [childId] = useState(() => savedChild?.id ?? createUuid());
   const [createChild, creation] = useCreateChildMutation();
   const [updateChild, update] = useUpdateChildMutation();
+  const sentChanges = useRef<Partial<Child>>({});
   const schema = createChildSchema(
     today,
     savedChild && { examDate: savedChild.examDate, otherExams },
@@ -64,17 +70,20 @@ export function useChildForm(
     validate: createFormikValidator(schema),
     onSubmit(values) {
       const fields = v.parse(schema, values);
-      return savedChild
-        ? updateChild({
-            id: childId,
-            childUpdate: {
-              ...pickChanges(fields, savedChild),
-              localDate: today,
-            },
-          })
-        : createChild({
-            newChild: { ...fields, id: childId, localDate: today },
-          });
+      if (!savedChild) {
+        return createChild({
+          newChild: { ...fields, id: childId, localDate: today },
+        });
+      }
+      sentChanges.current = pickChanges(
+        fields,
+        savedChild,
+        sentChanges.current,
+      );
+      return updateChild({
+        id: childId,
+        childUpdate: { ...sentChanges.current, localDate: today },
+      });
     },
   });
 
