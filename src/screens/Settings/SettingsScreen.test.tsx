@@ -9,6 +9,7 @@ import {
 } from '../../../test/appDriver';
 import { toInstant } from '../../../test/builders';
 import { createFakeServices } from '../../../test/fakeServices';
+import { chooseOption, openTest } from '../../../test/storeDriver';
 
 let services, notifications;
 
@@ -57,6 +58,15 @@ describe('reminders', () => {
     await applyChange(() => notifications.pressNotification('weekly-report'));
     expect(screen.getByText('28 Dec – 3 Jan')).toBeOnTheScreen();
   });
+});
+
+test("the sign-out dialog counts a test's unchecked choice as unsynced", async () => {
+  terminateApp();
+  await launchSignedInApp(createFakeServices(), async store =>
+    chooseOption(store, await openTest(store, { timed: false }), 1),
+  );
+  await pressControls('Settings', 'Sign out');
+  expect(screen.getByText(/^1 answer has not synced yet/)).toBeOnTheScreen();
 });
 
 describe('deleting the account', () => {

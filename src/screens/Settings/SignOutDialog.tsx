@@ -5,6 +5,7 @@ import { ConfirmDialog } from '../../components';
 import { signOut } from '../../store/account/authThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { isTimerRunning } from '../../store/sessions/localSession';
+import { selectUncheckedChoiceCount } from '../../store/sessions/sessionSelectors';
 import { selectUnsyncedAnswerCount } from '../../store/sync/syncSelectors';
 import { formatCount } from '../../utils/text';
 
@@ -24,7 +25,10 @@ function describeConsequences(
 
 export function SignOutDialog({ onCancel }: { onCancel: () => void }) {
   const dispatch = useAppDispatch();
-  const unsyncedCount = useAppSelector(selectUnsyncedAnswerCount);
+  const unsyncedCount = useAppSelector(
+    state =>
+      selectUnsyncedAnswerCount(state) + selectUncheckedChoiceCount(state),
+  );
   const hasRunningTest = useAppSelector(state =>
     state.sessions.some(isTimerRunning),
   );

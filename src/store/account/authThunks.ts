@@ -3,7 +3,7 @@ import { getHttpStatus } from '../../api/errors';
 import { signedIn, signedOut, type SignOutReason } from './accountEvents';
 import { removeAllResponses } from '../cache/responseCache';
 import type { AppThunk } from '../rootReducer';
-import { submitRunningTests } from '../sessions/expiryThunks';
+import { queueLocalChoices } from '../sessions/expiryThunks';
 import {
   accountEntriesDropped,
   retentionRestarted,
@@ -46,7 +46,7 @@ export function completeSignIn(signIn: SignIn): AppThunk<Promise<void>> {
 /** Clears the account from the device. Unsent answers stay queued for its next sign-in. */
 export function clearAccount(reason: SignOutReason): AppThunk<Promise<void>> {
   return async (dispatch, getState, { clock, storage, tokenStorage }) => {
-    dispatch(submitRunningTests());
+    dispatch(queueLocalChoices());
     const accountId = getState().account.parent?.id;
     if (accountId) {
       dispatch(retentionRestarted({ accountId, now: clock.now() }));

@@ -114,6 +114,32 @@ describe('finishing', () => {
   });
 });
 
+describe("an untimed test's unchecked choice", () => {
+  const listSentAttempts = () =>
+    server.listRequests(ATTEMPTS_ROUTE).flatMap(({ body }) => body.attempts);
+
+  beforeEach(async () => {
+    chooseOption(store, await openTest(store, { timed: false }), 1, 2);
+    await advanceTime();
+  });
+
+  test('survives a sign-out', async () => {
+    await store.dispatch(signOut());
+    await signIn(store);
+    expect(listSentAttempts()).toMatchObject([
+      { questionId: 'question-1', chosenIndex: 2 },
+    ]);
+  });
+
+  test('counts for its own date when the test is abandoned', async () => {
+    clock.setTime('2027-01-12 09:00');
+    await relaunchStore(store);
+    expect(listSentAttempts()).toMatchObject([
+      { chosenIndex: 2, localDate: '2027-01-10' },
+    ]);
+  });
+});
+
 describe('expiry', () => {
   test.each([
     ['2027-01-11 15:59', 'active'],

@@ -10,6 +10,7 @@ import {
   getDraft,
   isTest,
   isSessionOpen,
+  listUncheckedQuestions,
   type LocalSession,
 } from './localSession';
 import { selectSession } from './sessionSelectors';
@@ -42,6 +43,20 @@ function createAttempt(
   };
 }
 
+/** Dated when the choice was made, or at `closedAt` if that is earlier or there is no choice. */
+function createUncheckedAttempt(
+  session: LocalSession,
+  questionId: string,
+  closedAt: number,
+): Attempt {
+  const { chosenAt } = getDraft(session, questionId);
+  return createAttempt(
+    session,
+    questionId,
+    Math.min(chosenAt ?? closedAt, closedAt),
+  );
+}
+
 /** A test scores every delivered question, including a choice that was never checked. */
 function createClosingAttempts(
   session: LocalSession,
@@ -52,13 +67,7 @@ function createClosingAttempts(
   }
   return session.questions
     .filter(({ id }) => !findAttempt(session, id))
-    .map(({ id }) =>
-      createAttempt(
-        session,
-        id,
-        Math.min(getDraft(session, id).chosenAt ?? submittedAt, submittedAt),
-      ),
-    );
+    .map(({ id }) => createUncheckedAttempt(session, id, submittedAt));
 }
 
 /** A timed session lasts as long as its timer ran, and any other as long as its questions and solutions were on screen. */
@@ -76,6 +85,30 @@ function getDurationSec(session: LocalSession, submittedAt: number): number {
   );
 }
 
+function queueAttempt(
+  { id: sessionId, childId }: LocalSession,
+  attempt: Attempt,
+): AppThunk {
+  return dispatch => {
+    const args = { id: sessionId, attemptBatch: { attempts: [attempt] } };
+    dispatch(
+      queueRequest(childId, { endpoint: 'recordAttempts', args }, sessionId),
+    );
+    dispatch(attemptRecorded({ sessionId, attempt }));
+  };
+}
+
+/** Makes an untimed test's unchecked choices final, and queues them. The test stays open. */
+export function queueUncheckedChoices(session: LocalSession): AppThunk {
+  return (dispatch, _getState, { clock }) => {
+    for (const { id } of listUncheckedQuestions(session)) {
+      dispatch(
+        queueAttempt(session, createUncheckedAttempt(session, id, clock.now())),
+      );
+    }
+  };
+}
+
 /** Makes the current choice final, and queues it. Does nothing without a choice or after the first call. */
 export function checkAnswer(sessionId: string, questionId: string): AppThunk {
   return (dispatch, getState, { clock }) => {
@@ -90,16 +123,9 @@ export function checkAnswer(sessionId: string, questionId: string): AppThunk {
     if (getDraft(session, questionId).chosenIndex === null) {
       return;
     }
-    const attempt = createAttempt(session, questionId, clock.now());
-    const args = { id: sessionId, attemptBatch: { attempts: [attempt] } };
     dispatch(
-      queueRequest(
-        session.childId,
-        { endpoint: 'recordAttempts', args },
-        sessionId,
-      ),
+      queueAttempt(session, createAttempt(session, questionId, clock.now())),
     );
-    dispatch(attemptRecorded({ sessionId, attempt }));
   };
 }
 

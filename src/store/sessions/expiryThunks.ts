@@ -1,7 +1,7 @@
 import { rules } from '../../catalog/rules';
 import { HOUR_MS } from '../../utils/dates';
 import type { AppThunk } from '../rootReducer';
-import { finishSession } from './answerThunks';
+import { finishSession, queueUncheckedChoices } from './answerThunks';
 import { isSessionOpen, isTimerRunning } from './localSession';
 import { sessionAbandoned } from './sessionsSlice';
 
@@ -18,23 +18,27 @@ export function isTooOld(
 export function closeExpiredSessions(): AppThunk {
   return (dispatch, getState, { clock }) => {
     const now = clock.now();
-    for (const { id, deadlineAt, startedAt } of getState().sessions.filter(
-      isSessionOpen,
-    )) {
+    for (const session of getState().sessions.filter(isSessionOpen)) {
+      const { id, deadlineAt } = session;
       if (deadlineAt !== null && now >= deadlineAt) {
         dispatch(finishSession(id));
-      } else if (deadlineAt === null && isTooOld({ startedAt }, now)) {
+      } else if (deadlineAt === null && isTooOld(session, now)) {
+        dispatch(queueUncheckedChoices(session));
         dispatch(sessionAbandoned({ sessionId: id }));
       }
     }
   };
 }
 
-/** A timed test's choices exist only on the device, so they are queued before a sign-out erases them. */
-export function submitRunningTests(): AppThunk {
+/** Queues the choices that exist only on this device, before a sign-out erases them. A running timed test is submitted. */
+export function queueLocalChoices(): AppThunk {
   return (dispatch, getState) => {
-    getState()
-      .sessions.filter(isTimerRunning)
-      .forEach(({ id }) => dispatch(finishSession(id)));
+    for (const session of getState().sessions.filter(isSessionOpen)) {
+      dispatch(
+        isTimerRunning(session)
+          ? finishSession(session.id)
+          : queueUncheckedChoices(session),
+      );
+    }
   };
 }

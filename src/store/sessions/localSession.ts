@@ -167,6 +167,13 @@ export function countAnswered(session: LocalSession): number {
   return session.questions.filter(({ id }) => isAnswered(session, id)).length;
 }
 
+/** The questions whose choice counts as an answer, but is stored only on this device. */
+export function listUncheckedQuestions(session: LocalSession): Question[] {
+  return session.questions.filter(
+    ({ id }) => isAnswered(session, id) && !findAttempt(session, id),
+  );
+}
+
 export function countMarked(session: LocalSession): number {
   return session.questions.filter(({ id }) => getDraft(session, id).isMarked)
     .length;

@@ -6,7 +6,11 @@ import { isSamePaper } from '../../domain/mocks';
 import { countWrongAnswers, listReviewItems } from '../../domain/results';
 import type { RootState } from '../rootReducer';
 import { selectToday } from '../selectors';
-import { isSessionOpen, type LocalSession } from './localSession';
+import {
+  isSessionOpen,
+  listUncheckedQuestions,
+  type LocalSession,
+} from './localSession';
 
 export function selectSession(
   state: RootState,
@@ -35,6 +39,11 @@ export const selectOpenSessions = createSelector(
       )
       .sort((a, b) => Number(b.timed) - Number(a.timed)),
 );
+
+export function selectUncheckedChoiceCount(state: RootState): number {
+  return state.sessions.filter(isSessionOpen).flatMap(listUncheckedQuestions)
+    .length;
+}
 
 export function selectOpenPractice(
   state: RootState,
