@@ -9,6 +9,7 @@ import {
 
 import type { Services } from '../services/types';
 import { SECOND_MS } from '../utils/dates';
+import { getApiError } from './errors';
 
 /** The server refused the current token. */
 export const tokenRejected = createAction('api/tokenRejected');
@@ -48,7 +49,12 @@ const baseQuery: BaseQueryFn<FetchArgs, unknown, FetchBaseQueryError> = async (
 
   const isCurrentToken =
     args.headers === undefined && token !== null && token === getToken();
-  if (result.error?.status === 401 && isCurrentToken) {
+  // A 401 without Padak's error body came from a proxy.
+  if (
+    result.error?.status === 401 &&
+    getApiError(result.error) &&
+    isCurrentToken
+  ) {
     context.dispatch(tokenRejected());
   }
   return result;

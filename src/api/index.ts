@@ -25,5 +25,13 @@ export const api = taggedApi.injectEndpoints({
         headers: { Authorization: `Bearer ${token}` },
       }),
     }),
+    /** `deleteAccountData` for a rejected token. It succeeds only if that token has already deleted its account. */
+    repeatAccountDeletion: build.mutation<unknown, { token: string }>({
+      query: ({ token }) => ({
+        url: '/account/data',
+        method: 'DELETE',
+        headers: { Authorization: `Bearer ${token}` },
+      }),
+    }),
   }),
 });

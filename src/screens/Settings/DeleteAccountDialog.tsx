@@ -2,37 +2,25 @@ import { useState } from 'react';
 
 import { ConfirmDialog, TextBox } from '../../components';
 import { useDeleteAccountDataMutation } from '../../api';
-import { clearDeletedAccount } from '../../store/account/authThunks';
-import { useAppDispatch } from '../../store/hooks';
 import { describeError } from '../../api/errors';
 
 const CONFIRMATION_WORD = 'DELETE';
 
 type DeleteAccountDialogProps = {
-  accountId: string;
   childNames: string[];
   onCancel: () => void;
 };
 
 export function DeleteAccountDialog({
-  accountId,
   childNames,
   onCancel,
 }: DeleteAccountDialogProps) {
-  const dispatch = useAppDispatch();
   const [typedText, setTypedText] = useState('');
   const [deleteAccountData, deletion] = useDeleteAccountDataMutation();
   const scope =
     childNames.length === 0
       ? ''
       : ` and everything for ${childNames.length > 2 ? 'your children' : childNames.join(' and ')}`;
-
-  async function confirmDeletion() {
-    const { error } = await deleteAccountData();
-    if (!error) {
-      await dispatch(clearDeletedAccount(accountId));
-    }
-  }
 
   return (
     <ConfirmDialog
@@ -54,7 +42,7 @@ export function DeleteAccountDialog({
       isConfirmDisabled={typedText.trim().toUpperCase() !== CONFIRMATION_WORD}
       isLoading={deletion.isLoading}
       error={deletion.error && describeError(deletion.error)}
-      onConfirm={confirmDeletion}
+      onConfirm={() => deleteAccountData()}
       onCancel={onCancel}
     />
   );

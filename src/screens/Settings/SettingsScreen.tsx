@@ -92,9 +92,8 @@ export function SettingsScreen() {
         </Caption>
       </ScrollContent>
       {openDialog === 'signOut' && <SignOutDialog onCancel={closeDialog} />}
-      {openDialog === 'deleteAccount' && parent && (
+      {openDialog === 'deleteAccount' && (
         <DeleteAccountDialog
-          accountId={parent.id}
           childNames={children.map(({ name }) => name)}
           onCancel={closeDialog}
         />

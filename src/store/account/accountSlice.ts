@@ -1,13 +1,15 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { ReminderSettings } from '../../domain/notificationSchedule';
-import type { Account } from '../../api';
+import { api, type Account } from '../../api';
 import { signedIn, signedOut } from './accountEvents';
 
 type AccountState = {
   parent: Account | null;
   activeChildId: string | null;
   reminders: ReminderSettings;
+  /** True once the account's deletion has been sent, whether or not it reached the server. */
+  isDeletionRequested?: boolean;
 };
 
 const initialState: AccountState = {
@@ -41,12 +43,15 @@ export const accountSlice = createSlice({
         reminders,
         parent: payload.account,
       }))
-      // Nobody asked for an expiry, so the reminders continue and lead the parent back to sign in.
+      // The parent did not request an expiry, so the reminders stay on.
       .addCase(signedOut, ({ reminders }, { payload }) =>
         payload.reason === 'expired'
           ? { ...initialState, reminders }
           : initialState,
-      ),
+      )
+      .addMatcher(api.endpoints.deleteAccountData.matchPending, state => {
+        state.isDeletionRequested = true;
+      }),
 });
 
 export const { childActivated, remindersChanged } = accountSlice.actions;

@@ -1,6 +1,7 @@
-import { ASHA, KABIR, OTHER_PARENT } from '../../../test/builders';
+import { ASHA, KABIR, OTHER_PARENT, PARENT } from '../../../test/builders';
 import {
   createErrorResponse,
+  failConnection,
   withholdResponse,
 } from '../../../test/fakeServer';
 import { createFakeServices } from '../../../test/fakeServices';
@@ -12,8 +13,10 @@ import {
   signIn,
 } from '../../../test/storeDriver';
 import { api } from '../../api';
+import { sleep } from '../../utils/dates';
 import { remindersChanged } from './accountSlice';
-import { signOut } from './authThunks';
+import { completeSignIn, signOut } from './authThunks';
+import { foregroundChanged } from '../device/deviceSlice';
 import { selectAppPhase } from '../selectors';
 
 let services, store;
@@ -66,6 +69,14 @@ test('a 401 signs out and clears the token', async () => {
   await advanceTime();
   expect(store.getState().auth.signOutReason).toBe('expired');
   expect(await services.tokenStorage.loadToken()).toBeNull();
+});
+
+test("a proxy's 401 does not sign out", async () => {
+  services.server.handlers['GET /progress'] = () =>
+    Response.json({}, { status: 401 });
+  fetchProgress(ASHA.id);
+  await advanceTime();
+  expect(selectAppPhase(store.getState())).toBe('ready');
 });
 
 test("a late 401 for the previous account's token does not sign out the next account", async () => {
@@ -139,5 +150,57 @@ describe('signing out', () => {
     await advanceTime();
     expect(listRevokedTokens()).toEqual(['Bearer token-parent']);
     expect(await services.tokenStorage.loadToken()).toBeNull();
+  });
+});
+
+test('a return to the foreground during sign-in does not revoke the new token', async () => {
+  await store.dispatch(signOut());
+  const { tokenStorage, server } = services;
+  const { loadToken } = tokenStorage;
+  tokenStorage.loadToken = () => sleep(100).then(loadToken);
+  server.requests.length = 0;
+
+  store.dispatch(completeSignIn({ token: 'token-new', account: PARENT }));
+  await advanceTime(50);
+  store.dispatch(foregroundChanged({ isForeground: true }));
+  await advanceTime();
+
+  expect(server.listRequests('POST /auth/sign-out')).toEqual([]);
+});
+
+describe('a 401 after an account deletion that got no response', () => {
+  const DELETION_ROUTE = 'DELETE /account/data';
+  const rejectToken = () => createErrorResponse(401, 'unauthorized');
+  let handlers, acceptDeletion;
+
+  beforeEach(async () => {
+    ({ handlers } = services.server);
+    acceptDeletion = handlers[DELETION_ROUTE];
+    handlers[DELETION_ROUTE] = failConnection;
+    await store.dispatch(api.endpoints.deleteAccountData.initiate());
+    await advanceTime();
+    handlers['GET /progress'] = rejectToken;
+  });
+
+  async function getSignOutReason() {
+    fetchProgress(ASHA.id);
+    await advanceTime();
+    return store.getState().auth.signOutReason;
+  }
+
+  test('is reported as a deletion if the server applied it', async () => {
+    handlers[DELETION_ROUTE] = acceptDeletion;
+    expect(await getSignOutReason()).toBe('deleted');
+  });
+
+  test('is reported as a deletion after a restart', async () => {
+    handlers[DELETION_ROUTE] = acceptDeletion;
+    store = await relaunchStore(store);
+    expect(await getSignOutReason()).toBe('deleted');
+  });
+
+  test('is reported as an expiry if the server did not apply it', async () => {
+    handlers[DELETION_ROUTE] = rejectToken;
+    expect(await getSignOutReason()).toBe('expired');
   });
 });

@@ -1,8 +1,14 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
+import { api } from '../../api';
 import { tokenRejected } from '../../api/baseApi';
 import { authRestored } from './authSlice';
-import { clearAccount, revokeLeftoverToken } from './authThunks';
+import {
+  clearAccount,
+  clearDeletedAccount,
+  handleRejectedToken,
+  revokeLeftoverToken,
+} from './authThunks';
 import {
   clockTicked,
   foregroundChanged,
@@ -51,6 +57,11 @@ export function listenForAuthChanges(startListening: StartListening) {
 
   startListening({
     actionCreator: tokenRejected,
-    effect: (_action, { dispatch }) => dispatch(clearAccount('expired')),
+    effect: (_action, { dispatch }) => dispatch(handleRejectedToken()),
+  });
+
+  startListening({
+    matcher: api.endpoints.deleteAccountData.matchFulfilled,
+    effect: (_action, { dispatch }) => dispatch(clearDeletedAccount()),
   });
 }

@@ -11,9 +11,10 @@ import {
 
 /** Revokes the token that an offline sign-out or an earlier installation left in the keychain, then removes it. */
 export function revokeLeftoverToken(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { tokenStorage }) => {
+  return async (dispatch, getState, { tokenStorage }) => {
     const token = await tokenStorage.loadToken();
-    if (token === null) {
+    // A sign-in can complete while the keychain is being read.
+    if (token === null || token === getState().auth.token) {
       return;
     }
     const { error } = await dispatch(
@@ -69,13 +70,33 @@ export function signOut(): AppThunk<Promise<void>> {
   };
 }
 
-/** Takes `accountId` because a concurrent request's 401 can clear the account from the store first. */
-export function clearDeletedAccount(
-  accountId: string,
-): AppThunk<Promise<void>> {
-  return async dispatch => {
+/** Clears the account and its unsent answers from the device. */
+export function clearDeletedAccount(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const accountId = getState().account.parent?.id;
     const clearing = dispatch(clearAccount('deleted'));
-    dispatch(accountEntriesDropped({ accountId }));
+    if (accountId) {
+      dispatch(accountEntriesDropped({ accountId }));
+    }
     await clearing;
+  };
+}
+
+/** A deletion revokes the token too, so one that got no response is repeated to find the cause of the 401. */
+export function handleRejectedToken(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const {
+      account,
+      auth: { token },
+    } = getState();
+    if (!account.isDeletionRequested || token === null) {
+      return dispatch(clearAccount('expired'));
+    }
+    const { error } = await dispatch(
+      api.endpoints.repeatAccountDeletion.initiate({ token }, { track: false }),
+    );
+    if (getState().auth.token === token) {
+      await dispatch(error ? clearAccount('expired') : clearDeletedAccount());
+    }
   };
 }

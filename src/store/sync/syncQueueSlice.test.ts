@@ -1,10 +1,4 @@
-import {
-  ASHA,
-  FRACTIONS,
-  KABIR,
-  OTHER_PARENT,
-  PARENT,
-} from '../../../test/builders';
+import { ASHA, FRACTIONS, KABIR, OTHER_PARENT } from '../../../test/builders';
 import {
   ATTEMPTS_ROUTE,
   createErrorResponse,
@@ -24,7 +18,7 @@ import {
   reconnectNetwork,
 } from '../../../test/syncDriver';
 import { api } from '../../api';
-import { clearDeletedAccount, signOut } from '../account/authThunks';
+import { signOut } from '../account/authThunks';
 import { selectUnsyncedAnswerCount } from './syncSelectors';
 import { markNotesRead } from './syncThunks';
 
@@ -85,8 +79,10 @@ describe('ownership', () => {
   });
 
   test("deleting the account drops the account's entries", async () => {
-    await answerOffline(store, sessionId);
-    await store.dispatch(clearDeletedAccount(PARENT.id));
+    server.handlers[ATTEMPTS_ROUTE] = failConnection;
+    answerQuestion(store, sessionId, 1);
+    await store.dispatch(api.endpoints.deleteAccountData.initiate());
+    await advanceTime();
     expect(listUnsyncedEntries(store)).toEqual([]);
   });
 
