@@ -82,7 +82,10 @@ function pickChain({
     const previous = chain.at(-1);
     const getRelation = (link: Link) =>
       previous && index > 1 ? COMPOSITIONS[previous.relation]?.[link] : link;
-    const link = shuffleArray(links, random).find(getRelation);
+    // Two spouse links in a row would give `previous` two spouses.
+    const link = shuffleArray(links, random)
+      .filter(next => next !== 'spouse' || previous?.link !== 'spouse')
+      .find(getRelation);
     const relation = link && getRelation(link);
     if (!relation) {
       return null;

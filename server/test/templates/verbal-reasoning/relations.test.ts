@@ -1,4 +1,5 @@
-import { test } from 'vitest';
+import { expect, test } from 'vitest';
+import { sampleTemplate } from '../../../dev/sample-template.js';
 import { compassTurns } from '../../../src/templates/verbal-reasoning/compass-turns.js';
 import { familyChain } from '../../../src/templates/verbal-reasoning/family-chain.js';
 import { walkDistance } from '../../../src/templates/verbal-reasoning/walk-distance.js';
@@ -84,6 +85,15 @@ test('only the key holds in a family built from the clues', () => {
         first,
       );
   });
+});
+
+test('nobody in a family chain has two spouses', () => {
+  for (const { stem } of sampleTemplate(familyChain, 300)) {
+    const marriedNames = [
+      ...stem.matchAll(/(\w+) is (\w+)’s (?:wife|husband)/g),
+    ].flatMap(match => match.slice(1));
+    expect(marriedNames, stem).toEqual([...new Set(marriedNames)]);
+  }
 });
 
 test('only the key agrees with making the turns one by one', () => {
