@@ -25,6 +25,12 @@ function assembleOptions(
   random: Random,
 ): BalancedOptions {
   const order = shuffleArray([0, 1, 2, 3], random);
+  // After a comma, "50" and "1,100" would read as one number.
+  const separator = parts.some(({ right, wrong }) =>
+    (right + wrong).includes(','),
+  )
+    ? '; '
+    : ', ';
   const options = order.map(optionIndex =>
     parts
       .map(({ right, wrong }, partIndex) =>
@@ -32,13 +38,13 @@ function assembleOptions(
           ? wrong
           : right,
       )
-      .join(', '),
+      .join(separator),
   );
   return { options, correctIndex: order.indexOf(0) };
 }
 
 /**
- * Builds four comma-separated lists from two or more parts. Each part is right in
+ * Builds four lists from two or more parts. Each part is right in
  * two options and wrong in two, so comparing the options says nothing about the key.
  */
 export function buildListOptions(

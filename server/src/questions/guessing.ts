@@ -25,7 +25,7 @@ function listWords(option: string): string[] {
 }
 
 /** "T, F" has the parts "0:T" and "1:F". */
-function listParts(option: string): string[] {
+export function listParts(option: string): string[] {
   return option.split(/[,;] | → /).map((part, index) => `${index}:${part}`);
 }
 

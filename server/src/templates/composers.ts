@@ -1,3 +1,4 @@
+import { getEntry } from '../get-entry.js';
 import {
   buildListOptions,
   buildMatchingOptions,
@@ -5,6 +6,7 @@ import {
   MATCHING_ROW_LABELS,
   type BalancedOptions,
 } from '../questions/balanced-options.js';
+import { listParts } from '../questions/guessing.js';
 import { pickBoolean, shuffleArray } from '../random.js';
 import type { Choices, Draft, Template, TemplateContext } from './template.js';
 
@@ -27,16 +29,23 @@ type Composer = (parts: Part[], context: TemplateContext) => Draft | null;
 const CLAIM_LABELS = ['I', 'II', 'III'];
 const BLANK_LABELS = ['(i)', '(ii)', '(iii)'];
 
-/** A distractor's mistake is that of the first part in which it differs from the key. */
+/**
+ * A distractor's mistake is that of a wrong part that follows a right one, cyclically,
+ * so the three distractors of a three-part question get different mistakes.
+ */
 function attachMistakes(
   { options, correctIndex }: BalancedOptions,
   parts: Part[],
 ): Choices {
   const key = options[correctIndex] ?? '';
-  const findMistake = (option: string) =>
-    parts.find(
-      (_, index) => option.split(', ')[index] !== key.split(', ')[index],
-    )?.mistake ?? '';
+  const keyParts = listParts(key);
+  const findMistake = (option: string) => {
+    const wrongFlags = listParts(option).map(part => !keyParts.includes(part));
+    const firstWrongPart = parts.find(
+      (_, index) => wrongFlags[index] && !wrongFlags.at(index - 1),
+    );
+    return (firstWrongPart ?? getEntry(parts, 0)).mistake;
+  };
   return {
     key,
     distractors: options

@@ -60,7 +60,7 @@ const COMPOSED_SOLVERS = {
     );
     return option =>
       option
-        .split(', ')
+        .split(/[,;] /)
         .every((value, index) => solvePart(subjects[index])(value));
   },
   matching(stem, solvePart) {
