@@ -22,6 +22,19 @@ export function chooseAngles(
   });
 }
 
+/** `chooseAngles` for an angle that cannot be straight or reflex, such as a triangle's. */
+export function chooseConvexAngles(
+  context: TemplateContext,
+  key: number,
+  candidates: readonly Distractor<number>[],
+): Choices | null {
+  return chooseAngles(
+    context,
+    key,
+    candidates.filter(([value]) => value < 180),
+  );
+}
+
 /** `chooseNumbers` for a whole number of `unit`. */
 export function chooseMeasures(
   context: TemplateContext,

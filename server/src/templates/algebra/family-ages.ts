@@ -22,6 +22,7 @@ function pickFamily({ random }: TemplateContext) {
     age,
     multiple,
     name,
+    parent,
     isRealistic: gap >= 22 && gap <= 42,
     opening: `${name}'s ${parent} is ${multiple} times as old as ${name}.`,
     definition: `Let ${name}'s age be x, so the ${parent}'s is ${multiple}x.`,
@@ -72,7 +73,7 @@ function askFromSum(context: TemplateContext): Draft | null {
 
 // A mother is 4 times as old as Sana, and in 5 years will be 3 times as old. How old is Sana?
 function askFromLaterMultiple(context: TemplateContext): Draft | null {
-  const { age, multiple, name, isRealistic, opening, definition } =
+  const { age, multiple, name, parent, isRealistic, opening, definition } =
     pickFamily(context);
   const later = pickInteger(2, multiple - 1, context.random);
   const years = (age * (multiple - later)) / (later - 1);
@@ -80,7 +81,7 @@ function askFromLaterMultiple(context: TemplateContext): Draft | null {
     return null;
   }
   return {
-    stem: `${opening} In ${years} years, the elder will be only ${later} times as old as ${name}. How old is ${name} now?`,
+    stem: `${opening} In ${years} years, the ${parent} will be only ${later} times as old as ${name}. How old is ${name} now?`,
     choices: chooseNumbers(
       context,
       age,

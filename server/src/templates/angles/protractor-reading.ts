@@ -17,7 +17,7 @@ import {
   type ShapeStyle,
 } from '../../figures/shapes.js';
 import { pickInteger, pickOne } from '../../random.js';
-import { chooseAngles } from '../measures.js';
+import { chooseConvexAngles } from '../measures.js';
 import { listIntegers } from '../numbers.js';
 import {
   ALL_DIFFICULTIES,
@@ -106,7 +106,7 @@ function askFromBaseLine(
   const nearest = 30 * Math.round(key / 30);
   return {
     stem: 'What is the measure of **∠AOB**?',
-    choices: chooseAngles(context, key, [
+    choices: chooseConvexAngles(context, key, [
       [
         180 - key,
         'That reads the wrong scale. Use the one on which OA is at 0.',
@@ -132,7 +132,7 @@ function askBetweenArms(
   const key = second - first;
   return {
     stem: 'What is the measure of **∠AOB**?',
-    choices: chooseAngles(context, key, [
+    choices: chooseConvexAngles(context, key, [
       [second, "That is OB's reading, but OA is not at 0."],
       [180 - first, "That is OA's reading, but OB is not at 0."],
       [first + second, 'The two readings are subtracted, not added.'],
@@ -159,7 +159,7 @@ function askForBisector(
   const key = 180 - second + half;
   return {
     stem: 'Ray OC is drawn to bisect ∠AOB. At what reading will it cross the **outer** scale?',
-    choices: chooseAngles(context, key, [
+    choices: chooseConvexAngles(context, key, [
       [180 - key, 'That is its reading on the inner scale.'],
       [half, 'That is half of ∠AOB, but neither arm is at 0.'],
       [2 * half, 'That is the measure of ∠AOB.'],

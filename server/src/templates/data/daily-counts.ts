@@ -75,8 +75,14 @@ export function listMisreadings(
       key + step / 2,
       `That is half a ${stepName} too many. Half a ${stepName} stands for ${step / 2}.`,
     ],
-    [key - step, `That counts one ${stepName} too few.`],
-    [key + step, `That counts one ${stepName} too many.`],
+    [
+      key - step,
+      `That is a whole ${stepName} short. One ${stepName} stands for ${step}.`,
+    ],
+    [
+      key + step,
+      `That is a whole ${stepName} too many. One ${stepName} stands for ${step}.`,
+    ],
     [
       key / step,
       `That is the number of ${stepName}s, and each stands for ${step}.`,

@@ -12,7 +12,7 @@ function pickScale(random: Random) {
 const buildHalfSymbol: PartBuilder = ({ random }) => {
   const { step, count, value } = pickScale(random);
   return {
-    subject: `The number shown by ${count} and a half symbols, at ${step} to a symbol,`,
+    subject: `The number shown by ${count} and a half symbols worth ${step} each`,
     right: String(value + step / 2),
     wrong: String(value + 1),
     working: `${count} × ${step} + ${step / 2} = ${value + step / 2}.`,
@@ -23,7 +23,7 @@ const buildHalfSymbol: PartBuilder = ({ random }) => {
 const buildBarHeight: PartBuilder = ({ random }) => {
   const { step, count, value } = pickScale(random);
   return {
-    subject: `The height in cm of a bar for ${value} votes, at ${step} votes to 1 cm,`,
+    subject: `The height in cm of a bar for ${value} votes (${step} votes to 1 cm)`,
     right: String(count),
     wrong: String(value - step),
     working: `${value} ÷ ${step} = ${count}.`,

@@ -129,12 +129,12 @@ function buildDraft(context: TemplateContext): Draft | null {
       {
         right: rule.move,
         wrong: pickOtherMove(rule.move),
-        mistake: `The shapes are in the wrong corners: the layout is ${rule.move.name}.`,
+        mistake: `The shapes are in the wrong corners: the layout should be ${rule.move.name}.`,
       },
       {
         right: rule.turn,
         wrong: pickOtherMove(rule.turn),
-        mistake: `The shapes point the wrong way: each is ${rule.turn.name}.`,
+        mistake: `The shapes point the wrong way: each should be ${rule.turn.name}.`,
       },
       (move, turn) => renderMotif(applyRule(subject, { ...rule, move, turn })),
     ),

@@ -98,7 +98,7 @@ function buildDraft(context: TemplateContext): Draft | null {
       {
         right: shifted.position,
         wrong: wrongCell,
-        mistake: `The ${describeGlyph(shifted)} lands straight across the fold, as far from it as before.`,
+        mistake: `The ${describeGlyph(shifted)} should land straight across the fold, as far from it as before.`,
       },
       (direction, position) =>
         renderFolded(setDirection(moveShifted(position), 0, direction)),

@@ -20,7 +20,8 @@ function buildDraft(context: TemplateContext): Draft {
     pickInteger(6, 24, random),
   ];
   const isDiscount = difficulty === 'medium' && pickBoolean(random);
-  const isOnEach = difficulty === 'medium' && pickBoolean(random);
+  const isOnEach =
+    difficulty === 'medium' && (!isDiscount || pickBoolean(random));
   const [innerSign, outerSign] = isDiscount ? ['−', '+'] : ['+', '−'];
   const detail = isDiscount
     ? `, and gets ₹${amount} off ${isOnEach ? 'each' : 'the whole bill'}`

@@ -149,7 +149,7 @@ function askForSum(
         isPlausible,
         step,
         explainNearMiss: value =>
-          `That would put Q at ${format(value - atP)}. Count gaps, not marks.`,
+          `That would put Q at ${format(value - atP)}. Count the gaps to Q again.`,
       },
     ),
     steps: [

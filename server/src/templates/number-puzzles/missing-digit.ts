@@ -4,7 +4,7 @@ import { chooseNumbers } from '../choices.js';
 import { listIntegers } from '../numbers.js';
 import type { Draft, Template, TemplateContext } from '../template.js';
 
-// 47x31 is divisible by 9, or by 11. What is the digit x?
+// 47K31 is divisible by 9, or by 11. What is the digit K?
 function buildDraft(context: TemplateContext): Draft | null {
   const { difficulty, random } = context;
   const divisor = difficulty === 'easy' ? 9 : 11;
@@ -18,14 +18,14 @@ function buildDraft(context: TemplateContext): Draft | null {
   if (key === 0 || key === 9) {
     return null;
   }
-  const texts = digits.map(String).with(index, 'x');
+  const texts = digits.map(String).with(index, 'K');
   const writeSum = (parity: number) =>
     texts.filter((_, position) => position % 2 === parity).join(' + ');
   const digitSum = sumBy(digits, digit => digit);
   const fillNumber = (digit: number) =>
     Number(digits.with(index, digit).join(''));
   return {
-    stem: `The five-digit number ${texts.join('')} is divisible by ${divisor}. Which digit is **x**?`,
+    stem: `The five-digit number ${texts.join('')} is divisible by ${divisor}. Which digit is **K**?`,
     choices: chooseNumbers(
       context,
       key,
@@ -39,7 +39,7 @@ function buildDraft(context: TemplateContext): Draft | null {
       divisor === 9
         ? [
             `The digits must add up to a multiple of 9, and the known ones add up to ${digitSum - key}.`,
-            `The next multiple of 9 is ${digitSum}, so x = **${key}**.`,
+            `The next multiple of 9 is ${digitSum}, so K = **${key}**.`,
           ]
         : [
             `The sums of alternate digits, ${writeSum(0)} and ${writeSum(1)}, must differ by 0 or a multiple of 11.`,

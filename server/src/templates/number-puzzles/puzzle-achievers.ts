@@ -15,7 +15,7 @@ const buildKaprekarStep: PartBuilder = ({ random }) => {
     100 * low + 10 * middle + high,
   ];
   return {
-    subject: `The gap between the greatest and least numbers made of the digits ${middle}, ${high} and ${low}`,
+    subject: `The gap between the greatest and least numbers that use the digits ${middle}, ${high} and ${low} once each`,
     right: String(greatest - least),
     wrong: String(101 * (high - low)),
     working: `${greatest} − ${least} = ${greatest - least}.`,

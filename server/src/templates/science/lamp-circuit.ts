@@ -158,17 +158,20 @@ function pickBranches({ difficulty, random }: TemplateContext): Branch[] {
 }
 
 // Three lamps have a branch and a switch each, and a fourth is beside the cell. Which glow?
-function buildDraft(context: TemplateContext): Draft {
+function buildDraft(context: TemplateContext): Draft | null {
   const { difficulty, random } = context;
   const circuit = pickBranches(context);
   const [main, branches] = [getEntry(circuit, 0), circuit.slice(1)];
-  const fused =
-    difficulty === 'hard' ? pickOne(branches.flatMap(listLamps), random) : '';
   const isOpen = (branch: Branch) =>
     branch.some(({ kind }) => kind === 'open switch');
-  const complete = branches.filter(
-    branch => !isOpen(branch) && !listLamps(branch).includes(fused),
-  );
+  const closed = branches.filter(branch => !isOpen(branch));
+  // A fused lamp behind an open switch would change nothing.
+  if (difficulty === 'hard' && closed.length === 0) {
+    return null;
+  }
+  const fused =
+    difficulty === 'hard' ? pickOne(closed.flatMap(listLamps), random) : '';
+  const complete = closed.filter(branch => !listLamps(branch).includes(fused));
   const glowing =
     complete.length === 0 ? [] : [main, ...complete].flatMap(listLamps);
   const lamps = circuit.flatMap(listLamps);

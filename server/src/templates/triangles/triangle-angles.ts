@@ -9,7 +9,7 @@ import { renderFigure } from '../../figures/render.js';
 import { drawLine, drawPolygon } from '../../figures/shapes.js';
 import { pickInteger, type Random } from '../../random.js';
 import { dispatchByDifficulty } from '../dispatch.js';
-import { chooseAngles } from '../measures.js';
+import { chooseConvexAngles } from '../measures.js';
 import type { Draft, Template, TemplateContext } from '../template.js';
 
 /** The angles at A (the apex), B (on the left) and C. */
@@ -42,7 +42,7 @@ function askForThirdAngle(context: TemplateContext): Draft {
       ],
       `Triangle ABC, with angle B ${atB}°, angle C ${atC}° and angle A marked x.`,
     ),
-    choices: chooseAngles(context, atA, [
+    choices: chooseConvexAngles(context, atA, [
       [atB + atC, 'That is the sum of the known angles. Take it from 180°.'],
       [180 - atB, `The ${atC}° angle has to be taken away too.`],
       [atA + 10, 'Check the subtraction: that is 10° too large.'],
@@ -78,7 +78,7 @@ function askFromExterior(context: TemplateContext): Draft {
       ],
       `Triangle ABC with BC extended to D. Angle B is ${atB}°, angle ACD is ${exterior}° and angle A is x.`,
     ),
-    choices: chooseAngles(context, atA, [
+    choices: chooseConvexAngles(context, atA, [
       [atC, `${atC}° is ∠ACB, the neighbour of the exterior angle.`],
       [
         180 - exterior - atB,
@@ -116,7 +116,7 @@ function askAtBisector(context: TemplateContext): Draft {
       ],
       `Triangle ABC with D on BC. Angle B is ${atB}°, angle C is ${atC}° and angle ADC is x.`,
     ),
-    choices: chooseAngles(context, key, [
+    choices: chooseConvexAngles(context, key, [
       [180 - key, `${180 - key}° is ∠ADB, on the other side of AD.`],
       [90, 'An angle bisector need not be perpendicular to the opposite side.'],
       [atA, `${atA}° is ∠BAC.`],

@@ -92,7 +92,7 @@ function buildDraft(context: TemplateContext): Draft | null {
     ...signs.flatMap((sign, index) =>
       SIGNS.filter(other => other !== sign).map((other): Distractor<number> => [
         evaluateExpression(numbers, signs.with(index, other)),
-        `That reads ${getEntry(disguises, index)} as ${other}, but it means ${sign}.`,
+        `That does ${other} where the question has ${getEntry(disguises, index)}, which here means ${sign}.`,
       ]),
     ),
   ];

@@ -130,7 +130,7 @@ test('the key of calendar-block agrees with laying out a month', () => {
 test('the key of missing-digit passes long division', () => {
   expectOracleToFindKey(missingDigit, ({ stem }) => {
     const [, number, divisor] = /number (\w+) is divisible by (\d+)/.exec(stem);
-    return option => number.replace('x', option) % divisor === 0;
+    return option => number.replace('K', option) % divisor === 0;
   });
 });
 
