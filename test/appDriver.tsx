@@ -44,7 +44,7 @@ export function setAppState(appState: 'active' | 'background') {
   );
 }
 
-/** The last visible match by accessibility label, else by text, so that a dialog wins over its screen. */
+/** The last visible match by accessibility label, else by text, so that a dialog takes precedence over its screen. */
 function getControl(name: string | RegExp) {
   return (
     screen.queryAllByLabelText(name).at(-1) ?? screen.getAllByText(name).at(-1)

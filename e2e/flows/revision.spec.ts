@@ -50,7 +50,7 @@ test('a reported question leaves revision', async ({ phone }) => {
   await expect.poll(() => listDueDates(family)).toEqual([]);
 });
 
-test('midnight brings the due questions without a restart', async ({
+test('due questions appear at midnight without a restart', async ({
   phone,
   page,
 }) => {
@@ -64,7 +64,10 @@ test('midnight brings the due questions without a restart', async ({
   await phone.expectText('3 to revise');
 });
 
-test('midnight brings exam day without a restart', async ({ phone, page }) => {
+test('exam day starts at midnight without a restart', async ({
+  phone,
+  page,
+}) => {
   await page.clock.setSystemTime(getInstant(-1, '23:50'));
   await phone.launchApp(await createFamily({ examDate: getDate(0) }));
   await phone.openTab('Prep');

@@ -87,7 +87,7 @@ test('a timed test that runs out while the app is killed is submitted once', asy
     .toMatchObject([{ questionCount: 25, correctCount: 4, durationSec: 1500 }]);
 });
 
-test('a timed test holds feedback back', async ({ phone, page }) => {
+test('a timed test withholds feedback', async ({ phone, page }) => {
   await startTest(phone);
   await chooseOption(phone, false);
 

@@ -18,7 +18,7 @@ const HOME_REQUEST_PATHS = [
   '/notifications',
 ];
 
-/** Drives the preview as a person drives a phone. */
+/** Controls the app in the browser preview through its visible controls. */
 export class Phone {
   constructor(
     readonly page: Page,
@@ -26,7 +26,7 @@ export class Phone {
     private readonly hasFixedClock = false,
   ) {}
 
-  /** Lets the next tap count as a tap of its own. A fixed clock jumps over the window, where a real one has to wait. */
+  /** Passes the double-tap window, by advancing a fixed clock or by waiting on a real one. */
   private passDoubleTapWindow() {
     return this.hasFixedClock
       ? this.page.clock.fastForward(DOUBLE_TAP_WINDOW_MS)

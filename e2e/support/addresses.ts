@@ -1,4 +1,4 @@
-/** Apart from the ports of `npm run dev`, so that both can run at once. */
+/** Distinct from the ports of `npm run dev`, so that both can run at once. */
 export const API_PORT = Number(process.env.BROWSER_TEST_PORT ?? 3100);
 export const PREVIEW_PORT = API_PORT + 1;
 

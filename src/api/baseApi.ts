@@ -27,7 +27,7 @@ const MODEL_ENDPOINTS = [
   'sendTutorMessage',
 ];
 
-/** The one place that adds the token, unless the request has its own `headers`, and that notices when the server refuses it. */
+/** Adds the token, unless the request has its own `headers`, and dispatches `tokenRejected` when the server refuses it. */
 const baseQuery: BaseQueryFn<FetchArgs, unknown, FetchBaseQueryError> = async (
   args,
   context,

@@ -18,6 +18,6 @@ test.each([
   );
 });
 
-test('a response of an endpoint that no longer exists fits nothing', () => {
+test('a response of an endpoint that no longer exists matches no type', () => {
   expect(matchesResponseType('getGems', {})).toBe(false);
 });

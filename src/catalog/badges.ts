@@ -7,9 +7,9 @@ type BadgeDetails = {
   title: string;
   family: MedalFamily;
   icon: MaterialDesignIconsIconName;
-  /** How to win the badge. */
+  /** The condition for earning the badge. */
   goal: string;
-  /** Shown once it is won. */
+  /** Shown once the badge is earned. */
   praise: string;
 };
 

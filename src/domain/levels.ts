@@ -8,7 +8,7 @@ const MIN_ANSWER_COUNT = 5;
 const MIN_EXAM_ACCURACY = 0.5;
 const MIN_ACHIEVERS_ACCURACY = 0.8;
 
-/** The level that suits the chapter's recent answers. With too few to judge, it is Exam. */
+/** The level that suits the chapter's recent answers. With too few answers, it is Exam. */
 export function suggestLevel(
   chapterProgress:
     Pick<ChapterProgress, 'recentAttempted' | 'recentCorrect'> | undefined,

@@ -2,7 +2,7 @@ import type { MockResult, Session } from '../api';
 import { listMissedItems, listReviewItems, type ReviewItem } from './results';
 import { findSection, getTotalMarks, listSectionRanges } from './sections';
 
-/** A wrong answer that took fewer seconds than this was given in a hurry. */
+/** A wrong answer with a `timeSec` below this counts as hurried. */
 export const HURRY_LIMIT_SEC = 15;
 
 /** Chapters beyond this many share one group. */
@@ -102,7 +102,7 @@ function createLoss(cause: LossCause, items: MarkedItem[]): MarkLoss {
   return { ...cause, items, marks: sumMarks(items) };
 }
 
-/** Every lost mark, under exactly one cause: its chapter, a hurried answer, or a blank. The costliest comes first. */
+/** Every lost mark, under exactly one cause: its chapter, a hurried answer, or a blank. Sorted by marks, descending. */
 export function listMarkLosses(paper: Paper): MarkLoss[] {
   const lostItems = listMissedItems(listMarkedItems(paper));
   const wrongItems = lostItems.filter(({ outcome }) => outcome === 'wrong');

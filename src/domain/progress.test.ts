@@ -63,7 +63,7 @@ test.each([
   expect(getAccuracyTone(correctCount, 20)).toBe(expectedTone);
 });
 
-test('won badges are listed newest first', () => {
+test('earned badges are listed newest first', () => {
   const [older, locked, newer] = [
     '2027-01-01T00:00:00Z',
     null,

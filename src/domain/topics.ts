@@ -4,7 +4,7 @@ import { findTopicName } from '../catalog/chapters';
 const MIN_ATTEMPT_COUNT = 3;
 const MIN_TOPIC_COUNT = 2;
 
-/** The topics with enough attempts to judge, weakest first. Empty until there are enough to compare. */
+/** The topics with the minimum attempt count, weakest first. Empty with fewer than `MIN_TOPIC_COUNT` of them. */
 export function listTopicScores({
   chapterId,
   topics,

@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 import { useState } from 'react';
 
-/** While `isGuarded`, holds back any attempt to leave the screen until the user confirms it. */
+/** While `isGuarded`, blocks any attempt to leave the screen until the user confirms it. */
 export function useLeaveGuard(isGuarded: boolean) {
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(

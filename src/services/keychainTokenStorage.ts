@@ -5,6 +5,7 @@ import {
   setGenericPassword,
 } from 'react-native-keychain';
 
+import { sleep } from '../utils/dates';
 import type { TokenStorage } from './types';
 
 const service = 'padak.session';
@@ -13,7 +14,7 @@ const READ_RETRY_DELAYS_MS = [200, 800, 2000];
 
 /**
  * Android rejects with the same code for a busy keystore and for one that has lost the key. Only the
- * second outlasts the retries, and signing in again is its only recovery.
+ * second persists through the retries, and signing in again is its only recovery.
  */
 async function readToken(retryCount: number): Promise<string | null> {
   try {
@@ -24,7 +25,7 @@ async function readToken(retryCount: number): Promise<string | null> {
     if (delayMs === undefined) {
       return null;
     }
-    await new Promise<void>(resolve => setTimeout(resolve, delayMs));
+    await sleep(delayMs);
     return readToken(retryCount + 1);
   }
 }

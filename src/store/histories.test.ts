@@ -29,7 +29,7 @@ class History {
   services = createFakeServices({ children: [ASHA] });
   server = recordHistory(this.services.server);
   givenAnswers: string[] = [];
-  areRepliesCut = false;
+  areResponsesLost = false;
   store;
 
   async start() {
@@ -37,7 +37,7 @@ class History {
     const { handleRequest } = server;
     server.handleRequest = async request => {
       const response = await handleRequest(request);
-      return this.areRepliesCut && request.method === 'POST'
+      return this.areResponsesLost && request.method === 'POST'
         ? failConnection()
         : response;
     };
@@ -118,9 +118,9 @@ class History {
   }
 
   /** The server applies each write, and the phone never learns that it did. */
-  cutReplies() {
+  loseResponses() {
     this.services.network.setOnline(true);
-    this.areRepliesCut = true;
+    this.areResponsesLost = true;
   }
 
   async kill() {
@@ -135,7 +135,7 @@ class History {
 
   async signOutAndIn() {
     await this.store.dispatch(signOut());
-    this.areRepliesCut = false;
+    this.areResponsesLost = false;
     this.services.network.setOnline(true);
     await signIn(this.store, PARENT, `token-${this.services.clock.now()}`);
     await watchSnapshot(this.store);
@@ -143,7 +143,7 @@ class History {
 
   async sync() {
     this.goOffline();
-    this.areRepliesCut = false;
+    this.areResponsesLost = false;
     this.services.network.setOnline(true);
     await advanceTime();
   }
@@ -192,7 +192,7 @@ const stepArbitrary = fc.oneof(
         'finish',
         'readNotes',
         'goOffline',
-        'cutReplies',
+        'loseResponses',
         'kill',
         'changeDay',
         'signOutAndIn',

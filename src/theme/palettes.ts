@@ -1,4 +1,4 @@
-/** Colours that are the same in both themes, because what lies under or over them is. */
+/** Colours that are the same in both themes, because their background or foreground is. */
 const sharedColors = {
   textInverse: '#FFFFFF',
   textInverseSecondary: '#EEF2FF',

@@ -11,8 +11,8 @@ export function createFormikValidator(schema: v.GenericSchema) {
   };
 }
 
-/** For the footer of a refused form, whose invalid field may be scrolled out of view. */
-export function describeRefusal({
+/** For the footer of a submitted form, whose invalid field may be scrolled out of view. */
+export function describeFirstError({
   submitCount,
   errors,
 }: {

@@ -25,7 +25,7 @@ const SPACE_WIDTH_RATIO = 0.27;
 
 const IsStackingContext = createContext(false);
 
-/** Text inside it stacks its fractions if the chapter's subject has any: in English, 24/7 is no fraction. */
+/** Stacks the fractions in `children`, unless the chapter's subject has none: in English, 24/7 is not a fraction. */
 export function FractionScope({
   chapterId,
   children,

@@ -5,11 +5,11 @@ export type Run = { text: string; isBold?: boolean; color?: ColorName };
 /** A run that is plain text, or one fraction when it has a `denominator`. */
 export type Piece = Run & { denominator?: string };
 
-/** Two whole numbers round a slash that are no part of a date, a decimal, a power, a root or a term such as 1/2x. */
+/** Two integers around a slash that are not part of a date, a decimal, a power, a root or a term such as 1/2x. */
 const FRACTION_PATTERN =
   /(?<![\p{L}\p{N}/^√]|\d[.,:])(0|[1-9]\d*)\/(0|[1-9]\d*)(?![\p{L}\p{N}/^⁻]|[.,:]\d)/u;
 
-/** Brackets round one fraction, which stacking makes redundant. They stay where they show a product, a power or a root. */
+/** Brackets around one fraction, which stacking makes redundant. They stay where they show a product, a power or a root. */
 const BRACKETED_FRACTION_PATTERN =
   /(?<![\p{L}\p{N})/^√]|\d\u00A0)\(([1-9]\d*\/[1-9]\d*)\)(?![\p{L}\p{N}(/^⁻])/gu;
 

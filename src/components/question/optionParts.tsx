@@ -55,7 +55,7 @@ export function getOptionLetter(index: number): string {
   return 'ABCD'.charAt(index);
 }
 
-/** The radio button round an option's text or figure. */
+/** The radio button around an option's text or figure. */
 export function OptionFrame({
   index,
   text,

@@ -7,7 +7,7 @@ import {
 } from 'react';
 
 const DOUBLE_TAP_WINDOW_MS = 300;
-/** How far a finger strays between the two taps, in points. */
+/** The maximum distance between the two taps, in points. */
 const DOUBLE_TAP_RADIUS = 32;
 
 type Tap = {

@@ -14,7 +14,7 @@ export function Skeleton({ width = '100%', height = 16 }: SkeletonProps) {
   return <Bar style={[{ width, height }, pulse]} />;
 }
 
-/** Stands in for a summary card followed by a card of rows. */
+/** A placeholder for a summary card followed by a card of rows. */
 export function ListSkeleton() {
   return (
     <Column accessible role="progressbar" aria-label="Loading" $gap={CARD_GAP}>

@@ -29,7 +29,7 @@ export type LocalEvent =
 
 const RECENT_DAY_COUNT = 7;
 
-/** A run is current on its last day and on the day after. */
+/** A streak is current on its last day and on the day after. */
 const DAYS_UNTIL_EXPIRY = 2;
 
 /** The answers among `events`, in the order in which the server grades them. */
@@ -143,7 +143,7 @@ function overlayMocks(mocks: MockResult[], events: LocalEvent[]): MockResult[] {
   );
 }
 
-/** What the server will answer once it has `events`, except for badges, which only it awards. */
+/** The server's expected response once it has `events`, except for badges, which only it awards. */
 export function overlayProgress(
   progress: Progress,
   events: LocalEvent[],

@@ -50,7 +50,7 @@ function adjustDueCounts(
   }
 }
 
-/** What the server will answer once it has `events` and the reports of `reportedIds`. */
+/** The server's expected response once it has `events` and the reports of `reportedIds`. */
 export function overlayRevision(
   revision: Revision,
   events: LocalEvent[],

@@ -23,7 +23,7 @@ export type Forecast =
       neededMinutes: number | null;
     };
 
-/** Does the day's work. Every practised chapter turns out weak, which costs the most time later. */
+/** Applies one day's schedule. Each newly practised chapter is assumed weak, which is the worst case. */
 function advanceDay(state: PlanState): PlanState {
   const { mockExam, chapterWork } = scheduleDay(state);
   const { day } = state;

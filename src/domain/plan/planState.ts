@@ -57,7 +57,7 @@ function getBookOrderFactor({ id, classLevel, subject }: Chapter): number {
 }
 
 /** Spreads each section's marks over its chapters. Without a blueprint, all chapters are worth the same. */
-function weighChapters(olympiadId: string, { classLevel }: Child) {
+function getChapterWeights(olympiadId: string, { classLevel }: Child) {
   const chapters = listExamChapters(olympiadId, classLevel);
   const sections = findBlueprint(
     { olympiadId, stage: 1 },
@@ -106,7 +106,7 @@ function toPlanExam(
     lastMockDay: lastMock
       ? toDayNumber(toLocalDate(lastMock.submittedAt))
       : null,
-    weightByChapterId: weighChapters(olympiadId, child),
+    weightByChapterId: getChapterWeights(olympiadId, child),
   };
 }
 
@@ -126,7 +126,7 @@ function toPlanChapter(id: string, progress: Progress): PlanChapter {
   };
 }
 
-/** Once every exam has passed, the plan carries on with their chapters. */
+/** Once every exam has passed, the plan uses the chapters of all of them. */
 export function buildPlanState(input: PlanInput): PlanState {
   const { child, progress, dueCount, today } = input;
   const upcomingExams = listUpcomingExams(child, today);

@@ -22,20 +22,20 @@ const LEAD_WEEKDAYS: Weekday[] = [
 ];
 /** An exam whose subject has had no answer for longer than this takes the day. */
 const MAX_IDLE_DAY_COUNT = 7;
-/** Keeps an exam's nearness finite on its own day. */
-const NEARNESS_OFFSET_DAYS = 7;
+/** Keeps an exam's proximity finite on its own day. */
+const PROXIMITY_OFFSET_DAYS = 7;
 /** After this many days without an answer, a covered chapter weighs double. */
 const STALE_DAY_COUNT = 14;
 
 const MOCK_WINDOW_DAYS = 42;
 const MIN_DAYS_FROM_MOCK_TO_EXAM = 2;
 const MIN_DAYS_BETWEEN_MOCKS = 5;
-/** A paper before this many answers in the exam's chapters would only discourage. */
+/** No mock is scheduled before this many answers in the exam's chapters. */
 const MIN_ATTEMPT_COUNT_FOR_MOCK = 30;
 const MOCK_WEEKDAYS: Weekday[] = ['Sat', 'Sun'];
 
-function getNearness({ examDay }: PlanExam, day: number): number {
-  return 1 / (Math.max(0, examDay - day) + NEARNESS_OFFSET_DAYS);
+function getProximity({ examDay }: PlanExam, day: number): number {
+  return 1 / (Math.max(0, examDay - day) + PROXIMITY_OFFSET_DAYS);
 }
 
 /** Opened chapters come before new ones, and weak ones before those that only need refreshing. */
@@ -50,7 +50,7 @@ function getPriority(chapter: PlanChapter, { exams, day }: PlanState): number {
   const marks = exams.reduce(
     (total, exam) =>
       total +
-      (exam.weightByChapterId.get(chapter.id) ?? 0) * getNearness(exam, day),
+      (exam.weightByChapterId.get(chapter.id) ?? 0) * getProximity(exam, day),
     0,
   );
   const weakness = 1.25 - chapter.accuracy;
@@ -72,8 +72,8 @@ export function rankChapters(state: PlanState): PlanChapter[] {
     .map(({ chapter }) => chapter);
 }
 
-/** Shares `dayCount` days between the exams by their work per day left, counting one that each already has. */
-function shareSpareDays(
+/** Allocates `dayCount` days to the exams by their work per day left, counting one that each already has. */
+function allocateSpareDays(
   { exams, chapters, day }: PlanState,
   dayCount: number,
 ): PlanExam[] {
@@ -83,7 +83,7 @@ function shareSpareDays(
         filterByExam(exam, chapters).reduce(
           (total, chapter) => total + countPracticesToCover(chapter),
           1,
-        ) * getNearness(exam, day);
+        ) * getProximity(exam, day);
       return Array.from({ length: dayCount }, (_, index) => ({
         exam,
         claim: urgency / (index + 2),
@@ -118,7 +118,7 @@ export function listLeadChapters(
   if (owner) {
     return ranked.filter(({ subject }) => subject === owner.subject);
   }
-  const exam = shareSpareDays(state, LEAD_WEEKDAYS.length - exams.length)[
+  const exam = allocateSpareDays(state, LEAD_WEEKDAYS.length - exams.length)[
     dayIndex - exams.length
   ];
   return exam ? filterByExam(exam, ranked) : ranked;

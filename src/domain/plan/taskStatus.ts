@@ -7,7 +7,7 @@ import type { PlanTask } from './tasks';
 export type TaskStatus = {
   /** From 0 to 1. */
   doneFraction: number;
-  /** For example "7 right"; null until there is something to say. */
+  /** For example "7 right"; null before the first answer. */
   result: string | null;
 };
 
@@ -49,7 +49,7 @@ function countCorrect({ attempts, questions }: Session): number {
   ).length;
 }
 
-/** A practice that was finished with at least half of it answered counts whole, so that a skip does not hold its task open. */
+/** A practice that was finished with at least half of it answered counts whole, so that a skipped question does not leave its task incomplete. */
 function countDoneQuestions({ kind, status, attempts, count }: Session) {
   const isWhole =
     kind === 'practice' &&

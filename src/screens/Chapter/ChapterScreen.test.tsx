@@ -30,7 +30,7 @@ async function openNotes(markdownBlocks, figures) {
   return services;
 }
 
-test('each figure stands before its block', async () => {
+test('each figure precedes its block', async () => {
   await openNotes(
     ['Block 0', 'Block 1', 'Block 2'],
     [0, 2, 3].map(buildNotesFigure),

@@ -6,7 +6,7 @@ import { Deferred, FigurePanel, RichText } from '../../components';
 /** About what fits under the chapter's header. */
 const FIRST_RENDER_BLOCK_COUNT = 3;
 
-/** The notes' blocks, each after the figures that stand before it. */
+/** The notes' blocks, each preceded by its figures. */
 export const NotesContent = memo(function NotesContentView({
   markdownBlocks,
   figures,

@@ -60,7 +60,7 @@ describe('editing the name', () => {
     await enterText('Name', 'Aasha');
   });
 
-  test("sends no other field, so that another phone's edit holds", async () => {
+  test("sends no other field, so that another phone's edit is kept", async () => {
     await pressControls('Save changes');
     expect(server.listRequests('PATCH /children/:id')[0].body).toEqual({
       name: 'Aasha',
@@ -78,7 +78,7 @@ describe('editing the name', () => {
     );
   });
 
-  test('Back during a slow save says that it carries on', async () => {
+  test('Back during a slow save says that the save continues', async () => {
     server.handlers['PATCH /children/:id'] = withholdResponse;
     await pressControls('Save changes', 'Back');
     expect(screen.getByText('Still saving')).toBeOnTheScreen();

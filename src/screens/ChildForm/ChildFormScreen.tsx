@@ -18,7 +18,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useDeleteChildMutation } from '../../api';
 import { useAppSelector } from '../../store/hooks';
 import { selectChildren } from '../../store/selectors';
-import { describeRefusal } from '../../utils/forms';
+import { describeFirstError } from '../../utils/forms';
 import { describeError } from '../../api/errors';
 import { ChildFields } from './ChildFields';
 import { DailyMinutesCard } from './DailyMinutesCard';
@@ -85,7 +85,8 @@ export function ChildFormScreen({ route }: ScreenProps<'ChildForm'>) {
         <Column $grow $gap={8}>
           <InlineError
             message={
-              describeRefusal(form) ?? (save.error && describeError(save.error))
+              describeFirstError(form) ??
+              (save.error && describeError(save.error))
             }
           />
           <Button

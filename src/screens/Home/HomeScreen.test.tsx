@@ -129,7 +129,7 @@ describe('content that this version lacks', () => {
     expect(screen.getAllByText('Your Olympiad')).not.toEqual([]);
   });
 
-  test('a chapter costs only its own row of Revision', async () => {
+  test('a chapter is omitted from Revision, and the other rows remain', async () => {
     const revision = buildRevision(['2027-01-10', '2027-01-10']);
     revision.items[0].question = buildQuestion(1, { chapterId: 'newer' });
     server.handlers['GET /revision'] = () => revision;

@@ -63,7 +63,7 @@ function ContinueSession({
   isNamed,
 }: {
   session: LocalSession;
-  /** False when a task's row already stands for the session. */
+  /** False when a task's row already represents the session. */
   isNamed: boolean;
 }) {
   const navigation = useNavigation();
@@ -166,7 +166,7 @@ function TaskList({ input, isRefreshing, openSessions }: TaskListProps) {
   );
 }
 
-/** Stands in for the tasks until this phone has the child's progress. */
+/** A placeholder for the tasks until this phone has the child's progress. */
 function MissingPlan({ query }: { query: QueryStatus }) {
   if (query.error !== undefined && !query.isFetching) {
     return (

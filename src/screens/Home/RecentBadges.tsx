@@ -14,7 +14,7 @@ import { listEarnedBadges } from '../../domain/progress';
 
 const SHOWN_BADGE_COUNT = 3;
 
-/** The newest badges, filled up with the next ones to win. */
+/** The newest earned badges, padded with the next unearned ones. */
 export function RecentBadges({ badges }: { badges: Badge[] }) {
   const navigation = useNavigation();
   const earnedBadges = listEarnedBadges(badges);

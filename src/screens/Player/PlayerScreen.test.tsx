@@ -171,7 +171,7 @@ describe('a timed test of 25 that starts at 16:00', () => {
     await setAppState('active');
   }
 
-  test('holds feedback back', async () => {
+  test('withholds feedback', async () => {
     await launchTimedTest();
     await pressControls('B: two');
     expect(screen.queryByText(/^(Check|Solution 1|Ask AI Tutor)$/)).toBeNull();
@@ -207,7 +207,7 @@ describe('a timed test of 25 that starts at 16:00', () => {
     expect(screen.getByLabelText('Score: 0 out of 25')).toBeOnTheScreen();
   });
 
-  test('gives back the time spent waiting for a batch', async () => {
+  test('extends the deadline by the time spent waiting for a batch', async () => {
     server.handlers['POST /sessions'] = ({ body }) =>
       buildSession(body, {
         questions: buildQuestions(5),

@@ -42,7 +42,7 @@ function getFootnote(isCorrect: boolean, isReported: boolean): Footnote {
 
 type QuestionViewProps = { session: LocalSession; question: Question };
 
-/** Mounted anew for each question, which resets the scroll position. */
+/** Remounted for each question, which resets the scroll position. */
 export function QuestionView({ session, question }: QuestionViewProps) {
   const dispatch = useAppDispatch();
   const { clock } = useServices();

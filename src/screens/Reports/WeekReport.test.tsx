@@ -48,7 +48,7 @@ test('2 min 55 s on each of 7 days is 20 min', async () => {
   expect(screen.getByText('20 min')).toBeOnTheScreen();
 });
 
-test('a weak chapter that this version lacks costs only its own row', async () => {
+test('a weak chapter that this version lacks is omitted, and the other rows remain', async () => {
   const report = buildWeeklyReport('2027-01-04', { '2027-01-04': 600 });
   report.weakChapters.push({ chapterId: 'newer', attempted: 10, correct: 1 });
   await openReport(report);

@@ -14,7 +14,7 @@ test.each([' Parent@Example.COM ', "o'neil+padak@school.co.in"])(
   },
 );
 
-test('a blank address is asked for', () => {
+test('a blank address is reported as missing', () => {
   expect(validateForm({ email: ' ' })).toEqual({
     email: 'Enter your email address.',
   });

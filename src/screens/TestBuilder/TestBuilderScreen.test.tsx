@@ -78,7 +78,7 @@ test("after a change to Class 6, the last test's Class 7 chapter is not offered"
   expect(screen.getByText('Choose chapters')).toBeOnTheScreen();
 });
 
-test('a second timed test starts only after a question', async () => {
+test('a second timed test starts only after a confirmation', async () => {
   await pressControls(
     'Start test',
     'Close',

@@ -26,7 +26,7 @@ import { startTest } from '../../store/sessions/startThunks';
 import { toMinutes } from '../../utils/durations';
 import { OFFLINE_MESSAGE } from '../../api/errors';
 import { findChapter, listOfferedClasses } from '../../catalog/chapters';
-import { createFormikValidator, describeRefusal } from '../../utils/forms';
+import { createFormikValidator, describeFirstError } from '../../utils/forms';
 import { ChaptersCard } from './ChaptersCard';
 import { MixCard } from './MixCard';
 import { testSchema } from './testSchema';
@@ -106,7 +106,6 @@ export function TestBuilderScreen() {
         </Card>
         <MixCard
           mix={mix}
-
           onChange={value => form.setFieldValue('mix', value)}
         />
         <ListCard>
@@ -125,7 +124,7 @@ export function TestBuilderScreen() {
       </ScrollContent>
       <Footer>
         <Column $grow $gap={8}>
-          <InlineError message={describeRefusal(form)} />
+          <InlineError message={describeFirstError(form)} />
           <Button
             label="Start test"
             isDisabled={!isOnline}

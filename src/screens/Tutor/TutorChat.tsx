@@ -73,17 +73,17 @@ export function TutorChat({
     isLeftBlank: attempt?.chosenIndex === null,
   });
 
-  const threadKey = `${childId}/${question.id}`;
-  const draft = useAppSelector(state => state.tutorDrafts[threadKey] ?? '');
+  const draftKey = `${childId}/${question.id}`;
+  const draft = useAppSelector(state => state.tutorDrafts[draftKey] ?? '');
   const saveDraft = (text: string) =>
-    dispatch(tutorDraftSaved({ threadKey, draft: text }));
+    dispatch(tutorDraftSaved({ draftKey, draft: text }));
 
   function sendMessage(message: string) {
     if (draft.trim() === message) {
       saveDraft('');
     }
     sendFollowUp(message, () =>
-      dispatch(tutorDraftRestored({ threadKey, draft: message })),
+      dispatch(tutorDraftRestored({ draftKey, draft: message })),
     );
   }
 

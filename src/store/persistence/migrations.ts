@@ -28,7 +28,7 @@ async function convertValue(
 }
 
 /**
- * Brings stored values to the current format. A value is removed only after its replacement is
+ * Migrates stored values to the current format. A value is removed only after its replacement is
  * written, one that cannot be read or converted stays, and a key that exists is never overwritten.
  */
 export async function migrateStorage(storage: KeyValueStorage) {

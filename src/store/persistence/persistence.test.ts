@@ -61,7 +61,7 @@ test.each(['getAllKeys', 'getItem'])(
   },
 );
 
-test('a record that cannot be parsed costs no other, and is not overwritten', async () => {
+test('a record that cannot be parsed affects no other record, and is not overwritten', async () => {
   const services = await createServicesWithStorage(format2);
   await services.storage.setItem(ENTRY_KEY, '{"id":');
   const store = await launchStore(services);

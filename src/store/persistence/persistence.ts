@@ -34,7 +34,7 @@ async function readRecords(storage: KeyValueStorage): Promise<Records> {
   return new Map(entries.filter(([, value]) => value !== undefined));
 }
 
-/** Repeats until storage answers, because an app that started empty would sign the parent out. */
+/** Retries until the read succeeds, because an app that started empty would sign the parent out. */
 export function restoreState(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { storage }) => {
     const records = await readRecords(storage).catch(() => undefined);

@@ -10,7 +10,7 @@ import { selectChildEntries } from '../sync/syncSelectors';
 import { snapshotReceived } from './snapshotsSlice';
 
 /**
- * A response may or may not include a write that was under way while it was computed, so it is
+ * A response may or may not include a write that was in flight while it was computed, so it is
  * stored only if the child had none. The end of that write starts another refresh.
  */
 function fetchSnapshot(childId: string): AppThunk<Promise<void>> {

@@ -170,7 +170,7 @@ test('a launch resumes the delivery without the Player', async () => {
   ).toHaveLength(10);
 });
 
-test('a session requested with a wrong clock is dated anew on retry', async () => {
+test('a session requested with a wrong clock gets the current time on retry', async () => {
   store.services.clock.setTime('2028-01-10 16:00');
   server.handlers['POST /sessions'] = failConnection;
   const sessionId = await openPractice(store);

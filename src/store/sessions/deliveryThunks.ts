@@ -11,7 +11,7 @@ import { questionsDelivered } from './sessionsSlice';
 
 const UNTRACKED = { track: false };
 
-/** The least time between two requests for a batch that has gained nothing. */
+/** The delay before the next request, after a response without a new question. */
 const BATCH_POLL_INTERVAL_MS = SECOND_MS;
 
 function getBatchKey({ chapterId, difficulty }: PendingBatch): string {
@@ -22,7 +22,7 @@ function createRemoteSession(sessionId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, { clock }) => {
     const request = selectSession(getState(), sessionId)?.unsentRequest;
     if (request && !selectIsAwaitingSources(getState(), sessionId)) {
-      // Dated anew, so that a retry succeeds after a wrong clock has been corrected.
+      // `startedAt` is read from the clock again, so that a retry succeeds after a wrong clock has been corrected.
       const newSession = { ...request, startedAt: toIsoInstant(clock.now()) };
       const delivered = await dispatch(
         api.endpoints.createSession.initiate({ newSession }, UNTRACKED),
@@ -96,7 +96,7 @@ function fetchPendingBatches(
   };
 }
 
-/** Fetches whatever the session still lacks. A repeated call takes over from the previous one. */
+/** Fetches the session's undelivered questions. A repeated call supersedes the previous one. */
 export function fetchSessionQuestions(
   sessionId: string,
 ): AppThunk<Promise<void>> {

@@ -35,7 +35,7 @@ export type LocalSession = Session & {
   sourceSessionIds?: string[];
 };
 
-/** What the request itself says, shown until the server has described the session. */
+/** The fields that follow from `request`, shown until the server has described the session. */
 function getOutline(
   request: NewSession,
   questions: Question[],

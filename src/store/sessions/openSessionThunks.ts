@@ -11,7 +11,7 @@ import {
   sessionsRemoved,
 } from './sessionsSlice';
 
-/** The sessions with a write that the server may not have, so that its copy may be behind. */
+/** The sessions with an unsynced write, whose copy on the server may be stale. */
 function selectUnsyncedSessionIds(state: RootState): string[] {
   return state.syncQueue
     .filter(({ status }) => status !== 'synced')
@@ -44,7 +44,7 @@ function removeIfSubmitted(sessionId: string): AppThunk<Promise<void>> {
   };
 }
 
-/** Brings the child's open sessions on this phone into line with the server's list. */
+/** Reconciles the child's open sessions on this device with the server's list. */
 export function syncOpenSessions(childId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const initialState = getState();

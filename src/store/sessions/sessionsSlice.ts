@@ -51,8 +51,8 @@ function tickTimer(session: LocalSession, now: number) {
   session.lastTickAt = now;
 }
 
-/** Takes the server's description of the session. The child stays at the current question. */
-function applyDescription(session: LocalSession, described: Session) {
+/** Copies the server-defined fields of `described`, and keeps `currentIndex` on the same question. */
+function applyServerFields(session: LocalSession, described: Session) {
   const currentId = session.slots[session.currentIndex]?.questionId;
   const currentIndex = described.slots.findIndex(
     ({ questionId }) => currentId && questionId === currentId,
@@ -108,7 +108,7 @@ export const sessionsSlice = createSlice({
           session.unsentRequest ||
           delivered.questions.length > session.questions.length
         ) {
-          applyDescription(session, delivered);
+          applyServerFields(session, delivered);
         }
         session.attempts.push(
           ...delivered.attempts.filter(

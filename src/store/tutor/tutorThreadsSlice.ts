@@ -28,7 +28,7 @@ export function getThreadKey({
   return [childId, questionId, chosenIndex, isLeftBlank].join('/');
 }
 
-/** The threads seen and the messages under way. They outlive the Tutor screen, but not the process. */
+/** The fetched threads and the messages in flight. They outlive the Tutor screen, but not the process. */
 export const tutorThreadsSlice = createSlice({
   name: 'tutorThreads',
   initialState,
