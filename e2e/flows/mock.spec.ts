@@ -26,7 +26,7 @@ test('a child sits an IMO mock across a restart and in airplane mode, and fixes 
   await phone.terminateApp();
   await page.clock.fastForward(20 * MINUTE_MS);
   await phone.launchApp();
-  await phone.tapControl('Continue mock');
+  await phone.tapControl('Continue paper');
   await phone.expectText('Achievers Section');
   await expect(page.getByRole('timer')).toHaveAccessibleName(
     /Time left 3\d:\d\d/,

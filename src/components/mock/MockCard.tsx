@@ -95,7 +95,7 @@ export function MockCard({ olympiadId }: { olympiadId: string }) {
       {openMock ? (
         <Button
           variant="accent"
-          label="Continue mock"
+          label="Continue paper"
           onPress={() =>
             navigation.navigate('Player', { sessionId: openMock.id })
           }

@@ -24,7 +24,7 @@ beforeEach(async () => {
     chooseOption(store, sessionId, 2, 1);
     chooseOption(store, sessionId, 5, 0);
   });
-  await pressControls('Continue mock');
+  await pressControls('Continue paper');
 });
 
 function submitPaper() {
