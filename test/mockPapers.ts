@@ -5,7 +5,7 @@ import { ASHA, buildSession } from './builders';
 export const IMO_PAPER = { olympiadId: 'sof-imo', stage: 1 };
 
 /** 6 questions for 10 marks. */
-export const SHORT_SECTIONS = [
+const SHORT_SECTIONS = [
   { name: 'Reasoning', questionCount: 4, marksPerQuestion: 1 },
   { name: 'Achievers Section', questionCount: 2, marksPerQuestion: 3 },
 ];

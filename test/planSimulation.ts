@@ -6,7 +6,7 @@ import { buildProgress } from './builders';
 
 /** A Monday. */
 export const FIRST_DATE = '2027-01-04';
-export const SIMULATED_DAY_COUNT = 56;
+const SIMULATED_DAY_COUNT = 56;
 
 /** Days until a question is due again, by its count of right answers in a row. */
 const REVISION_INTERVALS = [1, 6, 12, 25, 60];

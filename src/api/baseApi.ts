@@ -20,6 +20,9 @@ export const SLOW_CALL_MS = 15 * SECOND_MS;
 /** The options of a query that a thunk awaits: it always reaches the server, and nothing subscribes to it. */
 export const FORCE_FETCH = { subscribe: false, forceRefetch: true };
 
+/** The options of a mutation that a thunk sends: its result is not kept in the store. */
+export const UNTRACKED = { track: false };
+
 const MODEL_CALL_TIMEOUT_MS = 120 * SECOND_MS;
 const MODEL_ENDPOINTS = [
   'generateQuestions',

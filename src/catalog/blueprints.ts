@@ -1,7 +1,7 @@
 import blueprintList from '../../content/blueprints.json';
 import type { ClassLevel, MockPaper, Section, Subject } from '../api';
 
-export type BlueprintSection = Section & {
+type BlueprintSection = Section & {
   subject: Subject;
   /** Limits the section to these chapters of `subject`. */
   chapterIds?: string[];

@@ -9,9 +9,9 @@ export const HURRY_LIMIT_SEC = 15;
 const MAX_CHAPTER_LOSS_COUNT = 3;
 
 /** `marks` is what the question is worth, whatever its outcome. */
-export type MarkedItem = ReviewItem & { marks: number };
+type MarkedItem = ReviewItem & { marks: number };
 
-export type SectionScore = {
+type SectionScore = {
   name: string;
   marks: number;
   totalMarks: number;

@@ -2,7 +2,7 @@ import type { Section } from '../api';
 import { formatCount } from '../utils/text';
 
 /** A section with its slots: from `startIndex` up to, but not including, `endIndex`. */
-export type SectionRange = Section & { startIndex: number; endIndex: number };
+type SectionRange = Section & { startIndex: number; endIndex: number };
 
 export function listSectionRanges(sections: Section[]): SectionRange[] {
   return sections.map((section, index) => {

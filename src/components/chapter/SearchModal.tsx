@@ -20,7 +20,7 @@ export const EMPTY_FILTER: SearchFilter = { query: '', subject: null };
 
 type SearchGroup = { title: string; rows: ReactElement[] };
 
-export type SearchPageProps = {
+type SearchPageProps = {
   title: string;
   placeholder: string;
   subjects?: Subject[];

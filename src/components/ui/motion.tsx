@@ -19,7 +19,7 @@ const OVERSHOOT_EASING = Easing.bezier(0.34, 1.8, 0.64, 1);
 const DECELERATE_EASING = Easing.bezier(0.2, 0.8, 0.4, 1);
 
 /** Runs from 0 to 1 after mounting. With reduced motion it starts at 1. */
-export function useMountProgress(
+function useMountProgress(
   durationMs: number,
   delayMs = 0,
   easing = DECELERATE_EASING,

@@ -34,7 +34,7 @@ export type ChapterWork = {
   practiceCount: number;
 };
 
-export type DaySchedule = {
+type DaySchedule = {
   revisionCount: number;
   mockExam: PlanExam | undefined;
   chapterWork: ChapterWork[];

@@ -4,14 +4,14 @@ import { toLocalDate, type LocalDate } from '../../utils/dates';
 import { findChapterProgress } from '../progress';
 import type { PlanTask } from './tasks';
 
-export type TaskStatus = {
+type TaskStatus = {
   /** From 0 to 1. */
   doneFraction: number;
   /** For example "7 right"; null before the first answer. */
   result: string | null;
 };
 
-export type DayRecord = {
+type DayRecord = {
   today: LocalDate;
   progress: Progress;
   dueCount: number;

@@ -9,7 +9,7 @@ import type { ScoreBand } from '../../domain/results';
 import { useSessionLauncher } from '../../hooks/useSessionLauncher';
 import { startPractice } from '../../store/sessions/startThunks';
 
-export type NextStep = Action & { icon: IconName; detail: string };
+type NextStep = Action & { icon: IconName; detail: string };
 
 /**
  * What the child can do with the session's weakest chapter: `advice` suits the score, and

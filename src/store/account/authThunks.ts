@@ -1,4 +1,5 @@
 import { api, type SignIn } from '../../api';
+import { UNTRACKED } from '../../api/baseApi';
 import { getHttpStatus } from '../../api/errors';
 import { signedIn, signedOut, type SignOutReason } from './accountEvents';
 import { removeAllResponses } from '../cache/responseCache';
@@ -18,7 +19,7 @@ export function revokeLeftoverToken(): AppThunk<Promise<void>> {
       return;
     }
     const { error } = await dispatch(
-      api.endpoints.revokeToken.initiate({ token }, { track: false }),
+      api.endpoints.revokeToken.initiate({ token }, UNTRACKED),
     );
     const isRevoked = error === undefined || getHttpStatus(error) === 401;
     if (isRevoked && (await tokenStorage.loadToken()) === token) {
@@ -32,10 +33,7 @@ export function completeSignIn(signIn: SignIn): AppThunk<Promise<void>> {
     const leftoverToken = await tokenStorage.loadToken();
     if (leftoverToken !== null && leftoverToken !== signIn.token) {
       dispatch(
-        api.endpoints.revokeToken.initiate(
-          { token: leftoverToken },
-          { track: false },
-        ),
+        api.endpoints.revokeToken.initiate({ token: leftoverToken }, UNTRACKED),
       );
     }
     await removeAllResponses(storage);
@@ -93,7 +91,7 @@ export function handleRejectedToken(): AppThunk<Promise<void>> {
       return dispatch(clearAccount('expired'));
     }
     const { error } = await dispatch(
-      api.endpoints.repeatAccountDeletion.initiate({ token }, { track: false }),
+      api.endpoints.repeatAccountDeletion.initiate({ token }, UNTRACKED),
     );
     if (getState().auth.token === token) {
       await dispatch(error ? clearAccount('expired') : clearDeletedAccount());

@@ -24,9 +24,9 @@ type RecordKind =
 
 type SessionQuestions = Pick<LocalSession, 'questions' | 'slots'>;
 
-export const ACCOUNT_KEY = `${RECORD_KEY_PREFIX}account`;
+const ACCOUNT_KEY = `${RECORD_KEY_PREFIX}account`;
 
-export function getRecordKey(kind: RecordKind, id: string): string {
+function getRecordKey(kind: RecordKind, id: string): string {
   return `${RECORD_KEY_PREFIX}${kind}:${id}`;
 }
 

@@ -3,13 +3,12 @@ import { v4 as createUuid } from 'uuid';
 import { SECOND_MS, sleep, toIsoInstant } from '../../utils/dates';
 import { getApiError } from '../../api/errors';
 import { api, type PendingBatch } from '../../api';
+import { UNTRACKED } from '../../api/baseApi';
 import { deliveryChanged } from './playerSlice';
 import type { AppThunk } from '../rootReducer';
 import { isSessionOpen } from './localSession';
 import { selectIsAwaitingSources, selectSession } from './sessionSelectors';
 import { questionsDelivered } from './sessionsSlice';
-
-const UNTRACKED = { track: false };
 
 /** The delay before the next request, after a response without a new question. */
 const BATCH_POLL_INTERVAL_MS = SECOND_MS;

@@ -12,8 +12,7 @@ import {
 import { queueRequest } from './syncThunks';
 
 /** `split`: the entry was replaced by entries that have not been tried yet. */
-export type SendResult =
-  'synced' | 'split' | 'refused' | 'wrongDate' | 'failed';
+type SendResult = 'synced' | 'split' | 'refused' | 'wrongDate' | 'failed';
 
 /** Moves the attempt that `error` names out of a submission, so that the other attempts count. Returns false if it names none. */
 function splitInvalidAttempt(

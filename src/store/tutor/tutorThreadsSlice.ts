@@ -4,7 +4,7 @@ import type { TutorThread, TutorThreadRequest } from '../../api';
 import { signedOut } from '../account/accountEvents';
 
 /** A message that the server has not accepted. A retry reuses its `id`, and so costs no second turn. */
-export type OutgoingMessage = {
+type OutgoingMessage = {
   id: string;
   message: string;
   /** Identifies the latest request for this message. */

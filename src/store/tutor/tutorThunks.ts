@@ -1,6 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 
 import { api, type TutorThreadRequest } from '../../api';
+import { UNTRACKED } from '../../api/baseApi';
 import type { AppThunk } from '../rootReducer';
 import {
   getThreadKey,
@@ -33,10 +34,7 @@ export function sendTutorMessage(
       isLeftBlank,
     };
     const { data, error } = await dispatch(
-      api.endpoints.sendTutorMessage.initiate(
-        { tutorMessage },
-        { track: false },
-      ),
+      api.endpoints.sendTutorMessage.initiate({ tutorMessage }, UNTRACKED),
     );
     if (data) {
       dispatch(threadReceived({ threadKey, thread: data, acceptedId: id }));
