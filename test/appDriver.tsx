@@ -35,13 +35,18 @@ export async function launchSignedInApp(services, prepareStore?) {
   await launchApp(services);
 }
 
-export function setAppState(appState: 'active' | 'background') {
-  const listeners = jest
+type AppStateName = 'active' | 'background';
+
+/** Notifies the app's listeners, and advances no timer. */
+export function emitAppState(appState: AppStateName) {
+  jest
     .mocked(AppState.addEventListener)
-    .mock.calls.filter(([eventName]) => eventName === 'change');
-  return applyChange(() =>
-    listeners.forEach(([, listener]) => listener(appState)),
-  );
+    .mock.calls.filter(([eventName]) => eventName === 'change')
+    .forEach(([, listener]) => listener(appState));
+}
+
+export function setAppState(appState: AppStateName) {
+  return applyChange(() => emitAppState(appState));
 }
 
 /** The last visible match by accessibility label, else by text, so that a dialog takes precedence over its screen. */

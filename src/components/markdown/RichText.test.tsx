@@ -97,6 +97,22 @@ test('a passage may open with a number on its own line', () => {
   ]);
 });
 
+test.each([
+  [100, true],
+  [600, false],
+])('a table in a width of %i has a scroll hint: %s', (width, hasHint) => {
+  renderTexts(
+    'stem',
+    '| Quadrilateral | Parallelogram |\n| --- | --- |\n| 1 | 2 |',
+  );
+  fireEvent(screen.getByText('Quadrilateral'), 'layout', {
+    nativeEvent: { layout: { width } },
+  });
+  expect(
+    JSON.stringify(screen.toJSON()).includes('Swipe to see the whole table'),
+  ).toBe(hasHint);
+});
+
 test('a table shows each cell', () => {
   expect(renderTexts('stem', '| A | B |\n| --- | --- |\n| 1 | 2 |')).toEqual([
     'A',

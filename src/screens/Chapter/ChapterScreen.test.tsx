@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import {
+  emitAppState,
   launchApp,
   launchSignedInApp,
   pressControls,
@@ -86,6 +87,13 @@ test("a visit's foreground time is recorded, up to 10 minutes in all", async () 
       .listRequests('POST /activity')
       .map(({ body }) => body.seconds),
   ).toEqual([240, 360]);
+});
+
+test('a visit is stored on backgrounding, although no timer runs afterwards', async () => {
+  const { clock, storage } = await openNotes(['Block 0'], []);
+  clock.setTime('2027-01-10 16:04');
+  await act(async () => emitAppState('background'));
+  expect([...storage.values.values()].join()).toContain('recordActivity');
 });
 
 test('the child can practise at another level than the suggested one', async () => {
