@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import styled from 'styled-components/native';
 
 import type { ChapterProgress } from '../../api';
@@ -78,8 +79,11 @@ function ChapterMark({
   );
 }
 
-/** The status leads the line under the title, which leaves the title the row's whole width. */
-export function ChapterRow(props: ChapterRowProps) {
+/**
+ * The status leads the line under the title, which leaves the title the row's whole width.
+ * Memoised, because opening one chapter changes the progress from which the whole list renders.
+ */
+export const ChapterRow = memo(function ChapterRowView(props: ChapterRowProps) {
   const { chapter, chapterProgress, isNext = false } = props;
   const navigation = useNavigation();
   const status = chapterProgress?.status ?? 'not_started';
@@ -113,7 +117,7 @@ export function ChapterRow(props: ChapterRowProps) {
       </Column>
     </Container>
   );
-}
+});
 
 const Container = styled(TouchableRow)`
   padding: 12px 0px;

@@ -3,7 +3,8 @@ import styled from 'styled-components/native';
 import { FigureDrawing } from './FigureDrawing';
 import { getViewBoxSize } from './svgText';
 
-const PADDING = 3;
+/** The padding and the border together. */
+const INSET = 3;
 
 type FigureThumbnailProps = { svg: string; width: number; height: number };
 
@@ -13,7 +14,7 @@ export function FigureThumbnail({ svg, width, height }: FigureThumbnailProps) {
     <Tile $width={width} $height={height}>
       <FigureDrawing
         svg={svg}
-        maxScale={(height - 2 * PADDING) / getViewBoxSize(svg).height}
+        maxScale={(height - 2 * INSET) / getViewBoxSize(svg).height}
       />
     </Tile>
   );
@@ -23,7 +24,8 @@ const Tile = styled.View<{ $width: number; $height: number }>`
   justify-content: center;
   width: ${({ $width }) => $width}px;
   height: ${({ $height }) => $height}px;
-  padding: ${PADDING}px;
+  padding: ${INSET - 1}px;
+  border: 1px solid ${({ theme }) => theme.colors.border};
   border-radius: 10px;
   background-color: ${({ theme }) => theme.colors.paper};
 `;

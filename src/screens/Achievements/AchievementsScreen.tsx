@@ -29,7 +29,7 @@ function LevelHero({ progress: { level, xp } }: { progress: Progress }) {
       <NameColumn>
         <HeroText
           title={getXpLevelName(level)}
-          subtitle={`${formatNumber(xp)} XP\n${rules.xp.perLevel - levelXp} more to reach ${getXpLevelName(level + 1)}`}
+          subtitle={`${formatNumber(xp)} XP\n${rules.xp.perLevel - levelXp} XP to ${getXpLevelName(level + 1)}`}
         />
       </NameColumn>
     </Row>

@@ -1,4 +1,4 @@
-import { TabScreen, SyncBanner } from '../../components';
+import { Deferred, TabScreen, SyncBanner } from '../../components';
 import { useActiveChild } from '../../hooks/useActiveChild';
 import { useProgress } from '../../hooks/useProgress';
 import { ExpiredSessionBanner } from './ExpiredSessionBanner';
@@ -25,9 +25,11 @@ export function HomeScreen() {
       <ExpiredSessionBanner />
       <OpenSessionList />
       <SubjectShortcuts />
-      <ShortcutTiles />
-      {progress && <TodayCard progress={progress} />}
-      {progress && <RecentBadges badges={progress.badges} />}
+      <Deferred>
+        <ShortcutTiles />
+        {progress && <TodayCard progress={progress} />}
+        {progress && <RecentBadges badges={progress.badges} />}
+      </Deferred>
     </TabScreen>
   );
 }

@@ -10,7 +10,7 @@ import {
 } from '../../components';
 import { formatSessionTitle } from '../../domain/sessionLabels';
 import { useActiveChild } from '../../hooks/useActiveChild';
-import { useAppSelector } from '../../store/hooks';
+import { useSelectorWhileFocused } from '../../hooks/useSelectorWhileFocused';
 import {
   countAnswered,
   type LocalSession,
@@ -43,7 +43,7 @@ export function SessionTile({ session }: { session: LocalSession }) {
 export function OpenSessionList() {
   const navigation = useNavigation();
   const child = useActiveChild();
-  const [, ...sessions] = useAppSelector(state =>
+  const [, ...sessions] = useSelectorWhileFocused(state =>
     selectOpenSessions(state, child.id),
   );
   if (sessions.length === 0) {

@@ -13,6 +13,7 @@ import {
   Pill,
   Row,
   Skeleton,
+  SkeletonGroup,
   type QueryStatus,
 } from '../../components';
 import type { PlanInput } from '../../domain/plan/planState';
@@ -23,7 +24,7 @@ import {
 } from '../../domain/sessionLabels';
 import { useActiveChild } from '../../hooks/useActiveChild';
 import { usePlanInput } from '../../hooks/usePlanInput';
-import { useAppSelector } from '../../store/hooks';
+import { useSelectorWhileFocused } from '../../hooks/useSelectorWhileFocused';
 import type { LocalSession } from '../../store/sessions/localSession';
 import { selectOpenSessions } from '../../store/sessions/sessionSelectors';
 import { tones } from '../../theme';
@@ -179,14 +180,16 @@ function MissingPlan({ query }: { query: QueryStatus }) {
     );
   }
   return (
-    <SkeletonRows $gap={12}>
-      {(['70%', '55%'] as const).map(width => (
-        <Row key={width} $gap={12}>
-          <Skeleton width={44} height={44} />
-          <Skeleton width={width} />
-        </Row>
-      ))}
-      <Skeleton height={52} />
+    <SkeletonRows>
+      <SkeletonGroup>
+        {(['70%', '55%'] as const).map(width => (
+          <Row key={width} $gap={12}>
+            <Skeleton width={44} height={44} />
+            <Skeleton width={width} />
+          </Row>
+        ))}
+        <Skeleton height={52} />
+      </SkeletonGroup>
     </SkeletonRows>
   );
 }
@@ -195,7 +198,7 @@ function MissingPlan({ query }: { query: QueryStatus }) {
 export function PlanCard() {
   const child = useActiveChild();
   const { input, query } = usePlanInput();
-  const openSessions = useAppSelector(state =>
+  const openSessions = useSelectorWhileFocused(state =>
     selectOpenSessions(state, child.id),
   );
   const [session] = openSessions;

@@ -4,6 +4,7 @@ import { listExams } from '../../domain/exams';
 import type { PlanInput } from '../../domain/plan/planState';
 import { planTasks } from '../../domain/plan/tasks';
 import { getTaskStatus } from '../../domain/plan/taskStatus';
+import { useSelectorWhileFocused } from '../../hooks/useSelectorWhileFocused';
 import {
   dayPlanSaved,
   type DayPlan,
@@ -28,7 +29,9 @@ function getPlanKey({ child, today }: PlanInput): string {
 export function useDayPlan(input: PlanInput, isRefreshing: boolean) {
   const dispatch = useAppDispatch();
   const childId = input.child.id;
-  const sessions = useAppSelector(state => selectChildSessions(state, childId));
+  const sessions = useSelectorWhileFocused(state =>
+    selectChildSessions(state, childId),
+  );
   const storedPlan = useAppSelector(
     state => state.childLocalState[childId]?.dayPlan,
   );

@@ -9,6 +9,7 @@ import {
   Icon,
   Row,
   Skeleton,
+  SkeletonGroup,
   SlowCallRetry,
 } from '../../components';
 import type { LocalSession } from '../../store/sessions/localSession';
@@ -53,17 +54,19 @@ export function GeneratingView({
         <Caption isCentered>{caption}</Caption>
       </Column>
       <SlowCallRetry onRetry={onRetry} />
-      <Card>
-        <Skeleton width={96} height={24} />
-        <Skeleton />
-        <Skeleton width="55%" />
-      </Card>
-      {(['55%', '40%', '65%', '45%'] as const).map(width => (
-        <OptionSkeleton key={width} $gap={12}>
-          <Skeleton width={32} height={32} />
-          <Skeleton width={width} />
-        </OptionSkeleton>
-      ))}
+      <SkeletonGroup>
+        <Card>
+          <Skeleton width={96} height={24} />
+          <Skeleton />
+          <Skeleton width="55%" />
+        </Card>
+        {(['55%', '40%', '65%', '45%'] as const).map(width => (
+          <OptionSkeleton key={width} $gap={12}>
+            <Skeleton width={32} height={32} />
+            <Skeleton width={width} />
+          </OptionSkeleton>
+        ))}
+      </SkeletonGroup>
     </>
   );
 }
