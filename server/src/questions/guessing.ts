@@ -57,13 +57,17 @@ function invertStrategy(strategy: Strategy): Strategy {
 
 const measureLengths: Strategy = options => options.map(({ length }) => length);
 
-const STRATEGIES: Record<string, Strategy> = {
-  'most shared parts': countShared(listParts),
-  'fewest shared parts': invertStrategy(countShared(listParts)),
+const WORDING_STRATEGIES: Record<string, Strategy> = {
   'most shared words': countShared(listWords),
   'fewest shared words': invertStrategy(countShared(listWords)),
   'the longest option': measureLengths,
   'the shortest option': invertStrategy(measureLengths),
+};
+
+const STRATEGIES: Record<string, Strategy> = {
+  'most shared parts': countShared(listParts),
+  'fewest shared parts': invertStrategy(countShared(listParts)),
+  ...WORDING_STRATEGIES,
   'the smallest number': preferRanks(0),
   'the second smallest number': preferRanks(1),
   'the second largest number': preferRanks(2),
@@ -107,6 +111,16 @@ export function isKeyConsensus(item: Choices): boolean {
   return (
     100 * computeSuccessChance(countShared(listParts), item) >
     MAX_GUESSING_PERCENT
+  );
+}
+
+/** The best chance, from 0.25 to 1, of finding the key from the options' lengths or shared words. */
+export function computeWordingChance(item: Choices): number {
+  return Math.max(
+    1 / item.options.length,
+    ...Object.values(WORDING_STRATEGIES).map(strategy =>
+      computeSuccessChance(strategy, item),
+    ),
   );
 }
 

@@ -12,7 +12,7 @@ import type {
 
 const MAX_SAMPLE_COUNT = 1000;
 
-export interface ItemRequest extends Pick<
+interface ItemRequest extends Pick<
   TemplateContext,
   'classLevel' | 'difficulty'
 > {
@@ -46,10 +46,6 @@ function assembleQuestion(
   random: Random,
 ) {
   const options = shuffleArray(listOptions(choices), random);
-  // Two distractors can come from one misconception, which is then shown once.
-  const optionsByMistake = new Map(
-    choices.distractors.map(([option, mistake]) => [mistake, option]),
-  );
   return {
     stem,
     options: options.map(option =>
@@ -57,8 +53,8 @@ function assembleQuestion(
     ),
     correctIndex: options.indexOf(choices.key),
     solution: steps.map((step, index) => `${index + 1}. ${step}`).join('\n'),
-    commonMistakes: [...optionsByMistake.keys()],
-    mistakeOptionIndexes: [...optionsByMistake.values()].map(option =>
+    commonMistakes: choices.distractors.map(([, mistake]) => mistake),
+    mistakeOptionIndexes: choices.distractors.map(([option]) =>
       options.indexOf(option),
     ),
     figure: figure && toFigure(figure),

@@ -6,8 +6,9 @@ import {
   MATCHING_ROW_LABELS,
   type BalancedOptions,
 } from '../questions/balanced-options.js';
-import { listParts } from '../questions/guessing.js';
+import { computeWordingChance, listParts } from '../questions/guessing.js';
 import { pickBoolean, shuffleArray } from '../random.js';
+import { computeModulo, formatList } from './numbers.js';
 import type { Choices, Draft, Template, TemplateContext } from './template.js';
 
 /** One small computed fact. It reads as the sentence "<subject> is <right>." */
@@ -28,39 +29,61 @@ type Composer = (parts: Part[], context: TemplateContext) => Draft | null;
 
 const CLAIM_LABELS = ['I', 'II', 'III'];
 const BLANK_LABELS = ['(i)', '(ii)', '(iii)'];
+const RANDOM_GUESS_CHANCE = 0.25;
+
+/** @param explainMistake Receives the indexes of the parts in which a distractor differs from the key. */
+function attachMistakes(
+  { options, correctIndex }: BalancedOptions,
+  explainMistake: (partIndexes: number[]) => string,
+): Choices {
+  const key = getEntry(options, correctIndex);
+  const keyParts = listParts(key);
+  const listWrongIndexes = (option: string) =>
+    listParts(option).flatMap((part, index) =>
+      keyParts.includes(part) ? [] : [index],
+    );
+  return {
+    key,
+    distractors: options
+      .filter(option => option !== key)
+      .map(option => [option, explainMistake(listWrongIndexes(option))]),
+  };
+}
 
 /**
  * A distractor's mistake is that of a wrong part that follows a right one, cyclically,
  * so the three distractors of a three-part question get different mistakes.
  */
-function attachMistakes(
-  { options, correctIndex }: BalancedOptions,
-  parts: Part[],
-): Choices {
-  const key = options[correctIndex] ?? '';
-  const keyParts = listParts(key);
-  const findMistake = (option: string) => {
-    const wrongFlags = listParts(option).map(part => !keyParts.includes(part));
-    const firstWrongPart = parts.find(
-      (_, index) => wrongFlags[index] && !wrongFlags.at(index - 1),
+function attachPartMistakes(options: BalancedOptions, parts: Part[]): Choices {
+  return attachMistakes(options, partIndexes => {
+    const firstIndexes = partIndexes.filter(
+      index => !partIndexes.includes(computeModulo(index - 1, parts.length)),
     );
-    return (firstWrongPart ?? getEntry(parts, 0)).mistake;
-  };
-  return {
-    key,
-    distractors: options
-      .filter(option => option !== key)
-      .map(option => [option, findMistake(option)]),
-  };
+    return getEntry(parts, getEntry(firstIndexes, 0)).mistake;
+  });
+}
+
+/** A matching distractor exchanges right values between rows, so no part's own mistake applies. */
+function explainSwap(rowIndexes: number[]): string {
+  const labels = rowIndexes.map(index => getEntry(MATCHING_ROW_LABELS, index));
+  return `The values of ${formatList(labels)} are mixed up. Work out each item before you match it.`;
+}
+
+/**
+ * Wrong values tend to differ from right ones in length or in shared digits. A sample in which
+ * that favours the key is kept rarely. It is not always rejected, because some parts have no other.
+ */
+function computeKeepProbability(options: BalancedOptions): number {
+  return (RANDOM_GUESS_CHANCE / computeWordingChance(options)) ** 2;
 }
 
 const composeClaims: Composer = (parts, { random }) => {
   const claims = parts.map((part, index) => ({
     ...part,
-    label: CLAIM_LABELS[index] ?? '',
+    label: getEntry(CLAIM_LABELS, index),
     isTrue: pickBoolean(random),
   }));
-  const choices = attachMistakes(
+  const choices = attachPartMistakes(
     buildTruthOptions(
       claims.map(claim => claim.isTrue),
       random,
@@ -83,19 +106,24 @@ const composeClaims: Composer = (parts, { random }) => {
   };
 };
 
-const composeBlanks: Composer = (parts, { random }) => ({
-  stem: [
-    'Fill in the blanks, in order.',
-    ...parts.map(
-      ({ subject }, index) =>
-        `${BLANK_LABELS[index] ?? ''} ${subject} is _____.`,
-    ),
-  ].join('\n\n'),
-  choices: attachMistakes(buildListOptions(parts, random), parts),
-  steps: parts.map(
-    ({ working }, index) => `${BLANK_LABELS[index] ?? ''} ${working}`,
-  ),
-});
+const composeBlanks: Composer = (parts, { random }) => {
+  const options = buildListOptions(parts, random);
+  if (random() > computeKeepProbability(options)) {
+    return null;
+  }
+  const blanks = parts.map((part, index) => ({
+    ...part,
+    label: getEntry(BLANK_LABELS, index),
+  }));
+  return {
+    stem: [
+      'Fill in the blanks, in order.',
+      ...blanks.map(({ label, subject }) => `${label} ${subject} is _____.`),
+    ].join('\n\n'),
+    choices: attachPartMistakes(options, parts),
+    steps: blanks.map(({ label, working }) => `${label} ${working}`),
+  };
+};
 
 const composeMatching: Composer = (parts, { random }) => {
   const values = shuffleArray(
@@ -108,7 +136,7 @@ const composeMatching: Composer = (parts, { random }) => {
   const matchedNumbers = parts.map(part => values.indexOf(part.right) + 1);
   const rows = parts.map((part, index) => ({
     ...part,
-    label: MATCHING_ROW_LABELS[index] ?? '',
+    label: getEntry(MATCHING_ROW_LABELS, index),
   }));
   return {
     stem: [
@@ -117,12 +145,12 @@ const composeMatching: Composer = (parts, { random }) => {
       '| --- | --- |',
       ...rows.map(
         ({ label, subject }, index) =>
-          `| ${label}. ${subject} | ${index + 1}. ${values[index] ?? ''} |`,
+          `| ${label}. ${subject} | ${index + 1}. ${getEntry(values, index)} |`,
       ),
     ].join('\n'),
     choices: attachMistakes(
       buildMatchingOptions(matchedNumbers, random),
-      parts,
+      explainSwap,
     ),
     steps: rows.map(({ label, working }) => `${label}: ${working}`),
   };

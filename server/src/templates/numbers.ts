@@ -41,6 +41,11 @@ export function listIntegers(min: number, max: number, step = 1): number[] {
   );
 }
 
+/** Unlike `%`, never negative. */
+export function computeModulo(value: number, modulus: number): number {
+  return ((value % modulus) + modulus) % modulus;
+}
+
 export function computeHcf(first: number, second: number): number {
   return second === 0 ? first : computeHcf(second, first % second);
 }

@@ -25,7 +25,7 @@ type FeedbackProps = {
   footnote: Footnote;
 };
 
-/** The mistake that leads to the child's own choice comes first, and says so. */
+/** The mistake that leads to the child's own choice comes first, and says so. Options can share a mistake. */
 function listMistakes(
   { commonMistakes, mistakeOptionIndexes }: Question,
   chosenIndex: number | null,
@@ -33,8 +33,8 @@ function listMistakes(
   const ownIndex =
     chosenIndex === null ? -1 : mistakeOptionIndexes.indexOf(chosenIndex);
   const ownMistake = commonMistakes[ownIndex];
-  const otherMistakes = commonMistakes
-    .filter((_text, index) => index !== ownIndex)
+  const otherMistakes = [...new Set(commonMistakes)]
+    .filter(text => text !== ownMistake)
     .map(text => [{ text }]);
   if (ownMistake === undefined) {
     return otherMistakes;

@@ -81,6 +81,17 @@ test("the mistake behind the child's choice comes first", async () => {
   expect(second).toHaveTextContent('Adding.');
 });
 
+test('a mistake that two options share is shown once', async () => {
+  await openQuestions({
+    commonMistakes: ['Halving.', 'Halving.'],
+    mistakeOptionIndexes: [1, 2],
+  });
+  await pressControls('C: three', 'Check');
+  expect(screen.getByTestId('common-mistake')).toHaveTextContent(
+    'Your answer: Halving.',
+  );
+});
+
 test('a long answer is repeated under the verdict', async () => {
   const answer = 'Both statements are true, and II explains I';
   await openQuestions({ options: [answer, 'two', 'three', 'four'] });
