@@ -18,7 +18,7 @@ export interface Scale {
   isUnnumbered?: boolean;
 }
 
-export interface Plot {
+interface Plot {
   axes: Drawing;
   /** Maps a pair of data values to its point in the drawing. */
   locate: Transform;

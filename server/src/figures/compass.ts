@@ -1,3 +1,4 @@
+import { getEntry } from '../get-entry.js';
 import {
   getDirection,
   getDistance,
@@ -33,12 +34,12 @@ function toEighth(direction: number): number {
 
 /** Names the nearest of the eight compass directions: "up and left". */
 export function describeDirection(direction: number): string {
-  return DIRECTION_NAMES[toEighth(direction)] ?? '';
+  return getEntry(DIRECTION_NAMES, toEighth(direction));
 }
 
 /** Names the part of a panel that holds `point`: "top left" or "centre". */
 export function describePosition(point: Point): string {
   return getDistance(ORIGIN, point) < 1
     ? 'centre'
-    : (POSITION_NAMES[toEighth(getDirection(ORIGIN, point))] ?? '');
+    : getEntry(POSITION_NAMES, toEighth(getDirection(ORIGIN, point)));
 }

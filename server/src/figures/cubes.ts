@@ -1,3 +1,4 @@
+import { getEntry } from '../get-entry.js';
 import type { Point } from './geometry.js';
 import { PALETTE, type Color } from './palette.js';
 import { drawLabel, drawPolygon, type Drawing } from './shapes.js';
@@ -5,7 +6,7 @@ import { drawLabel, drawPolygon, type Drawing } from './shapes.js';
 /** x runs to the front right, y to the front left and z upwards. */
 export type Position = readonly [x: number, y: number, z: number];
 
-export type VisibleFace = 'top' | 'left' | 'right';
+type VisibleFace = 'top' | 'left' | 'right';
 
 const FACE_FILLS: Record<VisibleFace, Color> = {
   top: PALETTE.lightFill,
@@ -39,7 +40,7 @@ export function projectIsometric([x, y, z]: Position, edge: number): Point {
   return [(x - y) * edge * 0.875, ((x + y) / 2 - z) * edge];
 }
 
-export function drawCubeFace(
+function drawCubeFace(
   [x, y, z]: Position,
   face: VisibleFace,
   edge: number,
@@ -94,7 +95,7 @@ export function drawLabelledCube(
   return [
     drawCubeStack([[1]], edge),
     faceCenters.map((center, index) =>
-      drawLabel(projectIsometric(center, edge), labels[index] ?? '', {
+      drawLabel(projectIsometric(center, edge), getEntry(labels, index), {
         fontSize: 18,
       }),
     ),

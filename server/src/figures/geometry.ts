@@ -1,3 +1,5 @@
+import { getEntry } from '../get-entry.js';
+
 /** SVG coordinates: y grows downwards. */
 export type Point = readonly [x: number, y: number];
 
@@ -65,7 +67,7 @@ export function listRegularPolygonPoints(
 
 /** Pairs each point with the next. */
 export function listSegments(points: readonly Point[]): [Point, Point][] {
-  return points.slice(1).map((end, index) => [points[index] ?? end, end]);
+  return points.slice(1).map((end, index) => [getEntry(points, index), end]);
 }
 
 /** Pairs each vertex with the next, and the last with the first. */

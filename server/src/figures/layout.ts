@@ -9,7 +9,7 @@ import {
 } from './geometry.js';
 import type { Circle, Label, Path, Shape } from './shapes.js';
 
-export interface Box {
+interface Box {
   left: number;
   top: number;
   right: number;

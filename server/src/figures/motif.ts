@@ -94,10 +94,7 @@ export function drawMotif(motif: Motif): Drawing {
   return motif.map(drawElement);
 }
 
-export function transformDirection(
-  direction: number,
-  transform: Transform,
-): number {
+function transformDirection(direction: number, transform: Transform): number {
   return Math.round(
     getDirection(ORIGIN, transform(movePoint(ORIGIN, direction, 1))),
   );

@@ -10,7 +10,7 @@ import {
 const LINE_WIDTH = 240;
 const OVERHANG = 16;
 
-export interface LineMark {
+interface LineMark {
   /** Counts from 0 at the leftmost tick. */
   index: number;
   text: string;

@@ -1,4 +1,5 @@
 import { computePictureKey } from '../figures/picture-key.js';
+import { getEntry } from '../get-entry.js';
 import { pickSeveral, shuffleArray } from '../random.js';
 import { formatNumber } from './numbers.js';
 import type {
@@ -23,7 +24,7 @@ function removeRepeats<Value>(
 ) {
   const keys = [key, ...distractors.map(([value]) => value)].map(getKey);
   return distractors.filter(
-    (_, index) => keys.indexOf(keys[index + 1] ?? '') === index + 1,
+    (_, index) => keys.indexOf(getEntry(keys, index + 1)) === index + 1,
   );
 }
 
@@ -41,7 +42,7 @@ export function chooseOptions(
   return distractors.length === DISTRACTOR_COUNT ? { key, distractors } : null;
 }
 
-export interface NumberOptions {
+interface NumberOptions {
   format?: (value: number) => string;
   /** Which values a child could take for an answer. By default, positive integers. */
   isPlausible?: (value: number) => boolean;

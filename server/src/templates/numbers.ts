@@ -1,4 +1,5 @@
 import Fraction from 'fraction.js';
+import { sumBy } from '../sum-by.js';
 
 const NUMBER_FORMAT = new Intl.NumberFormat('en-IN', {
   maximumFractionDigits: 6,
@@ -39,6 +40,10 @@ export function listIntegers(min: number, max: number, step = 1): number[] {
     { length: Math.floor((max - min) / step) + 1 },
     (_, index) => min + index * step,
   );
+}
+
+export function sumNumbers(values: readonly number[]): number {
+  return sumBy(values, value => value);
 }
 
 /** Unlike `%`, never negative. */

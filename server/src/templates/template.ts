@@ -53,6 +53,16 @@ export const ALL_DIFFICULTIES: readonly Difficulty[] = [
   'hard',
 ];
 
+/** Returns the part of a template that asks one kind of question at each difficulty that it lists. */
+export function dispatchByDifficulty(
+  builders: Partial<Record<Difficulty, Template['buildDraft']>>,
+): Pick<Template, 'difficulties' | 'buildDraft'> {
+  return {
+    difficulties: ALL_DIFFICULTIES.filter(difficulty => difficulty in builders),
+    buildDraft: context => builders[context.difficulty]?.(context) ?? null,
+  };
+}
+
 /** Maps `reasoning-<class>-<chapterName>` to `topicId`, for each class. */
 export function mapReasoningChapters(
   chapterName: string,

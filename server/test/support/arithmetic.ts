@@ -37,18 +37,3 @@ export function matchExpression(expression) {
       ),
     );
 }
-
-/**
- * Returns an oracle for the parts of a composed question. A subject "The value of
- * <expression>" is evaluated. Any other goes to the first of `checks` whose key it contains.
- * @param checks Each receives the claimed value, and then the numbers of the subject.
- */
-export function createPartOracle(checks = {}) {
-  return subject => text => {
-    const [, check] =
-      Object.entries(checks).find(([words]) => subject.includes(words)) ?? [];
-    return check
-      ? check(parseNumbers(text)[0], ...parseNumbers(subject))
-      : matchExpression(subject.replace('The value of ', ''))(text);
-  };
-}

@@ -1,6 +1,7 @@
 import { expect } from 'vitest';
 import { sumBy } from '../../src/sum-by.js';
-import { expectPartOracleToFindKey, parseNumbers } from './oracle.js';
+import { sumNumbers } from '../../src/templates/numbers.js';
+import { parseNumbers } from './oracle.js';
 import {
   findNearest,
   getCentroid,
@@ -88,30 +89,11 @@ export function readScaledPicture(figure) {
     Math.max(...scales) / Math.min(...scales),
     figure.description,
   ).toBeLessThan(1.01);
-  const scale = sumBy(scales, value => value) / scales.length;
+  const scale = sumNumbers(scales) / scales.length;
   const unknownLabel = picture.labels.find(({ text }) => text === 'x');
   return {
     ...picture,
     scale,
     unknown: unknownLabel && measureSide(unknownLabel) / scale,
   };
-}
-
-/** Returns the entry of `entriesByPhrase` whose key is the first to occur in `text`. */
-export function findByPhrase(entriesByPhrase, text) {
-  return Object.entries(entriesByPhrase).find(([phrase]) =>
-    text.includes(phrase),
-  )[1];
-}
-
-/** @param checksByPhrase Each receives a part's value and then the numbers of its subject. */
-export function expectPartsToPass(template, checksByPhrase) {
-  expectPartOracleToFindKey(
-    template,
-    subject => text =>
-      findByPhrase(checksByPhrase, subject)(
-        parseNumbers(text)[0],
-        ...parseNumbers(subject),
-      ),
-  );
 }

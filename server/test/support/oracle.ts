@@ -47,36 +47,9 @@ export function matchNumber(expected, tolerance = 1e-6) {
   return option => Math.abs(parseNumbers(option)[0] - expected) < tolerance;
 }
 
-const COMPOSED_SOLVERS = {
-  statements(stem, solvePart) {
-    const truths = [...stem.matchAll(/:\*\* (.*) is (.*)\.$/gm)].map(
-      ([, subject, value]) => (solvePart(subject)(value) ? 'T' : 'F'),
-    );
-    return option => option === truths.join(', ');
-  },
-  fill_in_blank(stem, solvePart) {
-    const subjects = [...stem.matchAll(/^\(i+\) (.*) is _____/gm)].map(
-      match => match[1],
-    );
-    return option =>
-      option
-        .split(/[,;] /)
-        .every((value, index) => solvePart(subjects[index])(value));
-  },
-  matching(stem, solvePart) {
-    const rows = [...stem.matchAll(/^\| [P-S]\. (.*) \| \d\. (.*) \|$/gm)];
-    return option =>
-      option
-        .match(/\d/g)
-        .every((number, index) =>
-          solvePart(rows[index][1])(rows[number - 1][2]),
-        );
-  },
-};
-
-/** @param solvePart Receives a part's subject, and returns a predicate over its value. */
-export function expectPartOracleToFindKey(template, solvePart) {
-  expectOracleToFindKey(template, ({ stem }) =>
-    COMPOSED_SOLVERS[template.format](stem, solvePart),
-  );
+/** Returns the entry of `entriesByPhrase` whose key is the first to occur in `text`. */
+export function findByPhrase(entriesByPhrase, text) {
+  return Object.entries(entriesByPhrase).find(([phrase]) =>
+    text.includes(phrase),
+  )[1];
 }

@@ -1,10 +1,14 @@
 import { pickInteger, pickOne } from '../../random.js';
 import { chooseNumbers } from '../choices.js';
-import { dispatchByDifficulty } from '../dispatch.js';
 import { formatPolynomial } from '../expressions.js';
 import { pickName } from '../names.js';
 import { createUnitFormat, formatNumber } from '../numbers.js';
-import type { Draft, Template, TemplateContext } from '../template.js';
+import {
+  dispatchByDifficulty,
+  type Draft,
+  type Template,
+  type TemplateContext,
+} from '../template.js';
 
 const formatYears = createUnitFormat('years');
 

@@ -1,3 +1,4 @@
+import { getEntry } from '../../get-entry.js';
 import { pickInteger, pickOne } from '../../random.js';
 import { chooseOptions } from '../choices.js';
 import { formatPolynomial } from '../expressions.js';
@@ -15,7 +16,7 @@ interface Equation {
   rightConstant: number;
 }
 
-/** Solves in four lines. Line `faultyLine` has a slip, and the later lines follow from it. */
+/** Solves in four lines. Line `faultyLine` has an error, and the later lines follow from it. */
 function writeSolution(
   { factor, addend, rightSlope, rightConstant }: Equation,
   faultyLine: number,
@@ -73,13 +74,13 @@ function buildDraft(context: TemplateContext): Draft | null {
       LINE_NUMBERS.map(line => [
         `Line ${line}`,
         line < faultyLine
-          ? `Line ${line} is right: ${rules[line - 1] ?? ''}.`
+          ? `Line ${line} is right: ${getEntry(rules, line - 1)}.`
           : `Line ${line} follows correctly from the line before it, which is already wrong.`,
       ]),
     ),
     steps: [
-      `Check each line against the one before it. In Line ${faultyLine}, the rule is that ${rules[keyRank] ?? ''}.`,
-      `That gives ${rightLines[keyRank] ?? ''}, so the first mistake is in **Line ${faultyLine}**.`,
+      `Check each line against the one before it. In Line ${faultyLine}, the rule is that ${getEntry(rules, keyRank)}.`,
+      `That gives ${getEntry(rightLines, keyRank)}, so the first mistake is in **Line ${faultyLine}**.`,
     ],
   };
 }

@@ -1,6 +1,6 @@
 import { pickInteger, pickOne } from '../../random.js';
 import { composeAchievers, type PartBuilder } from '../composers.js';
-import { buildAnglePart } from '../measured-parts.js';
+import { buildAnglePart } from '../numeric-parts.js';
 import { pickAngle } from '../measures.js';
 
 const buildReflex: PartBuilder = ({ random }) => {
@@ -92,12 +92,16 @@ const buildLinearRatio: PartBuilder = ({ random }) => {
   );
 };
 
-export const turnAchievers = composeAchievers(
-  { id: 'angle-turns', topicIdsByChapterId: { 'math-6-1-2': 'acute-right' } },
-  [buildReflex, buildSpokes, buildRightAngles, buildUnequalPair],
-);
-
-export const anglePairAchievers = composeAchievers(
-  { id: 'angle-pairs', topicIdsByChapterId: { 'math-7-1-5': 'linear-pairs' } },
-  [buildCoInterior, buildOpposite, buildLinearRatio, buildUnequalPair],
-);
+export const angleAchievers = [
+  ...composeAchievers(
+    { id: 'angle-turns', topicIdsByChapterId: { 'math-6-1-2': 'acute-right' } },
+    [buildReflex, buildSpokes, buildRightAngles, buildUnequalPair],
+  ),
+  ...composeAchievers(
+    {
+      id: 'angle-pairs',
+      topicIdsByChapterId: { 'math-7-1-5': 'linear-pairs' },
+    },
+    [buildCoInterior, buildOpposite, buildLinearRatio, buildUnequalPair],
+  ),
+];

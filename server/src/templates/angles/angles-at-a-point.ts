@@ -5,7 +5,12 @@ import { drawArrow } from '../../figures/shapes.js';
 import { pickInteger, shuffleArray, type Random } from '../../random.js';
 import { sumBy } from '../../sum-by.js';
 import { chooseAngles } from '../measures.js';
-import { formatDegrees, formatList, listIntegers } from '../numbers.js';
+import {
+  formatDegrees,
+  formatList,
+  listIntegers,
+  sumNumbers,
+} from '../numbers.js';
 import {
   ALL_DIFFICULTIES,
   type Distractor,
@@ -43,7 +48,7 @@ function pickAngleSum(
     total,
     givens,
     multiple,
-    x: (total - sumBy(givens, angle => angle)) / (multiple + 1),
+    x: (total - sumNumbers(givens)) / (multiple + 1),
   };
 }
 

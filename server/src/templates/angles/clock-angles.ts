@@ -111,7 +111,7 @@ function askBetweenHands(time: number, context: TemplateContext): Draft {
   };
 }
 
-const QUESTIONS = {
+const VARIANTS = {
   easy: askForMinuteTurn,
   medium: askForHourTurn,
   hard: askBetweenHands,
@@ -119,7 +119,7 @@ const QUESTIONS = {
 
 function buildDraft(context: TemplateContext): Draft | null {
   const time = 10 * pickInteger(0, 71, context.random);
-  const draft = QUESTIONS[context.difficulty](time, context);
+  const draft = VARIANTS[context.difficulty](time, context);
   return (
     draft.choices && {
       ...draft,

@@ -1,4 +1,4 @@
-import { anglePairAchievers, turnAchievers } from './angle-achievers.js';
+import { angleAchievers } from './angle-achievers.js';
 import { anglesAtAPoint } from './angles-at-a-point.js';
 import { bendBetweenParallels } from './bend-between-parallels.js';
 import { clockAngles } from './clock-angles.js';
@@ -6,8 +6,7 @@ import { protractorReading } from './protractor-reading.js';
 import { transversalAngles } from './transversal-angles.js';
 
 export const angleTemplates = [
-  ...turnAchievers,
-  ...anglePairAchievers,
+  ...angleAchievers,
   anglesAtAPoint,
   bendBetweenParallels,
   clockAngles,

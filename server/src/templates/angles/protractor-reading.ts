@@ -180,7 +180,7 @@ function askForBisector(
   };
 }
 
-const QUESTIONS = {
+const VARIANTS = {
   easy: askFromBaseLine,
   medium: askBetweenArms,
   hard: askForBisector,
@@ -193,7 +193,7 @@ function buildDraft(context: TemplateContext): Draft | null {
     difficulty === 'easy'
       ? [pickOne([0, 180], random), 10 * pickInteger(1, 17, random)]
       : [first, pickOne(listIntegers(first + 30, 160, 10), random)];
-  const draft = QUESTIONS[difficulty](arms, context);
+  const draft = VARIANTS[difficulty](arms, context);
   return draft.choices && { ...draft, figure: renderProtractor(arms) };
 }
 

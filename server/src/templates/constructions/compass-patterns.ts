@@ -17,10 +17,14 @@ import {
 } from '../../figures/shapes.js';
 import { getEntry } from '../../get-entry.js';
 import { pickInteger, type Random } from '../../random.js';
-import { dispatchByDifficulty } from '../dispatch.js';
 import { chooseMeasures } from '../measures.js';
 import { listIntegers } from '../numbers.js';
-import type { Draft, Template, TemplateContext } from '../template.js';
+import {
+  dispatchByDifficulty,
+  type Draft,
+  type Template,
+  type TemplateContext,
+} from '../template.js';
 
 const WIDTH = 264;
 const CURVE: ShapeStyle = { stroke: PALETTE.primary };

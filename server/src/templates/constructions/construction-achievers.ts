@@ -1,6 +1,6 @@
 import { pickInteger, pickOne } from '../../random.js';
 import { composeAchievers, type PartBuilder } from '../composers.js';
-import { buildAnglePart, buildMeasurePart } from '../measured-parts.js';
+import { buildAnglePart, buildMeasurePart } from '../numeric-parts.js';
 import { pickAngle } from '../measures.js';
 
 const buildCompassOpening: PartBuilder = ({ random }) => {
@@ -120,23 +120,24 @@ const buildEquidistant: PartBuilder = ({ random }) => {
   );
 };
 
-export const compassAchievers = composeAchievers(
-  {
-    id: 'compass-measures',
-    topicIdsByChapterId: { 'math-6-1-8': 'ruler-compass' },
-  },
-  [
-    buildCompassOpening,
-    buildSquareRow,
-    buildTouchingCircles,
-    buildSecondDiagonal,
-  ],
-);
-
-export const bisectorAchievers = composeAchievers(
-  {
-    id: 'bisectors-and-tiles',
-    topicIdsByChapterId: { 'math-7-2-6': 'angle-bisection' },
-  },
-  [buildDoubleBisection, buildTileGap, buildMiddleRay, buildEquidistant],
-);
+export const constructionAchievers = [
+  ...composeAchievers(
+    {
+      id: 'compass-measures',
+      topicIdsByChapterId: { 'math-6-1-8': 'ruler-compass' },
+    },
+    [
+      buildCompassOpening,
+      buildSquareRow,
+      buildTouchingCircles,
+      buildSecondDiagonal,
+    ],
+  ),
+  ...composeAchievers(
+    {
+      id: 'bisectors-and-tiles',
+      topicIdsByChapterId: { 'math-7-2-6': 'angle-bisection' },
+    },
+    [buildDoubleBisection, buildTileGap, buildMiddleRay, buildEquidistant],
+  ),
+];

@@ -15,11 +15,11 @@ import {
   type Drawing,
 } from '../../figures/shapes.js';
 import { getEntry } from '../../get-entry.js';
-import { sumBy } from '../../sum-by.js';
 import { chooseNumbers } from '../choices.js';
+import { sumNumbers } from '../numbers.js';
 import type { Distractor, Draft, TemplateContext } from '../template.js';
 
-export interface CountingPuzzle {
+interface CountingPuzzle {
   /** What is counted, in the plural. */
   noun: string;
   drawing: Drawing;
@@ -97,7 +97,7 @@ export function askForShapeCount(
     shapes.filter(shape => getSize(shape) === size),
   );
   const counts = groups.map(group => group.length);
-  const key = sumBy(counts, count => count);
+  const key = sumNumbers(counts);
   return {
     stem: `How many **${noun}** are there in this figure?`,
     figure: renderFigure(drawing, description),

@@ -6,6 +6,7 @@ import { getEntry } from '../../get-entry.js';
 import { pickInteger, type Random } from '../../random.js';
 import { sumBy } from '../../sum-by.js';
 import { chooseNumbers } from '../choices.js';
+import { sumNumbers } from '../numbers.js';
 import {
   ALL_DIFFICULTIES,
   mapReasoningChapters,
@@ -62,7 +63,7 @@ function listMiscounts(
   const faceCount =
     columnCount +
     sumBy(heights, row => getEntry(row, 0)) +
-    sumBy(getEntry(heights, 0), height => height);
+    sumNumbers(getEntry(heights, 0));
   return [
     [
       countVisibleCubes(heights),
@@ -89,7 +90,7 @@ function buildDraft(context: TemplateContext): Draft {
       : [3, pickInteger(3, 4, random)];
   const heights = pickHeights(depth, 3, maxHeight, random);
   const columns = heights.flat().filter(height => height > 0);
-  const total = sumBy(columns, height => height);
+  const total = sumNumbers(columns);
   const bigTotal = BIG_CUBE_SIDE ** 3;
   const isCompleting = difficulty === 'hard';
   const toAnswer = (count: number) => (isCompleting ? bigTotal - count : count);

@@ -4,7 +4,7 @@ import type { Drawing } from '../../figures/shapes.js';
 import { shuffleArray, type Random } from '../../random.js';
 import { getEntry } from '../../get-entry.js';
 
-export const DIE_EDGE = 44;
+const DIE_EDGE = 44;
 
 /** The number on each face. The viewer sees the top, south (left) and east (right) faces. */
 export type Die = Record<

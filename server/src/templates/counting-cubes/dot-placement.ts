@@ -23,7 +23,7 @@ import {
   type Region,
 } from './overlapping-shapes.js';
 
-/** A region is plainly there above the first clearance, and plainly absent below the second. */
+/** A region counts as present above the first clearance, and as absent below the second. */
 const CLEARANCES = { present: 5, absent: -2 };
 const MAX_ARRANGEMENT_COUNT = 80;
 const STEM_SCALE = 1.5;

@@ -39,7 +39,7 @@ const TARGET_STROKES = STROKES.filter(stroke =>
   stroke.every(point => point % 10 < 3 && point < 30),
 );
 
-/** Returns each copy of `target` that a slide puts on the lattice. */
+/** Returns each copy of `target` that a translation puts on the lattice. */
 function listPlacements(target: Stroke[]): Stroke[][] {
   const [origin] = getEntry(target, 0);
   return POINTS.map(point =>

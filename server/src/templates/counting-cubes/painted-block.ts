@@ -12,7 +12,7 @@ const EDGE = 24;
 const MAX_SIDE_SUM = 12;
 
 /** Each names the numbers of painted faces that count. */
-const QUESTIONS = {
+const FACE_CONDITIONS = {
   medium: [
     { wording: 'no painted face', faceCounts: [0] },
     { wording: 'exactly one painted face', faceCounts: [1] },
@@ -57,7 +57,7 @@ function buildDraft(context: TemplateContext): Draft | null {
     return null;
   }
   const { wording, faceCounts } = pickOne(
-    difficulty === 'hard' ? QUESTIONS.hard : QUESTIONS.medium,
+    difficulty === 'hard' ? FACE_CONDITIONS.hard : FACE_CONDITIONS.medium,
     random,
   );
   const kinds = listCubeKinds(sides);

@@ -20,6 +20,7 @@ import {
   type Template,
   type TemplateContext,
 } from '../template.js';
+import { capitalize } from '../wording.js';
 
 interface Region {
   /** The names of the circles that hold the region. */
@@ -113,7 +114,7 @@ function drawDiagram(
       }),
       drawLabel(
         getEntry(NAME_POSITIONS, index),
-        getEntry(names, index).replace(/^./, letter => letter.toUpperCase()),
+        capitalize(getEntry(names, index)),
       ),
     ]),
     highlighted.map(({ position }) => drawDot(position, 13, PALETTE.leaf)),

@@ -16,12 +16,17 @@ import {
 import { getEntry } from '../../get-entry.js';
 import { pickInteger, pickOne, type Random } from '../../random.js';
 import { chooseGrid } from '../choices.js';
-import { dispatchByDifficulty } from '../dispatch.js';
 import { formatList } from '../numbers.js';
-import type { Choices, Draft, Template, TemplateContext } from '../template.js';
+import {
+  dispatchByDifficulty,
+  type Choices,
+  type Draft,
+  type Template,
+  type TemplateContext,
+} from '../template.js';
 
 const STEP_COUNT = 9;
-const NAMES = 'ABCD';
+const POINT_NAMES = 'ABCD';
 
 function formatPoint([x, y]: Point): string {
   return `(${x}, ${y})`;
@@ -50,11 +55,11 @@ function renderPoints(
             stroke: 'none',
           }),
           drawDot([x, y], 4.5, PALETTE.primary),
-          drawLabel([x + 12.5, y - 11], NAMES.charAt(index)),
+          drawLabel([x + 12.5, y - 11], POINT_NAMES.charAt(index)),
         ];
       }),
     ],
-    `A graph on which one grid step is ${step}. ${points.map(([x, y], index) => `${NAMES.charAt(index)} is ${x} across and ${y} up.`).join(' ')}`,
+    `A graph on which one grid step is ${step}. ${points.map(([x, y], index) => `${POINT_NAMES.charAt(index)} is ${x} across and ${y} up.`).join(' ')}`,
   );
 }
 
@@ -101,7 +106,7 @@ function askForPoint(context: TemplateContext): Draft {
   const point = getEntry(points, index);
   const [x, y] = createScaling(step)(point);
   return {
-    stem: `What are the coordinates of point **${NAMES.charAt(index)}**?`,
+    stem: `What are the coordinates of point **${POINT_NAMES.charAt(index)}**?`,
     figure: renderPoints(points, step),
     choices: choosePoints(context, point, step),
     steps: [

@@ -29,7 +29,7 @@ const SYMBOL_PITCH = 29;
 const ROW_HEIGHT = 32;
 const SYMBOL_STYLE: ShapeStyle = { fill: PALETTE.glow, strokeWidth: 1.5 };
 
-const QUESTIONS = {
+const VARIANTS = {
   easy: askForDifference,
   medium: askForShortfall,
   hard: askWithoutScale,
@@ -96,7 +96,7 @@ function createChartBuilder(
 ): Template['buildDraft'] {
   return context => {
     const data = pickDailyCounts(context.random);
-    const draft = QUESTIONS[context.difficulty](data, stepName, context);
+    const draft = VARIANTS[context.difficulty](data, stepName, context);
     return draft?.choices
       ? { ...draft, figure: renderChart(data, context.difficulty !== 'hard') }
       : null;

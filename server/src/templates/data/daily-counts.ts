@@ -5,9 +5,8 @@ import {
   pickSeveral,
   type Random,
 } from '../../random.js';
-import { sumBy } from '../../sum-by.js';
 import { chooseNumbers } from '../choices.js';
-import { listIntegers } from '../numbers.js';
+import { listIntegers, sumNumbers } from '../numbers.js';
 import type { Distractor, Draft, TemplateContext } from '../template.js';
 
 export const DAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday'];
@@ -44,7 +43,7 @@ export function pickDailyCounts(random: Random): DailyCounts {
     setting: pickOne(SETTINGS, random),
     step,
     counts,
-    total: sumBy(counts, count => count),
+    total: sumNumbers(counts),
   };
 }
 

@@ -3,9 +3,8 @@ import { renderFigure, type RenderedFigure } from '../../figures/render.js';
 import { drawDot, drawLabel, drawLine } from '../../figures/shapes.js';
 import { getEntry } from '../../get-entry.js';
 import { pickInteger, pickOne, type Random } from '../../random.js';
-import { sumBy } from '../../sum-by.js';
 import { chooseNumbers, isPositiveInteger } from '../choices.js';
-import { formatList, listIntegers } from '../numbers.js';
+import { formatList, listIntegers, sumNumbers } from '../numbers.js';
 import {
   ALL_DIFFICULTIES,
   type Choices,
@@ -50,8 +49,8 @@ function pickDots(random: Random): Dots {
   return {
     ticks,
     values,
-    total: sumBy(values, value => value),
-    median: sumBy(middle, value => value) / middle.length,
+    total: sumNumbers(values),
+    median: sumNumbers(middle) / middle.length,
     mode: getEntry(ticks, counts.indexOf(Math.max(...counts))),
     range: Math.max(...values) - Math.min(...values),
   };
@@ -144,7 +143,7 @@ function listWrongAverages({
     [values.length, `${values.length} is the number of dots.`],
     [Math.max(...values), 'That is the greatest value.'],
     [
-      sumBy(ticks, tick => tick) / COLUMN_COUNT,
+      sumNumbers(ticks) / COLUMN_COUNT,
       'That is the middle of the number line, which ignores the dots.',
     ],
   ];
@@ -186,7 +185,7 @@ function askForMean(dots: Dots, context: TemplateContext): Draft {
         'Divide by the number of dots, not by the number of stacks.',
       ],
       [
-        sumBy(distinct, value => value) / distinct.length,
+        sumNumbers(distinct) / distinct.length,
         'Each value counts once for every dot above it.',
       ],
       ...listWrongAverages(dots),
@@ -198,14 +197,14 @@ function askForMean(dots: Dots, context: TemplateContext): Draft {
   };
 }
 
-const QUESTIONS = { easy: askForRange, medium: askForMedian, hard: askForMean };
+const VARIANTS = { easy: askForRange, medium: askForMedian, hard: askForMean };
 
 function buildDraft(context: TemplateContext): Draft | null {
   const dots = pickDots(context.random);
   if (dots.values.length < 7 || dots.values.length > 15) {
     return null;
   }
-  const draft = QUESTIONS[context.difficulty](dots, context);
+  const draft = VARIANTS[context.difficulty](dots, context);
   return (
     draft.choices && {
       ...draft,

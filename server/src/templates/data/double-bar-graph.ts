@@ -4,9 +4,8 @@ import { renderFigure, type RenderedFigure } from '../../figures/render.js';
 import { drawLabel, drawRectangle } from '../../figures/shapes.js';
 import { getEntry } from '../../get-entry.js';
 import type { Random } from '../../random.js';
-import { sumBy } from '../../sum-by.js';
 import { chooseNumbers } from '../choices.js';
-import { formatList } from '../numbers.js';
+import { formatList, sumNumbers } from '../numbers.js';
 import {
   ALL_DIFFICULTIES,
   type Draft,
@@ -35,7 +34,7 @@ type Teams = [first: DailyCounts, second: DailyCounts];
 function pickTeams(random: Random): Teams {
   const [first, other] = [pickDailyCounts(random), pickDailyCounts(random)];
   const counts = other.counts.map(count => (count * first.step) / other.step);
-  return [first, { ...first, counts, total: sumBy(counts, count => count) }];
+  return [first, { ...first, counts, total: sumNumbers(counts) }];
 }
 
 function renderTeams(teams: Teams): RenderedFigure {
@@ -149,7 +148,7 @@ function askForMeanGap(
   };
 }
 
-const QUESTIONS = {
+const VARIANTS = {
   easy: askForLead,
   medium: askForMedian,
   hard: askForMeanGap,
@@ -157,7 +156,7 @@ const QUESTIONS = {
 
 function buildDraft(context: TemplateContext): Draft | null {
   const teams = pickTeams(context.random);
-  const draft = QUESTIONS[context.difficulty](teams, context);
+  const draft = VARIANTS[context.difficulty](teams, context);
   return draft.choices && { ...draft, figure: renderTeams(teams) };
 }
 

@@ -81,7 +81,7 @@ function askForSixthDay(
   };
 }
 
-const QUESTIONS = {
+const VARIANTS = {
   easy: askForDifference,
   medium: askForGreatestRise,
   hard: askForSixthDay,
@@ -89,7 +89,7 @@ const QUESTIONS = {
 
 function buildDraft(context: TemplateContext): Draft | null {
   const data = pickDailyCounts(context.random);
-  const draft = QUESTIONS[context.difficulty](data, 'grid step', context);
+  const draft = VARIANTS[context.difficulty](data, 'grid step', context);
   if (!draft?.choices) {
     return null;
   }

@@ -7,7 +7,7 @@ import { getEntry } from '../../get-entry.js';
 import { pickOne, pickSeveral } from '../../random.js';
 import { sumBy } from '../../sum-by.js';
 import { chooseNumbers } from '../choices.js';
-import { formatList, listIntegers } from '../numbers.js';
+import { formatList, listIntegers, sumNumbers } from '../numbers.js';
 import {
   ALL_DIFFICULTIES,
   type Distractor,
@@ -137,7 +137,7 @@ function buildDraft(context: TemplateContext): Draft | null {
   const { difficulty, random } = context;
   const { subject, names } = pickOne(SURVEYS, random);
   const angles = pickSeveral(listIntegers(60, 135, 15), 3, random);
-  angles.push(360 - sumBy(angles, angle => angle));
+  angles.push(360 - sumNumbers(angles));
   const total = 24 * pickOne([5, 10, 20, 25, 30, 40], random);
   const slices = angles.map((angle, index) => ({
     name: getEntry(names, index),

@@ -1,100 +1,112 @@
-import { pickInteger } from '../../random.js';
+import { pickInteger, type Random } from '../../random.js';
 import { composeAchievers, type PartBuilder } from '../composers.js';
+import { buildNumberPart } from '../numeric-parts.js';
 import { formatNumber } from '../numbers.js';
 
-type Calculation = (
-  first: number,
-  second: number,
-) => {
-  subject: string;
-  rewritten: string;
-  right: number;
-  wrong: number;
-  mistake: string;
-};
-
-/** @param calculate Receives two digits from 2 to 9. */
-function createPart(calculate: Calculation): PartBuilder {
-  return ({ random }) => {
-    const { subject, rewritten, right, wrong, mistake } = calculate(
-      pickInteger(2, 9, random),
-      pickInteger(2, 9, random),
-    );
-    return {
-      subject,
-      right: formatNumber(right),
-      wrong: formatNumber(wrong),
-      working: `${rewritten} = ${formatNumber(right)}.`,
-      mistake,
-    };
+function pickDigits(random: Random) {
+  return {
+    first: pickInteger(2, 9, random),
+    second: pickInteger(2, 9, random),
   };
 }
 
-const buildSum = createPart((first, second) => ({
-  subject: `The value of 0.${first} + 0.${second}5`,
-  rewritten: `0.${first}0 + 0.${second}5`,
-  right: first / 10 + second / 10 + 0.05,
-  wrong: first / 100 + second / 10 + 0.05,
-  mistake: 'Line up the decimal points, not the last digits.',
-}));
+const buildSum: PartBuilder = ({ random }) => {
+  const { first, second } = pickDigits(random);
+  return buildNumberPart(
+    `The value of 0.${first} + 0.${second}5`,
+    `0.${first}0 + 0.${second}5`,
+    first / 10 + second / 10 + 0.05,
+    [
+      first / 100 + second / 10 + 0.05,
+      'Line up the decimal points, not the last digits.',
+    ],
+  );
+};
 
-const buildDifference = createPart((first, second) => ({
-  subject: `The value of ${first} − 0.0${second}`,
-  rewritten: `${first}.00 − 0.0${second}`,
-  right: first - second / 100,
-  wrong: first + second / 100,
-  mistake: `Write ${first} as ${first}.00 and regroup. The ${second} cannot just be brought down.`,
-}));
+const buildDifference: PartBuilder = ({ random }) => {
+  const { first, second } = pickDigits(random);
+  return buildNumberPart(
+    `The value of ${first} − 0.0${second}`,
+    `${first}.00 − 0.0${second}`,
+    first - second / 100,
+    [
+      first + second / 100,
+      `Write ${first} as ${first}.00 and regroup. The ${second} cannot just be brought down.`,
+    ],
+  );
+};
 
-const buildTenths = createPart((first, second) => ({
-  subject: `The decimal for ${first}${second} tenths`,
-  rewritten: `${first}${second} tenths = ${first} + ${second}/10`,
-  right: first + second / 10,
-  wrong: first / 10 + second / 100,
-  mistake:
-    'Ten tenths make one whole, so more than ten tenths are more than 1.',
-}));
+const buildTenths: PartBuilder = ({ random }) => {
+  const { first, second } = pickDigits(random);
+  return buildNumberPart(
+    `The decimal for ${first}${second} tenths`,
+    `${first}${second} tenths = ${first} + ${second}/10`,
+    first + second / 10,
+    [
+      first / 10 + second / 100,
+      'Ten tenths make one whole, so more than ten tenths are more than 1.',
+    ],
+  );
+};
 
-const buildFraction = createPart((first, second) => ({
-  subject: `The value of ${first} + ${second}/100`,
-  rewritten: `${first} ones and ${second} hundredths`,
-  right: first + second / 100,
-  wrong: first + second / 10,
-  mistake:
-    'Hundredths go in the second place, so the tenths place needs a zero.',
-}));
+const buildFraction: PartBuilder = ({ random }) => {
+  const { first, second } = pickDigits(random);
+  return buildNumberPart(
+    `The value of ${first} + ${second}/100`,
+    `${first} ones and ${second} hundredths`,
+    first + second / 100,
+    [
+      first + second / 10,
+      'Hundredths go in the second place, so the tenths place needs a zero.',
+    ],
+  );
+};
 
-const buildProduct = createPart((first, second) => ({
-  subject: `The value of 0.${first} × 0.${second}`,
-  rewritten: `${first * second}/100`,
-  right: (first * second) / 100,
-  wrong: (first * second) / 10,
-  mistake: 'Tenths times tenths give hundredths.',
-}));
+const buildProduct: PartBuilder = ({ random }) => {
+  const { first, second } = pickDigits(random);
+  return buildNumberPart(
+    `The value of 0.${first} × 0.${second}`,
+    `${first * second}/100`,
+    (first * second) / 100,
+    [(first * second) / 10, 'Tenths times tenths give hundredths.'],
+  );
+};
 
-const buildQuotient = createPart((first, second) => ({
-  subject: `The value of ${formatNumber((first * second) / 10)} ÷ 0.0${second}`,
-  rewritten: `${first * second * 10} ÷ ${second}`,
-  right: first * 10,
-  wrong: first / 10,
-  mistake: 'Move the point by the same number of places in both numbers.',
-}));
+const buildQuotient: PartBuilder = ({ random }) => {
+  const { first, second } = pickDigits(random);
+  return buildNumberPart(
+    `The value of ${formatNumber((first * second) / 10)} ÷ 0.0${second}`,
+    `${first * second * 10} ÷ ${second}`,
+    first * 10,
+    [
+      first / 10,
+      'Move the point by the same number of places in both numbers.',
+    ],
+  );
+};
 
-const buildScaling = createPart((first, second) => ({
-  subject: `The value of ${first}${second} ÷ 100`,
-  rewritten: `${first}${second} hundredths`,
-  right: first / 10 + second / 100,
-  wrong: first / 100 + second / 1000,
-  mistake: 'Dividing by 100 moves the point two places, not three.',
-}));
+const buildScaling: PartBuilder = ({ random }) => {
+  const { first, second } = pickDigits(random);
+  return buildNumberPart(
+    `The value of ${first}${second} ÷ 100`,
+    `${first}${second} hundredths`,
+    first / 10 + second / 100,
+    [
+      first / 100 + second / 1000,
+      'Dividing by 100 moves the point two places, not three.',
+    ],
+  );
+};
 
-const buildWholeDivision = createPart((first, second) => ({
-  subject: `The value of ${formatNumber(first * (1 + second / 100))} ÷ ${first}`,
-  rewritten: `${first * (100 + second)} hundredths ÷ ${first}`,
-  right: 1 + second / 100,
-  wrong: 1 + second / 10,
-  mistake: 'The quotient needs a zero in the tenths place.',
-}));
+const buildWholeDivision: PartBuilder = ({ random }) => {
+  const { first, second } = pickDigits(random);
+  return buildNumberPart(
+    `The value of ${formatNumber(first * (1 + second / 100))} ÷ ${first}`,
+    `${first * (100 + second)} hundredths ÷ ${first}`,
+    1 + second / 100,
+    [1 + second / 10, 'The quotient needs a zero in the tenths place.'],
+  );
+};
 
 export const decimalAchievers = [
   ...composeAchievers(

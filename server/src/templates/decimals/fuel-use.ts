@@ -1,8 +1,12 @@
 import { pickOne } from '../../random.js';
 import { chooseNumbers, isShortDecimal } from '../choices.js';
-import { dispatchByDifficulty } from '../dispatch.js';
 import { createUnitFormat, formatNumber, formatRupees } from '../numbers.js';
-import type { Draft, Template, TemplateContext } from '../template.js';
+import {
+  dispatchByDifficulty,
+  type Draft,
+  type Template,
+  type TemplateContext,
+} from '../template.js';
 
 const POINT_MISTAKE =
   'The decimal point is in the wrong place. Estimate with whole numbers to check.';

@@ -2,11 +2,16 @@ import type { Point } from '../../figures/geometry.js';
 import { drawRoundCell } from '../../figures/number-cells.js';
 import { renderFigure } from '../../figures/render.js';
 import { drawLine } from '../../figures/shapes.js';
+import { getEntry } from '../../get-entry.js';
 import { pickOne } from '../../random.js';
 import { chooseNumbers } from '../choices.js';
-import { dispatchByDifficulty } from '../dispatch.js';
 import { formatNumber } from '../numbers.js';
-import type { Draft, Template, TemplateContext } from '../template.js';
+import {
+  dispatchByDifficulty,
+  type Draft,
+  type Template,
+  type TemplateContext,
+} from '../template.js';
 
 const [COLUMN_PITCH, ROW_PITCH] = [40, 44];
 
@@ -22,7 +27,7 @@ function renderTree(trunk: string[], leaves: string[]) {
   ];
   const splits = leaves.map(
     (leaf, index) =>
-      `${trunk[index] ?? ''} splits into ${leaf} and ${trunk[index + 1] ?? ''}.`,
+      `${getEntry(trunk, index)} splits into ${leaf} and ${getEntry(trunk, index + 1)}.`,
   );
   return renderFigure(
     [

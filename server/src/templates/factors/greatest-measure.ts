@@ -1,13 +1,17 @@
 import { pickOne, pickSeveral } from '../../random.js';
-import { sumBy } from '../../sum-by.js';
 import { chooseNumbers } from '../choices.js';
-import { dispatchByDifficulty } from '../dispatch.js';
-import { createUnitFormat, formatList, listIntegers } from '../numbers.js';
-import type {
-  Distractor,
-  Draft,
-  Template,
-  TemplateContext,
+import {
+  createUnitFormat,
+  formatList,
+  listIntegers,
+  sumNumbers,
+} from '../numbers.js';
+import {
+  dispatchByDifficulty,
+  type Distractor,
+  type Draft,
+  type Template,
+  type TemplateContext,
 } from '../template.js';
 import { formatFactorisation } from './primes.js';
 
@@ -87,7 +91,7 @@ function askForMeasure(context: TemplateContext): Draft {
 function askForPieceCount(context: TemplateContext): Draft {
   const { setting, sizes, hcf } = pickSizes(context);
   const counts = sizes.map(size => size / hcf);
-  const key = sumBy(counts, count => count);
+  const key = sumNumbers(counts);
   return {
     stem: `${setting.describe(formatList(sizes))} ${setting.fewest}`,
     choices: chooseNumbers(context, key, [

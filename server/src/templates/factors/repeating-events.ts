@@ -1,11 +1,11 @@
 import { pickInteger, pickOne, pickSeveral } from '../../random.js';
-import { sumBy } from '../../sum-by.js';
 import { chooseNumbers } from '../choices.js';
 import {
   computeHcf,
   computeLcm,
   createUnitFormat,
   formatList,
+  sumNumbers,
 } from '../numbers.js';
 import {
   ALL_DIFFICULTIES,
@@ -46,7 +46,7 @@ function askForPeriod(schedule: Schedule, context: TemplateContext): Draft {
       'The HCF divides the intervals. The wait has to be a multiple of each.',
     ],
     [
-      sumBy(intervals, interval => interval),
+      sumNumbers(intervals),
       'Adding the intervals does not give a common multiple.',
     ],
     [

@@ -29,6 +29,7 @@ import {
   type Template,
   type TemplateContext,
 } from '../template.js';
+import { formatCount } from '../wording.js';
 
 interface Cell {
   glyph: PointedGlyph;
@@ -98,7 +99,7 @@ function drawCell(
 }
 
 function describeCell({ glyph, count, direction }: Cell): string {
-  return `${count} ${glyph}${count === 1 ? '' : 's'}, pointing ${describeDirection(direction)}`;
+  return `${formatCount(count, glyph)}, pointing ${describeDirection(direction)}`;
 }
 
 // Each row has one, two and three shapes of one kind. Which figure completes the matrix?

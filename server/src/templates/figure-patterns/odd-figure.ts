@@ -16,6 +16,7 @@ import {
   drawSolutionPanel,
 } from '../../figures/panels.js';
 import { renderFigure } from '../../figures/render.js';
+import { getEntry } from '../../get-entry.js';
 import { pickOne, shuffleArray } from '../../random.js';
 import { chooseOptions } from '../choices.js';
 import { pickMotif, renderMotif, setDirection } from '../motifs.js';
@@ -44,7 +45,7 @@ function turnOneShape(motif: Motif, { random }: TemplateContext): Oddity {
 
 /** Reflects in the diagonal through the first shape, which therefore keeps its corner. */
 function reflectMotif(motif: Motif): Oddity {
-  const axis = getDirection(ORIGIN, motif[0]?.position ?? ORIGIN);
+  const axis = getDirection(ORIGIN, getEntry(motif, 0).position);
   return {
     motif: transformMotif(motif, createReflection(axis)),
     explanation: 'it is their mirror image',
@@ -60,7 +61,8 @@ function buildDraft(context: TemplateContext): Draft {
   const oddity = isReflected
     ? reflectMotif(motif)
     : turnOneShape(motif, context);
-  const [oddTurn = 0, ...turns] = shuffleArray([0, 90, 180, 270], random);
+  const allTurns = shuffleArray([0, 90, 180, 270], random);
+  const [oddTurn, turns] = [getEntry(allTurns, 0), allTurns.slice(1)];
   const renderTurned = (source: Motif, degrees: number) =>
     renderMotif(transformMotif(source, createRotation(degrees)));
 

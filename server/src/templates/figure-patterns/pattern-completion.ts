@@ -95,11 +95,12 @@ function describeQuarter({ triangle, lines }: Quarter): string {
 
 function pickQuarter({ difficulty, random }: TemplateContext): Quarter {
   const getEdgePoint = (eighth: number) => getEntry(EDGE_POINTS, eighth % 8);
-  const [wedge = 0, ...starts] = pickSeveral(
+  const eighths = pickSeveral(
     listIntegers(0, 7),
     difficulty === 'hard' ? 4 : 3,
     random,
   );
+  const [wedge, starts] = [getEntry(eighths, 0), eighths.slice(1)];
   return {
     triangle: [ORIGIN, getEdgePoint(wedge), getEdgePoint(wedge + 1)],
     lines: starts.map(start => [

@@ -7,6 +7,7 @@ import {
   drawUnknownPanel,
 } from '../../figures/panels.js';
 import { renderFigure } from '../../figures/render.js';
+import { getEntry } from '../../get-entry.js';
 import { pickBoolean, pickInteger, pickOne } from '../../random.js';
 import { chooseGrid } from '../choices.js';
 import { renderMotif } from '../motifs.js';
@@ -18,6 +19,7 @@ import {
   type Template,
   type TemplateContext,
 } from '../template.js';
+import { formatCount } from '../wording.js';
 
 /** Directions count eighths of a turn, anticlockwise from the right. */
 interface Motion {
@@ -65,7 +67,7 @@ function describeMoves(
     formatSize(Math.abs(step + growth * index)),
   );
   return growth === 0
-    ? `${sense} by ${sizes[0] ?? ''} each time`
+    ? `${sense} by ${getEntry(sizes, 0)} each time`
     : `${sense} by ${formatList(sizes)} in turn`;
 }
 
@@ -117,9 +119,8 @@ function buildDraft(context: TemplateContext): Draft {
   const pickWrongEighth = (right: number) =>
     (right + pickOne([1, 2, 6, 7], random)) % 8;
   const arrowRule = describeMoves(arrow, eighths => `${45 * eighths}°`);
-  const circleRule = describeMoves(
-    circle,
-    eighths => `${eighths} ${eighths === 1 ? 'place' : 'places'}`,
+  const circleRule = describeMoves(circle, eighths =>
+    formatCount(eighths, 'place'),
   );
 
   return {

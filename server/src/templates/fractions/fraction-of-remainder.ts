@@ -1,8 +1,12 @@
 import { pickInteger, pickOne } from '../../random.js';
 import { chooseNumbers, isPositiveInteger } from '../choices.js';
-import { dispatchByDifficulty } from '../dispatch.js';
 import { formatFraction, formatNumber } from '../numbers.js';
-import type { Draft, Template, TemplateContext } from '../template.js';
+import {
+  dispatchByDifficulty,
+  type Draft,
+  type Template,
+  type TemplateContext,
+} from '../template.js';
 import { pickFraction } from './proper-fractions.js';
 
 const SETTINGS = [

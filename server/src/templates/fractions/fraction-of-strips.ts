@@ -3,14 +3,18 @@ import { renderFigure } from '../../figures/render.js';
 import { drawRectangle } from '../../figures/shapes.js';
 import { pickInteger, pickOne } from '../../random.js';
 import { chooseNumbers } from '../choices.js';
-import { dispatchByDifficulty } from '../dispatch.js';
 import {
   createUnitFormat,
   formatFraction,
   formatNumber,
   listIntegers,
 } from '../numbers.js';
-import type { Draft, Template, TemplateContext } from '../template.js';
+import {
+  dispatchByDifficulty,
+  type Draft,
+  type Template,
+  type TemplateContext,
+} from '../template.js';
 import { pickFraction } from './proper-fractions.js';
 
 const [WIDTH, HEIGHT] = [216, 96];

@@ -1,9 +1,14 @@
 import { pickBoolean, pickOne, type Random } from '../../random.js';
 import { chooseGrid, type GridAttribute } from '../choices.js';
-import { dispatchByDifficulty } from '../dispatch.js';
 import { formatOperand } from '../expressions.js';
 import { computeLcm, formatFraction, formatNumber } from '../numbers.js';
-import type { Choices, Draft, Template, TemplateContext } from '../template.js';
+import {
+  dispatchByDifficulty,
+  type Choices,
+  type Draft,
+  type Template,
+  type TemplateContext,
+} from '../template.js';
 import { pickFraction } from './proper-fractions.js';
 
 function pickOperands(random: Random) {

@@ -4,9 +4,13 @@ import { renderFigure } from '../../figures/render.js';
 import { drawPolygon, drawRectangle } from '../../figures/shapes.js';
 import { pickInteger, shuffleArray } from '../../random.js';
 import { chooseNumbers } from '../choices.js';
-import { dispatchByDifficulty } from '../dispatch.js';
 import { formatFraction, formatNumber, listIntegers } from '../numbers.js';
-import type { Draft, Template, TemplateContext } from '../template.js';
+import {
+  dispatchByDifficulty,
+  type Draft,
+  type Template,
+  type TemplateContext,
+} from '../template.js';
 import { pickFraction } from './proper-fractions.js';
 
 const CELL_SIZE = 32;

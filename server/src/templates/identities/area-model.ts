@@ -1,6 +1,7 @@
 import { PALETTE } from '../../figures/palette.js';
 import { renderFigure } from '../../figures/render.js';
 import { drawLabel, drawRectangle } from '../../figures/shapes.js';
+import { getEntry } from '../../get-entry.js';
 import { pickInteger, pickOne } from '../../random.js';
 import { chooseGrid } from '../choices.js';
 import { formatPolynomial } from '../expressions.js';
@@ -33,8 +34,10 @@ function renderRectangle(
         : [],
     ]);
   const sides = spans.map(({ start, size }, index) => [
-    drawLabel([start + size / 2, -13], widths[index] ?? ''),
-    drawLabel([-7, start + size / 2], heights[index] ?? '', { anchor: 'end' }),
+    drawLabel([start + size / 2, -13], getEntry(widths, index)),
+    drawLabel([-7, start + size / 2], getEntry(heights, index), {
+      anchor: 'end',
+    }),
   ]);
   const contents =
     areas.length > 0

@@ -1,3 +1,4 @@
+import { getEntry } from '../../get-entry.js';
 import { pickInteger, pickOne, pickSeveral } from '../../random.js';
 import { chooseGrid } from '../choices.js';
 import { formatPolynomial } from '../expressions.js';
@@ -18,13 +19,14 @@ function askForFactors(context: TemplateContext): Draft {
     [12, 16, 18, 20, 24, 28, 30, 32, 36, 40, 42, 45, 48],
     random,
   );
-  const [low = 1, otherLow = 1] = pickSeveral(
+  const lows = pickSeveral(
     listIntegers(1, Math.sqrt(product - 1)).filter(
       divisor => product % divisor === 0,
     ),
     2,
     random,
   );
+  const [low, otherLow] = [getEntry(lows, 0), getEntry(lows, 1)];
   const sign = pickOne([1, -1], random);
   const lowSign = difficulty === 'easy' ? sign : -sign;
   const [first, second] = [lowSign * low, (sign * product) / low];

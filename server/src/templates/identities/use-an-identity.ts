@@ -1,8 +1,12 @@
 import { pickInteger, pickOne } from '../../random.js';
 import { chooseNumbers } from '../choices.js';
-import { dispatchByDifficulty } from '../dispatch.js';
 import { createUnitFormat, formatNumber } from '../numbers.js';
-import type { Draft, Template, TemplateContext } from '../template.js';
+import {
+  dispatchByDifficulty,
+  type Draft,
+  type Template,
+  type TemplateContext,
+} from '../template.js';
 
 // A square lawn of side 58 m has a square pond of side 42 m. What area is grass?
 function askForDifferenceOfSquares(context: TemplateContext): Draft {

@@ -12,6 +12,7 @@ import {
   drawPolygon,
   type Drawing,
 } from '../../figures/shapes.js';
+import { getEntry } from '../../get-entry.js';
 import { listIntegers } from '../numbers.js';
 
 /** What remains of a square sheet after folds through its centre: a range of directions. */
@@ -63,15 +64,15 @@ export function listFolds(start: number, count: number): Fold[] {
   });
 }
 
+const CREASE_NAMES = [
+  'the horizontal line',
+  'the rising diagonal',
+  'the vertical line',
+  'the falling diagonal',
+];
+
 export function describeCrease({ crease }: Fold): string {
-  return (
-    [
-      'the horizontal line',
-      'the rising diagonal',
-      'the vertical line',
-      'the falling diagonal',
-    ][(crease / 45) % 4] ?? ''
-  );
+  return getEntry(CREASE_NAMES, (crease / 45) % 4);
 }
 
 /** Draws the paper that remains, inside the dashed outline of the whole sheet. */

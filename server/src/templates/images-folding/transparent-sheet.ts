@@ -69,9 +69,9 @@ function buildDraft(context: TemplateContext): Draft | null {
   if (!fold || !original || !flipped || !shifted || !wrongCell) {
     return null;
   }
-  const [keptSide, movingSide] = [90, 270].map(turn =>
-    describePosition(movePoint(ORIGIN, start + turn, 10)),
-  );
+  const describeSide = (turn: number) =>
+    describePosition(movePoint(ORIGIN, start + turn, 10));
+  const [keptSide, movingSide] = [describeSide(90), describeSide(270)];
   const moveShifted = (position: Point) =>
     folded.map(element =>
       element === shifted ? { ...element, position } : element,
@@ -83,7 +83,7 @@ function buildDraft(context: TemplateContext): Draft | null {
     );
 
   return {
-    stem: `This sheet is transparent. How does it look when its **${movingSide ?? ''} half** is folded over along the dashed line?`,
+    stem: `This sheet is transparent. How does it look when its **${movingSide} half** is folded over along the dashed line?`,
     figure: renderFigure(
       [drawPanel(drawMotif(unfolded)), drawCrease(fold)],
       `A square of four rows and four columns, halved by a dashed line: ${describeSheet(unfolded)}.`,
@@ -104,8 +104,8 @@ function buildDraft(context: TemplateContext): Draft | null {
         renderFolded(setDirection(moveShifted(position), 0, direction)),
     ),
     steps: [
-      `The shapes on the ${keptSide ?? ''} half stay as they are.`,
-      `Each shape on the ${movingSide ?? ''} half lands where its mirror image in the dashed line would be.`,
+      `The shapes on the ${keptSide} half stay as they are.`,
+      `Each shape on the ${movingSide} half lands where its mirror image in the dashed line would be.`,
     ],
     solutionFigure: renderFolded(folded),
   };

@@ -1,9 +1,13 @@
 import { pickInteger } from '../../random.js';
 import { chooseNumbers, isPositiveInteger } from '../choices.js';
-import { dispatchByDifficulty } from '../dispatch.js';
 import { pickName } from '../names.js';
 import { formatNumber } from '../numbers.js';
-import type { Draft, Template, TemplateContext } from '../template.js';
+import {
+  dispatchByDifficulty,
+  type Draft,
+  type Template,
+  type TemplateContext,
+} from '../template.js';
 
 function pickQuiz({ random }: TemplateContext) {
   const [reward, penalty] = [

@@ -1,8 +1,12 @@
 import { pickInteger } from '../../random.js';
 import { chooseNumbers } from '../choices.js';
-import { dispatchByDifficulty } from '../dispatch.js';
 import { formatNumber } from '../numbers.js';
-import type { Draft, Template, TemplateContext } from '../template.js';
+import {
+  dispatchByDifficulty,
+  type Draft,
+  type Template,
+  type TemplateContext,
+} from '../template.js';
 
 // What is 60 − 4 × 7 + 5?
 function askWithoutBrackets(context: TemplateContext): Draft {

@@ -2,6 +2,7 @@ import { REGION_STYLES } from '../../figures/marks.js';
 import { PALETTE } from '../../figures/palette.js';
 import { renderFigure } from '../../figures/render.js';
 import { drawCircle, drawLine, drawRectangle } from '../../figures/shapes.js';
+import { getEntry } from '../../get-entry.js';
 import { pickInteger } from '../../random.js';
 import { chooseNumbers } from '../choices.js';
 import { formatList, formatNumber, listIntegers } from '../numbers.js';
@@ -51,7 +52,9 @@ function buildDraft(context: TemplateContext): Draft {
     () => pickInteger(0, base - 1, random),
   );
   const digits = [pickInteger(1, base - 1, random), ...lowerDigits];
-  const places = digits.map((_, index) => base ** (digits.length - 1 - index));
+  const placeValues = digits.map(
+    (_, index) => base ** (digits.length - 1 - index),
+  );
   const key = readDigits(digits, base);
   return {
     stem: `This counting frame works in base ${base}. A bead on the right-hand rod is worth 1, and a bead on any other rod is worth ${base} beads of the rod to its right. Which number does the frame show, in our usual base 10?`,
@@ -92,8 +95,8 @@ function buildDraft(context: TemplateContext): Draft {
       },
     ),
     steps: [
-      `From the left, a bead is worth ${formatList(places)}.`,
-      `${digits.map((digit, index) => `${digit} × ${places[index] ?? 1}`).join(' + ')} = **${formatNumber(key)}**.`,
+      `From the left, a bead is worth ${formatList(placeValues)}.`,
+      `${digits.map((digit, index) => `${digit} × ${getEntry(placeValues, index)}`).join(' + ')} = **${formatNumber(key)}**.`,
     ],
   };
 }

@@ -1,13 +1,17 @@
 import { pickInteger, pickOne } from '../../random.js';
 import { chooseGrid, chooseNumbers } from '../choices.js';
-import { dispatchByDifficulty } from '../dispatch.js';
 import {
   createUnitFormat,
   formatList,
   formatNumber,
   formatRupees,
 } from '../numbers.js';
-import type { Draft, Template, TemplateContext } from '../template.js';
+import {
+  dispatchByDifficulty,
+  type Draft,
+  type Template,
+  type TemplateContext,
+} from '../template.js';
 
 const [LAKH, MILLION, CRORE] = [1e5, 1e6, 1e7];
 const PROJECTS = [

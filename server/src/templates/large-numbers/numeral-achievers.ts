@@ -1,7 +1,6 @@
 import { pickInteger, pickOne } from '../../random.js';
-import { sumBy } from '../../sum-by.js';
 import { composeAchievers, type PartBuilder } from '../composers.js';
-import { formatNumber } from '../numbers.js';
+import { formatNumber, sumNumbers } from '../numbers.js';
 import { explainRoman, formatRoman } from './roman-numerals.js';
 
 const buildMillions: PartBuilder = ({ random }) => {
@@ -93,7 +92,7 @@ const buildEgyptian: PartBuilder = ({ random }) => {
     pickInteger(2, 6, random),
     pickInteger(2, 9, random),
   ];
-  const count = sumBy(digits, digit => digit);
+  const count = sumNumbers(digits);
   return {
     subject: `The number of Egyptian symbols needed for ${digits.join('')}`,
     right: String(count),

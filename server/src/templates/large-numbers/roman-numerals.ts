@@ -1,11 +1,11 @@
 import { pickInteger, pickOne } from '../../random.js';
 import { chooseNumbers } from '../choices.js';
-import { dispatchByDifficulty } from '../dispatch.js';
-import type {
-  Distractor,
-  Draft,
-  Template,
-  TemplateContext,
+import {
+  dispatchByDifficulty,
+  type Distractor,
+  type Draft,
+  type Template,
+  type TemplateContext,
 } from '../template.js';
 
 const ROMAN_PLACES = [
@@ -26,7 +26,7 @@ export function formatRoman(value: number): string {
 /** 1946 gives 1000, 900, 40 and 6. */
 function listPlaceValues(value: number): number[] {
   return [1000, 100, 10, 1]
-    .map(place => (Math.floor(value / place) % 10) * place)
+    .map(placeValue => (Math.floor(value / placeValue) % 10) * placeValue)
     .filter(part => part > 0);
 }
 
@@ -37,12 +37,12 @@ export function explainRoman(value: number): string {
 /** The values that result from reading one pair, such as IX or XI, in the wrong order. */
 function listMisreadings(value: number): Distractor<number>[] {
   return listPlaceValues(value).flatMap((part): Distractor<number>[] => {
-    const place = 10 ** (String(part).length - 1);
-    const digit = part / place;
+    const placeValue = 10 ** (String(part).length - 1);
+    const digit = part / placeValue;
     if (digit === 4 || digit === 9) {
       return [
         [
-          value + 2 * place,
+          value + 2 * placeValue,
           `In ${formatRoman(part)}, the smaller symbol comes first, so it is subtracted.`,
         ],
       ];
@@ -50,7 +50,7 @@ function listMisreadings(value: number): Distractor<number>[] {
     return digit === 6
       ? [
           [
-            value - 2 * place,
+            value - 2 * placeValue,
             `In ${formatRoman(part)}, the smaller symbol comes second, so it is added.`,
           ],
         ]

@@ -10,10 +10,14 @@ import { renderFigure, type RenderedFigure } from '../../figures/render.js';
 import { drawLine, drawPolygon } from '../../figures/shapes.js';
 import { pickInteger, type Random } from '../../random.js';
 import { chooseNumbers } from '../choices.js';
-import { dispatchByDifficulty } from '../dispatch.js';
 import { chooseMeasures } from '../measures.js';
 import { createUnitFormat, formatNumber } from '../numbers.js';
-import type { Draft, Template, TemplateContext } from '../template.js';
+import {
+  dispatchByDifficulty,
+  type Draft,
+  type Template,
+  type TemplateContext,
+} from '../template.js';
 
 const SLANT_MISTAKE =
   'The slanting side is not the height. The height meets the base at a right angle.';

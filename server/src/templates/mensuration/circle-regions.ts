@@ -19,10 +19,14 @@ import {
   type ShapeStyle,
 } from '../../figures/shapes.js';
 import { pickInteger, pickOne, type Random } from '../../random.js';
-import { dispatchByDifficulty } from '../dispatch.js';
 import { chooseMeasures } from '../measures.js';
 import { formatNumber } from '../numbers.js';
-import type { Draft, Template, TemplateContext } from '../template.js';
+import {
+  dispatchByDifficulty,
+  type Draft,
+  type Template,
+  type TemplateContext,
+} from '../template.js';
 
 const PI_NOTE = '(Take π = 22/7.)';
 const REGION_STYLE: ShapeStyle = { fill: PALETTE.fill };

@@ -1,13 +1,13 @@
 import { pickInteger, pickOne, type Random } from '../../random.js';
 import { chooseNumbers } from '../choices.js';
-import { dispatchByDifficulty } from '../dispatch.js';
 import { chooseMeasures } from '../measures.js';
 import { formatNumber, formatRupees } from '../numbers.js';
-import type {
-  Distractor,
-  Draft,
-  Template,
-  TemplateContext,
+import {
+  dispatchByDifficulty,
+  type Distractor,
+  type Draft,
+  type Template,
+  type TemplateContext,
 } from '../template.js';
 
 const PLOTS = ['school garden', 'temple courtyard', 'village park', 'orchard'];

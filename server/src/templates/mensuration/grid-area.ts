@@ -5,9 +5,8 @@ import { PALETTE } from '../../figures/palette.js';
 import { renderFigure } from '../../figures/render.js';
 import { drawPolygon, drawRectangle } from '../../figures/shapes.js';
 import { pickInteger } from '../../random.js';
-import { sumBy } from '../../sum-by.js';
 import { chooseMeasures } from '../measures.js';
-import { formatList } from '../numbers.js';
+import { formatList, sumNumbers } from '../numbers.js';
 import {
   ALL_DIFFICULTIES,
   type Draft,
@@ -46,7 +45,7 @@ function buildDraft(context: TemplateContext): Draft | null {
     .filter(area => area > 0);
   const [boxArea, outside, smallest] = [
     width * height,
-    sumBy(cornerAreas, area => area),
+    sumNumbers(cornerAreas),
     Math.min(...cornerAreas),
   ];
   const key = boxArea - outside;

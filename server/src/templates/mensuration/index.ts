@@ -3,11 +3,7 @@ import { circleRegions } from './circle-regions.js';
 import { cutRectangleArea, cutRectanglePerimeter } from './cut-rectangle.js';
 import { gardenPaths } from './garden-paths.js';
 import { gridArea } from './grid-area.js';
-import {
-  areaAchievers,
-  circleAchievers,
-  rectangleAchievers,
-} from './mensuration-achievers.js';
+import { mensurationAchievers } from './mensuration-achievers.js';
 
 export const mensurationTemplates = [
   baseAndHeight,
@@ -16,7 +12,5 @@ export const mensurationTemplates = [
   cutRectangleArea,
   gardenPaths,
   gridArea,
-  ...rectangleAchievers,
-  ...circleAchievers,
-  ...areaAchievers,
+  ...mensurationAchievers,
 ];

@@ -1,6 +1,6 @@
 import { pickInteger } from '../../random.js';
 import { composeAchievers, type PartBuilder } from '../composers.js';
-import { buildMeasurePart } from '../measured-parts.js';
+import { buildMeasurePart } from '../numeric-parts.js';
 
 const buildSquarePerimeter: PartBuilder = ({ random }) => {
   const side = pickInteger(5, 15, random);
@@ -127,33 +127,33 @@ const buildTrapeziumHeight: PartBuilder = ({ random }) => {
   );
 };
 
-export const rectangleAchievers = composeAchievers(
-  {
-    id: 'perimeter-lengths',
-    topicIdsByChapterId: { 'math-6-1-6': 'perimeter-rectangle' },
-  },
-  [buildSquarePerimeter, buildBreadth, buildRebentWire, buildTriangleHeight],
-);
-
-export const circleAchievers = composeAchievers(
-  {
-    id: 'circle-lengths',
-    topicIdsByChapterId: { 'math-7-perimeter-area': 'circumference' },
-  },
-  [
-    buildRadius,
-    buildSemicirclePerimeter,
-    buildParallelogramBase,
-    buildTriangleHeight,
-  ],
-);
-
-export const areaAchievers = composeAchievers(
-  { id: 'area-lengths', topicIdsByChapterId: { 'math-8-2-7': 'trapezium' } },
-  [
-    buildRhombusDiagonal,
-    buildTrapeziumHeight,
-    buildParallelogramBase,
-    buildTriangleHeight,
-  ],
-);
+export const mensurationAchievers = [
+  ...composeAchievers(
+    {
+      id: 'perimeter-lengths',
+      topicIdsByChapterId: { 'math-6-1-6': 'perimeter-rectangle' },
+    },
+    [buildSquarePerimeter, buildBreadth, buildRebentWire, buildTriangleHeight],
+  ),
+  ...composeAchievers(
+    {
+      id: 'circle-lengths',
+      topicIdsByChapterId: { 'math-7-perimeter-area': 'circumference' },
+    },
+    [
+      buildRadius,
+      buildSemicirclePerimeter,
+      buildParallelogramBase,
+      buildTriangleHeight,
+    ],
+  ),
+  ...composeAchievers(
+    { id: 'area-lengths', topicIdsByChapterId: { 'math-8-2-7': 'trapezium' } },
+    [
+      buildRhombusDiagonal,
+      buildTrapeziumHeight,
+      buildParallelogramBase,
+      buildTriangleHeight,
+    ],
+  ),
+];

@@ -14,6 +14,7 @@ import {
   type Template,
   type TemplateContext,
 } from '../template.js';
+import { formatCount } from '../wording.js';
 
 const GAP_COUNT = 12;
 
@@ -60,10 +61,6 @@ function explainStep({ start, step, gapCount, format }: Line): string {
   return `There are ${gapCount} gaps from ${format(start)} to ${format(start + gapCount * step)}, so each gap is ${format(step)}.`;
 }
 
-function formatGaps(count: number): string {
-  return count === 1 ? '1 gap' : `${count} gaps`;
-}
-
 // 2 and 3 are five gaps apart. Which number is at P?
 function askForPoint(
   line: Line,
@@ -72,7 +69,7 @@ function askForPoint(
 ): Draft {
   const { start, step, gapCount, format, isPlausible } = line;
   const key = start + offset * step;
-  // A value that is labelled, or far off the line, would tempt nobody.
+  // A value that is labelled, or far off the line, is not a plausible distractor.
   const isTempting = (value: number) => {
     const gaps = (value - start) / step;
     const isLabelled = [0, gapCount].some(
@@ -86,7 +83,7 @@ function askForPoint(
     );
   };
   const describeOffset = (gaps: number) =>
-    `${formatGaps(Math.abs(gaps))} to the ${gaps < 0 ? 'left' : 'right'} of`;
+    `${formatCount(Math.abs(gaps), 'gap')} to the ${gaps < 0 ? 'left' : 'right'} of`;
   return {
     stem: 'The marks on this number line are equally spaced. Which number is at **P**?',
     figure: renderLine(line, [offset]),

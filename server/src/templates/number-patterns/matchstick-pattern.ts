@@ -16,9 +16,13 @@ import {
 } from '../../figures/shapes.js';
 import { pickInteger, pickOne } from '../../random.js';
 import { chooseNumbers } from '../choices.js';
-import { dispatchByDifficulty } from '../dispatch.js';
 import { formatList, formatNumber, listIntegers } from '../numbers.js';
-import type { Draft, Template, TemplateContext } from '../template.js';
+import {
+  dispatchByDifficulty,
+  type Draft,
+  type Template,
+  type TemplateContext,
+} from '../template.js';
 
 const STICK = 26;
 const STEP_GAP = 44;

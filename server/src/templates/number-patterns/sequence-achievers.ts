@@ -1,3 +1,4 @@
+import { getEntry } from '../../get-entry.js';
 import { pickInteger } from '../../random.js';
 import { composeAchievers, type PartBuilder } from '../composers.js';
 
@@ -28,7 +29,8 @@ const buildTriangular: PartBuilder = ({ random }) => {
 
 const buildVirahanka: PartBuilder = ({ random }) => {
   const index = pickInteger(1, VIRAHANKA_NUMBERS.length - 1, random);
-  const [first = 0, second = 0] = VIRAHANKA_NUMBERS.slice(index - 1);
+  const first = getEntry(VIRAHANKA_NUMBERS, index - 1);
+  const second = getEntry(VIRAHANKA_NUMBERS, index);
   return {
     subject: `The Virahanka number after ${first} and ${second}`,
     right: String(first + second),

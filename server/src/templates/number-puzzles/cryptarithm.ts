@@ -2,9 +2,8 @@ import { PALETTE } from '../../figures/palette.js';
 import { renderFigure } from '../../figures/render.js';
 import { drawLabel, drawLine } from '../../figures/shapes.js';
 import { pickInteger } from '../../random.js';
-import { sumBy } from '../../sum-by.js';
 import { chooseNumbers } from '../choices.js';
-import { formatNumber } from '../numbers.js';
+import { formatNumber, sumNumbers } from '../numbers.js';
 import type { Draft, Template, TemplateContext } from '../template.js';
 
 const COLUMN_PITCH = 28;
@@ -64,7 +63,7 @@ function buildDraft(context: TemplateContext): Draft | null {
   const [expression, digits] = hasThirdLetter
     ? ['P + Q + R', [p, q, r]]
     : ['P + Q', [p, q]];
-  const key = sumBy(digits, digit => digit);
+  const key = sumNumbers(digits);
   const [onesDigit, tensDigit] = [(ones + q) % 10, (p + tens + 1) % 10];
   return {
     stem: `Each letter in this addition stands for a digit. What is **${expression}**?`,

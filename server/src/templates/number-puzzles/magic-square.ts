@@ -1,5 +1,6 @@
 import { describeCellRows, drawCellRows } from '../../figures/number-cells.js';
 import { renderFigure } from '../../figures/render.js';
+import { getEntry } from '../../get-entry.js';
 import { pickInteger, pickOne } from '../../random.js';
 import { chooseNumbers } from '../choices.js';
 import { formatNumber, listIntegers } from '../numbers.js';
@@ -55,7 +56,7 @@ function buildDraft(context: TemplateContext): Draft | null {
     difficulty === 'easy' ? PUZZLES.easy : PUZZLES.medium,
     random,
   );
-  const [key = 0, opposite = 0] = [cells[asked], cells[via]];
+  const [key, opposite] = [getEntry(cells, asked), getEntry(cells, via)];
   const sum = 3 * centre;
   const texts = CELL_INDEXES.map(index =>
     given.includes(index) ? String(cells[index]) : '',

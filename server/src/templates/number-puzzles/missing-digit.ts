@@ -1,7 +1,7 @@
+import { getEntry } from '../../get-entry.js';
 import { pickInteger } from '../../random.js';
-import { sumBy } from '../../sum-by.js';
 import { chooseNumbers } from '../choices.js';
-import { listIntegers } from '../numbers.js';
+import { listIntegers, sumNumbers } from '../numbers.js';
 import type { Draft, Template, TemplateContext } from '../template.js';
 
 // 47K31 is divisible by 9, or by 11. What is the digit K?
@@ -13,7 +13,7 @@ function buildDraft(context: TemplateContext): Draft | null {
     Number,
   );
   const index = pickInteger(1, digits.length - 1, random);
-  const key = digits[index] ?? 0;
+  const key = getEntry(digits, index);
   // Both 0 and 9 would make a multiple of 9.
   if (key === 0 || key === 9) {
     return null;
@@ -21,7 +21,7 @@ function buildDraft(context: TemplateContext): Draft | null {
   const texts = digits.map(String).with(index, 'K');
   const writeSum = (parity: number) =>
     texts.filter((_, position) => position % 2 === parity).join(' + ');
-  const digitSum = sumBy(digits, digit => digit);
+  const digitSum = sumNumbers(digits);
   const fillNumber = (digit: number) =>
     Number(digits.with(index, digit).join(''));
   return {

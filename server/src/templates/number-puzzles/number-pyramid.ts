@@ -1,9 +1,9 @@
 import { describeCellRows, drawCellRows } from '../../figures/number-cells.js';
 import { renderFigure } from '../../figures/render.js';
+import { getEntry } from '../../get-entry.js';
 import { pickInteger, pickOne } from '../../random.js';
-import { sumBy } from '../../sum-by.js';
 import { chooseNumbers } from '../choices.js';
-import { formatNumber } from '../numbers.js';
+import { formatNumber, sumNumbers } from '../numbers.js';
 import {
   ALL_DIFFICULTIES,
   type Draft,
@@ -13,12 +13,14 @@ import {
 
 /** Returns the rows from the top down. */
 function buildRows(base: number[]): number[][] {
-  const above = base.slice(1).map((value, index) => value + (base[index] ?? 0));
+  const above = base
+    .slice(1)
+    .map((value, index) => value + getEntry(base, index));
   return base.length === 1 ? [base] : [...buildRows(above), base];
 }
 
 function computeTop(base: number[]): number {
-  return buildRows(base)[0]?.[0] ?? 0;
+  return getEntry(buildRows(base).flat(), 0);
 }
 
 function renderPyramid(rows: string[][]) {
@@ -63,7 +65,7 @@ function buildDraft(context: TemplateContext): Draft {
       key,
       [
         [
-          (top - sumBy(fillBase(0), value => value)) / askedIndexes.length,
+          (top - sumNumbers(fillBase(0))) / askedIndexes.length,
           'The top is not the plain sum of the bottom row: inner bricks count more than once.',
         ],
         [

@@ -1,9 +1,8 @@
 import { describeCellRows, drawCellRows } from '../../figures/number-cells.js';
 import { renderFigure } from '../../figures/render.js';
 import { pickSeveral } from '../../random.js';
-import { sumBy } from '../../sum-by.js';
 import { chooseNumbers } from '../choices.js';
-import { formatList, listIntegers } from '../numbers.js';
+import { formatList, listIntegers, sumNumbers } from '../numbers.js';
 import type { Draft, Template, TemplateContext } from '../template.js';
 
 // What is the sum of the supercells of this row, or of this grid?
@@ -35,7 +34,7 @@ function buildDraft(context: TemplateContext): Draft | null {
   if (peaks.length < 3) {
     return null;
   }
-  const key = sumBy(peaks, value => value);
+  const key = sumNumbers(peaks);
   const texts = rows.map(row => row.map(String));
   return {
     stem: 'A supercell holds a greater number than every cell that shares a side with it. What is the **sum** of the numbers in the supercells?',

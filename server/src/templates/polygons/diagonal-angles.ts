@@ -13,9 +13,13 @@ import {
 import { renderFigure } from '../../figures/render.js';
 import { drawLine, drawPolygon } from '../../figures/shapes.js';
 import { pickInteger, type Random } from '../../random.js';
-import { dispatchByDifficulty } from '../dispatch.js';
 import { chooseAngles, pickPointNames } from '../measures.js';
-import type { Draft, Template, TemplateContext } from '../template.js';
+import {
+  dispatchByDifficulty,
+  type Draft,
+  type Template,
+  type TemplateContext,
+} from '../template.js';
 
 /** Draws a quadrilateral whose diagonals bisect each other at the origin. */
 function drawWithDiagonals(first: Point, second: Point, names: string) {

@@ -20,7 +20,7 @@ import {
 } from '../template.js';
 
 const RADIUS = 88;
-const NAMES = 'ABCDEFGHIJKL';
+const POINT_NAMES = 'ABCDEFGHIJKL';
 
 type Diagonal = [from: number, to: number];
 
@@ -102,7 +102,7 @@ function buildDraft(context: TemplateContext): Draft | null {
   const { difficulty, random } = context;
   const sideCount = pickInteger(
     difficulty === 'easy' ? 5 : 6,
-    NAMES.length,
+    POINT_NAMES.length,
     random,
   );
   const drawn =
@@ -113,13 +113,13 @@ function buildDraft(context: TemplateContext): Draft | null {
     difficulty === 'easy'
       ? askFromVertex(
           sideCount,
-          NAMES.charAt(pickInteger(0, sideCount - 1, random)),
+          POINT_NAMES.charAt(pickInteger(0, sideCount - 1, random)),
         )
       : askForRest(sideCount, drawn.length);
   const vertices = listRegularPolygonPoints(ORIGIN, RADIUS, sideCount).map(
     createRotation(30 * pickInteger(0, 5, random)),
   );
-  const names = NAMES.slice(0, sideCount);
+  const names = POINT_NAMES.slice(0, sideCount);
   const drawnNames = drawn.map(
     ([from, to]) => names.charAt(from) + names.charAt(to),
   );

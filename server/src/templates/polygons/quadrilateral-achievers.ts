@@ -1,6 +1,6 @@
 import { pickInteger } from '../../random.js';
 import { composeAchievers, type PartBuilder } from '../composers.js';
-import { buildAnglePart } from '../measured-parts.js';
+import { buildAnglePart } from '../numeric-parts.js';
 import { pickAngle } from '../measures.js';
 
 const buildNeighbour: PartBuilder = ({ random }) => {

@@ -1,6 +1,6 @@
 import { pickInteger, pickOne, type Random } from '../../random.js';
-import { sumBy } from '../../sum-by.js';
 import { composeAchievers, type PartBuilder } from '../composers.js';
+import { sumNumbers } from '../numbers.js';
 
 function pickRatio(random: Random) {
   const [low, high] = pickOne(
@@ -79,7 +79,7 @@ const buildLargestAngle: PartBuilder = ({ random }) => {
     ],
     random,
   );
-  const partCount = sumBy(terms, term => term);
+  const partCount = sumNumbers(terms);
   const right = (180 * Math.max(...terms)) / partCount;
   return {
     subject: `The number of degrees in the largest angle of a triangle with angles in the ratio ${terms.join(' : ')}`,

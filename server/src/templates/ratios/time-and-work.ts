@@ -1,9 +1,14 @@
 import { pickInteger, pickOne } from '../../random.js';
 import { chooseNumbers } from '../choices.js';
-import { dispatchByDifficulty } from '../dispatch.js';
 import { pickTwoNames } from '../names.js';
 import { formatFraction, formatNumber, listIntegers } from '../numbers.js';
-import type { Draft, Template, TemplateContext } from '../template.js';
+import {
+  dispatchByDifficulty,
+  type Draft,
+  type Template,
+  type TemplateContext,
+} from '../template.js';
+import { formatCount } from '../wording.js';
 
 const JOBS = [
   'paint a school',
@@ -12,8 +17,6 @@ const JOBS = [
   'harvest a field',
   'weave a carpet',
 ];
-const formatDays = (count: number) =>
-  count === 1 ? '1 day' : `${formatNumber(count)} days`;
 
 /** Each pair of times that gives a whole number of days together. */
 const PARTNERSHIPS = listIntegers(6, 60)
@@ -25,6 +28,10 @@ const PARTNERSHIPS = listIntegers(6, 60)
     })),
   )
   .filter(({ together }) => Number.isInteger(together));
+
+function formatDays(count: number): string {
+  return formatCount(count, 'day');
+}
 
 // 12 workers take 10 days. How long do 8 take?
 function askForInverseTime(context: TemplateContext): Draft | null {

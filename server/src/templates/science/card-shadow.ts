@@ -105,9 +105,9 @@ function buildDraft(context: TemplateContext): Draft | null {
       'That spreads the rays too widely. Draw them through the ends of the card.',
     ],
     ...[-2, -1, 1].map(
-      slip =>
+      offset =>
         [
-          shadowHeight + slip,
+          shadowHeight + offset,
           'That bends a ray. Keep each one straight from the lamp to the screen.',
         ] as const,
     ),

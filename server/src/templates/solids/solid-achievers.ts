@@ -1,11 +1,11 @@
 import { pickInteger } from '../../random.js';
 import { composeAchievers, type PartBuilder } from '../composers.js';
-import { buildCountPart } from '../measured-parts.js';
+import { buildNumberPart } from '../numeric-parts.js';
 import { formatNumber } from '../numbers.js';
 
 const buildPrismEdges: PartBuilder = ({ random }) => {
   const count = pickInteger(5, 12, random);
-  return buildCountPart(
+  return buildNumberPart(
     `The number of edges of a prism with ${2 * count} vertices`,
     `Each end has ${count} sides, and 3 × ${count}`,
     3 * count,
@@ -15,7 +15,7 @@ const buildPrismEdges: PartBuilder = ({ random }) => {
 
 const buildPyramidEdges: PartBuilder = ({ random }) => {
   const count = pickInteger(5, 12, random);
-  return buildCountPart(
+  return buildNumberPart(
     `The number of edges of a pyramid with ${count + 1} faces`,
     `The base has ${count} sides, and 2 × ${count}`,
     2 * count,
@@ -28,7 +28,7 @@ const buildPyramidEdges: PartBuilder = ({ random }) => {
 
 const buildPrismFaces: PartBuilder = ({ random }) => {
   const count = pickInteger(4, 12, random);
-  return buildCountPart(
+  return buildNumberPart(
     `The number of faces of a prism with ${3 * count} edges`,
     `Each end has ${count} sides, and ${count} + 2`,
     count + 2,
@@ -38,7 +38,7 @@ const buildPrismFaces: PartBuilder = ({ random }) => {
 
 const buildPyramidVertices: PartBuilder = ({ random }) => {
   const count = pickInteger(4, 12, random);
-  return buildCountPart(
+  return buildNumberPart(
     `The number of vertices of a pyramid with ${2 * count} edges`,
     `The base has ${count} sides, and ${count} + 1`,
     count + 1,
@@ -48,7 +48,7 @@ const buildPyramidVertices: PartBuilder = ({ random }) => {
 
 const buildCubeVolume: PartBuilder = ({ random }) => {
   const edge = pickInteger(5, 9, random);
-  return buildCountPart(
+  return buildNumberPart(
     `The volume in cm³ of a cube with a surface area of ${6 * edge ** 2} cm²`,
     `Each face is ${edge ** 2} cm², so the edge is ${edge} cm, and ${edge}³`,
     edge ** 3,
@@ -66,7 +66,7 @@ const buildCapacity: PartBuilder = ({ random }) => {
     pickInteger(2, 4, random),
   ];
   const litres = length * breadth * height;
-  return buildCountPart(
+  return buildNumberPart(
     `The capacity in litres of a tank ${10 * length} cm by ${10 * breadth} cm by ${10 * height} cm`,
     `${formatNumber(1000 * litres)} ÷ 1,000`,
     litres,
@@ -76,7 +76,7 @@ const buildCapacity: PartBuilder = ({ random }) => {
 
 const buildRecasting: PartBuilder = ({ random }) => {
   const [edge, ratio] = [pickInteger(2, 5, random), pickInteger(3, 6, random)];
-  return buildCountPart(
+  return buildNumberPart(
     `The number of ${edge} cm cubes that can be cast from one ${edge * ratio} cm cube`,
     `${ratio} fit along each edge, and ${ratio}³`,
     ratio ** 3,
@@ -86,7 +86,7 @@ const buildRecasting: PartBuilder = ({ random }) => {
 
 const buildJoinedCubes: PartBuilder = ({ random }) => {
   const [count, edge] = [pickInteger(2, 4, random), pickInteger(2, 6, random)];
-  return buildCountPart(
+  return buildNumberPart(
     `The surface area in cm² of a row of ${count} joined cubes of edge ${edge} cm`,
     `${4 * count + 2} faces show, and ${4 * count + 2} × ${edge ** 2}`,
     (4 * count + 2) * edge ** 2,
@@ -94,22 +94,23 @@ const buildJoinedCubes: PartBuilder = ({ random }) => {
   );
 };
 
-export const solidPartAchievers = composeAchievers(
-  {
-    id: 'prisms-and-pyramids',
-    topicIdsByChapterId: {
-      'math-6-shapes': 'solids',
-      'math-7-symmetry-solids': 'faces-edges',
-      'math-8-2-4': 'faces-edges',
+export const solidAchievers = [
+  ...composeAchievers(
+    {
+      id: 'prisms-and-pyramids',
+      topicIdsByChapterId: {
+        'math-6-shapes': 'solids',
+        'math-7-symmetry-solids': 'faces-edges',
+        'math-8-2-4': 'faces-edges',
+      },
     },
-  },
-  [buildPrismEdges, buildPyramidEdges, buildPrismFaces, buildPyramidVertices],
-);
-
-export const volumeAchievers = composeAchievers(
-  {
-    id: 'volume-and-capacity',
-    topicIdsByChapterId: { 'math-8-surface-volume': 'capacity' },
-  },
-  [buildCubeVolume, buildCapacity, buildRecasting, buildJoinedCubes],
-);
+    [buildPrismEdges, buildPyramidEdges, buildPrismFaces, buildPyramidVertices],
+  ),
+  ...composeAchievers(
+    {
+      id: 'volume-and-capacity',
+      topicIdsByChapterId: { 'math-8-surface-volume': 'capacity' },
+    },
+    [buildCubeVolume, buildCapacity, buildRecasting, buildJoinedCubes],
+  ),
+];

@@ -1,8 +1,12 @@
 import { pickInteger, pickOne, type Random } from '../../random.js';
-import { dispatchByDifficulty } from '../dispatch.js';
 import { chooseMeasures } from '../measures.js';
 import { formatNumber } from '../numbers.js';
-import type { Draft, Template, TemplateContext } from '../template.js';
+import {
+  dispatchByDifficulty,
+  type Draft,
+  type Template,
+  type TemplateContext,
+} from '../template.js';
 
 const LITRE_NOTE = '(1 litre = 1,000 cm³.)';
 const CONTAINERS = ['water tank', 'fish tank', 'cattle trough', 'milk vat'];

@@ -1,12 +1,12 @@
 import { pickInteger, pickOne } from '../../random.js';
 import { composeAchievers, type PartBuilder } from '../composers.js';
-import { buildCountPart } from '../measured-parts.js';
+import { buildNumberPart } from '../numeric-parts.js';
 
 const ORDERS = [4, 5, 6, 9, 10, 12, 15, 18];
 
 const buildSmallestAngle: PartBuilder = ({ random }) => {
   const count = pickOne(ORDERS, random);
-  return buildCountPart(
+  return buildNumberPart(
     `The smallest angle of symmetry in degrees of a regular polygon with ${count} sides`,
     `360 ÷ ${count}`,
     360 / count,
@@ -16,7 +16,7 @@ const buildSmallestAngle: PartBuilder = ({ random }) => {
 
 const buildOrder: PartBuilder = ({ random }) => {
   const order = pickOne(ORDERS, random);
-  return buildCountPart(
+  return buildNumberPart(
     `The number of angles of symmetry of a rangoli whose smallest one is ${360 / order}°`,
     `360 ÷ ${360 / order}`,
     order,
@@ -26,7 +26,7 @@ const buildOrder: PartBuilder = ({ random }) => {
 
 const buildLineCount: PartBuilder = ({ random }) => {
   const count = 2 * pickInteger(3, 9, random);
-  return buildCountPart(
+  return buildNumberPart(
     `The number of lines of symmetry of a regular polygon with ${count} vertices`,
     `Through vertices and through the middles of sides, ${count / 2} + ${count / 2}`,
     count,
@@ -39,7 +39,7 @@ const buildLineCount: PartBuilder = ({ random }) => {
 
 const buildImageDistance: PartBuilder = ({ random }) => {
   const distance = 2 * pickInteger(3, 15, random);
-  return buildCountPart(
+  return buildNumberPart(
     `The distance in cm from a mirror line of a point ${2 * distance} cm from its image`,
     `${2 * distance} ÷ 2`,
     distance,

@@ -4,10 +4,7 @@ import { pythagorasAchievers } from './pythagoras-achievers.js';
 import { pythagorasFigures } from './pythagoras-figures.js';
 import { pythagorasStories } from './pythagoras-stories.js';
 import { thirdSide } from './third-side.js';
-import {
-  congruenceAchievers,
-  triangleAchievers,
-} from './triangle-achievers.js';
+import { triangleAchievers } from './triangle-achievers.js';
 import { triangleAngles } from './triangle-angles.js';
 import { triangleTypes } from './triangle-types.js';
 
@@ -19,7 +16,6 @@ export const triangleTemplates = [
   pythagorasStories,
   thirdSide,
   ...triangleAchievers,
-  ...congruenceAchievers,
   triangleAngles,
   triangleTypes,
 ];

@@ -1,5 +1,5 @@
 import { composeAchievers, type PartBuilder } from '../composers.js';
-import { buildMeasurePart } from '../measured-parts.js';
+import { buildMeasurePart } from '../numeric-parts.js';
 import { pickTriple } from './triples.js';
 
 const buildDiagonal: PartBuilder = ({ random }) => {

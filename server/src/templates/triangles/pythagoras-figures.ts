@@ -13,9 +13,13 @@ import {
   type ShapeStyle,
 } from '../../figures/shapes.js';
 import { pickInteger } from '../../random.js';
-import { dispatchByDifficulty } from '../dispatch.js';
 import { chooseMeasures } from '../measures.js';
-import type { Draft, Template, TemplateContext } from '../template.js';
+import {
+  dispatchByDifficulty,
+  type Draft,
+  type Template,
+  type TemplateContext,
+} from '../template.js';
 import {
   explainHeight,
   explainHypotenuse,

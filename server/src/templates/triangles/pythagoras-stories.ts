@@ -1,8 +1,12 @@
 import { pickInteger, pickOne } from '../../random.js';
 import { pickName } from '../names.js';
-import { dispatchByDifficulty } from '../dispatch.js';
 import { chooseMeasures } from '../measures.js';
-import type { Draft, Template, TemplateContext } from '../template.js';
+import {
+  dispatchByDifficulty,
+  type Draft,
+  type Template,
+  type TemplateContext,
+} from '../template.js';
 import {
   explainHeight,
   explainHypotenuse,

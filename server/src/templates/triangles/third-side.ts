@@ -87,7 +87,7 @@ function askForCount(short: number, long: number): Variant {
   };
 }
 
-const QUESTIONS = {
+const VARIANTS = {
   easy: askForLongest,
   medium: askForLeastPerimeter,
   hard: askForCount,
@@ -97,9 +97,10 @@ function buildDraft(context: TemplateContext): Draft {
   const { difficulty, random } = context;
   const short = pickInteger(4, 15, random);
   const long = short + pickInteger(2, 12, random);
-  const { question, key, distractors, unit, conclusion } = QUESTIONS[
-    difficulty
-  ](short, long);
+  const { question, key, distractors, unit, conclusion } = VARIANTS[difficulty](
+    short,
+    long,
+  );
   return {
     stem: `${pickOne(SETTINGS, random)}. Two sides are ${short} cm and ${long} cm long, and the third is a whole number of centimetres. ${question}`,
     choices: chooseNumbers(context, key, distractors, {

@@ -1,8 +1,8 @@
 import { pickInteger, pickOne } from '../../random.js';
-import { sumBy } from '../../sum-by.js';
 import { composeAchievers, type PartBuilder } from '../composers.js';
-import { buildAnglePart } from '../measured-parts.js';
+import { buildAnglePart } from '../numeric-parts.js';
 import { pickAngle } from '../measures.js';
+import { sumNumbers } from '../numbers.js';
 
 const buildExterior: PartBuilder = ({ random }) => {
   const [first, second] = [
@@ -33,7 +33,7 @@ const buildRatio: PartBuilder = ({ random }) => {
     ],
     random,
   );
-  const [largest, total] = [Math.max(...shares), sumBy(shares, share => share)];
+  const [largest, total] = [Math.max(...shares), sumNumbers(shares)];
   return buildAnglePart(
     `The largest angle of a triangle with angles in the ratio ${shares.join(' : ')}`,
     `180° ÷ ${total} × ${largest}`,
@@ -105,18 +105,19 @@ const buildSplitAngle: PartBuilder = ({ random }) => {
   );
 };
 
-export const triangleAchievers = composeAchievers(
-  {
-    id: 'triangle-properties',
-    topicIdsByChapterId: { 'math-7-1-7': 'angle-sum' },
-  },
-  [buildExterior, buildRatio, buildAcuteGap, buildAltitudeAngle],
-);
-
-export const congruenceAchievers = composeAchievers(
-  {
-    id: 'congruence-angles',
-    topicIdsByChapterId: { 'math-7-2-1': 'corresponding-parts' },
-  },
-  [buildBaseAngle, buildApex, buildMatchedAngle, buildSplitAngle],
-);
+export const triangleAchievers = [
+  ...composeAchievers(
+    {
+      id: 'triangle-properties',
+      topicIdsByChapterId: { 'math-7-1-7': 'angle-sum' },
+    },
+    [buildExterior, buildRatio, buildAcuteGap, buildAltitudeAngle],
+  ),
+  ...composeAchievers(
+    {
+      id: 'congruence-angles',
+      topicIdsByChapterId: { 'math-7-2-1': 'corresponding-parts' },
+    },
+    [buildBaseAngle, buildApex, buildMatchedAngle, buildSplitAngle],
+  ),
+];

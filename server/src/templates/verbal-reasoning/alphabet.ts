@@ -1,8 +1,11 @@
+import { computeModulo } from '../numbers.js';
+import { formatCount } from '../wording.js';
+
 const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
 /** A is 1. Positions beyond Z start again at A. */
 export function getLetter(position: number): string {
-  return ALPHABET.charAt((((position - 1) % 26) + 26) % 26);
+  return ALPHABET.charAt(computeModulo(position - 1, ALPHABET.length));
 }
 
 export function getPosition(letter: string): number {
@@ -11,5 +14,5 @@ export function getPosition(letter: string): number {
 
 /** "3 places forward" */
 export function describeShift(shift: number): string {
-  return `${Math.abs(shift)} ${Math.abs(shift) === 1 ? 'place' : 'places'} ${shift > 0 ? 'forward' : 'back'}`;
+  return `${formatCount(Math.abs(shift), 'place')} ${shift > 0 ? 'forward' : 'back'}`;
 }

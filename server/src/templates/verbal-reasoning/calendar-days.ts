@@ -1,7 +1,7 @@
 import { getEntry } from '../../get-entry.js';
 import { pickInteger, pickOne } from '../../random.js';
-import { sumBy } from '../../sum-by.js';
 import { chooseOptions } from '../choices.js';
+import { computeModulo, sumNumbers } from '../numbers.js';
 import {
   ALL_DIFFICULTIES,
   type Distractor,
@@ -35,7 +35,7 @@ const MONTHS = Object.entries({
 const MONTH_GAPS = { easy: 0, medium: 1, hard: 2 };
 
 function getWeekday(index: number): string {
-  return getEntry(WEEKDAYS, ((index % 7) + 7) % 7);
+  return getEntry(WEEKDAYS, computeModulo(index, WEEKDAYS.length));
 }
 
 // 5 March is a Tuesday. What day is 18 April?
@@ -52,16 +52,15 @@ function buildDraft(context: TemplateContext): Draft | null {
     ([, length], index) =>
       (index === monthGap ? lateDay : length) - (index === 0 ? earlyDay : 0),
   );
-  const dayCount = sumBy(spans, span => span);
+  const dayCount = sumNumbers(spans);
   if (dayCount < 9 || dayCount % 7 === 0) {
     return null;
   }
-  const dates = [
-    `${earlyDay} ${getEntry(months, 0)[0]}`,
-    `${lateDay} ${getEntry(months, monthGap)[0]}`,
-  ];
+  const earlyDate = `${earlyDay} ${getEntry(months, 0)[0]}`;
+  const lateDate = `${lateDay} ${getEntry(months, monthGap)[0]}`;
   const sense = difficulty === 'easy' ? 1 : pickOne([-1, 1], random);
-  const [given = '', asked = ''] = sense > 0 ? dates : dates.toReversed();
+  const [given, asked] =
+    sense > 0 ? [earlyDate, lateDate] : [lateDate, earlyDate];
   const weekday = pickInteger(0, 6, random);
   const key = weekday + sense * dayCount;
   const distractors: Distractor[] = [

@@ -1,8 +1,7 @@
 import { pickOne } from '../../random.js';
-import { sumBy } from '../../sum-by.js';
 import { chooseOptions } from '../choices.js';
 import { NAMES } from '../names.js';
-import { listIntegers } from '../numbers.js';
+import { listIntegers, sumNumbers } from '../numbers.js';
 import {
   ALL_DIFFICULTIES,
   type Distractor,
@@ -10,6 +9,7 @@ import {
   type Template,
   type TemplateContext,
 } from '../template.js';
+import { capitalize } from '../wording.js';
 import { describeBearing } from './bearings.js';
 
 const TURN_COUNTS = { easy: 2, medium: 3, hard: 3 };
@@ -19,9 +19,7 @@ function describeTurn(turn: number): string {
 }
 
 function formatOption(direction: number): string {
-  return describeBearing(direction).replace(/^./, letter =>
-    letter.toUpperCase(),
-  );
+  return capitalize(describeBearing(direction));
 }
 
 // Asha faces north, and turns 90° clockwise and then 135° anticlockwise. Which way does she face?
@@ -36,7 +34,7 @@ function buildDraft(context: TemplateContext): Draft | null {
     { length: TURN_COUNTS[difficulty] },
     () => pickOne(sizes, random) * pickOne([-1, 1], random),
   );
-  const netTurn = sumBy(turns, turn => turn) % 360;
+  const netTurn = sumNumbers(turns) % 360;
   if (netTurn === 0) {
     return null;
   }
@@ -57,8 +55,8 @@ function buildDraft(context: TemplateContext): Draft | null {
       formatOption(key - 2 * sense * turn),
       `That makes the turn of ${Math.abs(turn)}° the wrong way round.`,
     ]),
-    ...[-45, 45].map((slip): Distractor => [
-      formatOption(key + slip),
+    ...[-45, 45].map((offset): Distractor => [
+      formatOption(key + offset),
       'That is one point out. Neighbouring points, such as north and north-east, are 45° apart.',
     ]),
   ];

@@ -8,6 +8,7 @@ import {
   type Template,
   type TemplateContext,
 } from '../template.js';
+import { capitalize } from '../wording.js';
 
 /** The female and the male word for each relation. */
 const RELATIONS = {
@@ -118,9 +119,7 @@ function buildDraft(context: TemplateContext): Draft | null {
       `${name} is ${getEntry(chain, index).name}’s ${getWord(link, isMale)}.`,
   );
   const formatOption = (relation: Relation) =>
-    getWord(relation, last.isMale).replace(/^./, letter =>
-      letter.toUpperCase(),
-    );
+    capitalize(getWord(relation, last.isMale));
   // Every option is the key of some chain of this length, so none can be ruled out unread.
   const alternatives = Array.from(
     { length: 8 },

@@ -86,15 +86,12 @@ function encodeWord(word: string, { getShift, isReversed }: Cipher): string {
 function buildDraft(context: TemplateContext): Draft {
   const { classLevel, difficulty, random } = context;
   const cipher = getEntry(CIPHER_BUILDERS[difficulty], classLevel - 6)(random);
-  const [asked = '', ...examples] = pickSeveral(
-    WORDS,
-    difficulty === 'hard' ? 3 : 2,
-    random,
-  );
+  const words = pickSeveral(WORDS, difficulty === 'hard' ? 3 : 2, random);
+  const [asked, examples] = [getEntry(words, 0), words.slice(1)];
   const key = encodeWord(asked, cipher);
-  const slipIndexes = pickSeveral([0, 1, 2, 3, 4], 2, random);
-  const buildSlip = (order: number): GridAttribute<number> => {
-    const index = getEntry(slipIndexes, order);
+  const variedIndexes = pickSeveral([0, 1, 2, 3, 4], 2, random);
+  const buildOffset = (order: number): GridAttribute<number> => {
+    const index = getEntry(variedIndexes, order);
     const source = asked.charAt(
       cipher.isReversed ? asked.length - 1 - index : index,
     );
@@ -107,10 +104,10 @@ function buildDraft(context: TemplateContext): Draft {
 
   return {
     stem: `In a code, ${examples.map(word => `${word} is written as ${encodeWord(word, cipher)}`).join(', and ')}. How is **${asked}** written in that code?`,
-    choices: chooseGrid(context, buildSlip(0), buildSlip(1), (...slips) =>
+    choices: chooseGrid(context, buildOffset(0), buildOffset(1), (...offsets) =>
       Array.from(key, (letter, index) =>
         getLetter(
-          getPosition(letter) + (slips[slipIndexes.indexOf(index)] ?? 0),
+          getPosition(letter) + (offsets[variedIndexes.indexOf(index)] ?? 0),
         ),
       ).join(''),
     ),

@@ -60,7 +60,7 @@ function buildDraft(context: TemplateContext): Draft | null {
     formatTerm(tracks.map(track => getTrackPosition(track, index))),
   );
   const variedIndexes = pickSeveral([...tracks.keys()], 2, random);
-  const buildSlip = (order: number): GridAttribute<number> => {
+  const buildOffset = (order: number): GridAttribute<number> => {
     const index = getEntry(variedIndexes, order);
     return {
       right: 0,
@@ -71,11 +71,11 @@ function buildDraft(context: TemplateContext): Draft | null {
 
   return {
     stem: `Which group of letters comes next?\n\n${terms.join(', ')}, _____`,
-    choices: chooseGrid(context, buildSlip(0), buildSlip(1), (...slips) =>
+    choices: chooseGrid(context, buildOffset(0), buildOffset(1), (...offsets) =>
       formatTerm(
         key.map(
           (position, index) =>
-            position + (slips[variedIndexes.indexOf(index)] ?? 0),
+            position + (offsets[variedIndexes.indexOf(index)] ?? 0),
         ),
       ),
     ),

@@ -30,7 +30,7 @@ function listTerms(
 }
 
 // 4, 11, 18, 25, ...
-function buildSteadySeries(random: Random): Series {
+function buildArithmeticSeries(random: Random): Series {
   const gap = pickInteger(4, 15, random);
   return {
     terms: listTerms(pickInteger(2, 40, random), term => term + gap),
@@ -67,7 +67,7 @@ function buildMultiplyingSeries(random: Random): Series {
 }
 
 // 5, 60, 9, 54, 13, 48, ...
-function buildWovenSeries(random: Random): Series {
+function buildInterleavedSeries(random: Random): Series {
   const [rise, fall] = [pickInteger(3, 9, random), pickInteger(3, 9, random)];
   const rising = listTerms(pickInteger(2, 15, random), term => term + rise, 4);
   const falling = listTerms(
@@ -97,10 +97,10 @@ function buildCubeSeries(random: Random): Series {
 
 /** Classes 6, 7 and 8 start at the first, second and third entry, and each difficulty moves one further. */
 const SERIES_BUILDERS = [
-  buildSteadySeries,
+  buildArithmeticSeries,
   buildGrowingSeries,
   buildMultiplyingSeries,
-  buildWovenSeries,
+  buildInterleavedSeries,
   buildCubeSeries,
 ];
 
@@ -131,17 +131,17 @@ function buildDraft(context: TemplateContext): Draft {
       `That only doubles ${previous}. Test a rule on every term before you use it.`,
     ],
     ...[-10, 10].map(
-      slip =>
+      offset =>
         [
-          key + slip,
+          key + offset,
           'That has the right units digit, but a slip in carrying the tens.',
         ] as const,
     ),
     ...[-2, -1, 1, 2].map(
-      slip =>
+      offset =>
         [
-          key + slip,
-          `That misjudges the step by ${Math.abs(slip)}. Write the gaps under the terms.`,
+          key + offset,
+          `That misjudges the step by ${Math.abs(offset)}. Write the gaps under the terms.`,
         ] as const,
     ),
   ];

@@ -1,6 +1,6 @@
-import { pickInteger, pickSeveral } from '../../random.js';
+import { pickInteger } from '../../random.js';
 import { chooseNumbers } from '../choices.js';
-import { NAMES } from '../names.js';
+import { pickTwoNames } from '../names.js';
 import { formatOrdinal } from '../numbers.js';
 import {
   ALL_DIFFICULTIES,
@@ -17,11 +17,11 @@ interface Variant {
   steps: string[];
 }
 
-/** Two children in a row, with their places from the left. */
+/** Two children in a row, with their positions from the left. */
 interface Row {
   size: number;
-  first: { name: string; place: number };
-  second: { name: string; place: number };
+  first: { name: string; position: number };
+  second: { name: string; position: number };
 }
 
 function listSizeMistakes(
@@ -49,25 +49,25 @@ function listSizeMistakes(
 }
 
 // Asha is 7th from the left and 12th from the right. How many are in the row?
-function askForSize({ size, first: { name, place } }: Row): Variant {
-  const right = size + 1 - place;
+function askForSize({ size, first: { name, position } }: Row): Variant {
+  const right = size + 1 - position;
   return {
-    stem: `${name} is ${formatOrdinal(place)} from the left of a row, and ${formatOrdinal(right)} from the right. How many children are in the row?`,
+    stem: `${name} is ${formatOrdinal(position)} from the left of a row, and ${formatOrdinal(right)} from the right. How many children are in the row?`,
     key: size,
-    distractors: listSizeMistakes(size, place, right),
+    distractors: listSizeMistakes(size, position, right),
     steps: [
       `Both places count ${name}.`,
-      `So the row has ${place} + ${right} − 1 = **${size}** children.`,
+      `So the row has ${position} + ${right} − 1 = **${size}** children.`,
     ],
   };
 }
 
 // Of 30 children, Asha is 7th from the left and Dev 9th from the right. How many are between them?
 function askForGap({ size, first, second }: Row): Variant {
-  const right = size + 1 - second.place;
-  const key = second.place - first.place - 1;
+  const right = size + 1 - second.position;
+  const key = second.position - first.position - 1;
   return {
-    stem: `In a row of ${size} children, ${first.name} is ${formatOrdinal(first.place)} from the left and ${second.name} is ${formatOrdinal(right)} from the right. How many children are between them?`,
+    stem: `In a row of ${size} children, ${first.name} is ${formatOrdinal(first.position)} from the left and ${second.name} is ${formatOrdinal(right)} from the right. How many children are between them?`,
     key,
     distractors: [
       [key + 1, 'That counts one of the two children as well.'],
@@ -78,34 +78,37 @@ function askForGap({ size, first, second }: Row): Variant {
       ],
       [key - 2, 'That takes both of the two children away twice.'],
       [
-        Math.abs(right - first.place) - 1,
+        Math.abs(right - first.position) - 1,
         'Their places are counted from opposite ends.',
       ],
       [
-        first.place + right,
+        first.position + right,
         'That counts the children who are not between them.',
       ],
     ],
     steps: [
-      `Up to ${first.name} there are ${first.place} children, and from ${second.name} on there are ${right}.`,
-      `That leaves ${size} − ${first.place} − ${right} = **${key}** between them.`,
+      `Up to ${first.name} there are ${first.position} children, and from ${second.name} on there are ${right}.`,
+      `That leaves ${size} − ${first.position} − ${right} = **${key}** between them.`,
     ],
   };
 }
 
 // Asha and Dev swap places, and Asha becomes 20th from the left. How many are in the row?
 function askAfterSwap({ size, first, second }: Row): Variant {
-  const right = size + 1 - second.place;
+  const right = size + 1 - second.position;
   return {
-    stem: `In a row, ${first.name} is ${formatOrdinal(first.place)} from the left and ${second.name} is ${formatOrdinal(right)} from the right. They swap places, and ${first.name} becomes ${formatOrdinal(second.place)} from the left. How many children are in the row?`,
+    stem: `In a row, ${first.name} is ${formatOrdinal(first.position)} from the left and ${second.name} is ${formatOrdinal(right)} from the right. They swap places, and ${first.name} becomes ${formatOrdinal(second.position)} from the left. How many children are in the row?`,
     key: size,
     distractors: [
-      ...listSizeMistakes(size, second.place, right),
-      [first.place + right - 1, 'Those two places belong to different seats.'],
+      ...listSizeMistakes(size, second.position, right),
+      [
+        first.position + right - 1,
+        'Those two places belong to different seats.',
+      ],
     ],
     steps: [
-      `${first.name} now has ${second.name}’s old seat, which is ${formatOrdinal(second.place)} from the left and ${formatOrdinal(right)} from the right.`,
-      `So the row has ${second.place} + ${right} − 1 = **${size}** children.`,
+      `${first.name} now has ${second.name}’s old seat, which is ${formatOrdinal(second.position)} from the left and ${formatOrdinal(right)} from the right.`,
+      `So the row has ${second.position} + ${right} − 1 = **${size}** children.`,
     ],
   };
 }
@@ -114,14 +117,14 @@ const VARIANTS = { easy: askForSize, medium: askForGap, hard: askAfterSwap };
 
 function buildDraft(context: TemplateContext): Draft {
   const { difficulty, random } = context;
-  const [firstName = '', secondName = ''] = pickSeveral(NAMES, 2, random);
-  const first = { name: firstName, place: pickInteger(4, 15, random) };
+  const [firstName, secondName] = pickTwoNames(random);
+  const first = { name: firstName, position: pickInteger(4, 15, random) };
   const second = {
     name: secondName,
-    place: first.place + pickInteger(4, 14, random),
+    position: first.position + pickInteger(4, 14, random),
   };
   const { stem, key, distractors, steps } = VARIANTS[difficulty]({
-    size: second.place + pickInteger(3, 14, random),
+    size: second.position + pickInteger(3, 14, random),
     first,
     second,
   });

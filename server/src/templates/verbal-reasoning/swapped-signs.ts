@@ -5,9 +5,8 @@ import {
   pickSeveral,
   shuffleArray,
 } from '../../random.js';
-import { sumBy } from '../../sum-by.js';
 import { chooseNumbers, isPositiveInteger } from '../choices.js';
-import { formatList, formatNumber } from '../numbers.js';
+import { formatList, formatNumber, sumNumbers } from '../numbers.js';
 import {
   ALL_DIFFICULTIES,
   type Distractor,
@@ -53,7 +52,7 @@ function listTerms(numbers: number[], signs: Sign[]): number[] {
 }
 
 function evaluateExpression(numbers: number[], signs: Sign[]): number {
-  return sumBy(listTerms(numbers, signs), term => term);
+  return sumNumbers(listTerms(numbers, signs));
 }
 
 function formatExpression(numbers: number[], signs: Sign[]): string {

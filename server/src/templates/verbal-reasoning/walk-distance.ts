@@ -13,10 +13,9 @@ import { renderFigure } from '../../figures/render.js';
 import { drawArrowhead, drawDot, drawLine } from '../../figures/shapes.js';
 import { getEntry } from '../../get-entry.js';
 import { pickInteger, pickOne } from '../../random.js';
-import { sumBy } from '../../sum-by.js';
 import { chooseNumbers } from '../choices.js';
 import { NAMES } from '../names.js';
-import { createUnitFormat } from '../numbers.js';
+import { createUnitFormat, sumNumbers } from '../numbers.js';
 import {
   ALL_DIFFICULTIES,
   type Distractor,
@@ -117,7 +116,7 @@ function buildDraft(context: TemplateContext): Draft {
   );
   const distractors: Distractor<number>[] = [
     [
-      sumBy(legs, leg => leg),
+      sumNumbers(legs),
       'That is the length of the whole walk, not the gap between its ends.',
     ],
     [

@@ -10,11 +10,8 @@ import {
   evaluateExpression,
   isClose,
 } from '../../support/arithmetic.js';
-import {
-  expectOracleToFindKey,
-  expectPartOracleToFindKey,
-  parseNumbers,
-} from '../../support/oracle.js';
+import { expectOracleToFindKey, parseNumbers } from '../../support/oracle.js';
+import { expectPartOracleToFindKey } from '../../support/part-oracle.js';
 import { readPicture } from '../../support/picture.js';
 
 test('the key of balance-scale levels the drawn pans', () => {

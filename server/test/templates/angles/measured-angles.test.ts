@@ -1,22 +1,17 @@
 import { test } from 'vitest';
-import {
-  anglePairAchievers,
-  turnAchievers,
-} from '../../../src/templates/angles/angle-achievers.js';
+import { angleAchievers } from '../../../src/templates/angles/angle-achievers.js';
 import { anglesAtAPoint } from '../../../src/templates/angles/angles-at-a-point.js';
 import { clockAngles } from '../../../src/templates/angles/clock-angles.js';
 import { protractorReading } from '../../../src/templates/angles/protractor-reading.js';
 import { transversalAngles } from '../../../src/templates/angles/transversal-angles.js';
 import { listIntegers } from '../../../src/templates/numbers.js';
-import {
-  expectPartsToPass,
-  solveMarkedAngles,
-} from '../../support/measured-picture.js';
+import { solveMarkedAngles } from '../../support/measured-picture.js';
 import {
   expectOracleToFindKey,
   matchNumber,
   parseNumbers,
 } from '../../support/oracle.js';
+import { expectPartsToPass } from '../../support/part-oracle.js';
 import {
   getCentroid,
   measureAngle,
@@ -68,7 +63,7 @@ test('the key of a clock question agrees with turning the drawn hands a minute a
   });
 });
 
-test.each([...turnAchievers, ...anglePairAchievers])(
+test.each(angleAchievers)(
   'each value of the key of $id completes its angle sum',
   template => {
     expectPartsToPass(template, {

@@ -1,25 +1,22 @@
 import { expect, test } from 'vitest';
 import { compassPatterns } from '../../../src/templates/constructions/compass-patterns.js';
-import {
-  bisectorAchievers,
-  compassAchievers,
-} from '../../../src/templates/constructions/construction-achievers.js';
+import { constructionAchievers } from '../../../src/templates/constructions/construction-achievers.js';
 import { dominoTiling } from '../../../src/templates/constructions/domino-tiling.js';
 import { repeatedBisection } from '../../../src/templates/constructions/repeated-bisection.js';
 import { squaresInRectangle } from '../../../src/templates/constructions/squares-in-rectangle.js';
 import { listIntegers } from '../../../src/templates/numbers.js';
 import {
-  expectPartsToPass,
-  findByPhrase,
   measureLength,
   measurePerimeter,
   readScaledPicture,
 } from '../../support/measured-picture.js';
 import {
   expectOracleToFindKey,
+  findByPhrase,
   matchNumber,
   parseNumbers,
 } from '../../support/oracle.js';
+import { expectPartsToPass } from '../../support/part-oracle.js';
 import {
   findNearest,
   measureAngle,
@@ -110,7 +107,7 @@ test('the key floor agrees with a search for a tiling', () => {
   });
 });
 
-test.each([...compassAchievers, ...bisectorAchievers])(
+test.each(constructionAchievers)(
   'each value of the key of $id passes the inverse operation',
   template => {
     expectPartsToPass(template, {

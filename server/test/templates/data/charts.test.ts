@@ -13,29 +13,26 @@ import { pieChart } from '../../../src/templates/data/pie-chart.js';
 import { probabilityAchievers } from '../../../src/templates/data/probability-achievers.js';
 import { scaleAchievers } from '../../../src/templates/data/scale-achievers.js';
 import { spinner } from '../../../src/templates/data/spinner.js';
-import { listIntegers } from '../../../src/templates/numbers.js';
-import {
-  expectPartsToPass,
-  findByPhrase,
-  measureSector,
-} from '../../support/measured-picture.js';
+import { listIntegers, sumNumbers } from '../../../src/templates/numbers.js';
+import { measureSector } from '../../support/measured-picture.js';
 import {
   expectOracleToFindKey,
+  findByPhrase,
   matchNumber,
   parseNumbers,
 } from '../../support/oracle.js';
+import { expectPartsToPass } from '../../support/part-oracle.js';
 import { getCentroid, readPicture } from '../../support/picture.js';
 
 const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday'];
 
-const addUp = values => sumBy(values, value => value);
 const findMedian = values => {
   const sorted = values.toSorted((first, second) => first - second);
   while (sorted.length > 2) {
     sorted.pop();
     sorted.shift();
   }
-  return addUp(sorted) / sorted.length;
+  return sumNumbers(sorted) / sorted.length;
 };
 
 /** Converts a drawn y to a value by the top number of the vertical axis, or leaves it unscaled. */
@@ -91,8 +88,8 @@ test.each([
     const [given] = parseNumbers(stem);
     const answers = {
       'many more': first - second,
-      target: given - addUp(values),
-      rubbed: (given * first) / addUp(values),
+      target: given - sumNumbers(values),
+      rubbed: (given * first) / sumNumbers(values),
       rise: Math.max(
         ...values.slice(1).map((value, day) => value - values[day]),
       ),
@@ -109,7 +106,7 @@ test('the key of a double bar graph follows from the drawn bars', () => {
     const answers = {
       'many more': leads[listNamedDays(stem)[0]],
       median: findMedian(bars.slice(5)),
-      mean: addUp(leads) / 5,
+      mean: sumNumbers(leads) / 5,
     };
     return matchNumber(findByPhrase(answers, stem), 0.3);
   });
@@ -137,7 +134,7 @@ test('the key of a dot plot follows from the numbers under the dots', () => {
     const answers = {
       range: Math.max(...values) - Math.min(...values),
       median: findMedian(values),
-      mean: addUp(values) / values.length,
+      mean: sumNumbers(values) / values.length,
     };
     return matchNumber(findByPhrase(answers, stem));
   });
@@ -186,7 +183,8 @@ test.each(averageAchievers)(
     expectPartsToPass(template, {
       median: (value, ...values) => value === findMedian(values),
       extra: (value, count, mean, newMean) =>
-        addUp([...Array(count).fill(mean), value]) / (count + 1) === newMean,
+        sumNumbers([...Array(count).fill(mean), value]) / (count + 1) ===
+        newMean,
       combined: (value, lowCount, low, highCount, high) =>
         lowCount * (value - low) === highCount * (high - value),
       mean: (value, ...values) => sumBy(values, other => other - value) === 0,

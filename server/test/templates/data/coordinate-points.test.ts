@@ -1,7 +1,7 @@
 import { test } from 'vitest';
 import { coordinatePoints } from '../../../src/templates/data/coordinate-points.js';
-import { findByPhrase, measureLength } from '../../support/measured-picture.js';
-import { expectOracleToFindKey } from '../../support/oracle.js';
+import { measureLength } from '../../support/measured-picture.js';
+import { expectOracleToFindKey, findByPhrase } from '../../support/oracle.js';
 import { getCentroid, readPicture } from '../../support/picture.js';
 
 test('the key is the drawn point, or shares a midpoint with the drawn points', () => {

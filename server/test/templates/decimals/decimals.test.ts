@@ -1,20 +1,16 @@
 import { test } from 'vitest';
-import { sumBy } from '../../../src/sum-by.js';
 import { decimalAchievers } from '../../../src/templates/decimals/decimal-achievers.js';
 import { fuelUse } from '../../../src/templates/decimals/fuel-use.js';
 import { measuresLeft } from '../../../src/templates/decimals/measures-left.js';
 import { placeThePoint } from '../../../src/templates/decimals/place-the-point.js';
+import { sumNumbers } from '../../../src/templates/numbers.js';
 import {
   checkNumber,
-  createPartOracle,
   isClose,
   matchExpression,
 } from '../../support/arithmetic.js';
-import {
-  expectOracleToFindKey,
-  expectPartOracleToFindKey,
-  parseNumbers,
-} from '../../support/oracle.js';
+import { expectOracleToFindKey, parseNumbers } from '../../support/oracle.js';
+import { expectPartsToPass } from '../../support/part-oracle.js';
 
 const SUBUNIT_SIZES = { cm: 0.01, g: 0.001, mL: 0.001 };
 
@@ -23,7 +19,7 @@ test('the key of measures-left and the amounts used add up to the stock', () => 
     const [stock, ...used] = [...stem.matchAll(/(\d[\d.]*) (\w+)/g)].map(
       ([, amount, unit]) => amount * (SUBUNIT_SIZES[unit] ?? 1),
     );
-    return checkNumber(left => isClose(left + sumBy(used, Number), stock));
+    return checkNumber(left => isClose(left + sumNumbers(used), stock));
   });
 });
 
@@ -47,11 +43,8 @@ test('the key of place-the-point agrees with evaluating the stem', () => {
 test.each(decimalAchievers)(
   'each value of the key of $id agrees with evaluating its expression',
   template => {
-    expectPartOracleToFindKey(
-      template,
-      createPartOracle({
-        tenths: (value, count) => isClose(value * 10, count),
-      }),
-    );
+    expectPartsToPass(template, {
+      tenths: (value, count) => isClose(value * 10, count),
+    });
   },
 );

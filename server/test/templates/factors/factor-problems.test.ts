@@ -1,19 +1,15 @@
 import { test } from 'vitest';
-import { sumBy } from '../../../src/sum-by.js';
 import { factorAchievers } from '../../../src/templates/factors/factor-achievers.js';
 import { factorTree } from '../../../src/templates/factors/factor-tree.js';
 import { greatestMeasure } from '../../../src/templates/factors/greatest-measure.js';
-import { listIntegers } from '../../../src/templates/numbers.js';
-import {
-  createPartOracle,
-  evaluateExpression,
-} from '../../support/arithmetic.js';
+import { listIntegers, sumNumbers } from '../../../src/templates/numbers.js';
+import { evaluateExpression } from '../../support/arithmetic.js';
 import {
   expectOracleToFindKey,
-  expectPartOracleToFindKey,
   matchNumber,
   parseNumbers,
 } from '../../support/oracle.js';
+import { expectPartsToPass } from '../../support/part-oracle.js';
 import { findNearest, readPicture } from '../../support/picture.js';
 
 function listCommonDivisors(...numbers) {
@@ -33,7 +29,7 @@ test('the key of greatest-measure agrees with trying every size', () => {
     const amounts = parseNumbers(stem);
     const size = listCommonDivisors(...amounts).at(-1);
     return matchNumber(
-      stem.includes('least') ? sumBy(amounts, Number) / size : size,
+      stem.includes('least') ? sumNumbers(amounts) / size : size,
     );
   });
 });
@@ -73,29 +69,26 @@ test('the key of factor-tree makes each drawn node the product of the two below 
 test.each(factorAchievers)(
   'each value of the key of $id agrees with a search',
   template => {
-    expectPartOracleToFindKey(
-      template,
-      createPartOracle({
-        'number of factors': (value, number) =>
-          value === listCommonDivisors(number).length,
-        'largest prime': (value, number) =>
-          value ===
-          listCommonDivisors(number).findLast(
-            divisor => listCommonDivisors(divisor).length === 2,
-          ),
-        highest: (value, first, second) =>
-          value === listCommonDivisors(first, second).at(-1),
-        lowest: (value, first, second) =>
-          value === findCommonMultiple(first, second),
-        'has HCF': (value, hcf, lcm, other) =>
-          listCommonDivisors(value, other).at(-1) === hcf &&
-          findCommonMultiple(value, other) === lcm,
-        remainder: (value, bound, remainder, ...divisors) =>
-          value ===
-          listIntegers(bound + 1, 1000).find(number =>
-            divisors.every(divisor => number % divisor === remainder),
-          ),
-      }),
-    );
+    expectPartsToPass(template, {
+      'number of factors': (value, number) =>
+        value === listCommonDivisors(number).length,
+      'largest prime': (value, number) =>
+        value ===
+        listCommonDivisors(number).findLast(
+          divisor => listCommonDivisors(divisor).length === 2,
+        ),
+      highest: (value, first, second) =>
+        value === listCommonDivisors(first, second).at(-1),
+      lowest: (value, first, second) =>
+        value === findCommonMultiple(first, second),
+      'has HCF': (value, hcf, lcm, other) =>
+        listCommonDivisors(value, other).at(-1) === hcf &&
+        findCommonMultiple(value, other) === lcm,
+      remainder: (value, bound, remainder, ...divisors) =>
+        value ===
+        listIntegers(bound + 1, 1000).find(number =>
+          divisors.every(divisor => number % divisor === remainder),
+        ),
+    });
   },
 );

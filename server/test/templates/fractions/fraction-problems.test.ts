@@ -5,39 +5,23 @@ import { fractionOfStrips } from '../../../src/templates/fractions/fraction-of-s
 import { rationalOperations } from '../../../src/templates/fractions/rational-operations.js';
 import { shadedGrid } from '../../../src/templates/fractions/shaded-grid.js';
 import { sumAchievers } from '../../../src/templates/fractions/sum-achievers.js';
-import {
-  checkNumber,
-  createPartOracle,
-  isClose,
-} from '../../support/arithmetic.js';
+import { checkNumber, isClose } from '../../support/arithmetic.js';
+import { measureArea } from '../../support/measured-picture.js';
 import {
   expectOracleToFindKey,
-  expectPartOracleToFindKey,
   matchNumber,
   parseNumbers,
 } from '../../support/oracle.js';
+import { expectPartsToPass } from '../../support/part-oracle.js';
 import { readPicture } from '../../support/picture.js';
 
 function measureShadedFraction(figure) {
   const { polygons } = readPicture(figure);
-  const measureArea = ({ points }) =>
-    Math.abs(
-      sumBy(
-        points.map(
-          ([x, y], index) =>
-            x * points.at(index - 1)[1] - y * points.at(index - 1)[0],
-        ),
-        Number,
-      ),
-    ) / 2;
+  const sumAreas = shapes => sumBy(shapes, ({ points }) => measureArea(points));
   const cells = polygons.filter(({ points }) => points.length === 4);
   return {
     cellCount: cells.length,
-    fraction:
-      sumBy(
-        polygons.filter(({ fill }) => fill),
-        measureArea,
-      ) / sumBy(cells, measureArea),
+    fraction: sumAreas(polygons.filter(({ fill }) => fill)) / sumAreas(cells),
   };
 }
 
@@ -89,15 +73,12 @@ test('the key of rational-operations passes the inverse operation', () => {
 test.each(sumAchievers)(
   'each value of the key of $id passes its check',
   template => {
-    expectPartOracleToFindKey(
-      template,
-      createPartOracle({
-        numerator: (value, fraction, denominator) =>
-          isClose(value / denominator, fraction),
-        pieces: (value, size, amount) => isClose(value * size, amount),
-        reciprocal: (value, number) => isClose(value * number, 1),
-        halfway: (value, low, high) => isClose(value - low, high - value),
-      }),
-    );
+    expectPartsToPass(template, {
+      numerator: (value, fraction, denominator) =>
+        isClose(value / denominator, fraction),
+      pieces: (value, size, amount) => isClose(value * size, amount),
+      reciprocal: (value, number) => isClose(value * number, 1),
+      halfway: (value, low, high) => isClose(value - low, high - value),
+    });
   },
 );

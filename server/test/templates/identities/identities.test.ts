@@ -7,13 +7,13 @@ import {
 import { identityAchievers } from '../../../src/templates/identities/identity-achievers.js';
 import { useAnIdentity } from '../../../src/templates/identities/use-an-identity.js';
 import { listIntegers } from '../../../src/templates/numbers.js';
-import { createPartOracle, matchExpression } from '../../support/arithmetic.js';
+import { matchExpression } from '../../support/arithmetic.js';
 import {
   expectOracleToFindKey,
-  expectPartOracleToFindKey,
   matchNumber,
   parseNumbers,
 } from '../../support/oracle.js';
+import { expectPartsToPass } from '../../support/part-oracle.js';
 import { readPicture } from '../../support/picture.js';
 
 test('the key of area-model equals the product of the labelled sides', () => {
@@ -61,12 +61,9 @@ test('the key of side-from-area multiplies back to the area', () => {
 test.each(identityAchievers)(
   'each value of the key of $id agrees with evaluating its expression',
   template => {
-    expectPartOracleToFindKey(
-      template,
-      createPartOracle({
-        coefficient: (value, slope, constant) =>
-          2 * value === (slope + constant) ** 2 - (constant - slope) ** 2,
-      }),
-    );
+    expectPartsToPass(template, {
+      coefficient: (value, slope, constant) =>
+        2 * value === (slope + constant) ** 2 - (constant - slope) ** 2,
+    });
   },
 );

@@ -10,16 +10,15 @@ import {
 } from '../../../src/templates/integers/temperature-changes.js';
 import {
   checkNumber,
-  createPartOracle,
   evaluateExpression,
   matchExpression,
 } from '../../support/arithmetic.js';
 import {
   expectOracleToFindKey,
-  expectPartOracleToFindKey,
   matchNumber,
   parseNumbers,
 } from '../../support/oracle.js';
+import { expectPartsToPass } from '../../support/part-oracle.js';
 
 test('the key of temperature-changes leads to the last reading', () => {
   expectOracleToFindKey(temperatureChanges, ({ stem }) => {
@@ -92,6 +91,6 @@ test('the key of shopping-expressions equals the change after paying item by ite
 test.each(integerAchievers)(
   'each value of the key of $id agrees with evaluating its expression',
   template => {
-    expectPartOracleToFindKey(template, createPartOracle());
+    expectPartsToPass(template);
   },
 );

@@ -4,13 +4,16 @@ import { lakhsAndMillions } from '../../../src/templates/large-numbers/lakhs-and
 import { numeralAchievers } from '../../../src/templates/large-numbers/numeral-achievers.js';
 import { romanNumerals } from '../../../src/templates/large-numbers/roman-numerals.js';
 import { roundedCounts } from '../../../src/templates/large-numbers/rounded-counts.js';
-import { checkNumber, createPartOracle } from '../../support/arithmetic.js';
+import { checkNumber } from '../../support/arithmetic.js';
 import {
   expectOracleToFindKey,
-  expectPartOracleToFindKey,
   matchNumber,
   parseNumbers,
 } from '../../support/oracle.js';
+import {
+  createPartOracle,
+  expectPartOracleToFindKey,
+} from '../../support/part-oracle.js';
 import { readPicture } from '../../support/picture.js';
 
 const UNIT_SIZES = {

@@ -8,15 +8,9 @@ import {
 } from '../../../src/templates/mensuration/cut-rectangle.js';
 import { gardenPaths } from '../../../src/templates/mensuration/garden-paths.js';
 import { gridArea } from '../../../src/templates/mensuration/grid-area.js';
-import {
-  areaAchievers,
-  circleAchievers,
-  rectangleAchievers,
-} from '../../../src/templates/mensuration/mensuration-achievers.js';
+import { mensurationAchievers } from '../../../src/templates/mensuration/mensuration-achievers.js';
 import { listIntegers } from '../../../src/templates/numbers.js';
 import {
-  expectPartsToPass,
-  findByPhrase,
   measureArea,
   measureLength,
   measurePerimeter,
@@ -24,9 +18,11 @@ import {
 } from '../../support/measured-picture.js';
 import {
   expectOracleToFindKey,
+  findByPhrase,
   matchNumber,
   parseNumbers,
 } from '../../support/oracle.js';
+import { expectPartsToPass } from '../../support/part-oracle.js';
 import { readPicture } from '../../support/picture.js';
 
 /** Counts the unit squares of a rectangle, grown by `margin`, whose centres satisfy `predicate`. */
@@ -94,7 +90,7 @@ test('the key for a garden agrees with counting its square metres', () => {
   });
 });
 
-test.each([...rectangleAchievers, ...circleAchievers, ...areaAchievers])(
+test.each(mensurationAchievers)(
   'each value of the key of $id rebuilds a shape with the stated measure',
   template => {
     expectPartsToPass(template, {

@@ -3,14 +3,13 @@ import { sumBy } from '../../../src/sum-by.js';
 import { dotPattern } from '../../../src/templates/number-patterns/dot-pattern.js';
 import { matchstickPattern } from '../../../src/templates/number-patterns/matchstick-pattern.js';
 import { sequenceAchievers } from '../../../src/templates/number-patterns/sequence-achievers.js';
-import { listIntegers } from '../../../src/templates/numbers.js';
-import { createPartOracle } from '../../support/arithmetic.js';
+import { listIntegers, sumNumbers } from '../../../src/templates/numbers.js';
 import {
   expectOracleToFindKey,
-  expectPartOracleToFindKey,
   matchNumber,
   parseNumbers,
 } from '../../support/oracle.js';
+import { expectPartsToPass } from '../../support/part-oracle.js';
 import { findNearest, readPicture } from '../../support/picture.js';
 
 /** Counts the circles (dots or match heads) above each step's label, and extends the counts by constant second differences. */
@@ -53,27 +52,24 @@ test('the key of dot-pattern extends the drawn counts', () => {
 test.each(sequenceAchievers)(
   'each value of the key of $id agrees with listing the terms',
   template => {
-    expectPartOracleToFindKey(
-      template,
-      createPartOracle({
-        'odd numbers': (value, first, last) =>
-          value === sumBy(listIntegers(first, last, 2), Number),
-        triangular: (value, rowCount) =>
-          value === sumBy(listIntegers(1, rowCount), Number),
-        Virahanka: (value, first, second) => value - second === first,
-        powers: (value, base, first, last) =>
-          value ===
-          sumBy(
-            listIntegers(first, last).filter(term =>
-              Number.isInteger(Math.log2(term)),
-            ),
-            Number,
+    expectPartsToPass(template, {
+      'odd numbers': (value, first, last) =>
+        value === sumNumbers(listIntegers(first, last, 2)),
+      triangular: (value, rowCount) =>
+        value === sumNumbers(listIntegers(1, rowCount)),
+      Virahanka: (value, first, second) => value - second === first,
+      powers: (value, base, first, last) =>
+        value ===
+        sumBy(
+          listIntegers(first, last).filter(term =>
+            Number.isInteger(Math.log2(term)),
           ),
-        position: (value, position) =>
-          value === listIntegers(1, 200, 2)[position - 1],
-        magic: (value, first, last) =>
-          3 * value === sumBy(listIntegers(first, last), Number),
-      }),
-    );
+          Number,
+        ),
+      position: (value, position) =>
+        value === listIntegers(1, 200, 2)[position - 1],
+      magic: (value, first, last) =>
+        3 * value === sumNumbers(listIntegers(first, last)),
+    });
   },
 );

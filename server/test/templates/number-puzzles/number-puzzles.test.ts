@@ -7,18 +7,14 @@ import { missingDigit } from '../../../src/templates/number-puzzles/missing-digi
 import { numberPyramid } from '../../../src/templates/number-puzzles/number-pyramid.js';
 import { puzzleAchievers } from '../../../src/templates/number-puzzles/puzzle-achievers.js';
 import { supercells } from '../../../src/templates/number-puzzles/supercells.js';
-import { listIntegers } from '../../../src/templates/numbers.js';
-import {
-  checkNumber,
-  createPartOracle,
-  evaluateExpression,
-} from '../../support/arithmetic.js';
+import { listIntegers, sumNumbers } from '../../../src/templates/numbers.js';
+import { checkNumber, evaluateExpression } from '../../support/arithmetic.js';
 import {
   expectOracleToFindKey,
-  expectPartOracleToFindKey,
   matchNumber,
   parseNumbers,
 } from '../../support/oracle.js';
+import { expectPartsToPass } from '../../support/part-oracle.js';
 import { getCentroid, readPicture } from '../../support/picture.js';
 
 /** Returns the text of each drawn cell, row by row, with '' for an empty one. */
@@ -138,32 +134,29 @@ test.each(puzzleAchievers)(
   'each value of the key of $id agrees with a search or a simulation',
   template => {
     const stepCollatz = term => (term % 2 === 0 ? term / 2 : 3 * term + 1);
-    expectPartOracleToFindKey(
-      template,
-      createPartOracle({
-        gap(value, ...digits) {
-          const numbers = listIntegers(100, 999).filter(number =>
-            digits.every(digit => String(number).includes(digit)),
-          );
-          return value === numbers.at(-1) - numbers[0];
-        },
-        reverse: (value, number) =>
-          value - number === Number([...String(number)].reverse().join('')),
-        Collatz: (value, start) => value === stepCollatz(stepCollatz(start)),
-        'digit sum': (value, sum) =>
-          value ===
-          listIntegers(1, 999).find(number => sumDigits(number) === sum),
-        'digital root': (value, number) =>
-          value === sumDigits(sumDigits(sumDigits(number))),
-        'to add': (value, number, divisor) =>
-          value < divisor && (number + value) % divisor === 0,
-        remainder: (value, divisor, first, second) =>
-          value === (3 * divisor + first + 5 * divisor + second) % divisor,
-        consecutive: (value, sum) =>
-          sumBy(listIntegers(value, value + 4), Number) === sum,
-        calendar: (value, rowCount, columnCount, sum) =>
-          sumBy([0, 1, 7, 8], offset => value + offset) === sum,
-      }),
-    );
+    expectPartsToPass(template, {
+      gap(value, ...digits) {
+        const numbers = listIntegers(100, 999).filter(number =>
+          digits.every(digit => String(number).includes(digit)),
+        );
+        return value === numbers.at(-1) - numbers[0];
+      },
+      reverse: (value, number) =>
+        value - number === Number([...String(number)].reverse().join('')),
+      Collatz: (value, start) => value === stepCollatz(stepCollatz(start)),
+      'digit sum': (value, sum) =>
+        value ===
+        listIntegers(1, 999).find(number => sumDigits(number) === sum),
+      'digital root': (value, number) =>
+        value === sumDigits(sumDigits(sumDigits(number))),
+      'to add': (value, number, divisor) =>
+        value < divisor && (number + value) % divisor === 0,
+      remainder: (value, divisor, first, second) =>
+        value === (3 * divisor + first + 5 * divisor + second) % divisor,
+      consecutive: (value, sum) =>
+        sumNumbers(listIntegers(value, value + 4)) === sum,
+      calendar: (value, rowCount, columnCount, sum) =>
+        sumBy([0, 1, 7, 8], offset => value + offset) === sum,
+    });
   },
 );

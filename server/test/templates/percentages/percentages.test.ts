@@ -7,17 +7,13 @@ import {
 } from '../../../src/templates/percentages/interest.js';
 import { percentageAchievers } from '../../../src/templates/percentages/percentage-achievers.js';
 import { profitAndLoss } from '../../../src/templates/percentages/profit-and-loss.js';
-import {
-  checkNumber,
-  createPartOracle,
-  isClose,
-} from '../../support/arithmetic.js';
+import { checkNumber, isClose } from '../../support/arithmetic.js';
 import {
   expectOracleToFindKey,
-  expectPartOracleToFindKey,
   matchNumber,
   parseNumbers,
 } from '../../support/oracle.js';
+import { expectPartsToPass } from '../../support/part-oracle.js';
 
 function addPercent(amount, percent) {
   return amount + (amount / 100) * percent;
@@ -76,19 +72,16 @@ test('the key of discount-and-tax leads back to the marked price', () => {
 test.each(percentageAchievers)(
   'each value of the key of $id passes its check',
   template => {
-    expectPartOracleToFindKey(
-      template,
-      createPartOracle({
-        whose: (value, percent, part) => isClose((value / 100) * percent, part),
-        rise: (value, start, end) => isClose(addPercent(start, value), end),
-        single: (value, first, second) =>
-          isClose(
-            addPercent(7, -value),
-            addPercent(addPercent(7, -first), -second),
-          ),
-        kg: (value, grams, kilograms) =>
-          isClose((kilograms / 100) * value, grams / 1000),
-      }),
-    );
+    expectPartsToPass(template, {
+      whose: (value, percent, part) => isClose((value / 100) * percent, part),
+      rise: (value, start, end) => isClose(addPercent(start, value), end),
+      single: (value, first, second) =>
+        isClose(
+          addPercent(7, -value),
+          addPercent(addPercent(7, -first), -second),
+        ),
+      kg: (value, grams, kilograms) =>
+        isClose((kilograms / 100) * value, grams / 1000),
+    });
   },
 );

@@ -4,12 +4,12 @@ import { polygonDiagonals } from '../../../src/templates/polygons/polygon-diagon
 import { quadrilateralAchievers } from '../../../src/templates/polygons/quadrilateral-achievers.js';
 import { quadrilateralAngles } from '../../../src/templates/polygons/quadrilateral-angles.js';
 import {
-  expectPartsToPass,
   listSides,
   measureLength,
   solveMarkedAngles,
 } from '../../support/measured-picture.js';
 import { expectOracleToFindKey, matchNumber } from '../../support/oracle.js';
+import { expectPartsToPass } from '../../support/part-oracle.js';
 import { readPicture } from '../../support/picture.js';
 
 test.each([quadrilateralAngles, diagonalAngles])(

@@ -7,16 +7,15 @@ import { repeatedGrowth } from '../../../src/templates/powers/repeated-growth.js
 import { squareFormation } from '../../../src/templates/powers/square-formation.js';
 import {
   checkNumber,
-  createPartOracle,
   evaluateExpression,
   isClose,
 } from '../../support/arithmetic.js';
 import {
   expectOracleToFindKey,
-  expectPartOracleToFindKey,
   matchNumber,
   parseNumbers,
 } from '../../support/oracle.js';
+import { expectPartsToPass } from '../../support/part-oracle.js';
 
 test('the key of exponent-laws makes both sides equal', () => {
   expectOracleToFindKey(exponentLaws, ({ stem }) =>
@@ -72,16 +71,13 @@ test('the key of least-multiplier agrees with a search', () => {
 test.each(powerAchievers)(
   'each value of the key of $id passes its check',
   template => {
-    expectPartOracleToFindKey(
-      template,
-      createPartOracle({
-        exponent: (value, number, mantissa) =>
-          isClose(mantissa * 10 ** value, number),
-        'square root': (value, square) => value === Math.sqrt(square),
-        'cube root': (value, cube) => isClose(value, Math.cbrt(cube)),
-        between: (value, low, high) =>
-          value === listIntegers(low ** 2 + 1, high ** 2 - 1).length,
-      }),
-    );
+    expectPartsToPass(template, {
+      exponent: (value, number, mantissa) =>
+        isClose(mantissa * 10 ** value, number),
+      'square root': (value, square) => value === Math.sqrt(square),
+      'cube root': (value, cube) => isClose(value, Math.cbrt(cube)),
+      between: (value, low, high) =>
+        value === listIntegers(low ** 2 + 1, high ** 2 - 1).length,
+    });
   },
 );

@@ -4,16 +4,9 @@ import { ratioAchievers } from '../../../src/templates/ratios/ratio-achievers.js
 import { shareInRatio } from '../../../src/templates/ratios/share-in-ratio.js';
 import { timeAndWork } from '../../../src/templates/ratios/time-and-work.js';
 import { unitaryMethod } from '../../../src/templates/ratios/unitary-method.js';
-import {
-  checkNumber,
-  createPartOracle,
-  isClose,
-} from '../../support/arithmetic.js';
-import {
-  expectOracleToFindKey,
-  expectPartOracleToFindKey,
-  parseNumbers,
-} from '../../support/oracle.js';
+import { checkNumber, isClose } from '../../support/arithmetic.js';
+import { expectOracleToFindKey, parseNumbers } from '../../support/oracle.js';
+import { expectPartsToPass } from '../../support/part-oracle.js';
 
 test('the key of share-in-ratio gives shares in the stated ratio', () => {
   expectOracleToFindKey(shareInRatio, ({ stem }) => {
@@ -71,20 +64,17 @@ test('the key of map-scale scales back to the stated length', () => {
 test.each(ratioAchievers)(
   'each value of the key of $id passes its check',
   template => {
-    expectPartOracleToFindKey(
-      template,
-      createPartOracle({
-        'value of x': (value, low, high, third) => low * value === high * third,
-        smaller: (value, total, low, high) =>
-          value * high === (total - value) * low,
-        'value of n': (value, grams, kilograms) =>
-          isClose((value * grams) / 1000, kilograms),
-        club: (value, boys, low, high) => boys * high === (value - boys) * low,
-        triangle: (value, low, middle, high) =>
-          isClose(value + (value * low) / high + (value * middle) / high, 180),
-        pumps: (value, pumps, otherPumps, hours) =>
-          value * pumps === otherPumps * hours,
-      }),
-    );
+    expectPartsToPass(template, {
+      'value of x': (value, low, high, third) => low * value === high * third,
+      smaller: (value, total, low, high) =>
+        value * high === (total - value) * low,
+      'value of n': (value, grams, kilograms) =>
+        isClose((value * grams) / 1000, kilograms),
+      club: (value, boys, low, high) => boys * high === (value - boys) * low,
+      triangle: (value, low, middle, high) =>
+        isClose(value + (value * low) / high + (value * middle) / high, 180),
+      pumps: (value, pumps, otherPumps, hours) =>
+        value * pumps === otherPumps * hours,
+    });
   },
 );

@@ -2,24 +2,21 @@ import { test } from 'vitest';
 import { listIntegers } from '../../../src/templates/numbers.js';
 import { cuboidMeasures } from '../../../src/templates/solids/cuboid-measures.js';
 import { cylinderMeasures } from '../../../src/templates/solids/cylinder-measures.js';
-import {
-  solidPartAchievers,
-  volumeAchievers,
-} from '../../../src/templates/solids/solid-achievers.js';
+import { solidAchievers } from '../../../src/templates/solids/solid-achievers.js';
 import { solidParts } from '../../../src/templates/solids/solid-parts.js';
 import { solidViews } from '../../../src/templates/solids/solid-views.js';
 import {
-  expectPartsToPass,
-  findByPhrase,
   listSides,
   measureArea,
   measurePerimeter,
 } from '../../support/measured-picture.js';
 import {
   expectOracleToFindKey,
+  findByPhrase,
   matchNumber,
   parseNumbers,
 } from '../../support/oracle.js';
+import { expectPartsToPass } from '../../support/part-oracle.js';
 import { readPicture } from '../../support/picture.js';
 
 /** Counts the unit squares on each side of a block of unit cubes. */
@@ -131,7 +128,7 @@ test('the key for a cylinder is close to that for a prism with many sides', () =
   });
 });
 
-test.each(solidPartAchievers)(
+test.each(solidAchievers.filter(({ id }) => id.startsWith('prisms')))(
   "each value of the key of $id satisfies Euler's formula",
   template => {
     expectPartsToPass(template, {
@@ -147,7 +144,7 @@ test.each(solidPartAchievers)(
   },
 );
 
-test.each(volumeAchievers)(
+test.each(solidAchievers.filter(({ id }) => id.startsWith('volume')))(
   'each value of the key of $id agrees with counting unit cubes',
   template => {
     expectPartsToPass(template, {

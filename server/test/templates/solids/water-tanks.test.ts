@@ -2,8 +2,11 @@ import { test } from 'vitest';
 import { sumBy } from '../../../src/sum-by.js';
 import { listIntegers } from '../../../src/templates/numbers.js';
 import { waterTanks } from '../../../src/templates/solids/water-tanks.js';
-import { findByPhrase } from '../../support/measured-picture.js';
-import { expectOracleToFindKey, parseNumbers } from '../../support/oracle.js';
+import {
+  expectOracleToFindKey,
+  findByPhrase,
+  parseNumbers,
+} from '../../support/oracle.js';
 
 test('the key agrees with filling the tank in layers of litre cubes', () => {
   expectOracleToFindKey(waterTanks, ({ stem }) => option => {

@@ -3,11 +3,9 @@ import { listIntegers } from '../../../src/templates/numbers.js';
 import { completeSymmetry } from '../../../src/templates/symmetry/complete-symmetry.js';
 import { symmetricDesigns } from '../../../src/templates/symmetry/symmetric-designs.js';
 import { symmetryAchievers } from '../../../src/templates/symmetry/symmetry-achievers.js';
-import {
-  expectPartsToPass,
-  measureLength,
-} from '../../support/measured-picture.js';
+import { measureLength } from '../../support/measured-picture.js';
 import { expectOracleToFindKey, matchNumber } from '../../support/oracle.js';
+import { expectPartsToPass } from '../../support/part-oracle.js';
 import { getCentroid, readPicture } from '../../support/picture.js';
 
 const toRadians = degrees => (degrees * Math.PI) / 180;

@@ -1,20 +1,14 @@
 import { expect, test } from 'vitest';
-import { sumBy } from '../../../src/sum-by.js';
-import { listIntegers } from '../../../src/templates/numbers.js';
+import { listIntegers, sumNumbers } from '../../../src/templates/numbers.js';
 import { congruentTriangles } from '../../../src/templates/triangles/congruent-triangles.js';
 import { isoscelesAngles } from '../../../src/templates/triangles/isosceles-angles.js';
 import { pythagorasAchievers } from '../../../src/templates/triangles/pythagoras-achievers.js';
 import { pythagorasFigures } from '../../../src/templates/triangles/pythagoras-figures.js';
 import { pythagorasStories } from '../../../src/templates/triangles/pythagoras-stories.js';
 import { thirdSide } from '../../../src/templates/triangles/third-side.js';
-import {
-  congruenceAchievers,
-  triangleAchievers,
-} from '../../../src/templates/triangles/triangle-achievers.js';
+import { triangleAchievers } from '../../../src/templates/triangles/triangle-achievers.js';
 import { triangleAngles } from '../../../src/templates/triangles/triangle-angles.js';
 import {
-  expectPartsToPass,
-  findByPhrase,
   listSides,
   measureLength,
   readScaledPicture,
@@ -22,13 +16,15 @@ import {
 } from '../../support/measured-picture.js';
 import {
   expectOracleToFindKey,
+  findByPhrase,
   matchNumber,
   parseNumbers,
 } from '../../support/oracle.js';
+import { expectPartsToPass } from '../../support/part-oracle.js';
 import { findNearest, readPicture } from '../../support/picture.js';
 
 const canFormTriangle = (...sides) =>
-  2 * Math.max(...sides) < sumBy(sides, side => side);
+  2 * Math.max(...sides) < sumNumbers(sides);
 
 test.each([triangleAngles, isoscelesAngles, congruentTriangles])(
   'the key of $id makes every drawn angle agree with its label',
@@ -112,11 +108,10 @@ test.each(pythagorasAchievers)(
   },
 );
 
-test.each([...triangleAchievers, ...congruenceAchievers])(
+test.each(triangleAchievers)(
   'each value of the key of $id completes an angle sum',
   template => {
-    const isTriangle = (...angles) =>
-      Math.abs(sumBy(angles, angle => angle) - 180) < 1e-9;
+    const isTriangle = (...angles) => Math.abs(sumNumbers(angles) - 180) < 1e-9;
     expectPartsToPass(template, {
       exterior: (value, first, second) =>
         isTriangle(180 - value, first, second),

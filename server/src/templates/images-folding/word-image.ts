@@ -158,7 +158,7 @@ function buildDraft(context: TemplateContext): Draft {
   };
 }
 
-export const wordImages: Template = {
+export const wordImage: Template = {
   id: 'word-image',
   format: 'direct',
   hasFigure: true,

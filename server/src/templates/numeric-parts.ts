@@ -30,7 +30,7 @@ export function buildAnglePart(...partArguments: PartArguments): Part {
   return buildPart(formatDegrees, ...partArguments);
 }
 
-export function buildCountPart(...partArguments: PartArguments): Part {
+export function buildNumberPart(...partArguments: PartArguments): Part {
   return buildPart(formatNumber, ...partArguments);
 }
 

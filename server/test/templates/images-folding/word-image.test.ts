@@ -1,6 +1,6 @@
 import { test } from 'vitest';
 import { listSegments } from '../../../src/figures/geometry.js';
-import { wordImages } from '../../../src/templates/images-folding/word-images.js';
+import { wordImage } from '../../../src/templates/images-folding/word-image.js';
 import { expectOracleToFindKey } from '../../support/oracle.js';
 import {
   FLIP_SIDEWAYS,
@@ -23,7 +23,7 @@ function readLetterStrokes(figure) {
 }
 
 test('the key is every drawn stroke, reflected', () => {
-  expectOracleToFindKey(wordImages, ({ stem, figure }) => {
+  expectOracleToFindKey(wordImage, ({ stem, figure }) => {
     const image = mapPoints(
       readLetterStrokes(figure),
       stem.includes('mirror') ? FLIP_SIDEWAYS : FLIP_UPSIDE_DOWN,
