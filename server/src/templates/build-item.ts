@@ -2,6 +2,7 @@ import type { Figure } from '../figures/figure.js';
 import type { RenderedFigure } from '../figures/render.js';
 import { OPTION_LETTERS, type Item } from '../questions/item.js';
 import { pickInteger, shuffleArray, type Random } from '../random.js';
+import { listOptions } from './choices.js';
 import type {
   Choices,
   Draft,
@@ -25,10 +26,6 @@ function isFigure(option: Option | undefined): option is RenderedFigure {
 
 function toFigure({ svg, description }: RenderedFigure): Figure {
   return { svg, description };
-}
-
-function listOptions({ key, distractors }: Choices): Option[] {
-  return [key, ...distractors.map(([option]) => option)];
 }
 
 function findLayoutProblem(draft: Draft, choices: Choices): string | null {

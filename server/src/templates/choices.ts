@@ -1,5 +1,6 @@
 import { computePictureKey } from '../figures/picture-key.js';
 import { getEntry } from '../get-entry.js';
+import { computeWordingChance } from '../questions/guessing.js';
 import { pickSeveral, shuffleArray } from '../random.js';
 import { formatNumber } from './numbers.js';
 import type {
@@ -26,6 +27,27 @@ function removeRepeats<Value>(
   return distractors.filter(
     (_, index) => keys.indexOf(getEntry(keys, index + 1)) === index + 1,
   );
+}
+
+export function listOptions({ key, distractors }: Choices): Option[] {
+  return [key, ...distractors.map(([option]) => option)];
+}
+
+/**
+ * Rejects most samples whose key stands out by its length or its shared digits. It keeps
+ * a few, because some templates have no other sample for a `keyRank`.
+ */
+export function rejectGuessableChoices(
+  { random }: TemplateContext,
+  choices: Choices | null,
+): Choices | null {
+  if (!choices) {
+    return null;
+  }
+  const options = listOptions(choices).map(getOptionKey);
+  const advantage =
+    options.length * computeWordingChance({ options, correctIndex: 0 });
+  return random() < 1 / advantage ** 2 ? choices : null;
 }
 
 /** Picks three distinct distractors at random. */

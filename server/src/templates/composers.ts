@@ -6,8 +6,9 @@ import {
   MATCHING_ROW_LABELS,
   type BalancedOptions,
 } from '../questions/balanced-options.js';
-import { computeWordingChance, listParts } from '../questions/guessing.js';
+import { listParts } from '../questions/guessing.js';
 import { pickBoolean, shuffleArray } from '../random.js';
+import { rejectGuessableChoices } from './choices.js';
 import { computeModulo, formatList } from './numbers.js';
 import type { Choices, Draft, Template, TemplateContext } from './template.js';
 
@@ -29,7 +30,6 @@ type Composer = (parts: Part[], context: TemplateContext) => Draft | null;
 
 const CLAIM_LABELS = ['I', 'II', 'III'];
 const BLANK_LABELS = ['(i)', '(ii)', '(iii)'];
-const RANDOM_GUESS_CHANCE = 0.25;
 
 /** @param explainMistake Receives the indexes of the parts in which a distractor differs from the key. */
 function attachMistakes(
@@ -69,14 +69,6 @@ function explainSwap(rowIndexes: number[]): string {
   return `The values of ${formatList(labels)} are mixed up. Work out each item before you match it.`;
 }
 
-/**
- * Wrong values tend to differ from right ones in length or in shared digits. A sample in which
- * that favours the key is kept rarely. It is not always rejected, because some parts have no other.
- */
-function computeKeepProbability(options: BalancedOptions): number {
-  return (RANDOM_GUESS_CHANCE / computeWordingChance(options)) ** 2;
-}
-
 const composeClaims: Composer = (parts, { random }) => {
   const claims = parts.map((part, index) => ({
     ...part,
@@ -106,11 +98,8 @@ const composeClaims: Composer = (parts, { random }) => {
   };
 };
 
-const composeBlanks: Composer = (parts, { random }) => {
-  const options = buildListOptions(parts, random);
-  if (random() > computeKeepProbability(options)) {
-    return null;
-  }
+const composeBlanks: Composer = (parts, context) => {
+  const options = buildListOptions(parts, context.random);
   const blanks = parts.map((part, index) => ({
     ...part,
     label: getEntry(BLANK_LABELS, index),
@@ -120,7 +109,10 @@ const composeBlanks: Composer = (parts, { random }) => {
       'Fill in the blanks, in order.',
       ...blanks.map(({ label, subject }) => `${label} ${subject} is _____.`),
     ].join('\n\n'),
-    choices: attachPartMistakes(options, parts),
+    choices: rejectGuessableChoices(
+      context,
+      attachPartMistakes(options, parts),
+    ),
     steps: blanks.map(({ label, working }) => `${label} ${working}`),
   };
 };

@@ -4,6 +4,7 @@ import { renderFigure, type RenderedFigure } from '../../figures/render.js';
 import { drawArrow } from '../../figures/shapes.js';
 import { pickInteger, shuffleArray, type Random } from '../../random.js';
 import { sumBy } from '../../sum-by.js';
+import { rejectGuessableChoices } from '../choices.js';
 import { chooseAngles } from '../measures.js';
 import {
   formatDegrees,
@@ -140,7 +141,10 @@ function buildDraft(context: TemplateContext): Draft | null {
     random,
   );
   const { total, givens, x } = angleSum;
-  const choices = chooseAngles(context, x, listDistractors(angleSum));
+  const choices = rejectGuessableChoices(
+    context,
+    chooseAngles(context, x, listDistractors(angleSum)),
+  );
   if (!choices || x < 25 || multiple * x >= 180) {
     return null;
   }

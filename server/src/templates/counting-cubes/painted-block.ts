@@ -4,7 +4,7 @@ import { renderFigure } from '../../figures/render.js';
 import { getEntry } from '../../get-entry.js';
 import { pickInteger, pickOne } from '../../random.js';
 import { sumBy } from '../../sum-by.js';
-import { chooseNumbers } from '../choices.js';
+import { chooseNumbers, rejectGuessableChoices } from '../choices.js';
 import { formatList } from '../numbers.js';
 import type { Draft, Template, TemplateContext } from '../template.js';
 
@@ -70,6 +70,21 @@ function buildDraft(context: TemplateContext): Draft | null {
     position.filter(
       (value, axis) => value === 0 || value === getEntry(sides, axis) - 1,
     ).length;
+  const choices = chooseNumbers(context, key, [
+    ...kinds.map(
+      ({ name, count }) =>
+        [count, `That is the number of cubes ${name}.`] as const,
+    ),
+    [
+      depth * width * height - key,
+      'That is the number of all the other cubes.',
+    ],
+    [depth * width * height, 'That is the number of cubes in the whole block.'],
+    [
+      key + (faceCounts.includes(3) ? -8 : 8),
+      'The 8 corner cubes have three painted faces each.',
+    ],
+  ]);
 
   return {
     stem: `This block is painted on all six sides, and then cut into cubes along the lines. How many cubes have **${wording}**?`,
@@ -77,24 +92,7 @@ function buildDraft(context: TemplateContext): Draft | null {
       drawCubeStack(heights, EDGE),
       `A block with ${formatList(sides)} small cubes along its edges.`,
     ),
-    choices: chooseNumbers(context, key, [
-      ...kinds.map(
-        ({ name, count }) =>
-          [count, `That is the number of cubes ${name}.`] as const,
-      ),
-      [
-        depth * width * height - key,
-        'That is the number of all the other cubes.',
-      ],
-      [
-        depth * width * height,
-        'That is the number of cubes in the whole block.',
-      ],
-      [
-        key + (faceCounts.includes(3) ? -8 : 8),
-        'The 8 corner cubes have three painted faces each.',
-      ],
-    ]),
+    choices: rejectGuessableChoices(context, choices),
     steps: [
       'A corner cube has three painted faces, an edge cube two, a cube in the middle of a face one, and a cube inside none.',
       ...counted.map(

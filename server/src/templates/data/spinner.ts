@@ -4,7 +4,7 @@ import { drawSector } from '../../figures/polygons.js';
 import { renderFigure, type RenderedFigure } from '../../figures/render.js';
 import { drawArrow, drawDot, drawLabel } from '../../figures/shapes.js';
 import { pickInteger, pickOne } from '../../random.js';
-import { chooseNumbers } from '../choices.js';
+import { chooseNumbers, rejectGuessableChoices } from '../choices.js';
 import { formatFraction, formatList } from '../numbers.js';
 import {
   ALL_DIFFICULTIES,
@@ -62,10 +62,11 @@ function chooseProbabilities(
   key: number,
   candidates: Distractor<number>[],
 ): Choices | null {
-  return chooseNumbers(context, key, candidates, {
+  const choices = chooseNumbers(context, key, candidates, {
     format: formatFraction,
     isPlausible: value => value > 0 && value < 1,
   });
+  return rejectGuessableChoices(context, choices);
 }
 
 function describeHits({ eventName, sectorCount, hits }: Spin): string {
