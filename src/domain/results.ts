@@ -88,7 +88,7 @@ export function countWrongAnswers(items: ReviewItem[]): number {
   return items.filter(({ outcome }) => outcome === 'wrong').length;
 }
 
-function countCorrect(items: ReviewItem[]): number {
+export function countCorrect(items: ReviewItem[]): number {
   return items.filter(({ outcome }) => outcome === 'correct').length;
 }
 

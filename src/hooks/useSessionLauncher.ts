@@ -3,8 +3,7 @@ import { useState } from 'react';
 
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import type { AppThunk } from '../store/rootReducer';
-import { isTimerRunning } from '../store/sessions/localSession';
-import { selectOpenSessions } from '../store/sessions/sessionSelectors';
+import { selectHasRunningTimer } from '../store/sessions/sessionSelectors';
 import { useActiveChild } from './useActiveChild';
 
 /** A thunk that starts a session and returns its id. */
@@ -16,7 +15,7 @@ export function useSessionLauncher() {
   const navigation = useNavigation();
   const { id: childId } = useActiveChild();
   const hasRunningTimer = useAppSelector(state =>
-    selectOpenSessions(state, childId).some(isTimerRunning),
+    selectHasRunningTimer(state, childId),
   );
   const [unconfirmed, setUnconfirmed] = useState<{ startThunk: StartThunk }>();
 

@@ -9,7 +9,7 @@ import { useProgress } from '../../hooks/useProgress';
 import { rewardShown } from '../../store/children/childLocalStateSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/selectors';
-import { selectOpenSessions } from '../../store/sessions/sessionSelectors';
+import { selectHasRunningTimer } from '../../store/sessions/sessionSelectors';
 import { durations } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';
@@ -80,12 +80,10 @@ export function Celebration() {
   const celebrated = useAppSelector(
     state => state.childLocalState[childId]?.celebrated,
   );
-  const isTimerRunning = useAppSelector(state =>
-    selectOpenSessions(state, childId).some(
-      ({ deadlineAt }) => deadlineAt !== null,
-    ),
+  const hasRunningTimer = useAppSelector(state =>
+    selectHasRunningTimer(state, childId),
   );
-  if (!isFocused || isTimerRunning || !progress || !celebrated) {
+  if (!isFocused || hasRunningTimer || !progress || !celebrated) {
     return null;
   }
 

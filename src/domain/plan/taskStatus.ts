@@ -2,6 +2,7 @@ import type { Progress, Session } from '../../api';
 import { rules } from '../../catalog/rules';
 import { toLocalDate, type LocalDate } from '../../utils/dates';
 import { findChapterProgress } from '../progress';
+import { countCorrect, listReviewItems } from '../results';
 import type { PlanTask } from './tasks';
 
 type TaskStatus = {
@@ -40,15 +41,6 @@ export function hasAttemptOn({ attempts }: Session, date: LocalDate): boolean {
   return attempts.some(({ localDate }) => localDate === date);
 }
 
-function countCorrect({ attempts, questions }: Session): number {
-  return attempts.filter(({ questionId, chosenIndex }) =>
-    questions.some(
-      ({ id, correctIndex }) =>
-        id === questionId && correctIndex === chosenIndex,
-    ),
-  ).length;
-}
-
 /** A practice that was finished with at least half of it answered counts whole, so that a skipped question does not leave its task incomplete. */
 function countDoneQuestions({ kind, status, attempts, count }: Session) {
   const isWhole =
@@ -62,11 +54,13 @@ function getAnswerStatus(
   sessions: Session[],
   questionCount: number,
 ): TaskStatus {
-  const sumOver = (getCount: (session: Session) => number) =>
-    sessions.reduce((total, session) => total + getCount(session), 0);
-  const doneCount = sumOver(countDoneQuestions);
+  const doneCount = sessions.reduce(
+    (total, session) => total + countDoneQuestions(session),
+    0,
+  );
   if (doneCount >= questionCount) {
-    return { doneFraction: 1, result: `${sumOver(countCorrect)} right` };
+    const correctCount = countCorrect(sessions.flatMap(listReviewItems));
+    return { doneFraction: 1, result: `${correctCount} right` };
   }
   return {
     doneFraction: doneCount / questionCount,

@@ -8,6 +8,7 @@ import type { RootState } from '../rootReducer';
 import { selectToday } from '../selectors';
 import {
   isSessionOpen,
+  isTimerRunning,
   listUncheckedQuestions,
   type LocalSession,
 } from './localSession';
@@ -39,6 +40,13 @@ export const selectOpenSessions = createSelector(
       )
       .sort((a, b) => Number(b.timed) - Number(a.timed)),
 );
+
+export function selectHasRunningTimer(
+  state: RootState,
+  childId: string,
+): boolean {
+  return selectChildSessions(state, childId).some(isTimerRunning);
+}
 
 export function selectUncheckedChoiceCount(state: RootState): number {
   return state.sessions.filter(isSessionOpen).flatMap(listUncheckedQuestions)
