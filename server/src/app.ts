@@ -41,7 +41,7 @@ routes.openAPIRegistry.registerComponent('securitySchemes', 'bearerAuth', {
 export function createOpenApiDocument() {
   return routes.getOpenAPI31Document({
     openapi: '3.1.0',
-    info: { title: 'Padak API', version: '1.0.0' },
+    info: { title: 'Padak API', version: '2.0.0' },
   });
 }
 
