@@ -54,7 +54,7 @@ test('two quick taps on Next move one step', async ({ phone }) => {
   await phone.launchApp(await createFamily({}));
   await startPractice(phone);
   await answerQuestion(phone, true);
-  await phone.getButton('Next').dblclick();
+  await phone.doubleTapControl('Next');
 
   await phone.expectText('2/10');
 });

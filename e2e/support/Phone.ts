@@ -6,6 +6,9 @@ import { API_URL } from './addresses';
 /** Just over the time for which a control ignores a second tap. */
 const DOUBLE_TAP_WINDOW_MS = 380;
 
+/** `pauseAt` requires a time that is still in the future when the page receives it. */
+const PAUSE_DELAY_MS = 5000;
+
 const RECORD_KEY_PREFIX = 'padak:state:2:';
 
 const APP_PATH = `/app?api=${API_URL}`;
@@ -102,6 +105,20 @@ export class Phone {
 
   tapControl(name, role: Parameters<Page['getByRole']>[0] = 'button') {
     return this.tapElement(this.page.getByRole(role, { name }).last());
+  }
+
+  /**
+   * The second tap goes to the same point, whatever is under it by then. The fixed clock also stamps
+   * events, so it is paused: a slow render between the taps would otherwise separate them.
+   */
+  async doubleTapControl(name) {
+    const button = this.getButton(name);
+    await button.click({ trial: true });
+    const now = await this.page.evaluate(() => Date.now());
+    await this.page.clock.pauseAt(now + PAUSE_DELAY_MS);
+    await button.dblclick();
+    await this.page.clock.resume();
+    await this.passDoubleTapWindow();
   }
 
   openTab(name) {
