@@ -7,7 +7,7 @@ import type {
   Streak,
 } from '../../api';
 import { rules } from '../../catalog/rules';
-import { addDays, listDates, type LocalDate } from '../../utils/dates';
+import { addDays, type LocalDate } from '../../utils/dates';
 import { findDailyActivity, getStreakDayFraction } from '../progress';
 import { getOutcome, XP_BY_OUTCOME } from '../results';
 import { addResult, createChapterProgress } from './chapterProgress';
@@ -71,25 +71,45 @@ function overlayDays(
     .sort((a, b) => a.date.localeCompare(b.date));
 }
 
+/** Consecutive dates that count for the streak. */
+type DateSpan = { firstDate: LocalDate; length: number };
+
+function getLastDate({ firstDate, length }: DateSpan): LocalDate {
+  return addDays(firstDate, length - 1);
+}
+
+/** The server's run stays one span, so that the cost does not grow with its length. */
+function listStreakSpans(
+  { expiresOn, length }: Streak,
+  days: DailyActivity[],
+): DateSpan[] {
+  const daySpans = days
+    .filter(day => day.countsForStreak)
+    .map(({ date }) => ({ firstDate: date, length: 1 }));
+  if (expiresOn === null || length === 0) {
+    return daySpans;
+  }
+  const run = {
+    firstDate: addDays(expiresOn, 1 - DAYS_UNTIL_EXPIRY - length),
+    length,
+  };
+  return [
+    ...daySpans.filter(({ firstDate }) => firstDate < run.firstDate),
+    run,
+    ...daySpans.filter(({ firstDate }) => firstDate > getLastDate(run)),
+  ];
+}
+
 function overlayStreak(streak: Streak, days: DailyActivity[]): Streak {
-  const runDates = streak.expiresOn
-    ? listDates(
-        addDays(streak.expiresOn, 1 - DAYS_UNTIL_EXPIRY - streak.length),
-        streak.length,
-      )
-    : [];
-  const dates = new Set([
-    ...runDates,
-    ...days.filter(day => day.countsForStreak).map(({ date }) => date),
-  ]);
-  return [...dates].sort().reduce<Streak>(
-    (run, date) => {
-      const length =
-        run.expiresOn !== null && date < run.expiresOn ? run.length + 1 : 1;
+  return listStreakSpans(streak, days).reduce<Streak>(
+    (run, span) => {
+      const isContinued =
+        run.expiresOn !== null && span.firstDate < run.expiresOn;
+      const length = span.length + (isContinued ? run.length : 0);
       return {
         length,
         best: Math.max(run.best, length),
-        expiresOn: addDays(date, DAYS_UNTIL_EXPIRY),
+        expiresOn: addDays(getLastDate(span), DAYS_UNTIL_EXPIRY),
       };
     },
     { length: 0, best: streak.best, expiresOn: null },
