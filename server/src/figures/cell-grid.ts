@@ -41,8 +41,9 @@ export function drawGridLines(
   columnCount: number,
   rowCount: number,
   size: number,
+  strokeWidth = 1,
 ): Drawing {
-  const style = { stroke: PALETTE.guide, strokeWidth: 1 };
+  const style = { stroke: PALETTE.guide, strokeWidth };
   return [
     Array.from({ length: columnCount + 1 }, (_, column) =>
       drawLine(

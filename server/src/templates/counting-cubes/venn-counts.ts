@@ -62,11 +62,14 @@ function listRegions(names: string[], counts: number[]): Region[] {
   );
 }
 
-function listConditions([
-  first = '',
-  second = '',
-  third = '',
-]: string[]): Record<TemplateContext['difficulty'], Condition[]> {
+function listConditions(
+  names: string[],
+): Record<TemplateContext['difficulty'], Condition[]> {
+  const [first, second, third] = [
+    getEntry(names, 0),
+    getEntry(names, 1),
+    getEntry(names, 2),
+  ];
   return {
     easy: [
       { wording: `${first} only`, holds: sets => sets.join() === first },

@@ -13,6 +13,7 @@ import {
   transformDrawing,
   type Drawing,
 } from '../../figures/shapes.js';
+import { getEntry } from '../../get-entry.js';
 import { pickOne, pickSeveral, shuffleArray } from '../../random.js';
 import { chooseGrid } from '../choices.js';
 import { formatList, listIntegers } from '../numbers.js';
@@ -113,9 +114,9 @@ function buildDraft(context: TemplateContext): Draft {
       getValue(tile) === value ? [index + 1] : [],
     );
   const groups = groupValues.map(listNumbers);
-  const [first = [], second = [], third = []] = groups.map(group =>
-    shuffleArray(group, random),
-  );
+  const shuffledGroups = groups.map(group => shuffleArray(group, random));
+  const getMember = (groupIndex: number, index: number) =>
+    getEntry(getEntry(shuffledGroups, groupIndex), index);
   const buildSwap = (pair: number[]) => ({
     right: [],
     wrong: pair,
@@ -135,8 +136,8 @@ function buildDraft(context: TemplateContext): Draft {
     ),
     choices: chooseGrid<number[], number[]>(
       context,
-      buildSwap([...first.slice(0, 1), ...second.slice(0, 1)]),
-      buildSwap([...second.slice(1, 2), ...third.slice(0, 1)]),
+      buildSwap([getMember(0, 0), getMember(1, 0)]),
+      buildSwap([getMember(1, 1), getMember(2, 0)]),
       (...pairs) => formatGroups(pairs.reduce(swapNumbers, groups)),
     ),
     steps: [

@@ -105,7 +105,7 @@ function describeCell({ glyph, count, direction }: Cell): string {
 // Each row has one, two and three shapes of one kind. Which figure completes the matrix?
 function buildDraft(context: TemplateContext): Draft {
   const { classLevel, difficulty, random } = context;
-  const [first = CONSTANT, second = CONSTANT, third = CONSTANT] = shuffleArray(
+  const shuffledLayouts = shuffleArray(
     classLevel === 8
       ? LAYOUTS[difficulty].map(layout =>
           layout === CONSTANT ? BY_COLUMN : layout,
@@ -113,7 +113,11 @@ function buildDraft(context: TemplateContext): Draft {
       : LAYOUTS[difficulty],
     random,
   );
-  const layouts = { glyph: first, count: second, direction: third };
+  const layouts = {
+    glyph: getEntry(shuffledLayouts, 0),
+    count: getEntry(shuffledLayouts, 1),
+    direction: getEntry(shuffledLayouts, 2),
+  };
   const values: { [Name in keyof Cell]: Cell[Name][] } = {
     glyph: pickSeveral(POINTED_GLYPHS, 3, random),
     count: shuffleArray([1, 2, 3], random),

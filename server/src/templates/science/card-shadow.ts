@@ -1,3 +1,4 @@
+import { drawGridLines } from '../../figures/cell-grid.js';
 import { createScaling, type Point } from '../../figures/geometry.js';
 import { PALETTE } from '../../figures/palette.js';
 import { renderFigure } from '../../figures/render.js';
@@ -10,7 +11,7 @@ import {
 } from '../../figures/shapes.js';
 import { pickInteger, pickOne } from '../../random.js';
 import { chooseNumbers } from '../choices.js';
-import { createUnitFormat, listIntegers } from '../numbers.js';
+import { createUnitFormat } from '../numbers.js';
 import {
   ALL_DIFFICULTIES,
   type Distractor,
@@ -21,7 +22,8 @@ import {
 
 const COLUMN_COUNT = 12;
 const ROW_COUNT = 12;
-const locate = createScaling(18);
+const CELL_SIZE = 18;
+const locate = createScaling(CELL_SIZE);
 
 /** In squares of the grid, with rows counted downwards. The screen is in the last column. */
 interface Scene {
@@ -37,14 +39,8 @@ function drawScene(
 ): Drawing {
   const drawSegment = (from: Point, to: Point, style: ShapeStyle) =>
     drawLine([locate(from), locate(to)], style);
-  const gridLine = { stroke: PALETTE.guide, strokeWidth: 0.6 };
   return [
-    listIntegers(0, COLUMN_COUNT).map(column =>
-      drawSegment([column, 0], [column, ROW_COUNT], gridLine),
-    ),
-    listIntegers(0, ROW_COUNT).map(row =>
-      drawSegment([0, row], [COLUMN_COUNT, row], gridLine),
-    ),
+    drawGridLines(COLUMN_COUNT, ROW_COUNT, CELL_SIZE, 0.6),
     drawSegment([COLUMN_COUNT, 0], [COLUMN_COUNT, ROW_COUNT], {}),
     additions,
     drawSegment([cardColumn, cardTop], [cardColumn, cardTop + cardHeight], {
