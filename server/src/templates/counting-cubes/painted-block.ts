@@ -70,21 +70,33 @@ function buildDraft(context: TemplateContext): Draft | null {
     position.filter(
       (value, axis) => value === 0 || value === getEntry(sides, axis) - 1,
     ).length;
-  const choices = chooseNumbers(context, key, [
-    ...kinds.map(
-      ({ name, count }) =>
-        [count, `That is the number of cubes ${name}.`] as const,
-    ),
+  const choices = chooseNumbers(
+    context,
+    key,
     [
-      depth * width * height - key,
-      'That is the number of all the other cubes.',
+      ...kinds.map(
+        ({ name, count }) =>
+          [count, `That is the number of cubes ${name}.`] as const,
+      ),
+      [
+        depth * width * height - key,
+        'That is the number of all the other cubes.',
+      ],
+      [
+        depth * width * height,
+        'That is the number of cubes in the whole block.',
+      ],
+      [
+        key + (faceCounts.includes(3) ? -8 : 8),
+        'The 8 corner cubes have three painted faces each.',
+      ],
     ],
-    [depth * width * height, 'That is the number of cubes in the whole block.'],
-    [
-      key + (faceCounts.includes(3) ? -8 : 8),
-      'The 8 corner cubes have three painted faces each.',
-    ],
-  ]);
+    {
+      explainNearMiss: () =>
+        'That miscounts. Count the cubes on the three hidden sides too, and each only once.',
+      step: 2,
+    },
+  );
 
   return {
     stem: `This block is painted on all six sides, and then cut into cubes along the lines. How many cubes have **${wording}**?`,
