@@ -6,7 +6,7 @@ import {
   type PlanExam,
   type PlanState,
 } from './planState';
-import { scheduleDay } from './scheduleDay';
+import { FINAL_DAY_COUNT, scheduleDay } from './scheduleDay';
 
 /** The minutes a day that a parent can choose. */
 export const DAILY_MINUTES_CHOICES = [10, 15, 20, 25, 30, 45, 60, 90];
@@ -71,7 +71,7 @@ function simulateCoverage(initialState: PlanState, exam: PlanExam) {
   };
 }
 
-/** Undefined for an exam that is today or has passed. */
+/** Undefined for an exam that is today or has passed, and for a shortfall in its final days, when no new chapter starts. */
 export function forecastExam(
   state: PlanState,
   olympiadId: string,
@@ -86,6 +86,9 @@ export function forecastExam(
   const { coveredDay, ...counts } = simulateCoverage(state, exam);
   if (coveredDay !== null) {
     return { outlook: 'on_track', coveredBy: fromDayNumber(coveredDay) };
+  }
+  if (exam.examDay - state.day <= FINAL_DAY_COUNT) {
+    return undefined;
   }
   const neededMinutes = DAILY_MINUTES_CHOICES.find(
     dailyMinutes =>
@@ -107,10 +110,12 @@ export function describeForecast(
     case 'short': {
       const { coveredCount, chapterCount, neededMinutes } = forecast;
       const remedy =
-        neededMinutes === null ? '' : ` ${neededMinutes} minutes covers all.`;
+        neededMinutes === null
+          ? ''
+          : ` With ${neededMinutes} minutes a day, they all fit.`;
       return coveredCount === 0
-        ? `${dailyMinutes} minutes a day is too little for a whole chapter before the exam, so the plan takes what carries most marks.${remedy}`
-        : `${dailyMinutes} minutes a day covers about ${coveredCount} of ${chapterCount} chapters in time, those with most marks first.${remedy}`;
+        ? `At ${dailyMinutes} minutes a day, no whole chapter fits before the exam, so the plan picks those worth the most marks.${remedy}`
+        : `At ${dailyMinutes} minutes a day, about ${coveredCount} of the ${chapterCount} chapters fit before the exam. Those worth the most marks come first.${remedy}`;
     }
   }
 }

@@ -110,7 +110,7 @@ function toPlanExam(
   };
 }
 
-function toPlanChapter(id: string, progress: Progress): PlanChapter {
+export function toPlanChapter(id: string, progress: Progress): PlanChapter {
   const chapter = findChapterProgress(progress, id);
   return {
     id,
@@ -168,6 +168,7 @@ export function isWeak({ accuracy }: PlanChapter): boolean {
   return accuracy < rules.chapterReady.minAccuracy;
 }
 
+/** A mock adds a few attempts to every chapter, so fewer than one practice's worth do not count. */
 export function isOpened({ attemptCount, isNotesRead }: PlanChapter): boolean {
-  return attemptCount > 0 || isNotesRead;
+  return isNotesRead || attemptCount >= rules.session.practiceQuestionCount;
 }

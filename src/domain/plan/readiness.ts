@@ -1,11 +1,12 @@
 import type { Exam, MockResult } from '../../api';
 import { getChapterTopic } from '../../catalog/chapters';
-import { formatCount, formatPercent } from '../../utils/text';
+import { formatPercent } from '../../utils/text';
 import { getExamName, listExamChapters, listUpcomingExams } from '../exams';
 import { countChaptersByStatus } from '../progress';
 import { forecastExam, type Forecast } from './forecast';
 import {
   buildPlanState,
+  isOpened,
   isWeak,
   type PlanInput,
   type PlanState,
@@ -93,7 +94,7 @@ function adviseOnRevision({ dueCount }: PlanState): Advice | undefined {
     ? {
         kind: 'revision',
         title: 'Catch up on revision',
-        reason: `${formatCount(dueCount, 'question')} are due`,
+        reason: 'Past mistakes are waiting for another go',
       }
     : undefined;
 }
@@ -105,10 +106,10 @@ function listAdvice(state: PlanState, readiness: Readiness[]): Advice[] {
       ({ id }) => weakness?.kind !== 'chapter' || weakness.chapterId !== id,
     )
     .slice(0, ADVICE_COUNT)
-    .map(({ id, attemptCount }): Advice => ({
+    .map((chapter): Advice => ({
       kind: 'chapter',
-      chapterId: id,
-      title: `${attemptCount > 0 ? 'Practise' : 'Start'} ${getChapterTopic(id)}`,
+      chapterId: chapter.id,
+      title: `${isOpened(chapter) ? 'Practise' : 'Start'} ${getChapterTopic(chapter.id)}`,
       reason: 'It can add the most marks now',
     }));
   return [

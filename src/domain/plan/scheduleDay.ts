@@ -24,7 +24,7 @@ export const MAX_TASK_COUNT = 4;
 const MAX_REVISION_SHARE = 0.3;
 const MAX_PRACTICES_PER_CHAPTER = 4;
 /** No new chapter starts this close to an exam. */
-const FINAL_DAY_COUNT = 3;
+export const FINAL_DAY_COUNT = 3;
 /** On these days the weakest covered chapter comes before new work. */
 const WEAK_CHAPTER_WEEKDAYS: Weekday[] = ['Wed', 'Sun'];
 

@@ -69,6 +69,21 @@ test('of two started chapters, the weaker comes first', () => {
   ]);
 });
 
+test('a chapter answered only in a mock still starts with its notes', () => {
+  const chapters = [
+    buildChapterProgress(FRACTIONS, {
+      attempted: 2,
+      recentAttempted: 2,
+      recentCorrect: 0,
+      notesRead: false,
+    }),
+  ];
+  expect(planDay({ chapters })[0]).toMatchObject({
+    kind: 'notes',
+    chapterId: FRACTIONS,
+  });
+});
+
 test('a weak covered chapter returns on Wednesday, with its worst topic as the reason', () => {
   const [, topic] = getChapter(FRACTIONS).topics;
   const topics = [{ topicId: topic.id, attemptCount: 7, correctCount: 3 }];

@@ -1,8 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { ButtonProps } from '../../components';
-import type { PlanInput } from '../../domain/plan/planState';
-import { findChapterProgress } from '../../domain/progress';
+import {
+  isOpened,
+  toPlanChapter,
+  type PlanInput,
+} from '../../domain/plan/planState';
 import { useRevisionSchedule } from '../../hooks/useRevisionSchedule';
 import { useStartPractice } from '../../hooks/useStartPractice';
 import { useAppDispatch } from '../../store/hooks';
@@ -43,7 +46,10 @@ export function useTaskAction({ child, progress }: PlanInput) {
       };
     }
     const { chapterId } = task;
-    if (task.kind === 'notes' || !findChapterProgress(progress, chapterId)) {
+    if (
+      task.kind === 'notes' ||
+      !isOpened(toPlanChapter(chapterId, progress))
+    ) {
       return {
         icon: 'book-open-variant',
         label: 'Start this chapter',
