@@ -15,14 +15,13 @@ import { useActiveChild } from '../../hooks/useActiveChild';
 import type { Progress } from '../../api';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/selectors';
-import { EXAM_PASSED_MESSAGE } from '../../domain/countdown';
 import { getExamName, getNearestExam } from '../../domain/exams';
 import { countDaysBetween } from '../../utils/dates';
 import { getXpWithinLevel } from '../../domain/progress';
 
 function getHeadline(dayCount: number, examName: string): string {
   if (dayCount < 0) {
-    return EXAM_PASSED_MESSAGE;
+    return `${examName} is over`;
   }
   if (dayCount === 0) {
     return `Exam day: ${examName}`;

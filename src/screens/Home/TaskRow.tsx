@@ -37,7 +37,6 @@ export function TaskRow({ item, sessionProgress, onPress }: TaskRowProps) {
         leading={<IconTile icon="check-bold" tone={tones.success} />}
         title={task.title}
         titleColor="textSecondary"
-        titleLineCount={2}
         subtitle={`Done · ${result}`}
         // Notes count as read once opened, so they stay one tap away.
         onPress={task.kind === 'notes' ? onPress : undefined}
@@ -48,7 +47,6 @@ export function TaskRow({ item, sessionProgress, onPress }: TaskRowProps) {
     <ListRow
       leading={<TaskTile task={task} />}
       title={task.title}
-      titleLineCount={2}
       subtitle={
         result ?? sessionProgress ?? `${task.reason} · ${task.minutes}\u00A0min`
       }
