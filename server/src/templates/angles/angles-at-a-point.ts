@@ -5,7 +5,7 @@ import { drawArrow } from '../../figures/shapes.js';
 import { pickInteger, shuffleArray, type Random } from '../../random.js';
 import { sumBy } from '../../sum-by.js';
 import { rejectGuessableChoices } from '../choices.js';
-import { chooseAngles } from '../measures.js';
+import { chooseConvexAngles } from '../measures.js';
 import {
   formatDegrees,
   formatList,
@@ -143,7 +143,7 @@ function buildDraft(context: TemplateContext): Draft | null {
   const { total, givens, x } = angleSum;
   const choices = rejectGuessableChoices(
     context,
-    chooseAngles(context, x, listDistractors(angleSum)),
+    chooseConvexAngles(context, x, listDistractors(angleSum)),
   );
   if (!choices || x < 25 || multiple * x >= 180) {
     return null;

@@ -8,7 +8,7 @@ import {
 import { renderFigure } from '../../figures/render.js';
 import { drawLine, type Drawing } from '../../figures/shapes.js';
 import { pickOne } from '../../random.js';
-import { chooseNumbers } from '../choices.js';
+import { chooseConvexAngles } from '../measures.js';
 import { formatDegrees, listIntegers } from '../numbers.js';
 import {
   type Distractor,
@@ -122,7 +122,8 @@ function askForBend({ upper, lower }: Bend): Variant {
         Math.abs(upper - lower),
         'The two parts of x are added, not subtracted.',
       ],
-      [atB + atD, CO_INTERIOR_MISTAKE],
+      [atB, `Nothing makes x equal to the ${atB}° angle at B.`],
+      [atD, `Nothing makes x equal to the ${atD}° angle at D.`],
       [atB + lower, `∠BEF is 180° − ${atB}°, not ${atB}°.`],
       [upper + atD, `∠DEF is 180° − ${atD}°, not ${atD}°.`],
     ],
@@ -151,9 +152,11 @@ function askForArm({ upper, lower }: Bend, offset: number): Variant {
         atB - offset,
         'The angles at B and D are equal only if EF bisects ∠BED.',
       ],
+      [atE - offset, 'Nothing makes the angles at D and E equal.'],
       [180 + lower - offset, `${lower}° is taken from 180°, not added to it.`],
       [360 - atE - offset, `The ${atB}° angle at B has to be taken away too.`],
       [360 - atB - offset, `The ${atE}° angle at E has to be taken away too.`],
+      [atD + offset, `Subtract the ${offset}°; do not add it.`],
       [atD, `${atD}° is the whole of ∠CDE, which is ${label}.`],
     ],
     steps: [
@@ -175,10 +178,7 @@ function buildDraft(context: TemplateContext): Draft {
   return {
     stem: 'AB is parallel to CD. What is the value of **x**?',
     ...renderFigures(bend, labels),
-    choices: chooseNumbers(context, key, distractors, {
-      format: formatDegrees,
-      isPlausible: value => value > 0 && value < 270,
-    }),
+    choices: chooseConvexAngles(context, key, distractors),
     steps: ['Draw EF parallel to AB and CD.', ...steps],
   };
 }

@@ -5,7 +5,7 @@ import { renderFigure, type RenderedFigure } from '../../figures/render.js';
 import { drawLine } from '../../figures/shapes.js';
 import { getEntry } from '../../get-entry.js';
 import { pickInteger, pickOne } from '../../random.js';
-import { chooseAngles } from '../measures.js';
+import { chooseConvexAngles } from '../measures.js';
 import { formatDegrees } from '../numbers.js';
 import {
   ALL_DIFFICULTIES,
@@ -116,6 +116,7 @@ function askFromGiven(
         'There is no right angle here, so 90° plays no part.',
       ],
       [solve(360 - upper), 'These two angles do not make a full turn of 360°.'],
+      [solve(90), 'The transversal does not cross the lines at right angles.'],
       [solve(lower / 2), 'The transversal does not halve the angle.'],
       [lower, `${lower}° is the whole of ${label}.`],
       [(lower + offset) / factor, `Subtract the ${offset}°; do not add it.`],
@@ -196,7 +197,7 @@ function buildDraft(context: TemplateContext): Draft | null {
     hard: () => askFromExpressions(upper, lower, factor),
   }[difficulty]();
   const choices =
-    variant && chooseAngles(context, variant.key, variant.distractors);
+    variant && chooseConvexAngles(context, variant.key, variant.distractors);
   return (
     choices && {
       stem: 'Lines p and q are parallel. What is the value of **x**?',

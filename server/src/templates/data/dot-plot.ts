@@ -88,11 +88,15 @@ function renderDots({ ticks, values }: Dots, title: string): RenderedFigure {
 
 function chooseAverages(
   context: TemplateContext,
+  { values }: Dots,
   key: number,
   candidates: Distractor<number>[],
 ): Choices | null {
   return chooseNumbers(context, key, candidates, {
-    isPlausible: value => isPositiveInteger(2 * value),
+    isPlausible: value =>
+      isPositiveInteger(2 * value) &&
+      value >= Math.min(...values) &&
+      value <= Math.max(...values),
   });
 }
 
@@ -141,6 +145,7 @@ function listWrongAverages({
     [mode, `${mode} is only the value under a tallest stack.`],
     [range, `${range} is the range.`],
     [values.length, `${values.length} is the number of dots.`],
+    [Math.min(...values), 'That is the least value.'],
     [Math.max(...values), 'That is the greatest value.'],
     [
       sumNumbers(ticks) / COLUMN_COUNT,
@@ -154,7 +159,7 @@ function askForMedian(dots: Dots, context: TemplateContext): Draft {
   const { values, median, total } = dots;
   return {
     stem: 'What is the **median** of the data?',
-    choices: chooseAverages(context, median, [
+    choices: chooseAverages(context, dots, median, [
       [total / values.length, 'That is the mean, not the median.'],
       [
         (values.length + 1) / 2,
@@ -178,7 +183,7 @@ function askForMean(dots: Dots, context: TemplateContext): Draft {
   );
   return {
     stem: 'What is the **mean** of the data?',
-    choices: chooseAverages(context, total / values.length, [
+    choices: chooseAverages(context, dots, total / values.length, [
       [median, 'That is the median, not the mean.'],
       [
         total / distinct.length,

@@ -23,6 +23,8 @@ const SETTINGS = [
 ];
 const INTERVALS = [4, 6, 8, 9, 10, 12, 14, 15, 16, 18, 20, 24, 30];
 const MAX_PERIOD = 180;
+const DURATION_STEP = 10;
+const MIN_REMAINDER = 2;
 
 interface Schedule {
   setting: (typeof SETTINGS)[number];
@@ -79,8 +81,9 @@ function askForPeriod(schedule: Schedule, context: TemplateContext): Draft {
 function askForCount(schedule: Schedule, context: TemplateContext): Draft {
   const { setting, intervals, period } = schedule;
   const count = pickInteger(4, 9, context.random);
-  const remainder = pickInteger(1, period - 1, context.random);
-  const duration = count * period + remainder;
+  const duration =
+    DURATION_STEP * Math.ceil((count * period + MIN_REMAINDER) / DURATION_STEP);
+  const remainder = duration - count * period;
   const longest = Math.max(...intervals);
   const distractors: Distractor<number>[] = [
     [

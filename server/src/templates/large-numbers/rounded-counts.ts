@@ -1,5 +1,5 @@
 import { pickBoolean, pickInteger, pickOne } from '../../random.js';
-import { chooseNumbers } from '../choices.js';
+import { chooseNumbers, rejectGuessableChoices } from '../choices.js';
 import { formatNumber } from '../numbers.js';
 import {
   dispatchByDifficulty,
@@ -72,31 +72,39 @@ function askForBound(context: TemplateContext): Draft {
   const [least, greatest] = [rounded - size / 2, rounded + size / 2 - 1];
   const isGreatest = pickBoolean(random);
   const [key, word] = isGreatest ? [greatest, 'greatest'] : [least, 'least'];
-  const candidates = [
-    least - 1,
-    least,
-    least + 1,
-    greatest,
-    greatest + 1,
-    least - size / 10,
-    rounded - size + 1,
-    rounded - size / 20,
-    rounded - 1,
-    rounded + size / 20 - 1,
-    rounded + size - 1,
-    greatest + size / 10,
-  ];
+  const candidates = isGreatest
+    ? [
+        rounded + 1,
+        rounded + size / 20 - 1,
+        greatest - size / 10,
+        greatest - 1,
+        greatest + 1,
+        greatest + size / 10,
+        rounded + size - 1,
+      ]
+    : [
+        rounded - size + 1,
+        least - size / 10,
+        least - 1,
+        least + 1,
+        least + size / 10,
+        rounded - size / 20,
+        rounded - 1,
+      ];
   return {
     stem: `Rounded to the nearest ${name}, there were ${formatNumber(rounded)} ${pickOne(CROWDS, random)}. What is the **${word}** that the exact number could be?`,
-    choices: chooseNumbers(
+    choices: rejectGuessableChoices(
       context,
-      key,
-      candidates.map(value => [
-        value,
-        roundTo(value, size) === rounded
-          ? `${formatNumber(value)} does round to ${formatNumber(rounded)}, but it is not the ${word} such number.`
-          : `${formatNumber(value)} rounds to ${formatNumber(roundTo(value, size))}.`,
-      ]),
+      chooseNumbers(
+        context,
+        key,
+        candidates.map(value => [
+          value,
+          roundTo(value, size) === rounded
+            ? `${formatNumber(value)} does round to ${formatNumber(rounded)}, but it is not the ${word} such number.`
+            : `${formatNumber(value)} rounds to ${formatNumber(roundTo(value, size))}.`,
+        ]),
+      ),
     ),
     steps: [
       `The halfway points on either side are ${formatNumber(least)} and ${formatNumber(greatest + 1)}, and a halfway point rounds up.`,

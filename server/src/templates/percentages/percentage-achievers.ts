@@ -2,18 +2,18 @@ import { pickInteger, pickOne } from '../../random.js';
 import { composeAchievers, type PartBuilder } from '../composers.js';
 import { applyPercentChange, formatPercent } from './percent.js';
 
-const buildWhole: PartBuilder = ({ random }) => {
-  const [percent, whole] = [
-    pickOne([20, 30, 40, 60], random),
-    100 * pickInteger(3, 9, random),
+const buildRemainder: PartBuilder = ({ random }) => {
+  const [spentPercent, total] = [
+    pickOne([15, 20, 30, 35, 40, 45, 55, 65, 70], random),
+    100 * pickInteger(2, 9, random),
   ];
-  const part = (whole * percent) / 100;
+  const spent = (total * spentPercent) / 100;
   return {
-    subject: `The number whose ${percent}% equals ${part}`,
-    right: String(whole),
-    wrong: String((part * percent) / 100),
-    working: `${part} × 100 ÷ ${percent} = ${whole}.`,
-    mistake: `${part} is the part, so divide it by ${percent}% instead of multiplying.`,
+    subject: `The percentage left after spending ₹${spent} out of ₹${total}`,
+    right: `${100 - spentPercent}%`,
+    wrong: `${spentPercent}%`,
+    working: `₹${total - spent} is left, and ${total - spent} ÷ ${total} × 100 = ${100 - spentPercent}%.`,
+    mistake: `${spentPercent}% is the part spent, not the part left.`,
   };
 };
 
@@ -72,5 +72,5 @@ export const percentageAchievers = composeAchievers(
       'math-8-2-1': 'percentage-increase',
     },
   },
-  [buildWhole, buildIncrease, buildTwoFalls, buildUnitPercent],
+  [buildRemainder, buildIncrease, buildTwoFalls, buildUnitPercent],
 );

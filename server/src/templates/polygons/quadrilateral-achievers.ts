@@ -23,8 +23,8 @@ const buildKite: PartBuilder = ({ random }) => {
     `(360° − ${first}° − ${second}°) ÷ 2`,
     180 - (first + second) / 2,
     [
-      360 - first - second,
-      'What is left of 360° is shared by two equal angles.',
+      180 - first,
+      'Neighbouring angles add up to 180° in a parallelogram, but not in a kite.',
     ],
   );
 };

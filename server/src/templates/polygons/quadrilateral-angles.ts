@@ -14,7 +14,7 @@ import {
 import { renderFigure } from '../../figures/render.js';
 import { drawLine, drawPolygon } from '../../figures/shapes.js';
 import { pickInteger, type Random } from '../../random.js';
-import { chooseAngles } from '../measures.js';
+import { chooseConvexAngles } from '../measures.js';
 import {
   dispatchByDifficulty,
   type Draft,
@@ -67,8 +67,7 @@ function askForFourthAngle(context: TemplateContext): Draft | null {
       ],
       `Quadrilateral ABCD, with angle A ${atA}°, angle B ${atB}°, angle D ${atD}° and angle C marked x.`,
     ),
-    choices: chooseAngles(context, atC, [
-      [360 - atC, 'That is the sum of the known angles. Take it from 360°.'],
+    choices: chooseConvexAngles(context, atC, [
       [
         180 - atC,
         'The four angles add up to 360°, so take the sum of the three from 360°.',
@@ -116,7 +115,7 @@ function askInParallelogram(context: TemplateContext): Draft {
       ],
       `Parallelogram ABCD with diagonal AC. Angle B is ${atB}°, angle DAC is ${given}° and angle ACD is x.`,
     ),
-    choices: chooseAngles(context, key, [
+    choices: chooseConvexAngles(context, key, [
       [given, 'The alternate angle of ∠DAC is ∠ACB, not ∠ACD.'],
       [180 - atB, 'That is the whole of ∠BCD.'],
       [
@@ -163,14 +162,15 @@ function askBetweenBisectors(context: TemplateContext): Draft | null {
       ],
       `Quadrilateral ABCD with O inside it. Angle C is ${atC}°, angle D is ${atD}° and angle AOB is x.`,
     ),
-    choices: chooseAngles(context, key, [
+    choices: chooseConvexAngles(context, key, [
       [180 - key, 'That is ∠OAB + ∠OBA. Take it from 180°.'],
       [atA + atB, 'That is ∠A + ∠B.'],
       [180 - atA - atB, 'Triangle AOB has only half of ∠A and half of ∠B.'],
       [90, 'The bisectors meet at 90° only if AD is parallel to BC.'],
       [atC + atD, 'That is ∠C + ∠D, which is twice x.'],
+      [atC, 'x depends on ∠D as well as on ∠C.'],
+      [atD, 'x depends on ∠C as well as on ∠D.'],
       [key / 2, 'The angles at A and B are halved, but the angle at O is not.'],
-      [180 + key, 'The angles of triangle AOB add up to 180°, not to 360°.'],
     ]),
     steps: [
       `∠A + ∠B = 360° − ${atC}° − ${atD}° = ${atA + atB}°, so their halves add up to ${180 - key}°.`,

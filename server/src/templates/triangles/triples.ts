@@ -62,8 +62,8 @@ export function listWrongHypotenuses({
       'Add the squares of the two sides, not the sides themselves.',
     ],
     [
-      hypotenuse ** 2,
-      'That is the square of the length. Take its square root.',
+      hypotenuse + 2,
+      `Check a square root by squaring it: ${hypotenuse + 2}² is not ${hypotenuse ** 2}.`,
     ],
     [
       2 * (base + height),
@@ -91,7 +91,10 @@ export function listWrongHeights({
       hypotenuse - base,
       'Subtract the squares of the two lengths, not the lengths themselves.',
     ],
-    [height ** 2, 'That is the square of the length. Take its square root.'],
+    [
+      height + 2,
+      `Check a square root by squaring it: ${height + 2}² is not ${height ** 2}.`,
+    ],
     [
       Math.round(Math.hypot(base, hypotenuse)),
       'That comes from adding the squares. For a shorter side, subtract them.',
