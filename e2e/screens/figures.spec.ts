@@ -90,6 +90,6 @@ test('a figure in the notes', async ({ phone, page }) => {
 test('the chapter search', async ({ phone }) => {
   await phone.launchApp(await createFamily({}));
   await phone.tapControl(/^Search$/);
-  await phone.enterText('Search chapters and topics', 'percent');
+  await phone.enterText('Find a chapter or topic', 'percent');
   await captureScreen(phone, 'chapter-search');
 });

@@ -9,6 +9,7 @@ allowFailedRequests();
 
 test('the plan, the route and readiness', async ({ phone }) => {
   await phone.launchApp(await signInAsDemo());
+  await phone.expectText(/min left$/);
   await captureScreen(phone, 'plan');
   await phone.openTab('Prep');
   await captureScreen(phone, 'prep-exams');

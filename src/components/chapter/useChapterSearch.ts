@@ -32,7 +32,7 @@ export function useChapterSearch(
     })),
   );
   return {
-    placeholder: 'Search chapters and topics',
+    placeholder: 'Find a chapter or topic',
     subjects,
     filter,
     onFilterChange: setFilter,

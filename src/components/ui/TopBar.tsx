@@ -50,7 +50,7 @@ export function TopBar({
             role="heading"
             variant="heading"
             color={color}
-            numberOfLines={1}
+            numberOfLines={2}
           >
             {title}
           </AppText>

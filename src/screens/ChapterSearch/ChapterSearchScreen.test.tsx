@@ -9,7 +9,7 @@ import { createFakeServices } from '../../../test/fakeServices';
 test('a search from Home opens the chapter of a topic', async () => {
   await launchSignedInApp(createFakeServices());
   await pressControls('Search');
-  await enterText('Search chapters and topics', 'reciprocal');
+  await enterText('Find a chapter or topic', 'reciprocal');
   expect(screen.queryByText('Number Play')).toBeNull();
   await pressControls('Working with Fractions');
   expect(screen.getByText('Practise this chapter')).toBeOnTheScreen();

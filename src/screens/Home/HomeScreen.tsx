@@ -25,8 +25,8 @@ export function HomeScreen() {
       <ExpiredSessionBanner />
       <OpenSessionList />
       <SubjectShortcuts />
+      <ShortcutTiles />
       <Deferred>
-        <ShortcutTiles />
         {progress && <TodayCard progress={progress} />}
         {progress && <RecentBadges badges={progress.badges} />}
       </Deferred>

@@ -46,7 +46,7 @@ export function ChapterPicker({
           />
         }
         title={chapter.title}
-        subtitle={`${describeChapter(chapter)} · ${status.label}`}
+        subtitle={`${status.label} · ${describeChapter(chapter)}`}
         trailing={null}
         onPress={() => onToggle(chapter.id)}
       />
