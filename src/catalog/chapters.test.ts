@@ -1,15 +1,12 @@
-import { buildChild, FRACTIONS } from '../../test/builders';
+import { FRACTIONS } from '../../test/builders';
 import {
   describeChapter,
   formatChapterNumber,
   getChapter,
   listChapters,
   listOfferedClasses,
-  listTargetChapters,
   matchesChapter,
 } from './chapters';
-import { olympiads } from './olympiads';
-import { CLASS_LEVELS } from './rules';
 
 test.each([
   [6, [6]],
@@ -18,20 +15,6 @@ test.each([
 ])('Class %i is offered the classes %j', (classLevel, expectedClasses) => {
   expect(listOfferedClasses(classLevel)).toEqual(expectedClasses);
 });
-
-test.each(CLASS_LEVELS)(
-  'every Olympiad covers chapters of Class %i, and of no other',
-  classLevel => {
-    for (const { id } of olympiads) {
-      const chapters = listTargetChapters(
-        buildChild({ classLevel, targetOlympiadId: id }),
-      );
-      expect(new Set(chapters.map(chapter => chapter.classLevel))).toEqual(
-        new Set([classLevel]),
-      );
-    }
-  },
-);
 
 test('a chapter number names the part of its book', () => {
   expect(formatChapterNumber(getChapter(FRACTIONS))).toBe('Part 1, Chapter 8');

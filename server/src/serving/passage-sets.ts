@@ -55,11 +55,11 @@ function findSlots(
     slot.chapterId === set[0]?.chapterId &&
     selection.isOpen(slot) &&
     (!slot.preferences || asksForPassage(slot));
-  const windows = canMoveSlots
+  const runs = canMoveSlots
     ? [slots]
     : slots.map((_, index) => slots.slice(index, index + set.length));
-  return windows
-    .map(window => pickSlots(window.filter(isEligible), set))
+  return runs
+    .map(run => pickSlots(run.filter(isEligible), set))
     .find(
       ({ picked, mismatchCount }) =>
         picked.length === set.length &&
