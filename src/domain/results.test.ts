@@ -7,11 +7,7 @@ import {
   FRACTIONS,
   NUMBER_PLAY,
 } from '../../test/builders';
-import {
-  listMissedItems,
-  listReviewItems,
-  summariseResults,
-} from './results';
+import { listMissedItems, listReviewItems, summariseResults } from './results';
 
 function buildItems(
   chosenIndexes,
