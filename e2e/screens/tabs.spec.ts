@@ -90,20 +90,23 @@ test('the days around the exam', async ({ phone, page }) => {
   await captureScreen(phone, 'home-exam-passed');
 });
 
-test('loading and failed reads', async ({ phone, page }) => {
+test('loading', async ({ phone, page }) => {
   await stallRequests(page, '/progress');
-  await failRequests(page, '/revision', 500, 'internal_error');
+  await phone.launchAppWithoutWaiting(await createFamily({}));
+  await phone.expectText("Today's plan");
+  await captureScreen(phone, 'home-loading');
+  await phone.openTab('Prep');
+  await captureScreen(phone, 'prep-loading');
+});
+
+test('failed reads', async ({ phone, page }) => {
   await failRequests(page, '/children', 503, 'service_unavailable');
   await phone.launchAppWithoutWaiting(await createFamily({}));
   await phone.expectText("That didn't load");
   await captureScreen(phone, 'account-error');
   await restoreRequests(page);
-  await stallRequests(page, '/progress');
   await failRequests(page, '/revision', 500, 'internal_error');
   await phone.tapControl('Try again');
-  await captureScreen(phone, 'home-loading');
-  await phone.openTab('Prep');
-  await captureScreen(phone, 'prep-loading');
   await phone.openTab('Revision');
   await captureScreen(phone, 'revision-error');
   await phone.setSwitch('offline', true);

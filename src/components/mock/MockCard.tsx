@@ -31,7 +31,7 @@ function describePaper({ sections, durationMinutes }: Blueprint): string {
 function describeLastResult(results: MockResult[]): string {
   const lastResult = results.at(-1);
   if (!lastResult) {
-    return 'See where you stand before the day';
+    return 'See where you stand';
   }
   const { change } = compareMock(lastResult, results);
   const marks = `Last time ${formatNumber(lastResult.marks)}`;

@@ -21,7 +21,8 @@ export function HomeScreen() {
       isOverlapping
     >
       <PlanCard />
-      <SyncBanner query={query} />
+      {/* Without progress, the plan's card reports the failure. */}
+      <SyncBanner query={progress && query} />
       <ExpiredSessionBanner />
       <OpenSessionList />
       <SubjectShortcuts />

@@ -103,6 +103,12 @@ describe('with a plan of one practice', () => {
   });
 });
 
+test('a plan that did not load has no second error banner', async () => {
+  server.handlers['GET /progress'] = failConnection;
+  await launchSignedInApp(services);
+  expect(screen.queryByText("We couldn't refresh this.")).toBeNull();
+});
+
 test('a plan that did not load can be retried', async () => {
   server.handlers['GET /progress'] = failConnection;
   await launchSignedInApp(services);
