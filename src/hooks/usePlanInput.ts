@@ -7,15 +7,17 @@ import { selectRevision } from '../store/progress/progressSelectors';
 import { selectToday } from '../store/selectors';
 import { useActiveChild } from './useActiveChild';
 import { useProgress } from './useProgress';
+import { useSelectorWhileFocused } from './useSelectorWhileFocused';
 
 /** What the active child's plan is computed from; undefined until this phone has their progress. */
 export function usePlanInput() {
   const child = useActiveChild();
   const today = useAppSelector(selectToday);
-  const query = useProgress();
-  const progress = query.currentData;
-  const revision = useAppSelector(state => selectRevision(state, child.id));
-  const input = useMemo(
+  const progress = useProgress();
+  const revision = useSelectorWhileFocused(state =>
+    selectRevision(state, child.id),
+  );
+  return useMemo(
     (): PlanInput | undefined =>
       progress && {
         child,
@@ -27,5 +29,4 @@ export function usePlanInput() {
       },
     [child, progress, revision, today],
   );
-  return { input, query };
 }

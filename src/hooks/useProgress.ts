@@ -1,11 +1,9 @@
-import { useAppSelector } from '../store/hooks';
 import { selectProgress } from '../store/progress/progressSelectors';
 import { useActiveChild } from './useActiveChild';
-import { useSnapshotQuery } from './useSnapshotQuery';
+import { useSelectorWhileFocused } from './useSelectorWhileFocused';
 
-/** The active child's progress as `currentData`, unsynced answers included. */
+/** The active child's progress, unsynced answers included; undefined until this phone has a snapshot. */
 export function useProgress() {
   const { id: childId } = useActiveChild();
-  const currentData = useAppSelector(state => selectProgress(state, childId));
-  return { ...useSnapshotQuery(childId), currentData };
+  return useSelectorWhileFocused(state => selectProgress(state, childId));
 }

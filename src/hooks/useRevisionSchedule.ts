@@ -5,16 +5,19 @@ import { useAppSelector } from '../store/hooks';
 import { selectRevision } from '../store/progress/progressSelectors';
 import { selectToday } from '../store/selectors';
 import { useActiveChild } from './useActiveChild';
+import { useSelectorWhileFocused } from './useSelectorWhileFocused';
 import { useSnapshotQuery } from './useSnapshotQuery';
 
 /** The active child's revision, unsynced answers included. */
 export function useRevisionSchedule() {
   const { id: childId } = useActiveChild();
   const today = useAppSelector(selectToday);
-  const revision = useAppSelector(state => selectRevision(state, childId));
+  const revision = useSelectorWhileFocused(state =>
+    selectRevision(state, childId),
+  );
   const schedule = useMemo(
     () => revision && buildRevisionSchedule(revision, today),
     [revision, today],
   );
-  return { schedule, query: useSnapshotQuery(childId) };
+  return { schedule, query: useSnapshotQuery() };
 }

@@ -1,9 +1,10 @@
 import { snapshotApi } from '../store/progress/snapshotApi';
+import { useActiveChild } from './useActiveChild';
 
-/** Keeps the child's snapshot fresh while the caller is mounted, and returns the status of that request. */
-export function useSnapshotQuery(childId: string) {
+/** Keeps the active child's snapshot fresh, and returns that request's status. Each refresh renders the caller twice. */
+export function useSnapshotQuery() {
   const { error, isFetching, refetch } = snapshotApi.useRefreshSnapshotQuery({
-    childId,
+    childId: useActiveChild().id,
   });
   return { error, isFetching, refetch };
 }

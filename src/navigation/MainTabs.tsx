@@ -1,4 +1,7 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
 import { Celebration } from '../components';
@@ -6,9 +9,12 @@ import { HomeScreen } from '../screens/Home/HomeScreen';
 import { PrepScreen } from '../screens/Prep/PrepScreen';
 import { ReportsScreen } from '../screens/Reports/ReportsScreen';
 import { RevisionScreen } from '../screens/Revision/RevisionScreen';
+import type { TabParams } from './routes';
 import { TabBar } from './TabBar';
 import { useNotificationRouting } from './useNotificationRouting';
 import { useRefreshOnFocus } from './useRefreshOnFocus';
+
+const Tabs = createBottomTabNavigator<TabParams>();
 
 function TabsLayout({
   tabIndex,
@@ -27,16 +33,31 @@ function TabsLayout({
   );
 }
 
-export const MainTabs = createBottomTabNavigator({
-  screenOptions: { headerShown: false },
-  layout: ({ state, children }) => (
-    <TabsLayout tabIndex={state.index}>{children}</TabsLayout>
-  ),
-  tabBar: props => <TabBar {...props} />,
-  screens: {
-    Home: HomeScreen,
-    Prep: PrepScreen,
-    Revision: RevisionScreen,
-    Reports: ReportsScreen,
-  },
-});
+function renderLayout({
+  state,
+  children,
+}: {
+  state: { index: number };
+  children: ReactNode;
+}) {
+  return <TabsLayout tabIndex={state.index}>{children}</TabsLayout>;
+}
+
+function renderTabBar(props: BottomTabBarProps) {
+  return <TabBar {...props} />;
+}
+
+export function MainTabs() {
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      layout={renderLayout}
+      tabBar={renderTabBar}
+    >
+      <Tabs.Screen name="Home" getComponent={() => HomeScreen} />
+      <Tabs.Screen name="Prep" getComponent={() => PrepScreen} />
+      <Tabs.Screen name="Revision" getComponent={() => RevisionScreen} />
+      <Tabs.Screen name="Reports" getComponent={() => ReportsScreen} />
+    </Tabs.Navigator>
+  );
+}

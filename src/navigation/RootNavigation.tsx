@@ -1,7 +1,7 @@
 import {
-  createStaticNavigation,
   DarkTheme,
   DefaultTheme,
+  NavigationContainer,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
@@ -32,54 +32,80 @@ import { ChapterSearchScreen } from '../screens/ChapterSearch/ChapterSearchScree
 import { useAppSelector } from '../store/hooks';
 import { selectAppPhase, type AppPhase } from '../store/selectors';
 import { MainTabs } from './MainTabs';
+import type { RootParams } from './routes';
 
-function createPhaseCondition(...phases: AppPhase[]) {
-  return function useIsInPhase() {
-    return phases.includes(useAppSelector(selectAppPhase));
-  };
+const Stack = createNativeStackNavigator<RootParams>();
+
+/**
+ * Each phase starts on the first screen that is available in it.
+ * With `getComponent`, Metro's inline requires evaluate a screen's module when it first opens.
+ */
+function RootStack({ phase }: { phase: AppPhase }) {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {phase === 'signedOut' && (
+        <>
+          <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
+          <Stack.Screen name="CodeEntry" getComponent={() => CodeEntryScreen} />
+        </>
+      )}
+      {phase === 'loadingChildren' && (
+        <Stack.Screen
+          name="AccountLoading"
+          getComponent={() => AccountLoadingScreen}
+        />
+      )}
+      {phase === 'ready' && (
+        <>
+          <Stack.Screen name="Tabs" getComponent={() => MainTabs} />
+          <Stack.Screen name="Subject" getComponent={() => SubjectScreen} />
+          <Stack.Screen name="Chapter" getComponent={() => ChapterScreen} />
+          <Stack.Screen
+            name="ChapterSearch"
+            getComponent={() => ChapterSearchScreen}
+          />
+          <Stack.Screen name="ExamForm" getComponent={() => ExamFormScreen} />
+          <Stack.Screen
+            name="PaperPattern"
+            getComponent={() => PaperPatternScreen}
+          />
+          <Stack.Screen
+            name="TestBuilder"
+            getComponent={() => TestBuilderScreen}
+          />
+          <Stack.Screen name="MockStart" getComponent={() => MockStartScreen} />
+          <Stack.Screen
+            name="Player"
+            getComponent={() => PlayerScreen}
+            options={{ gestureEnabled: false }}
+          />
+          <Stack.Screen name="Tutor" getComponent={() => TutorScreen} />
+          <Stack.Screen name="Results" getComponent={() => ResultsScreen} />
+          <Stack.Screen name="Review" getComponent={() => ReviewScreen} />
+          <Stack.Screen
+            name="PastResults"
+            getComponent={() => PastResultsScreen}
+          />
+          <Stack.Screen name="Activity" getComponent={() => ActivityScreen} />
+          <Stack.Screen
+            name="Achievements"
+            getComponent={() => AchievementsScreen}
+          />
+        </>
+      )}
+      {(phase === 'noChild' || phase === 'ready') && (
+        <>
+          <Stack.Screen name="ChildForm" getComponent={() => ChildFormScreen} />
+          <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+        </>
+      )}
+      <Stack.Screen
+        name="PrivacyNotice"
+        getComponent={() => PrivacyNoticeScreen}
+      />
+    </Stack.Navigator>
+  );
 }
-
-/** Each phase starts on the first screen that is available in it. */
-const RootStack = createNativeStackNavigator({
-  screenOptions: { headerShown: false },
-  groups: {
-    SignedOut: {
-      if: createPhaseCondition('signedOut'),
-      screens: { SignIn: SignInScreen, CodeEntry: CodeEntryScreen },
-    },
-    Loading: {
-      if: createPhaseCondition('loadingChildren'),
-      screens: { AccountLoading: AccountLoadingScreen },
-    },
-    Child: {
-      if: createPhaseCondition('ready'),
-      screens: {
-        Tabs: MainTabs,
-        Subject: SubjectScreen,
-        Chapter: ChapterScreen,
-        ChapterSearch: ChapterSearchScreen,
-        ExamForm: ExamFormScreen,
-        PaperPattern: PaperPatternScreen,
-        TestBuilder: TestBuilderScreen,
-        MockStart: MockStartScreen,
-        Player: { screen: PlayerScreen, options: { gestureEnabled: false } },
-        Tutor: TutorScreen,
-        Results: ResultsScreen,
-        Review: ReviewScreen,
-        PastResults: PastResultsScreen,
-        Activity: ActivityScreen,
-        Achievements: AchievementsScreen,
-      },
-    },
-    Parent: {
-      if: createPhaseCondition('noChild', 'ready'),
-      screens: { ChildForm: ChildFormScreen, Settings: SettingsScreen },
-    },
-    Always: { screens: { PrivacyNotice: PrivacyNoticeScreen } },
-  },
-});
-
-const Navigation = createStaticNavigation(RootStack);
 
 function useNavigationTheme() {
   const theme = useTheme();
@@ -105,11 +131,13 @@ export function RootNavigation() {
     <LaunchScreen />
   ) : (
     <Backdrop>
-      <Navigation
+      <NavigationContainer
         key={phase}
         theme={navigationTheme}
         documentTitle={{ enabled: false }}
-      />
+      >
+        <RootStack phase={phase} />
+      </NavigationContainer>
     </Backdrop>
   );
 }

@@ -1,6 +1,6 @@
 import type {
   NavigatorScreenParams,
-  StaticScreenProps,
+  RouteProp,
 } from '@react-navigation/native';
 
 import type { ClassLevel, Stage, Subject } from '../api';
@@ -37,8 +37,9 @@ export type RootParams = {
   PrivacyNotice: undefined;
 };
 
-export type ScreenProps<Name extends keyof (RootParams & TabParams)> =
-  StaticScreenProps<(RootParams & TabParams)[Name]>;
+export type ScreenProps<Name extends keyof (RootParams & TabParams)> = {
+  route: RouteProp<RootParams & TabParams, Name>;
+};
 
 declare global {
   namespace ReactNavigation {

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useDeferredValue, useEffect, useRef } from 'react';
 
 import { useAppDispatch } from '../store/hooks';
 import { refreshTabs } from '../store/progress/refreshThunks';
@@ -7,7 +7,9 @@ import { refreshTabs } from '../store/progress/refreshThunks';
 /** Refreshes the tabs when `tabIndex` changes and when they come back into view. Mounting fetches by itself. */
 export function useRefreshOnFocus(tabIndex: number) {
   const dispatch = useAppDispatch();
-  const isFocused = useIsFocused();
+  // Deferred, so that the tab is drawn before the requests start.
+  const isFocused = useDeferredValue(useIsFocused());
+  const deferredTabIndex = useDeferredValue(tabIndex);
   const isMounted = useRef(false);
 
   useEffect(() => {
@@ -15,5 +17,5 @@ export function useRefreshOnFocus(tabIndex: number) {
       dispatch(refreshTabs());
     }
     isMounted.current = true;
-  }, [dispatch, isFocused, tabIndex]);
+  }, [dispatch, isFocused, deferredTabIndex]);
 }

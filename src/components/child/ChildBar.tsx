@@ -21,7 +21,7 @@ import { Touchable, TouchableRow } from '../ui/Touchable';
 function StreakChip() {
   const navigation = useNavigation();
   const today = useAppSelector(selectToday);
-  const progress = useProgress().currentData;
+  const progress = useProgress();
   const streak = progress && getCurrentStreak(progress.streak, today);
   return (
     <StreakButton

@@ -75,7 +75,7 @@ export function Celebration() {
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
   const { id: childId } = useActiveChild();
-  const progress = useProgress().currentData;
+  const progress = useProgress();
   const today = useAppSelector(selectToday);
   const celebrated = useAppSelector(
     state => state.childLocalState[childId]?.celebrated,

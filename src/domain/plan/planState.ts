@@ -160,8 +160,8 @@ export function countPracticesToCover({ attemptCount }: PlanChapter): number {
   );
 }
 
-export function isCovered(chapter: PlanChapter): boolean {
-  return countPracticesToCover(chapter) === 0;
+export function isCovered({ attemptCount }: PlanChapter): boolean {
+  return attemptCount >= rules.chapterReady.minAttemptCount;
 }
 
 export function isWeak({ accuracy }: PlanChapter): boolean {

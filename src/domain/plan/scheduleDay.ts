@@ -77,6 +77,7 @@ function scheduleChapters(
   function addChapter(chapter: PlanChapter | undefined, minPracticeCount = 1) {
     if (
       !chapter ||
+      minutesLeft < Math.min(NOTES_MINUTES, PRACTICE_MINUTES) ||
       chapterWork.length === maxChapterCount ||
       chapterWork.some(work => work.chapter === chapter)
     ) {

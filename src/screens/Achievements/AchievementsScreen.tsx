@@ -14,6 +14,7 @@ import {
   TopBar,
 } from '../../components';
 import { useProgress } from '../../hooks/useProgress';
+import { useSnapshotQuery } from '../../hooks/useSnapshotQuery';
 import type { Progress } from '../../api';
 import { getXpWithinLevel, listEarnedBadges } from '../../domain/progress';
 import { formatNumber } from '../../utils/text';
@@ -37,8 +38,8 @@ function LevelHero({ progress: { level, xp } }: { progress: Progress }) {
 }
 
 export function AchievementsScreen() {
-  const query = useProgress();
-  const progress = query.currentData;
+  const progress = useProgress();
+  const query = useSnapshotQuery();
   return (
     <HeroScreen
       bar={<TopBar isInverse title="Achievements" />}

@@ -36,7 +36,7 @@ import { useMonthActivity } from './useMonthActivity';
 
 function StreakHero() {
   const today = useAppSelector(selectToday);
-  const streak = useProgress().currentData?.streak;
+  const streak = useProgress()?.streak;
   return (
     <Row $gap={12}>
       <Icon name="fire" size={64} color="accent" />

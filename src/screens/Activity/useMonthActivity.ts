@@ -7,9 +7,8 @@ import { toMonth } from '../../utils/dates';
 export function useMonthActivity(month: string) {
   const query = useListActivityQuery({ childId: useActiveChild().id, month });
   const recentDays =
-    useProgress().currentData?.recentDays.filter(
-      ({ date }) => toMonth(date) === month,
-    ) ?? [];
+    useProgress()?.recentDays.filter(({ date }) => toMonth(date) === month) ??
+    [];
   if (!query.currentData && recentDays.length === 0) {
     return { query, days: undefined };
   }

@@ -23,6 +23,7 @@ import {
   TopBar,
 } from '../../components';
 import { useActiveChild } from '../../hooks/useActiveChild';
+import { useIsAfterFirstRender } from '../../hooks/useIsAfterFirstRender';
 import { useProgress } from '../../hooks/useProgress';
 import { useVisitTime } from '../../hooks/useVisitTime';
 import type { ScreenProps } from '../../navigation/routes';
@@ -59,16 +60,16 @@ export function ChapterScreen({ route }: ScreenProps<'Chapter'>) {
   const child = useActiveChild();
   const navigation = useNavigation();
   const notes = useChapterNotes(chapter);
-  const chapterProgress = findChapterProgress(
-    useProgress().currentData,
-    chapter.id,
-  );
+  const chapterProgress = findChapterProgress(useProgress(), chapter.id);
 
   useVisitTime('notes');
-  useEffect(
-    () => dispatch(markNotesRead(child.id, chapter.id)),
-    [dispatch, child.id, chapter.id],
-  );
+  // The write changes the progress, which would render the screen again before its first frame.
+  const isAfterFirstRender = useIsAfterFirstRender();
+  useEffect(() => {
+    if (isAfterFirstRender) {
+      dispatch(markNotesRead(child.id, chapter.id));
+    }
+  }, [isAfterFirstRender, dispatch, child.id, chapter.id]);
 
   const source = `${chapter.ncertNo === null ? '' : 'NCERT '}${formatChapterNumber(chapter)}`;
   const subtitle = getChapterSubtitle(chapter);

@@ -6,7 +6,7 @@ import { useProgress } from '../../hooks/useProgress';
 
 export function ChapterSearchScreen() {
   const navigation = useNavigation();
-  const progress = useProgress().currentData;
+  const progress = useProgress();
   const search = useChapterSearch(chapter => (
     <ChapterRow
       key={chapter.id}

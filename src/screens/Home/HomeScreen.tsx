@@ -1,4 +1,4 @@
-import { Deferred, TabScreen, SyncBanner } from '../../components';
+import { Deferred, SnapshotBanner, TabScreen } from '../../components';
 import { useActiveChild } from '../../hooks/useActiveChild';
 import { useProgress } from '../../hooks/useProgress';
 import { ExpiredSessionBanner } from './ExpiredSessionBanner';
@@ -12,8 +12,7 @@ import { TodayCard } from './TodayCard';
 
 export function HomeScreen() {
   const child = useActiveChild();
-  const query = useProgress();
-  const progress = query.currentData;
+  const progress = useProgress();
   return (
     <TabScreen
       key={child.id}
@@ -22,7 +21,7 @@ export function HomeScreen() {
     >
       <PlanCard />
       {/* Without progress, the plan's card reports the failure. */}
-      <SyncBanner query={progress && query} />
+      <SnapshotBanner isFailureHidden={!progress} />
       <ExpiredSessionBanner />
       <OpenSessionList />
       <SubjectShortcuts />

@@ -25,6 +25,7 @@ import {
 import { useActiveChild } from '../../hooks/useActiveChild';
 import { usePlanInput } from '../../hooks/usePlanInput';
 import { useSelectorWhileFocused } from '../../hooks/useSelectorWhileFocused';
+import { useSnapshotQuery } from '../../hooks/useSnapshotQuery';
 import type { LocalSession } from '../../store/sessions/localSession';
 import { selectOpenSessions } from '../../store/sessions/sessionSelectors';
 import { tones } from '../../theme';
@@ -197,7 +198,8 @@ function MissingPlan({ query }: { query: QueryStatus }) {
 /** Today's tasks. Its button continues an open session, or else starts the next task. */
 export function PlanCard() {
   const child = useActiveChild();
-  const { input, query } = usePlanInput();
+  const input = usePlanInput();
+  const query = useSnapshotQuery();
   const openSessions = useSelectorWhileFocused(state =>
     selectOpenSessions(state, child.id),
   );

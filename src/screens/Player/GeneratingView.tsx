@@ -12,8 +12,12 @@ import {
   SkeletonGroup,
   SlowCallRetry,
 } from '../../components';
+import { useHasElapsed } from '../../hooks/useHasElapsed';
 import type { LocalSession } from '../../store/sessions/localSession';
 import { radii } from '../../theme';
+
+/** Stored questions usually arrive within the screen's transition, where a skeleton would only flash. */
+const SKELETON_DELAY_MS = 400;
 
 function describeWait(session: LocalSession) {
   if (session.kind === 'mock') {
@@ -36,6 +40,24 @@ function describeWait(session: LocalSession) {
   };
 }
 
+function QuestionSkeleton() {
+  return (
+    <SkeletonGroup>
+      <Card>
+        <Skeleton width={96} height={24} />
+        <Skeleton />
+        <Skeleton width="55%" />
+      </Card>
+      {(['55%', '40%', '65%', '45%'] as const).map(width => (
+        <OptionSkeleton key={width} $gap={12}>
+          <Skeleton width={32} height={32} />
+          <Skeleton width={width} />
+        </OptionSkeleton>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
 export function GeneratingView({
   session,
   onRetry,
@@ -44,6 +66,7 @@ export function GeneratingView({
   onRetry: () => void;
 }) {
   const { title, caption } = describeWait(session);
+  const isSkeletonDue = useHasElapsed(SKELETON_DELAY_MS);
   return (
     <>
       <Column $gap={4} $align="center" role="status" aria-live="polite">
@@ -54,19 +77,7 @@ export function GeneratingView({
         <Caption isCentered>{caption}</Caption>
       </Column>
       <SlowCallRetry onRetry={onRetry} />
-      <SkeletonGroup>
-        <Card>
-          <Skeleton width={96} height={24} />
-          <Skeleton />
-          <Skeleton width="55%" />
-        </Card>
-        {(['55%', '40%', '65%', '45%'] as const).map(width => (
-          <OptionSkeleton key={width} $gap={12}>
-            <Skeleton width={32} height={32} />
-            <Skeleton width={width} />
-          </OptionSkeleton>
-        ))}
-      </SkeletonGroup>
+      {isSkeletonDue && <QuestionSkeleton />}
     </>
   );
 }

@@ -12,8 +12,7 @@ import {
 import type { Readiness } from '../../domain/plan/readiness';
 import { findChapterProgress } from '../../domain/progress';
 import { useActiveChild } from '../../hooks/useActiveChild';
-import { useAppSelector } from '../../store/hooks';
-import { selectProgress } from '../../store/progress/progressSelectors';
+import { useProgress } from '../../hooks/useProgress';
 
 type CoverageCardProps = {
   readiness: Readiness;
@@ -21,10 +20,7 @@ type CoverageCardProps = {
 };
 
 function NextChapter({ chapterId }: { chapterId: string }) {
-  const { id: childId } = useActiveChild();
-  const chapterProgress = useAppSelector(state =>
-    findChapterProgress(selectProgress(state, childId), chapterId),
-  );
+  const chapterProgress = findChapterProgress(useProgress(), chapterId);
   return (
     <LastRow>
       <Divider />

@@ -5,8 +5,8 @@ import {
   ChapterSearchButton,
   Deferred,
   MockCard,
-  QueryFallback,
-  SyncBanner,
+  SnapshotBanner,
+  SnapshotFallback,
   TabScreen,
 } from '../../components';
 import { getNearestExam, listExams } from '../../domain/exams';
@@ -15,7 +15,6 @@ import { findNextChapter } from '../../domain/plan/priorities';
 import { assessReadiness } from '../../domain/plan/readiness';
 import { useActiveChild } from '../../hooks/useActiveChild';
 import { usePlanInput } from '../../hooks/usePlanInput';
-import { useValueWhileFocused } from '../../hooks/useValueWhileFocused';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/selectors';
 import { CoverageCard } from './CoverageCard';
@@ -43,8 +42,7 @@ function buildContent(exam: Exam, input: PlanInput) {
 function ChildPrep() {
   const child = useActiveChild();
   const today = useAppSelector(selectToday);
-  const { input: currentInput, query } = usePlanInput();
-  const input = useValueWhileFocused(currentInput);
+  const input = usePlanInput();
   const [selectedId, setSelectedId] = useState<string>();
   const exam = useMemo(
     () =>
@@ -66,7 +64,7 @@ function ChildPrep() {
     >
       {content ? (
         <>
-          <SyncBanner query={query} />
+          <SnapshotBanner />
           <MockCard olympiadId={exam.olympiadId} />
           <CoverageCard
             readiness={content.readiness}
@@ -79,7 +77,7 @@ function ChildPrep() {
           </Deferred>
         </>
       ) : (
-        <QueryFallback query={query} />
+        <SnapshotFallback />
       )}
     </TabScreen>
   );

@@ -13,7 +13,6 @@ import {
 import { buildOutlook } from '../../domain/plan/readiness';
 import { useActiveChild } from '../../hooks/useActiveChild';
 import { usePlanInput } from '../../hooks/usePlanInput';
-import { useValueWhileFocused } from '../../hooks/useValueWhileFocused';
 import type { ScreenProps } from '../../navigation/routes';
 import { childActivated } from '../../store/account/accountSlice';
 import { useGetWeeklyReportQuery } from '../../api';
@@ -44,7 +43,7 @@ export function ReportsScreen({ route }: ScreenProps<'Reports'>) {
   const week = chosenWeek && chosenWeek >= firstWeek ? chosenWeek : currentWeek;
   const query = useGetWeeklyReportQuery({ childId: child.id, week });
   const report = query.currentData;
-  const input = useValueWhileFocused(usePlanInput().input);
+  const input = usePlanInput();
   const outlook = useMemo(() => input && buildOutlook(input), [input]);
 
   function openWeek(weekStart: LocalDate) {

@@ -13,8 +13,8 @@ import {
   ListCard,
   Row,
   ScrolledTitle,
+  SnapshotBanner,
   SubjectTile,
-  SyncBanner,
   TopBar,
 } from '../../components';
 import { useActiveChild } from '../../hooks/useActiveChild';
@@ -29,7 +29,7 @@ export function SubjectScreen({ route }: ScreenProps<'Subject'>) {
   const { subject } = route.params;
   const { name } = subjectDetails[subject];
   const child = useActiveChild();
-  const query = useProgress();
+  const progress = useProgress();
   const [classLevel, setClassLevel] = useState(
     route.params.classLevel ?? child.classLevel,
   );
@@ -38,11 +38,7 @@ export function SubjectScreen({ route }: ScreenProps<'Subject'>) {
     label: `Class ${value}`,
   }));
   const chapters = listChapters(classLevel, subject);
-  const readyCount = countChaptersByStatus(
-    chapters,
-    query.currentData,
-    'ready',
-  );
+  const readyCount = countChaptersByStatus(chapters, progress, 'ready');
 
   const hero = (
     <>
@@ -72,7 +68,7 @@ export function SubjectScreen({ route }: ScreenProps<'Subject'>) {
       bar={<TopBar isInverse center={<ScrolledTitle title={name} />} />}
       hero={hero}
     >
-      <SyncBanner query={query} />
+      <SnapshotBanner />
       {classLevel !== child.classLevel && (
         <Caption isCentered>
           Olympiad papers often ask about the class below, too.
@@ -84,7 +80,7 @@ export function SubjectScreen({ route }: ScreenProps<'Subject'>) {
           <ChapterRow
             key={chapter.id}
             chapter={chapter}
-            chapterProgress={findChapterProgress(query.currentData, chapter.id)}
+            chapterProgress={findChapterProgress(progress, chapter.id)}
           />
         ))}
       </ListCard>

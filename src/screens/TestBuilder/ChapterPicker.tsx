@@ -23,7 +23,7 @@ export function ChapterPicker({
   onToggle,
   onClose,
 }: ChapterPickerProps) {
-  const progress = useProgress().currentData;
+  const progress = useProgress();
   const search = useChapterSearch(renderRow);
 
   function renderRow(chapter: Chapter) {
