@@ -82,7 +82,11 @@ export function findDeepestPoint(
       y += SAMPLE_SPACING
     ) {
       let clearance = Infinity;
-      for (let index = 0; index < outlines.length; index++) {
+      for (
+        let index = 0;
+        index < outlines.length && clearance > deepest.clearance;
+        index++
+      ) {
         clearance = Math.min(
           clearance,
           measureDepth(getEntry(outlines, index), x, y) *
