@@ -14,8 +14,8 @@ test.beforeEach(async ({ phone }) => {
 
 test('the first reply has numbered steps', async ({ page }) => {
   await expect(
-    page.getByTestId('tutor-reply').getByText('2', { exact: true }),
-  ).toBeVisible();
+    page.getByTestId('tutor-reply').getByTestId('step-number').nth(1),
+  ).toHaveText('2');
 });
 
 test('follow-ups stop at ten', async ({ phone, page }) => {

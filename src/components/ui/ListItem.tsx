@@ -14,7 +14,7 @@ export function StepItem({
 }) {
   return (
     <Row $gap={8} $align="baseline">
-      <NumberBadge>
+      <NumberBadge testID="step-number">
         <AppText
           variant="caption"
           isBold
