@@ -1,5 +1,5 @@
 import { DAY_MS } from '../support/dates';
-import { dropAllRequests } from '../support/faults';
+import { dropAllRequests, failRequests } from '../support/faults';
 import { createFamily } from '../support/server';
 import { answerQuestion, startPractice } from '../support/steps';
 import { allowFailedRequests, test } from '../support/test';
@@ -24,6 +24,13 @@ test('a slow sync while online', async ({ phone, page }) => {
   await dropAllRequests(page);
   await answerQuestion(phone, true);
   await captureHomeBanner(phone, /^1 answer waiting/, 'home-slow-sync');
+});
+
+test('a refused answer', async ({ phone, page }) => {
+  const [sessionId] = Object.keys(await phone.readRecords('session'));
+  await failRequests(page, `/sessions/${sessionId}/attempts`, 404, 'not_found');
+  await answerQuestion(phone, true);
+  await captureHomeBanner(phone, "couldn't save 1 answer", 'home-refused');
 });
 
 test('a wrong date on the phone', async ({ phone, page }) => {

@@ -1,10 +1,12 @@
 import { useHasElapsed } from '../../hooks/useHasElapsed';
-import { useAppSelector } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsOnline } from '../../store/selectors';
 import {
+  selectHasUnacknowledgedRefusal,
+  selectPendingAnswerCount,
   selectRefusedAnswerCount,
-  selectUnsyncedAnswerCount,
 } from '../../store/sync/syncSelectors';
+import { acknowledgeRefusals } from '../../store/sync/syncThunks';
 import { formatCount } from '../../utils/text';
 import { Banner } from '../ui/Banner';
 import type { QueryStatus } from './QueryFallback';
@@ -14,13 +16,17 @@ const SYNC_GRACE_MS = 3000;
 
 /** Says when the screen may be behind: offline, answers waiting, or a failed refresh of `query`. */
 export function SyncBanner({ query }: { query?: QueryStatus }) {
+  const dispatch = useAppDispatch();
   const isOnline = useAppSelector(selectIsOnline);
   const hasStorageFailed = useAppSelector(
     state => state.device.hasStorageFailed,
   );
   const isDateRejected = useAppSelector(state => state.device.isDateRejected);
-  const answerCount = useAppSelector(selectUnsyncedAnswerCount);
+  const answerCount = useAppSelector(selectPendingAnswerCount);
   const refusedCount = useAppSelector(selectRefusedAnswerCount);
+  const hasUnacknowledgedRefusal = useAppSelector(
+    selectHasUnacknowledgedRefusal,
+  );
   const isSyncDelayed = useHasElapsed(SYNC_GRACE_MS, answerCount > 0);
   const waitingMessage = `${formatCount(answerCount, 'answer')} waiting to sync.`;
 
@@ -51,12 +57,13 @@ export function SyncBanner({ query }: { query?: QueryStatus }) {
       />
     );
   }
-  if (refusedCount > 0) {
+  if (hasUnacknowledgedRefusal) {
     return (
       <Banner
         tone="warning"
         icon="cloud-alert-outline"
         message={`We couldn't save ${formatCount(refusedCount, 'answer')} to your account. This phone will keep trying.`}
+        action={{ label: 'OK', onPress: () => dispatch(acknowledgeRefusals()) }}
       />
     );
   }

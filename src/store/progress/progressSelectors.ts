@@ -12,6 +12,7 @@ import type { LocalDate } from '../../utils/dates';
 import type { RootState } from '../rootReducer';
 import { selectReportedIds, selectToday } from '../selectors';
 import type { LocalSession } from '../sessions/localSession';
+import { isStaleEntry } from '../sync/retryPolicy';
 import { listRequestAttempts, type SyncRequest } from '../sync/syncQueueSlice';
 
 /** A date after `today` came from a wrong clock, and is sent as today's once the server refuses it. */
@@ -58,7 +59,7 @@ function toLocalEvents(
   }
 }
 
-/** What the child did on this device that their snapshot does not include. */
+/** What the child did on this device that their snapshot does not include, and that the server is expected to accept. */
 const selectLocalEvents = createSelector(
   [
     (state: RootState) => state.syncQueue,
@@ -68,7 +69,7 @@ const selectLocalEvents = createSelector(
   ],
   (entries, sessions, today, childId) =>
     entries
-      .filter(entry => entry.childId === childId)
+      .filter(entry => entry.childId === childId && !isStaleEntry(entry, today))
       .flatMap(({ request }) => toLocalEvents(request, sessions, today)),
   // Most changes to a session add no event, and must not render the screens behind the Player.
   {

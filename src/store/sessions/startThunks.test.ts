@@ -1,4 +1,5 @@
 import { ASHA, buildQuestions, FRACTIONS, KABIR } from '../../../test/builders';
+import { createErrorResponse } from '../../../test/fakeServer';
 import { createFakeServices } from '../../../test/fakeServices';
 import {
   advanceTime,
@@ -61,6 +62,15 @@ test('a new revision closes the open one', () => {
 test('only five synced sessions of earlier days stay beside a new one', async () => {
   await completePractices(8);
   store.services.clock.setTime('2027-01-11 16:00');
+  await openPractice(store);
+  expect(store.getState().sessions).toHaveLength(6);
+});
+
+test('a session does not stay for a write that has been refused for 3 days', async () => {
+  store.services.server.handlers['POST /sessions/:id/submit'] = () =>
+    createErrorResponse(404, 'not_found');
+  await completePractices(8);
+  store.services.clock.setTime('2027-01-13 16:00');
   await openPractice(store);
   expect(store.getState().sessions).toHaveLength(6);
 });

@@ -12,6 +12,7 @@ import {
 } from '../children/childLocalStateSlice';
 import { selectProgress } from '../progress/progressSelectors';
 import type { AppThunk, RootState } from '../rootReducer';
+import { isStaleEntry } from '../sync/retryPolicy';
 import { queueRequest } from '../sync/syncThunks';
 import { finishSession } from './answerThunks';
 import { createLocalSession, isSessionOpen } from './localSession';
@@ -34,7 +35,10 @@ function selectDisposableSessionIds(
     .filter(
       session =>
         !isSessionOpen(session) &&
-        !state.syncQueue.some(({ orderingKey }) => orderingKey === session.id),
+        !state.syncQueue.some(
+          entry =>
+            entry.orderingKey === session.id && !isStaleEntry(entry, today),
+        ),
     )
     .slice(0, -KEPT_CLOSED_SESSION_COUNT)
     .filter(session => !hasAttemptOn(session, today))

@@ -1,5 +1,15 @@
 import { getApiError, getHttpStatus } from '../../api/errors';
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../utils/dates';
+import {
+  countDaysBetween,
+  HOUR_MS,
+  MINUTE_MS,
+  SECOND_MS,
+  type LocalDate,
+} from '../../utils/dates';
+import type { SyncEntry } from './syncQueueSlice';
+
+/** Longer than a server fault over a weekend. */
+const DAYS_UNTIL_STALE = 3;
 
 /**
  * True when Padak's server read the request and would not apply it, so that resending soon is unlikely to help.
@@ -26,4 +36,24 @@ export function getRetryDelayMs(
     Math.min(maxDelayMs, SECOND_MS * 2 ** failureCount) *
     (0.5 + Math.random() / 2)
   );
+}
+
+/**
+ * True when the server has refused the entry for so long that it is unlikely to accept it.
+ * `firstDate` is after `today` if it came from a fast clock.
+ */
+export function isStaleEntry(
+  { status, refusal }: SyncEntry,
+  today: LocalDate,
+): boolean {
+  return (
+    status === 'refused' &&
+    refusal !== undefined &&
+    Math.abs(countDaysBetween(refusal.firstDate, today)) >= DAYS_UNTIL_STALE
+  );
+}
+
+/** A stale entry is sent once a day. */
+export function isSendDue(entry: SyncEntry, today: LocalDate): boolean {
+  return !isStaleEntry(entry, today) || entry.refusal?.lastDate !== today;
 }

@@ -1,6 +1,8 @@
 import { api } from '../../api';
 import { getApiError, isDeviceDateError } from '../../api/errors';
 import type { AppThunk } from '../rootReducer';
+import { selectChildren, selectToday } from '../selectors';
+import { isTooOldToRedate } from './requestAge';
 import { isRefusal } from './retryPolicy';
 import { sendRequest } from './sendRequest';
 import {
@@ -51,13 +53,20 @@ function splitInvalidAttempt(
 
 /** Sends one entry, and records the outcome in the queue. */
 export function sendEntry(entry: SyncEntry): AppThunk<Promise<SendResult>> {
-  return async dispatch => {
+  return async (dispatch, getState) => {
     const { error } = await dispatch(sendRequest(entry.request));
     if (error === undefined) {
       dispatch(entrySynced({ entryId: entry.id }));
       return 'synced';
     }
-    if (isDeviceDateError(error)) {
+    const today = selectToday(getState());
+    const child = selectChildren(getState())?.find(
+      ({ id }) => id === entry.childId,
+    );
+    if (
+      isDeviceDateError(error) &&
+      !isTooOldToRedate(entry.request, child, today)
+    ) {
       return 'wrongDate';
     }
     if (!isRefusal(error)) {
@@ -66,8 +75,10 @@ export function sendEntry(entry: SyncEntry): AppThunk<Promise<SendResult>> {
     if (dispatch(splitInvalidAttempt(entry, error))) {
       return 'split';
     }
+    if (entry.refusal?.lastDate !== today) {
+      dispatch(entryRefused({ entryId: entry.id, date: today }));
+    }
     if (entry.status !== 'refused') {
-      dispatch(entryRefused({ entryId: entry.id }));
       // The child may have been deleted on another phone, which the list then shows.
       dispatch(api.util.invalidateTags(['Children']));
     }

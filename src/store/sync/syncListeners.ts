@@ -7,8 +7,8 @@ import { authRestored } from '../account/authSlice';
 import { foregroundChanged, networkChanged } from '../device/deviceSlice';
 import { writeSettled } from '../persistence/persistence';
 import type { AppDispatch, RootState, StartListening } from '../rootReducer';
-import { selectCanReachServer } from '../selectors';
-import { getRetryDelayMs } from './retryPolicy';
+import { selectCanReachServer, selectToday } from '../selectors';
+import { getRetryDelayMs, isSendDue } from './retryPolicy';
 import { sendEntry } from './sendEntry';
 import {
   entryQueued,
@@ -36,9 +36,10 @@ export function listenForSyncWork(startListening: StartListening) {
   let persistedEntryIds = new Set<string>();
 
   function selectSendableEntries(state: RootState): SyncEntry[] {
+    const today = selectToday(state);
     return selectCanReachServer(state)
-      ? selectUnsyncedEntries(state).filter(({ id }) =>
-          persistedEntryIds.has(id),
+      ? selectUnsyncedEntries(state).filter(
+          entry => persistedEntryIds.has(entry.id) && isSendDue(entry, today),
         )
       : [];
   }

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { rules } from '../../catalog/rules';
-import { HOUR_MS } from '../../utils/dates';
+import { HOUR_MS, type LocalDate } from '../../utils/dates';
 import type {
   Attempt,
   CreateSessionApiArg,
@@ -15,7 +15,7 @@ import { childRemoved } from '../account/accountEvents';
 import { snapshotReceived } from '../progress/snapshotsSlice';
 import { redateRequest } from './redateRequest';
 
-/** How long refused entries, and those of a signed-out account, are kept. */
+/** How long a signed-out account's entries are kept. */
 const RETENTION_MS = rules.unsyncedRetentionDays * 24 * HOUR_MS;
 
 /** An idempotent write of learning data. */
@@ -40,6 +40,12 @@ export type SyncEntry = {
   /** A refused entry is still retried. A synced one stays until a snapshot includes its effect. */
   status: 'pending' | 'refused' | 'synced';
   request: SyncRequest;
+  /** Set at the first refusal. The dates are those of the first and the latest refusal. */
+  refusal?: {
+    firstDate: LocalDate;
+    lastDate: LocalDate;
+    isAcknowledged: boolean;
+  };
 };
 
 function updateEntry(
@@ -72,10 +78,25 @@ export const syncQueueSlice = createSlice({
       updateEntry(entries, payload.entryId, entry => {
         entry.status = 'synced';
       }),
-    entryRefused: (entries, { payload }: EntryAction) =>
+    entryRefused: (entries, { payload }: EntryAction<{ date: LocalDate }>) =>
       updateEntry(entries, payload.entryId, entry => {
         entry.status = 'refused';
+        entry.refusal = {
+          firstDate: entry.refusal?.firstDate ?? payload.date,
+          lastDate: payload.date,
+          isAcknowledged: entry.refusal?.isAcknowledged ?? false,
+        };
       }),
+    refusalsAcknowledged(
+      entries,
+      { payload }: PayloadAction<{ entryIds: string[] }>,
+    ) {
+      for (const { id, refusal } of entries) {
+        if (refusal && payload.entryIds.includes(id)) {
+          refusal.isAcknowledged = true;
+        }
+      }
+    },
     requestReplaced: (
       entries,
       { payload }: EntryAction<{ request: SyncRequest }>,
@@ -111,8 +132,8 @@ export const syncQueueSlice = createSlice({
       }: PayloadAction<{ now: number; signedInAccountId: string | undefined }>,
     ) =>
       entries.filter(
-        ({ accountId, retainedSince, status }) =>
-          (accountId === payload.signedInAccountId && status !== 'refused') ||
+        ({ accountId, retainedSince }) =>
+          accountId === payload.signedInAccountId ||
           payload.now - retainedSince < RETENTION_MS,
       ),
   },
@@ -133,6 +154,7 @@ export const {
   entryQueued,
   entrySynced,
   entryRefused,
+  refusalsAcknowledged,
   requestReplaced,
   entryRedated,
   accountEntriesDropped,

@@ -33,8 +33,25 @@ export function selectUnsyncedAnswerCount(state: RootState): number {
   return countAnswers(selectUnsyncedEntries(state));
 }
 
-export function selectRefusedAnswerCount(state: RootState): number {
+export function selectPendingAnswerCount(state: RootState): number {
   return countAnswers(
-    selectUnsyncedEntries(state).filter(({ status }) => status === 'refused'),
+    selectUnsyncedEntries(state).filter(({ status }) => status === 'pending'),
   );
+}
+
+export function selectRefusedEntries(state: RootState): SyncEntry[] {
+  return selectUnsyncedEntries(state).filter(
+    ({ status }) => status === 'refused',
+  );
+}
+
+export function selectRefusedAnswerCount(state: RootState): number {
+  return countAnswers(selectRefusedEntries(state));
+}
+
+export function selectHasUnacknowledgedRefusal(state: RootState): boolean {
+  const entries = selectRefusedEntries(state).filter(
+    ({ refusal }) => !refusal?.isAcknowledged,
+  );
+  return countAnswers(entries) > 0;
 }

@@ -4,7 +4,12 @@ import { splitByDate } from '../../utils/dates';
 import type { ActivityVisit, ContentReport } from '../../api';
 import { contentReported } from '../children/childLocalStateSlice';
 import type { AppThunk } from '../rootReducer';
-import { entryQueued, type SyncRequest } from './syncQueueSlice';
+import {
+  entryQueued,
+  refusalsAcknowledged,
+  type SyncRequest,
+} from './syncQueueSlice';
+import { selectRefusedEntries } from './syncSelectors';
 
 /** Queues `request`. Pass a session's id as `orderingKey` to keep that session's writes in order. */
 export function queueRequest(
@@ -29,6 +34,14 @@ export function queueRequest(
         request,
       }),
     );
+  };
+}
+
+/** Marks the signed-in account's refused entries as seen by the user. They are still retried. */
+export function acknowledgeRefusals(): AppThunk {
+  return (dispatch, getState) => {
+    const entryIds = selectRefusedEntries(getState()).map(({ id }) => id);
+    dispatch(refusalsAcknowledged({ entryIds }));
   };
 }
 
