@@ -31,6 +31,8 @@ test('a refused answer', async ({ phone, page }) => {
   await failRequests(page, `/sessions/${sessionId}/attempts`, 404, 'not_found');
   await answerQuestion(phone, true);
   await captureHomeBanner(phone, "couldn't save 1 answer", 'home-refused');
+  await phone.openTab('Revision');
+  await captureScreen(phone, 'revision-refused');
 });
 
 test('a wrong date on the phone', async ({ phone, page }) => {

@@ -16,11 +16,10 @@ import { createSyncFixture } from '../../../test/syncDriver';
 import { finishSession } from '../sessions/answerThunks';
 import { selectRefusedAnswerCount } from './syncSelectors';
 
-let services, server, store, sessionId, acceptAttempts;
+let server, store, sessionId, acceptAttempts;
 
 beforeEach(async () => {
-  ({ services, server, store, sessionId, acceptAttempts } =
-    await createSyncFixture());
+  ({ server, store, sessionId, acceptAttempts } = await createSyncFixture());
 });
 
 async function answerWithNotFound() {
