@@ -1,6 +1,12 @@
 import { getDate } from '../support/dates';
 import { failRequests } from '../support/faults';
-import { callApi, createFamily, signInAsDemo } from '../support/server';
+import {
+  callApi,
+  createFamily,
+  recordMock,
+  recordPractice,
+  signInAsDemo,
+} from '../support/server';
 import { answerQuestions, fillExamForm } from '../support/steps';
 import { allowFailedRequests, test } from '../support/test';
 import { captureScreen, scrollDown } from './capture';
@@ -45,6 +51,23 @@ test("a new child's route and exams", async ({ phone }) => {
   await phone.tapControl(/^Aanya.*Class 7/);
   await scrollDown(phone);
   await captureScreen(phone, 'edit-child-plan');
+});
+
+test('the route after one mock', async ({ phone }) => {
+  const family = await createFamily({});
+  await recordPractice(family, family.child, {
+    dayOffset: -1,
+    wrongCount: 3,
+    chapterId: 'math-7-1-2',
+  });
+  await recordMock(family, family.child, { dayOffset: -1, wrongCount: 12 });
+  await phone.launchApp(family);
+  await phone.openTab('Prep');
+  await phone.expectText('with only a few answers');
+  await scrollDown(phone, 400);
+  await captureScreen(phone, 'prep-after-mock');
+  await scrollDown(phone, 400);
+  await captureScreen(phone, 'prep-route-after-mock');
 });
 
 test('a finished plan', async ({ phone }) => {

@@ -6,8 +6,10 @@ import type { ChapterProgress } from '../../api';
 import { describeChapter, type Chapter } from '../../catalog/chapters';
 import { statusDetails } from '../../catalog/labels';
 import { subjectDetails } from '../../catalog/subjects';
+import { isOnlyTried } from '../../domain/plan/planState';
 import { getReadyFraction } from '../../domain/progress';
 import { subjectTones } from '../../theme';
+import { formatCount } from '../../utils/text';
 import { AppText, Caption } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Circle, Column } from '../ui/layout';
@@ -25,11 +27,11 @@ type ChapterRowProps = {
   isNext?: boolean;
 };
 
-function describeProgress({
-  recentCorrect,
-  recentAttempted,
-}: ChapterProgress): string {
-  return `${recentCorrect} of last ${recentAttempted} right`;
+function describeProgress(chapterProgress: ChapterProgress): string {
+  const { attempted, recentCorrect, recentAttempted } = chapterProgress;
+  return isOnlyTried(chapterProgress)
+    ? `only ${formatCount(attempted, 'answer')}`
+    : `${recentCorrect} of last ${recentAttempted} right`;
 }
 
 function ChapterMark({
@@ -61,7 +63,8 @@ function ChapterMark({
         {stepNumber}
       </AppText>
     );
-  return chapterProgress?.status === 'in_progress' ? (
+  return chapterProgress?.status === 'in_progress' &&
+    !isOnlyTried(chapterProgress) ? (
     <Circle $size={CHAPTER_MARK_SIZE} $fill="surface">
       <ProgressRing
         fraction={getReadyFraction(chapterProgress)}
@@ -89,6 +92,7 @@ export const ChapterRow = memo(function ChapterRowView(props: ChapterRowProps) {
   const status = chapterProgress?.status ?? 'not_started';
   const { label, tone } = statusDetails[status];
   const isStarted = chapterProgress !== undefined && status !== 'not_started';
+  const isEmphasised = isStarted && !isOnlyTried(chapterProgress);
   return (
     <Container
       $gap={12}
@@ -107,8 +111,8 @@ export const ChapterRow = memo(function ChapterRowView(props: ChapterRowProps) {
         )}
         <Caption numberOfLines={2}>
           <Caption
-            isBold={isStarted}
-            color={isStarted ? tone.text : 'textSecondary'}
+            isBold={isEmphasised}
+            color={isEmphasised ? tone.text : 'textSecondary'}
           >
             {chapterProgress && !isStarted ? `${label}, notes read` : label}
           </Caption>

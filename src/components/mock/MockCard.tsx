@@ -3,23 +3,28 @@ import styled from 'styled-components/native';
 
 import type { MockResult } from '../../api';
 import { listBlueprints, type Blueprint } from '../../catalog/blueprints';
+import { listUpcomingExams } from '../../domain/exams';
 import {
   compareMock,
   formatMarksChange,
   getMarksFraction,
   listPaperResults,
 } from '../../domain/mocks';
+import { MIN_DAYS_FROM_MOCK_TO_EXAM } from '../../domain/plan/priorities';
 import { countQuestions, getTotalMarks } from '../../domain/sections';
 import { useActiveChild } from '../../hooks/useActiveChild';
 import { useMockResults } from '../../hooks/useMockResults';
 import { useAppSelector } from '../../store/hooks';
+import { selectToday } from '../../store/selectors';
 import { countAnswered } from '../../store/sessions/localSession';
 import { selectOpenSessions } from '../../store/sessions/sessionSelectors';
+import { countDaysBetween } from '../../utils/dates';
 import { formatNumber } from '../../utils/text';
 import { AppText, Caption } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/layout';
+import { RestCard } from './RestCard';
 import { TrendLine } from './TrendLine';
 
 const MAX_POINT_COUNT = 5;
@@ -44,6 +49,7 @@ function describeLastResult(results: MockResult[]): string {
 export function MockCard({ olympiadId }: { olympiadId: string }) {
   const navigation = useNavigation();
   const child = useActiveChild();
+  const today = useAppSelector(selectToday);
   const openMock = useAppSelector(state =>
     selectOpenSessions(state, child.id).find(
       ({ mock }) => mock?.olympiadId === olympiadId,
@@ -61,6 +67,22 @@ export function MockCard({ olympiadId }: { olympiadId: string }) {
   }
 
   const { stage } = blueprint;
+  const openMockStart = () =>
+    navigation.navigate('MockStart', { olympiadId, stage });
+  const imminentExam = listUpcomingExams(child, today).find(
+    exam =>
+      exam.olympiadId === olympiadId &&
+      countDaysBetween(today, exam.examDate) < MIN_DAYS_FROM_MOCK_TO_EXAM,
+  );
+  if (imminentExam && !openMock) {
+    return (
+      <RestCard
+        isExamDay={imminentExam.examDate === today}
+        onStartMock={openMockStart}
+      />
+    );
+  }
+
   const results = listPaperResults(olympiadResults, blueprint);
   return (
     <NavyCard>
@@ -104,9 +126,7 @@ export function MockCard({ olympiadId }: { olympiadId: string }) {
         <Button
           variant="accent"
           label={`Start mock ${results.length + 1}`}
-          onPress={() =>
-            navigation.navigate('MockStart', { olympiadId, stage })
-          }
+          onPress={openMockStart}
         />
       )}
     </NavyCard>

@@ -1,4 +1,10 @@
-import type { Child, Exam, Progress, Subject } from '../../api';
+import type {
+  ChapterProgress,
+  Child,
+  Exam,
+  Progress,
+  Subject,
+} from '../../api';
 import { findBlueprint } from '../../catalog/blueprints';
 import { getChapter, listChapters, type Chapter } from '../../catalog/chapters';
 import { getOlympiad } from '../../catalog/olympiads';
@@ -169,6 +175,22 @@ export function isWeak({ accuracy }: PlanChapter): boolean {
 }
 
 /** A mock adds a few attempts to every chapter, so fewer than one practice's worth do not count. */
-export function isOpened({ attemptCount, isNotesRead }: PlanChapter): boolean {
+export function isOpened({
+  attemptCount,
+  isNotesRead,
+}: Pick<PlanChapter, 'attemptCount' | 'isNotesRead'>): boolean {
   return isNotesRead || attemptCount >= rules.session.practiceQuestionCount;
+}
+
+/** True for a chapter that is in progress but not opened, as a mock leaves most. */
+export function isOnlyTried(
+  chapterProgress: ChapterProgress | undefined,
+): boolean {
+  return (
+    chapterProgress?.status === 'in_progress' &&
+    !isOpened({
+      attemptCount: chapterProgress.attempted,
+      isNotesRead: chapterProgress.notesRead,
+    })
+  );
 }

@@ -28,7 +28,7 @@ const PROXIMITY_OFFSET_DAYS = 7;
 const STALE_DAY_COUNT = 14;
 
 const MOCK_WINDOW_DAYS = 42;
-const MIN_DAYS_FROM_MOCK_TO_EXAM = 2;
+export const MIN_DAYS_FROM_MOCK_TO_EXAM = 2;
 const MIN_DAYS_BETWEEN_MOCKS = 5;
 /** No mock is scheduled before this many answers in the exam's chapters. */
 const MIN_ATTEMPT_COUNT_FOR_MOCK = 30;

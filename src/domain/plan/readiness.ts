@@ -2,10 +2,11 @@ import type { Exam, MockResult } from '../../api';
 import { getChapterTopic } from '../../catalog/chapters';
 import { formatPercent } from '../../utils/text';
 import { getExamName, listExamChapters, listUpcomingExams } from '../exams';
-import { countChaptersByStatus } from '../progress';
+import { countChaptersByStatus, findChapterProgress } from '../progress';
 import { forecastExam, type Forecast } from './forecast';
 import {
   buildPlanState,
+  isOnlyTried,
   isOpened,
   isWeak,
   type PlanInput,
@@ -22,6 +23,8 @@ export type Readiness = {
   exam: Exam;
   readyCount: number;
   inProgressCount: number;
+  /** The part of `inProgressCount` that is not opened. */
+  onlyTriedCount: number;
   chapterCount: number;
   forecast: Forecast | undefined;
   /** Oldest first. */
@@ -44,6 +47,9 @@ export function assessReadiness(
     exam,
     readyCount: countChaptersByStatus(chapters, progress, 'ready'),
     inProgressCount: countChaptersByStatus(chapters, progress, 'in_progress'),
+    onlyTriedCount: chapters.filter(({ id }) =>
+      isOnlyTried(findChapterProgress(progress, id)),
+    ).length,
     chapterCount: chapters.length,
     forecast: forecastExam(state, exam.olympiadId),
     mocks: progress.mocks.filter(mock => mock.olympiadId === exam.olympiadId),

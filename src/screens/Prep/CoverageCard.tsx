@@ -19,6 +19,18 @@ type CoverageCardProps = {
   nextChapterId: string | undefined;
 };
 
+function describeUnfinished({
+  inProgressCount,
+  onlyTriedCount,
+}: Readiness): string | undefined {
+  const openedCount = inProgressCount - onlyTriedCount;
+  const parts = [
+    openedCount > 0 && `${openedCount} in progress`,
+    onlyTriedCount > 0 && `${onlyTriedCount} with only a few answers`,
+  ];
+  return parts.filter(Boolean).join(' · ') || undefined;
+}
+
 function NextChapter({ chapterId }: { chapterId: string }) {
   const chapterProgress = findChapterProgress(useProgress(), chapterId);
   return (
@@ -36,14 +48,12 @@ function NextChapter({ chapterId }: { chapterId: string }) {
 export function CoverageCard({ readiness, nextChapterId }: CoverageCardProps) {
   const navigation = useNavigation();
   const { id: childId } = useActiveChild();
-  const { readyCount, inProgressCount, chapterCount, forecast } = readiness;
+  const { readyCount, chapterCount, forecast } = readiness;
   return (
     <Card>
       <ReadinessSummary
         title={`${readyCount} of ${chapterCount} chapters ready`}
-        detail={
-          inProgressCount > 0 ? `${inProgressCount} in progress` : undefined
-        }
+        detail={describeUnfinished(readiness)}
         readiness={readiness}
       />
       {forecast?.outlook === 'short' && forecast.neededMinutes !== null && (
