@@ -58,7 +58,7 @@ test('the Olympiad picker finds an exam by its former code', async ({
 }) => {
   await phone.launchApp(await createFamily());
   await phone.tapControl(/^Target Olympiad/);
-  await phone.enterText('Search by name or organiser', ' nso ');
+  await phone.enterText('Name or organiser', ' nso ');
   await phone.tapControl('ISO (formerly NSO)', 'radio');
 
   await phone.expectText('SOF ISO');

@@ -57,6 +57,12 @@ function enlargeText(page) {
   }, LARGE_TEXT_SCALE);
 }
 
+/** Shows the small phone with large text. Resolves to the handle of a function that restores the text. */
+export async function emulateLargeText(phone) {
+  await emulatePhone(phone, SMALL_PHONE, 'light');
+  return enlargeText(phone.page);
+}
+
 /**
  * Saves the current state as screenshots/<variant>/<name>.png for both themes and sizes, and fails on a
  * serious accessibility finding in either theme.
@@ -82,8 +88,7 @@ export async function captureScreen(phone, name) {
   await emulatePhone(phone, SMALL_PHONE, 'dark');
   await saveScreenshot('320-dark');
 
-  await emulatePhone(phone, SMALL_PHONE, 'light');
-  const restoreHandle = await enlargeText(page);
+  const restoreHandle = await emulateLargeText(phone);
   await saveScreenshot('320-light-large-text');
   await restoreHandle.evaluate(restoreText => restoreText());
 

@@ -39,9 +39,9 @@ test('child setup', async ({ phone }) => {
   await phone.tapControl('Class 7', 'radio');
   await phone.tapControl(/^Target Olympiad/);
   await captureScreen(phone, 'olympiad-picker');
-  await phone.enterText('Search by name or organiser', 'chess');
+  await phone.enterText('Name or organiser', 'chess');
   await captureScreen(phone, 'olympiad-picker-empty');
-  await phone.enterText('Search by name or organiser', 'sof imo');
+  await phone.enterText('Name or organiser', 'sof imo');
   await phone.tapControl('IMO', 'radio');
   await chooseExamDate(phone, getDate(30));
   await captureScreen(phone, 'child-setup');

@@ -29,7 +29,7 @@ export async function fillChildForm(phone, { name, examDate }) {
   await phone.enterText('Name', name);
   await phone.tapControl('Class 7', 'radio');
   await phone.tapControl(/^Target Olympiad/);
-  await phone.enterText('Search by name or organiser', 'sof imo');
+  await phone.enterText('Name or organiser', 'sof imo');
   await phone.tapControl('IMO', 'radio');
   await chooseExamDate(phone, examDate);
 }
@@ -161,7 +161,7 @@ export async function dismissRewards(phone, lastName = 'New badge') {
 export async function fillExamForm(phone, code, examDate) {
   await phone.tapControl('Add an exam');
   await phone.tapControl(/^Olympiad:/);
-  await phone.enterText('Search by name or organiser', `sof ${code}`);
+  await phone.enterText('Name or organiser', `sof ${code}`);
   await phone.tapControl(new RegExp(`\\b${code}\\b`), 'radio');
   await chooseExamDate(phone, examDate);
 }

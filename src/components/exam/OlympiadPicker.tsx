@@ -62,7 +62,7 @@ export function OlympiadPicker({
   return (
     <SearchModal
       title="Choose an Olympiad"
-      placeholder="Search by name or organiser"
+      placeholder="Name or organiser"
       subjects={OLYMPIAD_SUBJECTS}
       filter={filter}
       onFilterChange={setFilter}

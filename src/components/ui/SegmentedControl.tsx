@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 
 import { MIN_TOUCH_SIZE, radii } from '../../theme';
@@ -5,6 +6,10 @@ import { AppText } from './AppText';
 import type { Choice } from './ChipRow';
 import { Row } from './layout';
 import { Touchable } from './Touchable';
+
+/** Three segments share one line, so their text is smaller on a narrow screen, and scales less than other text. */
+const MIN_WIDTH_FOR_BODY_TEXT = 360;
+const MAX_SEGMENT_FONT_SCALE = 1.3;
 
 type SegmentedControlProps<Value> = {
   label: string;
@@ -19,11 +24,16 @@ export function SegmentedControl<Value extends string | number>({
   value,
   onChange,
 }: SegmentedControlProps<Value>) {
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_BODY_TEXT;
   return (
     <Track role="radiogroup" aria-label={label} $align="stretch">
       {choices.map(choice => {
         const isSelected = choice.value === value;
-        const color = isSelected ? 'textInverse' : 'textSecondary';
+        const textProps = {
+          color: isSelected ? 'textInverse' : 'textSecondary',
+          isCentered: true,
+          maxFontSizeMultiplier: MAX_SEGMENT_FONT_SCALE,
+        } as const;
         return (
           <Segment
             key={choice.value}
@@ -33,16 +43,15 @@ export function SegmentedControl<Value extends string | number>({
             onPress={() => onChange(choice.value)}
             $isSelected={isSelected}
           >
-            <AppText isBold isCentered color={color}>
+            <AppText
+              variant={isNarrow ? 'caption' : 'body'}
+              isBold
+              {...textProps}
+            >
               {choice.label}
             </AppText>
             {choice.caption !== undefined && (
-              <AppText
-                variant="caption"
-                isCentered
-                color={color}
-                numberOfLines={1}
-              >
+              <AppText variant="caption" numberOfLines={1} {...textProps}>
                 {choice.caption}
               </AppText>
             )}

@@ -72,6 +72,7 @@ export function ChapterScreen({ route }: ScreenProps<'Chapter'>) {
   }, [isAfterFirstRender, dispatch, child.id, chapter.id]);
 
   const source = `${chapter.ncertNo === null ? '' : 'NCERT '}${formatChapterNumber(chapter)}`;
+  const status = statusDetails[chapterProgress?.status ?? 'not_started'];
   const subtitle = getChapterSubtitle(chapter);
   const hero = (
     <Column $gap={2}>
@@ -95,11 +96,8 @@ export function ChapterScreen({ route }: ScreenProps<'Chapter'>) {
       bar={
         <TopBar
           isInverse
-          center={<ScrolledTitle title={chapter.title} />}
-          trailing={
-            <Pill
-              {...statusDetails[chapterProgress?.status ?? 'not_started']}
-            />
+          center={
+            <ScrolledTitle title={chapter.title} badge={<Pill {...status} />} />
           }
         />
       }

@@ -27,7 +27,7 @@ async function openPrep(otherExams = []) {
 
 async function fillExamForm(code) {
   await pressControls('Add an exam', /^Olympiad:/);
-  await enterText('Search by name or organiser', `sof ${code}`);
+  await enterText('Name or organiser', `sof ${code}`);
   await pressControls(code, /^Exam date:/, 'Wed, 20 Jan 2027');
 }
 
