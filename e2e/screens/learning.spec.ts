@@ -57,6 +57,22 @@ test('practice and its results', async ({ phone }) => {
   await captureScreen(phone, 'review');
 });
 
+test('previews with fractions', async ({ phone }) => {
+  const family = await createFamily({});
+  await recordPractice(family, family.child, { dayOffset: -1, wrongCount: 10 });
+  await phone.launchApp(family);
+  await phone.openTab('Revision');
+  await phone.tapControl('Show all 10');
+  await scrollDown(phone, 200);
+  await captureScreen(phone, 'revision-fractions');
+  await phone.openTab('Prep');
+  await phone.tapControl('Past results');
+  await phone.tapControl(/Fractions/);
+  await phone.expectText('Question 1 · Wrong');
+  await scrollDown(phone);
+  await captureScreen(phone, 'results-fractions');
+});
+
 test('tutor', async ({ phone, page }) => {
   await phone.launchApp(await createFamily({}));
   await startPractice(phone);

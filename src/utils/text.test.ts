@@ -7,7 +7,7 @@ import {
   getInitial,
   matchesSearch,
   toPlainPreview,
-  truncateWords,
+  truncateLines,
 } from './text';
 
 test.each([
@@ -83,9 +83,14 @@ test('a preview does not break inside a mixed number', () => {
 });
 
 test.each([
-  ['Add 11/13', 9, 'Add 11/13'],
-  ['Add 11/13 to it', 8, 'Add…'],
-  ['Mathematical', 4, 'Math…'],
-])('%s truncated to %i characters is %s', (text, maxLength, expectedText) => {
-  expect(truncateWords(text, maxLength)).toBe(expectedText);
-});
+  ['Add 11/13', 9, 1, 'Add 11/13'],
+  ['Add 11/13 to it', 8, 1, 'Add…'],
+  ['Add 11/13 to it', 8, 2, 'Add 11/13 to…'],
+  ['Add 11/13 to it', 8, 3, 'Add 11/13 to it'],
+  ['Mathematical', 4, 1, 'Math…'],
+])(
+  '%s in lines of %i characters, at most %i, is %s',
+  (text, lineLength, lineCount, expectedText) => {
+    expect(truncateLines(text, lineLength, lineCount)).toBe(expectedText);
+  },
+);

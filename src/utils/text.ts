@@ -113,10 +113,26 @@ export function joinExpressions(text: string): string {
 }
 
 /** Cuts `text` at the last space within `maxLength` characters, and appends an ellipsis. */
-export function truncateWords(text: string, maxLength: number): string {
+function truncateWords(text: string, maxLength: number): string {
   if (text.length <= maxLength) {
     return text;
   }
   const spaceIndex = text.lastIndexOf(' ', maxLength);
   return `${text.slice(0, spaceIndex > 0 ? spaceIndex : maxLength)}…`;
+}
+
+/** Truncates `text` to what wraps into `lineCount` lines of `lineLength` characters. */
+export function truncateLines(
+  text: string,
+  lineLength: number,
+  lineCount: number,
+): string {
+  const nextLineIndex = text.lastIndexOf(' ', lineLength) + 1;
+  if (lineCount === 1 || text.length <= lineLength || nextLineIndex === 0) {
+    return truncateWords(text, lineLength);
+  }
+  return (
+    text.slice(0, nextLineIndex) +
+    truncateLines(text.slice(nextLineIndex), lineLength, lineCount - 1)
+  );
 }

@@ -25,7 +25,12 @@ const SPACE_WIDTH_RATIO = 0.27;
 
 const IsStackingContext = createContext(false);
 
-/** Stacks the fractions in `children`, unless the chapter's subject has none: in English, 24/7 is not a fraction. */
+/** False for a subject without fractions: in English, 24/7 is not one. */
+export function usesFractions(chapterId: string): boolean {
+  return SUBJECTS_WITH_FRACTIONS.includes(findChapter(chapterId)?.subject);
+}
+
+/** Stacks the fractions in `children`, if the chapter's subject has any. */
 export function FractionScope({
   chapterId,
   children,
@@ -33,9 +38,7 @@ export function FractionScope({
   chapterId: string;
   children: ReactNode;
 }) {
-  const isStacking = SUBJECTS_WITH_FRACTIONS.includes(
-    findChapter(chapterId)?.subject,
-  );
+  const isStacking = usesFractions(chapterId);
   return <IsStackingContext value={isStacking}>{children}</IsStackingContext>;
 }
 

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import styled from 'styled-components/native';
 
@@ -12,13 +12,12 @@ type ListRowProps = Pick<
   TouchableProps,
   'role' | 'aria-checked' | 'isRepeatable'
 > & {
-  title: string;
-  subtitle?: string;
+  title: string | ReactElement;
+  subtitle?: string | ReactElement;
   leading?: ReactNode;
   /** Defaults to a chevron when the row can be pressed. */
   trailing?: ReactNode;
   titleColor?: ColorName;
-  titleLineCount?: number;
   subtitleLineCount?: number;
   onPress?: () => void;
 };
@@ -30,7 +29,6 @@ export function ListRow({
   onPress,
   trailing = onPress && <Icon name="chevron-right" color="iconMuted" />,
   titleColor,
-  titleLineCount,
   subtitleLineCount,
   ...touchableProps
 }: ListRowProps) {
@@ -38,15 +36,17 @@ export function ListRow({
     <Content $gap={12}>
       {leading}
       <Column $grow>
-        <AppText
-          variant="label"
-          color={titleColor}
-          numberOfLines={titleLineCount}
-        >
-          {title}
-        </AppText>
-        {subtitle !== undefined && (
+        {typeof title === 'string' ? (
+          <AppText variant="label" color={titleColor}>
+            {title}
+          </AppText>
+        ) : (
+          title
+        )}
+        {typeof subtitle === 'string' ? (
           <Caption numberOfLines={subtitleLineCount}>{subtitle}</Caption>
+        ) : (
+          subtitle
         )}
       </Column>
       {trailing}

@@ -45,6 +45,17 @@ test("a skipped question's solution can be reviewed", async () => {
   expect(screen.getByText('Solution 2')).toBeOnTheScreen();
 });
 
+test("a reviewed question's preview stacks its fraction", async () => {
+  const questions = buildQuestions(10);
+  questions[0].stem = '3/8 of 16?';
+  services.server.handlers['POST /sessions'] = ({ body }) =>
+    buildSession(body, { questions });
+  await openLastSlot([0]);
+  await pressControls('Finish', 'Finish');
+  expect(screen.getByLabelText('3/8 of 16?')).toBeOnTheScreen();
+  expect(screen.queryByText(/3\/8/)).toBeNull();
+});
+
 test('skipping every question says so', async () => {
   await openLastSlot([]);
   await pressControls('Finish', 'Finish');

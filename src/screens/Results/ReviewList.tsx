@@ -1,9 +1,14 @@
 import { useState } from 'react';
 
-import { IconTile, ListCard, ListRow, SectionHeader } from '../../components';
+import {
+  IconTile,
+  ListCard,
+  ListRow,
+  SectionHeader,
+  StemPreview,
+} from '../../components';
 import { tones } from '../../theme';
 import { listMissedItems, type ReviewItem } from '../../domain/results';
-import { toPlainPreview } from '../../utils/text';
 import { useOpenReview } from './useOpenReview';
 
 const OUTCOME_DETAILS = {
@@ -47,8 +52,14 @@ export function ReviewList({
               key={question.id}
               leading={<IconTile icon={icon} tone={tone} />}
               title={`Question ${number} · ${label}`}
-              subtitle={toPlainPreview(question.stem)}
-              subtitleLineCount={1}
+              subtitle={
+                <StemPreview
+                  question={question}
+                  lineCount={1}
+                  variant="caption"
+                  color="textSecondary"
+                />
+              }
               onPress={() => openReview(shownItems, item)}
             />
           );

@@ -13,6 +13,7 @@ import {
   ListCard,
   ListRow,
   SectionHeader,
+  StemPreview,
   SubjectTile,
   SyncBanner,
   type QueryStatus,
@@ -22,7 +23,7 @@ import type { RevisionItem, Subject } from '../../api';
 import { useAppDispatch } from '../../store/hooks';
 import { startRevision } from '../../store/sessions/startThunks';
 import { getItemSubject, type RevisionSchedule } from '../../domain/revision';
-import { formatCount, toPlainPreview } from '../../utils/text';
+import { formatCount } from '../../utils/text';
 import { TodayMistakesCard } from './TodayMistakesCard';
 import { UpcomingCard } from './UpcomingCard';
 
@@ -116,8 +117,13 @@ export function DueRevision({
           <ListRow
             key={item.question.id}
             leading={<ItemTile item={item} />}
-            title={toPlainPreview(item.question.stem)}
-            titleLineCount={2}
+            title={
+              <StemPreview
+                question={item.question}
+                lineCount={2}
+                variant="label"
+              />
+            }
             subtitle={getChapterTopic(item.question.chapterId)}
             subtitleLineCount={1}
             onPress={() =>

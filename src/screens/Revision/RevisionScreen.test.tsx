@@ -7,7 +7,7 @@ import {
   pressControls,
   terminateApp,
 } from '../../../test/appDriver';
-import { buildRevision } from '../../../test/builders';
+import { buildQuestion, buildRevision } from '../../../test/builders';
 import { createFakeServices } from '../../../test/fakeServices';
 
 let services;
@@ -29,6 +29,18 @@ test('after an offline cold start, an answered item leaves the due list at once'
   expect(
     screen.getByText("You're offline. 1 answer waiting to sync."),
   ).toBeOnTheScreen();
+});
+
+test("a due question's preview stacks its fraction", async () => {
+  const { items, dueCounts } = buildRevision(['2027-01-10']);
+  const question = buildQuestion(1, { stem: 'What is 3/8 of 16?' });
+  services.server.handlers['GET /revision'] = () => ({
+    dueCounts,
+    items: [{ ...items[0], question }],
+  });
+  await applyChange(() => services.network.setOnline(true));
+  expect(screen.getByLabelText('What is 3/8 of 16?')).toBeOnTheScreen();
+  expect(screen.queryByText(/3\/8/)).toBeNull();
 });
 
 test('a double tap on Start creates one revision', async () => {

@@ -5,18 +5,13 @@ import {
   BottomSheet,
   Column,
   FigureThumbnail,
-  FractionScope,
   Icon,
-  InlineText,
   QuestionCard,
+  StemPreview,
   Touchable,
 } from '../../components';
 import type { Attempt, Question } from '../../api';
 import { radii, SCREEN_GUTTER } from '../../theme';
-import { toPlainPreview, truncateWords } from '../../utils/text';
-
-/** About two lines. Text with stacked fractions is a row of views, which `numberOfLines` cannot cut. */
-const MAX_PREVIEW_LENGTHS = { withFigure: 44, withoutFigure: 64 };
 
 /** The start of the question above the chat. It opens the whole question in a sheet. */
 export function QuestionPreview({
@@ -27,8 +22,6 @@ export function QuestionPreview({
   attempt: Attempt | undefined;
 }) {
   const [isOpen, setIsOpen] = useState(false);
-  const maxLength =
-    MAX_PREVIEW_LENGTHS[question.figure ? 'withFigure' : 'withoutFigure'];
   return (
     <>
       <PreviewButton
@@ -39,17 +32,12 @@ export function QuestionPreview({
           <FigureThumbnail svg={question.figure.svg} width={64} height={44} />
         )}
         <Column $grow>
-          <FractionScope chapterId={question.chapterId}>
-            <InlineText
-              variant="caption"
-              color="primaryText"
-              runs={[
-                {
-                  text: truncateWords(toPlainPreview(question.stem), maxLength),
-                },
-              ]}
-            />
-          </FractionScope>
+          <StemPreview
+            question={question}
+            lineCount={2}
+            variant="caption"
+            color="primaryText"
+          />
         </Column>
         <Icon name="chevron-down" />
       </PreviewButton>
