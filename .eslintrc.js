@@ -32,7 +32,7 @@ function listLayersAbove(layer) {
 
 module.exports = {
   root: true,
-  extends: '@react-native',
+  extends: ['@react-native', 'plugin:react-hooks/recommended'],
   ignorePatterns: ['/server/', '/build/', '/vendor/', '/playwright-report/'],
   overrides: [
     {

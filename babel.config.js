@@ -1,4 +1,5 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  plugins: ['react-native-worklets/plugin'],
+  // React Compiler must run first, and the worklets plugin last.
+  plugins: ['babel-plugin-react-compiler', 'react-native-worklets/plugin'],
 };

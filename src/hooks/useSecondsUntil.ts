@@ -1,4 +1,5 @@
-import { useEffect, useReducer } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
+import { useStore } from 'react-redux';
 
 import { SECOND_MS } from '../utils/dates';
 import { useServices } from './useServices';
@@ -6,19 +7,28 @@ import { useServices } from './useServices';
 /** Whole seconds until `deadlineAt`, never below 0. Renders the caller once a second until then. */
 export function useSecondsUntil(deadlineAt: number): number {
   const { clock } = useServices();
-  const [, forceRender] = useReducer(
-    (renderCount: number) => renderCount + 1,
-    0,
+  const store = useStore();
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      let timer: ReturnType<typeof setTimeout> | undefined;
+      function tick() {
+        onChange();
+        const remainingMs = deadlineAt - clock.now();
+        if (remainingMs > 0) {
+          timer = setTimeout(tick, remainingMs % SECOND_MS || SECOND_MS);
+        }
+      }
+      tick();
+      // Timers stop in the background, and the return to the foreground changes the store.
+      const unsubscribe = store.subscribe(onChange);
+      return () => {
+        clearTimeout(timer);
+        unsubscribe();
+      };
+    },
+    [deadlineAt, clock, store],
   );
-  const remainingMs = Math.max(0, deadlineAt - clock.now());
-
-  useEffect(() => {
-    if (remainingMs === 0) {
-      return;
-    }
-    const timer = setTimeout(forceRender, remainingMs % SECOND_MS || SECOND_MS);
-    return () => clearTimeout(timer);
-  });
-
-  return Math.ceil(remainingMs / SECOND_MS);
+  return useSyncExternalStore(subscribe, () =>
+    Math.ceil(Math.max(0, deadlineAt - clock.now()) / SECOND_MS),
+  );
 }

@@ -18,13 +18,14 @@ const TAB_ICONS: Record<keyof TabParams, IconName> = {
 };
 
 type TabProps = {
-  name: keyof TabParams;
+  route: BottomTabBarProps['state']['routes'][number];
   isFocused: boolean;
   hasIndicator: boolean;
-  onPress: () => void;
+  navigation: BottomTabBarProps['navigation'];
 };
 
-function Tab({ name, isFocused, hasIndicator, onPress }: TabProps) {
+function Tab({ route, isFocused, hasIndicator, navigation }: TabProps) {
+  const name = route.name as keyof TabParams;
   const color = isFocused ? 'primaryText' : 'textSecondary';
   const iconScale = useAnimatedStyle(() => ({
     transform: [
@@ -42,7 +43,7 @@ function Tab({ name, isFocused, hasIndicator, onPress }: TabProps) {
       aria-selected={isFocused}
       aria-label={hasIndicator ? `${name}, new report` : name}
       isRepeatable
-      onPress={onPress}
+      onPress={() => navigation.navigate(name, route.params)}
     >
       <IconPill $isFocused={isFocused}>
         <Animated.View style={iconScale}>
@@ -66,13 +67,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const hasUnreadReport = useUnreadReport() !== undefined;
   return (
     <Bar role="tablist" $bottomInset={insets.bottom}>
-      {state.routes.map(({ key, name, params }, index) => (
+      {state.routes.map((route, index) => (
         <Tab
-          key={key}
-          name={name as keyof TabParams}
+          key={route.key}
+          route={route}
           isFocused={index === state.index}
-          hasIndicator={name === 'Reports' && hasUnreadReport}
-          onPress={() => navigation.navigate(name, params)}
+          hasIndicator={route.name === 'Reports' && hasUnreadReport}
+          navigation={navigation}
         />
       ))}
     </Bar>

@@ -1,4 +1,4 @@
-import { Children } from 'react';
+import type { ReactNode } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
@@ -24,7 +24,13 @@ type AppTextProps = TextProps & {
   isDevanagari?: boolean;
 };
 
-/** The most frequent component, so it uses style objects: a styled one would build and hash its CSS at every render. */
+function hasDevanagariString(node: ReactNode): boolean {
+  return Array.isArray(node)
+    ? node.some(hasDevanagariString)
+    : typeof node === 'string' && containsDevanagari(node);
+}
+
+/** The most frequent component, so it uses style objects: a styled one would build its CSS at every render. */
 export function AppText({
   variant = 'body',
   color = 'text',
@@ -32,12 +38,11 @@ export function AppText({
   isCentered,
   style,
   children,
-  isDevanagari = Children.toArray(children).some(
-    child => typeof child === 'string' && containsDevanagari(child),
-  ),
+  isDevanagari: isDevanagariOverride,
   ...textProps
 }: AppTextProps) {
   const { colors } = useTheme();
+  const isDevanagari = isDevanagariOverride ?? hasDevanagariString(children);
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}

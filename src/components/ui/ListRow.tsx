@@ -27,7 +27,7 @@ export function ListRow({
   subtitle,
   leading,
   onPress,
-  trailing = onPress && <Icon name="chevron-right" color="iconMuted" />,
+  trailing,
   titleColor,
   subtitleLineCount,
   ...touchableProps
@@ -50,6 +50,9 @@ export function ListRow({
         )}
       </Column>
       {trailing}
+      {trailing === undefined && onPress && (
+        <Icon name="chevron-right" color="iconMuted" />
+      )}
     </Content>
   );
   return onPress ? (

@@ -12,15 +12,17 @@ type PillProps = {
   iconColor?: ColorName;
 };
 
+const DEFAULT_TONE = tones.primary;
+
 export function Pill({
   label,
-  tone = tones.primary,
+  tone = DEFAULT_TONE,
   icon,
-  iconColor = tone.text,
+  iconColor,
 }: PillProps) {
   return (
     <Container $gap={4} $tint={tone.tint}>
-      {icon && <Icon name={icon} size={15} color={iconColor} />}
+      {icon && <Icon name={icon} size={15} color={iconColor ?? tone.text} />}
       <AppText variant="caption" isBold color={tone.text}>
         {label}
       </AppText>
