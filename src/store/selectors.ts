@@ -1,3 +1,5 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+
 import { toLocalDate } from '../utils/dates';
 import { api, type Child } from '../api';
 import type { RootState } from './rootReducer';
@@ -11,7 +13,12 @@ export const selectIsOnline = (state: RootState) => state.device.isOnline;
 export const selectCanReachServer = (state: RootState) =>
   state.device.isOnline && state.auth.token !== null;
 
-export const selectToday = (state: RootState) => toLocalDate(state.device.now);
+export const selectToday = createSelector(
+  [(state: RootState) => state.device.now],
+  toLocalDate,
+  // The default cache keeps one entry for each primitive argument, here each minute.
+  { memoize: lruMemoize },
+);
 
 /** Undefined until the account's children are known. */
 export const selectChildren = (state: RootState) =>

@@ -20,6 +20,7 @@ import {
   relaunchStore,
   watchSnapshot,
 } from '../../../test/storeDriver';
+import { FORCE_FETCH } from '../../api/baseApi';
 import { findBlueprint } from '../../catalog/blueprints';
 import {
   choiceChanged,
@@ -28,6 +29,7 @@ import {
   timeSpent,
 } from '../sessions/sessionsSlice';
 import { selectProgress } from '../progress/progressSelectors';
+import { snapshotApi } from '../progress/snapshotApi';
 import { markNotesRead } from '../sync/syncThunks';
 
 const ENTRY_KEY = 'state:2:entry:entry-1';
@@ -163,4 +165,20 @@ test("a revision list of 280 questions with figures is stored within Android's 2
   ).length;
   expect(storedLength).toBeGreaterThan(40 * 12000);
   expect(3 * storedLength).toBeLessThan(2_000_000);
+});
+
+test('a refresh that changes nothing writes nothing', async () => {
+  const services = createFakeServices();
+  const store = await launchSignedInStore(services);
+  await watchSnapshot(store);
+  await advanceTime();
+  const setMany = jest.spyOn(services.storage, 'setMany');
+  await store.dispatch(
+    snapshotApi.endpoints.refreshSnapshot.initiate(
+      { childId: ASHA.id },
+      FORCE_FETCH,
+    ),
+  );
+  await advanceTime();
+  expect(setMany).not.toHaveBeenCalled();
 });

@@ -25,6 +25,14 @@ export const writeSettled = createAction<PersistedState>(
   'persistence/writeSettled',
 );
 
+function reportStorageStatus(status: { hasFailed: boolean }): AppThunk {
+  return (dispatch, getState) => {
+    if (status.hasFailed !== getState().device.hasStorageFailed) {
+      dispatch(storageStatusChanged(status));
+    }
+  };
+}
+
 async function readRecords(storage: KeyValueStorage): Promise<Records> {
   await migrateStorage(storage);
   const keys = await listKeys(storage, RECORD_KEY_PREFIX);
@@ -38,7 +46,7 @@ async function readRecords(storage: KeyValueStorage): Promise<Records> {
 export function restoreState(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { storage }) => {
     const records = await readRecords(storage).catch(() => undefined);
-    dispatch(storageStatusChanged({ hasFailed: records === undefined }));
+    dispatch(reportStorageStatus({ hasFailed: records === undefined }));
     if (records) {
       dispatch(stateRestored(fromRecords(records, getState())));
     } else {
@@ -90,10 +98,10 @@ export function listenForStateChanges(startListening: StartListening) {
         try {
           await writeChanges(extra.storage, storedRecords, records);
           storedRecords = records;
-          dispatch(storageStatusChanged({ hasFailed: false }));
+          dispatch(reportStorageStatus({ hasFailed: false }));
         } catch {
           // `storedRecords` is unchanged, so the next write includes these changes.
-          dispatch(storageStatusChanged({ hasFailed: true }));
+          dispatch(reportStorageStatus({ hasFailed: true }));
         }
         dispatch(writeSettled(state));
       }

@@ -1,4 +1,5 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 
 import type { Progress, Revision } from '../../api';
 import { childRemoved, signedOut } from '../account/accountEvents';
@@ -36,9 +37,16 @@ export const snapshotsSlice = createSlice({
   initialState,
   reducers: {
     snapshotReceived(state, { payload }: PayloadAction<Snapshot>) {
-      state.progressByChildId[payload.childId] = payload.progress;
-      state.revisionByChildId[payload.childId] = truncateRevision(
-        payload.revision,
+      const { childId, progress, revision } = payload;
+      const stored = original(state);
+      // Unchanged data keeps its reference, so that a refresh neither renders nor stores it again.
+      state.progressByChildId[childId] = copyWithStructuralSharing(
+        stored?.progressByChildId[childId],
+        progress,
+      );
+      state.revisionByChildId[childId] = copyWithStructuralSharing(
+        stored?.revisionByChildId[childId],
+        truncateRevision(revision),
       );
     },
   },
