@@ -4,7 +4,8 @@ import { SyncBanner } from './SyncBanner';
 
 /** Reads the snapshot's status itself, so that a refresh does not render the screen around it. */
 export function SnapshotBanner({ isFailureHidden = false }) {
-  const query = useSnapshotQuery();
+  // A tab refreshes when it gains focus, so a request here would be a duplicate.
+  const query = useSnapshotQuery({ refetchOnMountOrArgChange: false });
   return <SyncBanner query={isFailureHidden ? undefined : query} />;
 }
 

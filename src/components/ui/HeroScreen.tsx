@@ -21,7 +21,7 @@ import { CONTENT_TOP_PADDING, Screen, useContentStyle } from './Screen';
 const CARD_OVERLAP = 36;
 const INITIAL_ROW_COUNT = 2;
 const ROWS_PER_BATCH = 6;
-const WINDOW_SCREEN_COUNT = 7;
+const WINDOW_SCREEN_COUNT = 5;
 const SCROLL_CONTENT_STYLE = { flexGrow: 1 };
 const ABOVE_ROWS_STYLE = { paddingBottom: 0 };
 

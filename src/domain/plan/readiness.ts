@@ -19,17 +19,18 @@ const MIN_DUE_COUNT_FOR_ADVICE = 10;
 /** Fewer answers say too little about a chapter. */
 const MIN_ATTEMPT_COUNT_FOR_ADVICE = 10;
 
-export type Readiness = {
+type Coverage = {
   exam: Exam;
   readyCount: number;
   inProgressCount: number;
   /** The part of `inProgressCount` that is not opened. */
   onlyTriedCount: number;
   chapterCount: number;
-  forecast: Forecast | undefined;
   /** Oldest first. */
   mocks: MockResult[];
 };
+
+export type Readiness = Coverage & { forecast: Forecast | undefined };
 
 export type Advice = { title: string; reason: string } & (
   | { kind: 'chapter'; chapterId: string }
@@ -37,11 +38,10 @@ export type Advice = { title: string; reason: string } & (
   | { kind: 'revision' | 'minutes' }
 );
 
-export function assessReadiness(
+export function assessCoverage(
   exam: Exam,
   { child, progress }: PlanInput,
-  state: PlanState,
-): Readiness {
+): Coverage {
   const chapters = listExamChapters(exam.olympiadId, child.classLevel);
   return {
     exam,
@@ -51,7 +51,6 @@ export function assessReadiness(
       isOnlyTried(findChapterProgress(progress, id)),
     ).length,
     chapterCount: chapters.length,
-    forecast: forecastExam(state, exam.olympiadId),
     mocks: progress.mocks.filter(mock => mock.olympiadId === exam.olympiadId),
   };
 }
@@ -132,9 +131,10 @@ function listAdvice(state: PlanState, readiness: Readiness[]): Advice[] {
 /** Readiness for each upcoming exam, and the two things to do this week. */
 export function buildOutlook(input: PlanInput) {
   const state = buildPlanState(input);
-  const readiness = listUpcomingExams(input.child, input.today).map(exam =>
-    assessReadiness(exam, input, state),
-  );
+  const readiness = listUpcomingExams(input.child, input.today).map(exam => ({
+    ...assessCoverage(exam, input),
+    forecast: forecastExam(state, exam.olympiadId),
+  }));
   return { readiness, advice: listAdvice(state, readiness) };
 }
 

@@ -84,3 +84,13 @@ describe('the mock card', () => {
     expect(screen.getByText('Start the paper')).toBeOnTheScreen();
   });
 });
+
+test('opening Prep requests the progress once', async () => {
+  const services = createFakeServices();
+  await launchSignedInApp(services);
+  const countRequests = () =>
+    services.server.listRequests('GET /progress').length;
+  const initialCount = countRequests();
+  await pressControls('Prep');
+  expect(countRequests()).toBe(initialCount + 1);
+});

@@ -3,16 +3,16 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import type { Exam } from '../../api';
 import {
   ChapterSearchButton,
-  Deferred,
   MockCard,
   SnapshotBanner,
   SnapshotFallback,
   TabScreen,
 } from '../../components';
 import { getNearestExam, listExams } from '../../domain/exams';
+import { forecastExam } from '../../domain/plan/forecast';
 import { buildPlanState, type PlanInput } from '../../domain/plan/planState';
 import { findNextChapter } from '../../domain/plan/priorities';
-import { assessReadiness } from '../../domain/plan/readiness';
+import { assessCoverage } from '../../domain/plan/readiness';
 import { useActiveChild } from '../../hooks/useActiveChild';
 import { usePlanInput } from '../../hooks/usePlanInput';
 import { useAppSelector } from '../../store/hooks';
@@ -23,13 +23,14 @@ import { PrepShortcuts } from './PrepShortcuts';
 import { listRouteEntries } from './route';
 import { RouteRow } from './RouteRow';
 
-function buildContent(exam: Exam, input: PlanInput) {
+/** The costly part of the screen: the forecast simulates every day until the exam. */
+function buildRoute({ olympiadId }: Exam, input: PlanInput) {
   const state = buildPlanState(input);
-  const nextChapterId = findNextChapter(state, exam.olympiadId)?.id;
+  const nextChapterId = findNextChapter(state, olympiadId)?.id;
   return {
     nextChapterId,
-    readiness: assessReadiness(exam, input, state),
-    rows: listRouteEntries(exam.olympiadId, input).map(entry => (
+    forecast: forecastExam(state, olympiadId),
+    rows: listRouteEntries(olympiadId, input).map(entry => (
       <RouteRow
         key={entry.key}
         entry={entry}
@@ -50,31 +51,35 @@ function ChildPrep() {
       getNearestExam(child, today),
     [child, selectedId, today],
   );
-  const content = useMemo(
-    () => input && buildContent(exam, input),
-    [exam, input],
+  // The route follows the first frame, and only adds to the end of what that shows.
+  const routeInput = useDeferredValue(input, null);
+  const route = useMemo(
+    () => routeInput && buildRoute(exam, routeInput),
+    [exam, routeInput],
   );
-  // The route starts below the first screenful.
-  const rows = useDeferredValue(content?.rows, []) ?? [];
 
   return (
     <TabScreen
       hero={<PrepHero exam={exam} onSelect={setSelectedId} />}
-      rows={rows}
+      rows={route?.rows ?? []}
     >
-      {content ? (
+      {input ? (
         <>
           <SnapshotBanner />
           <MockCard olympiadId={exam.olympiadId} />
           <CoverageCard
-            readiness={content.readiness}
-            nextChapterId={content.nextChapterId}
+            readiness={{
+              ...assessCoverage(exam, input),
+              forecast: route?.forecast,
+            }}
+            nextChapterId={route?.nextChapterId}
           />
-
-          <Deferred>
-            <PrepShortcuts olympiadId={exam.olympiadId} />
-            <ChapterSearchButton />
-          </Deferred>
+          {route && (
+            <>
+              <PrepShortcuts olympiadId={exam.olympiadId} />
+              <ChapterSearchButton />
+            </>
+          )}
         </>
       ) : (
         <SnapshotFallback />
