@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import styled from 'styled-components/native';
 
 import { radii } from '../../theme';
@@ -23,12 +23,16 @@ export function Table({
       {children}
     </Frame>
   );
+
+  function handleLayout({ nativeEvent }: LayoutChangeEvent) {
+    // A hidden view has a width of 0.
+    if (nativeEvent.layout.width > 0) {
+      setAvailableWidth(nativeEvent.layout.width);
+    }
+  }
+
   return (
-    <View
-      onLayout={({ nativeEvent }) =>
-        setAvailableWidth(nativeEvent.layout.width)
-      }
-    >
+    <View onLayout={handleLayout}>
       {isScrolling ? (
         <Column $gap={4}>
           <Row aria-hidden $gap={4} $justify="flex-end">

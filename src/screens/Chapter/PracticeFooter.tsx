@@ -5,8 +5,8 @@ import { levelDetails } from '../../catalog/labels';
 import { Button, Column, Footer, SegmentedControl } from '../../components';
 import { PRACTICE_LEVELS, suggestLevel } from '../../domain/levels';
 import { useActiveChild } from '../../hooks/useActiveChild';
+import { useSelectorWhileFocused } from '../../hooks/useSelectorWhileFocused';
 import { useStartPractice } from '../../hooks/useStartPractice';
-import { useAppSelector } from '../../store/hooks';
 import { selectOpenPractice } from '../../store/sessions/sessionSelectors';
 
 type PracticeFooterProps = {
@@ -21,7 +21,7 @@ export function PracticeFooter({
   const { id: childId } = useActiveChild();
   const startPractice = useStartPractice();
   const [chosenLevel, setChosenLevel] = useState<PracticeLevel>();
-  const unfinishedLevel = useAppSelector(state => {
+  const unfinishedLevel = useSelectorWhileFocused(state => {
     const practice = selectOpenPractice(state, childId, chapterId);
     return practice?.status === 'active' ? practice.level : null;
   });

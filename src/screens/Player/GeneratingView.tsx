@@ -12,12 +12,8 @@ import {
   SkeletonGroup,
   SlowCallRetry,
 } from '../../components';
-import { useHasElapsed } from '../../hooks/useHasElapsed';
 import type { LocalSession } from '../../store/sessions/localSession';
 import { radii } from '../../theme';
-
-/** Stored questions usually arrive within the screen's transition, where a skeleton would only flash. */
-const SKELETON_DELAY_MS = 400;
 
 function describeWait(session: LocalSession) {
   if (session.kind === 'mock') {
@@ -66,7 +62,6 @@ export function GeneratingView({
   onRetry: () => void;
 }) {
   const { title, caption } = describeWait(session);
-  const isSkeletonDue = useHasElapsed(SKELETON_DELAY_MS);
   return (
     <>
       <Column $gap={4} $align="center" role="status" aria-live="polite">
@@ -77,7 +72,7 @@ export function GeneratingView({
         <Caption isCentered>{caption}</Caption>
       </Column>
       <SlowCallRetry onRetry={onRetry} />
-      {isSkeletonDue && <QuestionSkeleton />}
+      <QuestionSkeleton />
     </>
   );
 }

@@ -22,7 +22,7 @@ import { formatSessionNoun } from '../../domain/sessionLabels';
 import { FinishDialog } from './FinishDialog';
 import { PlayerBar } from './PlayerBar';
 import { PlayerFooter } from './PlayerFooter';
-import { QuestionView } from './QuestionView';
+import { QuestionPages } from './QuestionPages';
 import { WaitingView } from './WaitingView';
 
 export function OpenSession({ session }: { session: LocalSession }) {
@@ -98,11 +98,7 @@ export function OpenSession({ session }: { session: LocalSession }) {
             sections={session.sections}
             slotIndex={session.currentIndex}
           />
-          <QuestionView
-            key={question.id}
-            session={session}
-            question={question}
-          />
+          <QuestionPages session={session} currentQuestion={question} />
           <PlayerFooter
             session={session}
             question={question}

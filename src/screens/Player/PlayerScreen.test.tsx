@@ -114,6 +114,12 @@ describe('practice', () => {
     expect(screen.getByText('Stem 2')).toBeOnTheScreen();
   });
 
+  test('the next question is rendered ahead, and hidden', async () => {
+    await launchPractice();
+    expect(screen.queryByText('Stem 2')).toBeNull();
+    expect(screen.getByText('Stem 2', { hidden: true })).toBeOnTheScreen();
+  });
+
   test('a practice started offline loads on reconnection', async () => {
     await launchSignedInApp(services);
     await applyChange(() => services.network.setOnline(false));

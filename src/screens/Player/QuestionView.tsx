@@ -40,10 +40,18 @@ function getFootnote(isCorrect: boolean, isReported: boolean): Footnote {
     : { icon: 'autorenew', text: 'Back in your revision tomorrow' };
 }
 
-type QuestionViewProps = { session: LocalSession; question: Question };
+type QuestionViewProps = {
+  session: LocalSession;
+  question: Question;
+  isCurrent: boolean;
+};
 
-/** Remounted for each question, which resets the scroll position. */
-export function QuestionView({ session, question }: QuestionViewProps) {
+/** Each question has its own instance, which starts scrolled to the top. */
+export function QuestionView({
+  session,
+  question,
+  isCurrent,
+}: QuestionViewProps) {
   const dispatch = useAppDispatch();
   const { clock } = useServices();
   const isMotionReduced = useReducedMotion();
@@ -78,6 +86,7 @@ export function QuestionView({ session, question }: QuestionViewProps) {
   return (
     <ScrollContent
       ref={scrollView}
+      aria-hidden={!isCurrent}
       onLayout={({ nativeEvent }) => {
         viewportHeight.current = nativeEvent.layout.height;
       }}

@@ -8,6 +8,7 @@ import {
   ScrollContent,
   type Action,
 } from '../../components';
+import { useHasElapsed } from '../../hooks/useHasElapsed';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsOnline } from '../../store/selectors';
 import { fetchSessionQuestions } from '../../store/sessions/deliveryThunks';
@@ -24,6 +25,9 @@ import { formatCount } from '../../utils/text';
 import { GeneratingView } from './GeneratingView';
 import { useDeadlineExtension } from './useDeadlineExtension';
 
+/** A new session's questions usually arrive within the screen's transition, where a waiting message would only flash. */
+const FIRST_MESSAGE_DELAY_MS = 400;
+
 type WaitingViewProps = { session: LocalSession; onFinish: () => void };
 
 /** Shown in place of a question that has not arrived: generating, offline or failed. */
@@ -37,6 +41,7 @@ export function WaitingView({ session, onFinish }: WaitingViewProps) {
   );
   useDeadlineExtension(session);
   const hasStarted = session.status === 'active';
+  const isMessageDue = useHasElapsed(FIRST_MESSAGE_DELAY_MS);
   const nextIndex = findDeliveredIndex(session, session.currentIndex);
   const retryAction = {
     label: 'Try again',
@@ -92,6 +97,14 @@ export function WaitingView({ session, onFinish }: WaitingViewProps) {
     return <GeneratingView session={session} onRetry={retryAction.onPress} />;
   }
 
+  if (
+    !hasStarted &&
+    isOnline &&
+    delivery?.status !== 'failed' &&
+    !isMessageDue
+  ) {
+    return null;
+  }
   return (
     <>
       <ScrollContent>{renderStatus()}</ScrollContent>
