@@ -22,30 +22,36 @@ const { paths, components } = openApiDocument as unknown as {
   components: { schemas: Record<string, JsonSchema> };
 };
 
-function getJsonType(value: unknown): string {
-  if (value === null) {
-    return 'null';
+const schemaByReference = new Map(
+  Object.entries(components.schemas).map(([name, schema]) => [
+    `#/components/schemas/${name}`,
+    schema,
+  ]),
+);
+
+function matchesType(value: unknown, type: string | string[]): boolean {
+  if (Array.isArray(type)) {
+    return type.some(alternative => matchesType(value, alternative));
   }
-  return Array.isArray(value) ? 'array' : typeof value;
+  if (value === null) {
+    return type === 'null';
+  }
+  return Array.isArray(value)
+    ? type === 'array'
+    : typeof value === (type === 'integer' ? 'number' : type);
 }
 
 /** Checks types and required properties only: a newer server may send other enum values and more properties. */
 function matchesSchema(value: unknown, schema: JsonSchema = {}): boolean {
-  const { $ref, type, items, properties = {}, required = [] } = schema;
+  const { $ref, type, items, properties, required } = schema;
   const alternatives = schema.anyOf ?? schema.oneOf;
   if ($ref) {
-    return matchesSchema(
-      value,
-      components.schemas[$ref.replace('#/components/schemas/', '')],
-    );
+    return matchesSchema(value, schemaByReference.get($ref));
   }
   if (alternatives) {
     return alternatives.some(alternative => matchesSchema(value, alternative));
   }
-  const allowedTypes = [type ?? getJsonType(value)]
-    .flat()
-    .map(name => name.replace('integer', 'number'));
-  if (!allowedTypes.includes(getJsonType(value))) {
+  if (type !== undefined && !matchesType(value, type)) {
     return false;
   }
   if (Array.isArray(value)) {
@@ -54,10 +60,11 @@ function matchesSchema(value: unknown, schema: JsonSchema = {}): boolean {
   if (value === null || typeof value !== 'object') {
     return true;
   }
+  const record = value as Record<string, unknown>;
   return (
-    required.every(name => name in value) &&
-    Object.entries(value).every(([name, property]) =>
-      matchesSchema(property, properties[name]),
+    (required ?? []).every(name => name in record) &&
+    Object.keys(record).every(name =>
+      matchesSchema(record[name], properties?.[name]),
     )
   );
 }
