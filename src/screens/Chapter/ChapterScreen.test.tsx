@@ -89,6 +89,17 @@ test("a visit's foreground time is recorded, up to 10 minutes in all", async () 
   ).toEqual([240, 360]);
 });
 
+test('a visit that ends in a practice is sent when the Player closes', async () => {
+  const { clock, server } = await openNotes(['Block 0'], []);
+  clock.setTime('2027-01-10 16:04');
+  await pressControls('Practise this chapter');
+  expect(server.listRequests('POST /activity')).toEqual([]);
+  await pressControls('Close');
+  expect(server.listRequests('POST /activity')).toMatchObject([
+    { body: { kind: 'notes' } },
+  ]);
+});
+
 test('a visit is stored on backgrounding, although no timer runs afterwards', async () => {
   const { clock, storage } = await openNotes(['Block 0'], []);
   clock.setTime('2027-01-10 16:04');

@@ -54,14 +54,13 @@ function addSession(
   questions?: Question[],
 ): AppThunk<string> {
   return (dispatch, getState) => {
-    dispatch(
-      sessionsRemoved({
-        sessionIds: selectDisposableSessionIds(
-          getState(),
-          toLocalDate(request.startedAt),
-        ),
-      }),
+    const sessionIds = selectDisposableSessionIds(
+      getState(),
+      toLocalDate(request.startedAt),
     );
+    if (sessionIds.length > 0) {
+      dispatch(sessionsRemoved({ sessionIds }));
+    }
     dispatch(sessionAdded(createLocalSession(request, questions)));
     return request.id;
   };

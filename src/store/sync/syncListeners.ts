@@ -8,6 +8,7 @@ import { foregroundChanged, networkChanged } from '../device/deviceSlice';
 import { writeSettled } from '../persistence/persistence';
 import type { AppDispatch, RootState, StartListening } from '../rootReducer';
 import { selectCanReachServer, selectToday } from '../selectors';
+import { playerClosed } from '../sessions/playerSlice';
 import { getRetryDelayMs, isSendDue } from './retryPolicy';
 import { sendEntry } from './sendEntry';
 import {
@@ -30,6 +31,15 @@ const isResendTrigger = isAnyOf(
   foregroundChanged,
 );
 
+/** Opening the Player ends a visit to the notes, whose request would compete with the one for the questions. */
+function isHeldForPlayer({ request }: SyncEntry, state: RootState): boolean {
+  return (
+    state.player.isOpen &&
+    request.endpoint === 'recordActivity' &&
+    request.args.activityVisit.kind === 'notes'
+  );
+}
+
 /** Sends the queue whenever it can be sent, and refreshes the server's numbers afterwards. */
 export function listenForSyncWork(startListening: StartListening) {
   const drainingKeys = new Set<string>();
@@ -39,7 +49,10 @@ export function listenForSyncWork(startListening: StartListening) {
     const today = selectToday(state);
     return selectCanReachServer(state)
       ? selectUnsyncedEntries(state).filter(
-          entry => persistedEntryIds.has(entry.id) && isSendDue(entry, today),
+          entry =>
+            persistedEntryIds.has(entry.id) &&
+            isSendDue(entry, today) &&
+            !isHeldForPlayer(entry, state),
         )
       : [];
   }
@@ -93,7 +106,10 @@ export function listenForSyncWork(startListening: StartListening) {
   }
 
   startListening({
-    predicate: action => writeSettled.match(action) || isResendTrigger(action),
+    predicate: action =>
+      writeSettled.match(action) ||
+      playerClosed.match(action) ||
+      isResendTrigger(action),
     effect: async (action, listenerApi) => {
       if (writeSettled.match(action)) {
         persistedEntryIds = new Set(
