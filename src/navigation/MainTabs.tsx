@@ -4,8 +4,9 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
-import { Celebration } from '../components';
+import { Celebration, Deferred } from '../components';
 import { HomeScreen } from '../screens/Home/HomeScreen';
+import { PlayerWarmUp } from '../screens/Player/PlayerWarmUp';
 import { PrepScreen } from '../screens/Prep/PrepScreen';
 import { ReportsScreen } from '../screens/Reports/ReportsScreen';
 import { RevisionScreen } from '../screens/Revision/RevisionScreen';
@@ -29,6 +30,9 @@ function TabsLayout({
     <>
       {children}
       <Celebration />
+      <Deferred>
+        <PlayerWarmUp />
+      </Deferred>
     </>
   );
 }

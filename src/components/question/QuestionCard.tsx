@@ -76,14 +76,10 @@ export function QuestionCard({
               {getChapterTopic(question.chapterId)}
             </Caption>
           </Row>
-          <Column testID="question-stem">
-            <RichText
-              kind={
-                question.stem.length > LONG_STEM_LENGTH ? 'reading' : 'stem'
-              }
-              markdown={question.stem}
-            />
-          </Column>
+          <RichText
+            kind={question.stem.length > LONG_STEM_LENGTH ? 'reading' : 'stem'}
+            markdown={question.stem}
+          />
           {figure && <FigurePanel figure={figure} isInCard />}
         </Card>
         <Column role="radiogroup" aria-label="Options" $gap={CARD_GAP}>

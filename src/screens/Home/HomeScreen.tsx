@@ -24,9 +24,9 @@ export function HomeScreen() {
       <SnapshotBanner isFailureHidden={!progress} />
       <ExpiredSessionBanner />
       <OpenSessionList />
-      <SubjectShortcuts />
-      <ShortcutTiles />
       <Deferred>
+        <SubjectShortcuts />
+        <ShortcutTiles />
         {progress && <TodayCard progress={progress} />}
         {progress && <RecentBadges badges={progress.badges} />}
       </Deferred>
