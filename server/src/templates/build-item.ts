@@ -42,7 +42,8 @@ function assembleQuestion(
   choices: Choices,
   random: Random,
 ) {
-  const options = shuffleArray(listOptions(choices), random);
+  const options =
+    choices.orderedOptions ?? shuffleArray(listOptions(choices), random);
   return {
     stem,
     options: options.map(option =>

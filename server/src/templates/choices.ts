@@ -1,7 +1,7 @@
 import { computePictureKey } from '../figures/picture-key.js';
 import { getEntry } from '../get-entry.js';
 import { computeWordingChance } from '../questions/guessing.js';
-import { pickSeveral, shuffleArray } from '../random.js';
+import { pickSeveral } from '../random.js';
 import { formatNumber } from './numbers.js';
 import type {
   Choices,
@@ -11,17 +11,22 @@ import type {
 } from './template.js';
 
 const DISTRACTOR_COUNT = 3;
-const NEAR_MISS_OFFSETS = [-4, -3, -2, -1, 1, 2, 3, 4];
+const NEAR_MISS_STEP_COUNTS = [1, 2, 3, 4];
 
 function getOptionKey(option: Option): string {
   return typeof option === 'string' ? option : computePictureKey(option.svg);
+}
+
+/** Equal for values that `formatNumber` rounds to the same text. */
+function getNumberKey(value: number): number {
+  return Math.round(value * 1e6);
 }
 
 /** Drops each distractor that looks the same as `key` or as an earlier distractor. */
 function removeRepeats<Value>(
   key: Value,
   distractors: readonly Distractor<Value>[],
-  getKey: (value: Value) => string,
+  getKey: (value: Value) => string | number,
 ) {
   const keys = [key, ...distractors.map(([value]) => value)].map(getKey);
   return distractors.filter(
@@ -64,6 +69,24 @@ export function chooseOptions(
   return distractors.length === DISTRACTOR_COUNT ? { key, distractors } : null;
 }
 
+/**
+ * Shows the options in the order of `sequence`, which must contain them all. The
+ * caller must make the key equally likely at each position.
+ */
+export function orderChoices(
+  choices: Choices | null,
+  sequence: readonly Option[],
+): Choices | null {
+  if (!choices) {
+    return null;
+  }
+  const options = listOptions(choices);
+  return {
+    ...choices,
+    orderedOptions: sequence.filter(option => options.includes(option)),
+  };
+}
+
 interface NumberOptions {
   format?: (value: number) => string;
   /** Which values a child could take for an answer. By default, positive integers. */
@@ -88,8 +111,9 @@ export function isPositiveInteger(value: number): boolean {
 }
 
 /**
- * Picks three distractors that give `key` the rank `keyRank`. Some samples of each
- * difficulty must therefore offer three candidates below the key, and some three above.
+ * Picks three distractors that give `key` the rank `keyRank`, and shows the options in
+ * ascending order. Some samples of each difficulty must therefore offer three
+ * candidates below the key, and some three above.
  */
 export function chooseNumbers(
   { random, keyRank }: TemplateContext,
@@ -102,45 +126,70 @@ export function chooseNumbers(
     step = 1,
   }: NumberOptions = {},
 ): Choices | null {
-  const keepPlausible = (distractors: readonly Distractor<number>[]) =>
-    distractors.filter(
-      ([value]) => Number.isFinite(value) && isPlausible(value),
-    );
-  const named = shuffleArray(
-    removeRepeats(key, keepPlausible(candidates), format),
-    random,
-  );
-  const nearMisses = explainNearMiss
-    ? shuffleArray(NEAR_MISS_OFFSETS, random)
-        .map(offset => key + offset * step)
-        .map((value): Distractor<number> => [value, explainNearMiss(value)])
-    : [];
-  const distinct = removeRepeats(
+  const named = removeRepeats(
     key,
-    [...named, ...keepPlausible(nearMisses)],
-    format,
+    candidates.filter(
+      ([value]) => Number.isFinite(value) && isPlausible(value),
+    ),
+    getNumberKey,
   );
-  const distractors = [
-    ...distinct.filter(([value]) => value < key).slice(0, keyRank),
-    ...distinct
-      .filter(([value]) => value > key)
-      .slice(0, DISTRACTOR_COUNT - keyRank),
+  const pickSide = (sign: number, count: number) => {
+    const side = named.filter(([value]) => Math.sign(value - key) === sign);
+    if (side.length >= count || !explainNearMiss) {
+      return pickSeveral(side, count, random);
+    }
+    const usedKeys = side.map(([value]) => getNumberKey(value));
+    const nearMisses = NEAR_MISS_STEP_COUNTS.map(
+      stepCount => key + sign * stepCount * step,
+    ).filter(
+      value => !usedKeys.includes(getNumberKey(value)) && isPlausible(value),
+    );
+    return [
+      ...side,
+      ...pickSeveral(nearMisses, count - side.length, random).map(
+        (value): Distractor<number> => [value, explainNearMiss(value)],
+      ),
+    ];
+  };
+  const picked = [
+    ...pickSide(-1, keyRank),
+    ...pickSide(1, DISTRACTOR_COUNT - keyRank),
   ];
-  return isPlausible(key) && distractors.length === DISTRACTOR_COUNT
-    ? {
-        key: format(key),
-        distractors: distractors.map(([value, mistake]) => [
-          format(value),
-          mistake,
-        ]),
-      }
-    : null;
+  if (!isPlausible(key) || picked.length < DISTRACTOR_COUNT) {
+    return null;
+  }
+  const keyText = format(key);
+  const distractors = picked
+    .sort(([first], [second]) => first - second)
+    .map(([value, mistake]): Distractor => [format(value), mistake]);
+  return {
+    key: keyText,
+    distractors,
+    orderedOptions: distractors
+      .map(([option]) => option)
+      .toSpliced(keyRank, 0, keyText),
+  };
 }
 
 export interface GridAttribute<Value> {
   right: Value;
   wrong: Value;
   mistake: string;
+}
+
+function listGridDistractors<First, Second, Value>(
+  first: GridAttribute<First>,
+  second: GridAttribute<Second>,
+  combine: (first: First, second: Second) => Value,
+): Distractor<Value>[] {
+  return [
+    [combine(first.wrong, second.right), first.mistake],
+    [combine(first.right, second.wrong), second.mistake],
+    [
+      combine(first.wrong, second.wrong),
+      'That option makes both of the other mistakes at once.',
+    ],
+  ];
 }
 
 /**
@@ -153,12 +202,35 @@ export function chooseGrid<First, Second>(
   second: GridAttribute<Second>,
   buildOption: (first: First, second: Second) => Option,
 ): Choices | null {
-  return chooseOptions(context, buildOption(first.right, second.right), [
-    [buildOption(first.wrong, second.right), first.mistake],
-    [buildOption(first.right, second.wrong), second.mistake],
-    [
-      buildOption(first.wrong, second.wrong),
-      'That option makes both of the other mistakes at once.',
-    ],
-  ]);
+  return chooseOptions(
+    context,
+    buildOption(first.right, second.right),
+    listGridDistractors(first, second, buildOption),
+  );
+}
+
+/** `chooseGrid` for options that are numbers. It rejects a grid whose key has not the rank `keyRank`. */
+export function chooseNumberGrid(
+  context: TemplateContext,
+  first: GridAttribute<number>,
+  second: GridAttribute<number>,
+  combine: (first: number, second: number) => number,
+  options?: NumberOptions,
+): Choices | null {
+  return chooseNumbers(
+    context,
+    combine(first.right, second.right),
+    listGridDistractors(first, second, combine),
+    options,
+  );
+}
+
+/**
+ * Returns the signs of two errors that give the key of a `chooseNumberGrid` the rank
+ * `keyRank`, provided that the first error is the larger.
+ */
+export function getGridErrorSigns({
+  keyRank,
+}: TemplateContext): [number, number] {
+  return [keyRank < 2 ? 1 : -1, keyRank % 2 === 0 ? 1 : -1];
 }

@@ -22,6 +22,8 @@ export type Distractor<Value = Option> = readonly [
 export interface Choices {
   key: Option;
   distractors: Distractor[];
+  /** All four options, if they have a natural order. Otherwise they are shuffled. */
+  orderedOptions?: Option[];
 }
 
 export interface Draft {

@@ -9,12 +9,16 @@ import {
 import { listFigures } from '../../src/questions/item.js';
 import { validateItem } from '../../src/questions/validation/validate-item.js';
 import { TEMPLATES } from '../../src/templates/registry.js';
+import { parseNumbers } from '../support/oracle.js';
 
 const SAMPLE_COUNT = 360;
 const MIN_DISTINCT_COUNT = 25;
 const MAX_QUESTION_BYTES = 12_000;
 const BROKEN_TEXT_PATTERN =
   /undefined|NaN|Infinity|\[object|\d\.\d{7}|(?<![\w)])-\d/;
+
+/** "−3/4", "₹1,200", "12 cm²" or "Line 2" */
+const QUANTITY_PATTERN = /^(?:[A-Z][a-z]+ |₹|−)?\d[\d,./]*(?:[°%]| [^\d\s]+)?$/;
 
 const chapters = await readChapters();
 
@@ -51,6 +55,15 @@ describe.each(TEMPLATES)('$id', template => {
       ...listFigures(sample).map(figure => figure.description),
     ]);
     expect(texts.find(text => BROKEN_TEXT_PATTERN.test(text))).toBeUndefined();
+  });
+
+  test('lists quantities in ascending order', () => {
+    const unsorted = samples
+      .map(({ options }) => options)
+      .filter(options => options.every(option => QUANTITY_PATTERN.test(option)))
+      .map(options => options.flatMap(parseNumbers))
+      .find(values => values.some((value, index) => value < values[index - 1]));
+    expect(unsorted).toBeUndefined();
   });
 
   test('draws allowed SVG only', () => {

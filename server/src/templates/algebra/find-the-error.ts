@@ -1,6 +1,6 @@
 import { getEntry } from '../../get-entry.js';
 import { pickInteger, pickOne } from '../../random.js';
-import { chooseOptions } from '../choices.js';
+import { chooseNumbers } from '../choices.js';
 import { formatPolynomial } from '../expressions.js';
 import { pickName } from '../names.js';
 import { formatFraction, formatNumber } from '../numbers.js';
@@ -68,15 +68,16 @@ function buildDraft(context: TemplateContext): Draft | null {
       `${pickName(random)} solves ${factor}(${formatPolynomial([1, addend])}) = ${formatPolynomial([rightSlope, equation.rightConstant])} like this. Which line has the **first** mistake?`,
       ...lines.map((line, index) => `**Line ${index + 1}:** ${line}`),
     ].join('\n\n'),
-    choices: chooseOptions(
+    choices: chooseNumbers(
       context,
-      `Line ${faultyLine}`,
+      faultyLine,
       LINE_NUMBERS.map(line => [
-        `Line ${line}`,
+        line,
         line < faultyLine
           ? `Line ${line} is right: ${getEntry(rules, line - 1)}.`
           : `Line ${line} follows correctly from the line before it, which is already wrong.`,
       ]),
+      { format: line => `Line ${line}` },
     ),
     steps: [
       `Check each line against the one before it. In Line ${faultyLine}, the rule is that ${getEntry(rules, keyRank)}.`,

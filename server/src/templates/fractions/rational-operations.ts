@@ -1,5 +1,5 @@
 import { pickBoolean, pickOne, type Random } from '../../random.js';
-import { chooseGrid, type GridAttribute } from '../choices.js';
+import { chooseNumberGrid, type GridAttribute } from '../choices.js';
 import { formatOperand } from '../expressions.js';
 import { computeLcm, formatFraction, formatNumber } from '../numbers.js';
 import {
@@ -26,16 +26,17 @@ function chooseSigned(
   value: GridAttribute<number>,
   signMistake: string,
 ): Choices | null {
-  return chooseGrid(
+  return chooseNumberGrid(
     context,
     value,
     { right: 1, wrong: -1, mistake: signMistake },
-    (amount, sign) => formatFraction(sign * amount),
+    (amount, sign) => sign * amount,
+    { format: formatFraction, isPlausible: () => true },
   );
 }
 
 // What must be added to −2/3 to get 3/4?
-function askForAddend(context: TemplateContext): Draft {
+function askForAddend(context: TemplateContext): Draft | null {
   const {
     first: target,
     second: start,
@@ -44,17 +45,21 @@ function askForAddend(context: TemplateContext): Draft {
   const key = target - start;
   const rewrite = (value: number) =>
     `${formatNumber(value * denominator)}/${denominator}`;
+  const choices = chooseSigned(
+    context,
+    {
+      right: key,
+      wrong: target + start,
+      mistake: `Subtracting ${formatFraction(start)} is the same as adding ${formatFraction(-start)}.`,
+    },
+    'Subtract the starting number from the target, not the target from it.',
+  );
+  if (!choices) {
+    return null;
+  }
   return {
     stem: `What must be added to ${formatFraction(start)} to get ${formatFraction(target)}?`,
-    choices: chooseSigned(
-      context,
-      {
-        right: key,
-        wrong: target + start,
-        mistake: `Subtracting ${formatFraction(start)} is the same as adding ${formatFraction(-start)}.`,
-      },
-      'Subtract the starting number from the target, not the target from it.',
-    ),
+    choices,
     steps: [
       `The number is ${formatFraction(target)} − (${formatFraction(start)}).`,
       `${rewrite(target)} + ${rewrite(-start)} = **${formatFraction(key)}**.`,
@@ -63,23 +68,27 @@ function askForAddend(context: TemplateContext): Draft {
 }
 
 // The product of two rational numbers is 1/2, and one is −2/3. What is the sum of the two?
-function askForSum(context: TemplateContext): Draft {
+function askForSum(context: TemplateContext): Draft | null {
   const { first, second } = pickOperands(context.random);
   const [known, other] = pickBoolean(context.random)
     ? [first, second]
     : [second, first];
+  const choices = chooseSigned(
+    context,
+    {
+      right: known + other,
+      wrong: known - other,
+      mistake: `The other number is ${formatFraction(other)}: check the sign of the quotient.`,
+    },
+    'A sum takes the sign of the number that is further from zero.',
+  );
+  if (!choices) {
+    return null;
+  }
   const product = formatFraction(known * other);
   return {
     stem: `The product of two rational numbers is ${product}. One of them is ${formatFraction(known)}. What is the **sum** of the two numbers?`,
-    choices: chooseSigned(
-      context,
-      {
-        right: known + other,
-        wrong: known - other,
-        mistake: `The other number is ${formatFraction(other)}: check the sign of the quotient.`,
-      },
-      'A sum takes the sign of the number that is further from zero.',
-    ),
+    choices,
     steps: [
       `The other number is ${product} ÷ ${formatOperand(known, formatFraction)} = ${formatFraction(other)}.`,
       `${formatFraction(known)} + ${formatOperand(other, formatFraction)} = **${formatFraction(known + other)}**.`,

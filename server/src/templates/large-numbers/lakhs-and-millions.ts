@@ -1,5 +1,9 @@
 import { pickInteger, pickOne } from '../../random.js';
-import { chooseGrid, chooseNumbers } from '../choices.js';
+import {
+  chooseNumberGrid,
+  chooseNumbers,
+  getGridErrorSigns,
+} from '../choices.js';
 import {
   createUnitFormat,
   formatList,
@@ -38,21 +42,22 @@ function askForNumeral(context: TemplateContext): Draft {
     thousands * 1000,
   ];
   const key = croreValue + lakhValue + thousandValue;
+  const [croreShift, lakhShift] = getGridErrorSigns(context);
   return {
     stem: `A cricket match was watched by ${crores} crore ${lakhs} lakh ${thousands} thousand people. How is this number written in figures?`,
-    choices: chooseGrid(
+    choices: chooseNumberGrid(
       context,
       {
         right: croreValue,
-        wrong: croreValue * pickOne([0.1, 10], random),
+        wrong: Math.round(croreValue * 10 ** croreShift),
         mistake: 'A crore has seven zeros. Count the places after the crores.',
       },
       {
         right: lakhValue,
-        wrong: lakhValue * pickOne([0.1, 10], random),
+        wrong: Math.round(lakhValue * 10 ** lakhShift),
         mistake: `The lakhs take two places, so ${lakhs} lakh is written 0${lakhs}.`,
       },
-      (first, second) => formatNumber(first + second + thousandValue),
+      (first, second) => first + second + thousandValue,
     ),
     steps: [
       `The parts are ${formatList([croreValue, lakhValue, thousandValue].map(formatNumber))}.`,

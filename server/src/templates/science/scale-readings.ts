@@ -11,7 +11,11 @@ import {
   type Drawing,
 } from '../../figures/shapes.js';
 import { pickInteger, pickOne } from '../../random.js';
-import { chooseGrid } from '../choices.js';
+import {
+  chooseNumberGrid,
+  getGridErrorSigns,
+  isShortDecimal,
+} from '../choices.js';
 import { createUnitFormat, formatNumber, listIntegers } from '../numbers.js';
 import {
   ALL_DIFFICULTIES,
@@ -175,9 +179,10 @@ function buildDraft(
   const format = createUnitFormat(instrument.unit);
   const readTick = (tick: number) => scale.start + tick * division;
   const key = ticks.map(readTick).reduce((before, after) => after - before);
+  const [markSign, divisionSign] = getGridErrorSigns(context);
   const [markSlip, divisionSlip] = [
-    pickOne([-1, 1], random) * interval,
-    pickOne([-1, 1], random) * division,
+    markSign * interval,
+    divisionSign * division,
   ];
   if (key + Math.min(0, markSlip) + Math.min(0, divisionSlip) < division / 2) {
     return null;
@@ -207,7 +212,7 @@ function buildDraft(
         )
         .join(' ')}`,
     ),
-    choices: chooseGrid(
+    choices: chooseNumberGrid(
       context,
       {
         right: 0,
@@ -221,7 +226,8 @@ function buildDraft(
         mistake:
           'That is one small division out. Count the gaps, not the marks.',
       },
-      (first, second) => format(key + first + second),
+      (first, second) => key + first + second,
+      { format, isPlausible: isShortDecimal },
     ),
     steps: [
       `One small division is ${interval} ÷ ${divisionCount} = ${format(division)}.`,

@@ -1,6 +1,6 @@
 import { getEntry } from '../../get-entry.js';
 import { pickInteger, pickOne } from '../../random.js';
-import { chooseOptions } from '../choices.js';
+import { chooseNumbers } from '../choices.js';
 import { computeModulo, sumNumbers } from '../numbers.js';
 import {
   ALL_DIFFICULTIES,
@@ -11,13 +11,13 @@ import {
 } from '../template.js';
 
 const WEEKDAYS = [
-  'Sunday',
   'Monday',
   'Tuesday',
   'Wednesday',
   'Thursday',
   'Friday',
   'Saturday',
+  'Sunday',
 ];
 /** February is left out, so that leap years do not matter. */
 const MONTHS = Object.entries({
@@ -34,8 +34,12 @@ const MONTHS = Object.entries({
 });
 const MONTH_GAPS = { easy: 0, medium: 1, hard: 2 };
 
+function wrapWeekday(index: number): number {
+  return computeModulo(index, WEEKDAYS.length);
+}
+
 function getWeekday(index: number): string {
-  return getEntry(WEEKDAYS, computeModulo(index, WEEKDAYS.length));
+  return getEntry(WEEKDAYS, wrapWeekday(index));
 }
 
 // 5 March is a Tuesday. What day is 18 April?
@@ -63,22 +67,36 @@ function buildDraft(context: TemplateContext): Draft | null {
     sense > 0 ? [earlyDate, lateDate] : [lateDate, earlyDate];
   const weekday = pickInteger(0, 6, random);
   const key = weekday + sense * dayCount;
-  const distractors: Distractor[] = [
-    [getWeekday(key + sense), 'That counts both the first day and the last.'],
+  const distractors: Distractor<number>[] = [
+    [key + sense, 'That counts both the first day and the last.'],
     [
-      getWeekday(key - sense),
+      key - sense,
       'That counts a day too few: check the gap between the dates.',
     ],
     [
-      getWeekday(weekday - sense * dayCount),
+      weekday - sense * dayCount,
       `That counts ${sense > 0 ? 'backwards' : 'forwards'} through the week instead.`,
     ],
-    [getWeekday(weekday), `${dayCount} days is not a whole number of weeks.`],
+    [weekday, `${dayCount} days is not a whole number of weeks.`],
+    [
+      weekday + sense * Math.floor(dayCount / 7),
+      `That counts on by the number of whole weeks. Use the remainder of ${dayCount} ÷ 7.`,
+    ],
+    [
+      weekday + sense * (lateDay - earlyDay),
+      'That subtracts the dates as if they were in the same month.',
+    ],
   ];
+  const choices = chooseNumbers(
+    context,
+    wrapWeekday(key),
+    distractors.map(([index, mistake]) => [wrapWeekday(index), mistake]),
+    { format: getWeekday, isPlausible: Number.isInteger },
+  );
 
   return {
     stem: `In a certain year, ${given} is a ${getWeekday(weekday)}. Which day of the week is **${asked}** of that year?`,
-    choices: chooseOptions(context, getWeekday(key), distractors),
+    choices,
     steps: [
       `The dates are ${monthGap === 0 ? `${lateDay} − ${earlyDay}` : spans.join(' + ')} = ${dayCount} days apart, and ${dayCount} ÷ 7 leaves ${dayCount % 7}.`,
       `Counting ${dayCount % 7} ${sense > 0 ? 'forward' : 'back'} from ${getWeekday(weekday)} gives **${getWeekday(key)}**.`,

@@ -1,9 +1,10 @@
 import { pickOne } from '../../random.js';
-import { chooseOptions } from '../choices.js';
+import { chooseOptions, orderChoices } from '../choices.js';
 import { NAMES } from '../names.js';
-import { listIntegers, sumNumbers } from '../numbers.js';
+import { computeModulo, listIntegers, sumNumbers } from '../numbers.js';
 import {
   ALL_DIFFICULTIES,
+  type Choices,
   type Distractor,
   type Draft,
   type Template,
@@ -20,6 +21,34 @@ function describeTurn(turn: number): string {
 
 function formatOption(direction: number): string {
   return capitalize(describeBearing(direction));
+}
+
+const CLOCKWISE_OPTIONS = listIntegers(0, 315, 45).map(turn =>
+  formatOption(90 - turn),
+);
+
+/**
+ * Offers `key`, another direction and the opposite of each. Such a set looks the same
+ * from each of its members, so neither the words nor the order show which is the key.
+ */
+function chooseOppositePairs(
+  context: TemplateContext,
+  key: number,
+  candidates: Distractor<number>[],
+): Choices | null {
+  const offsets = [0, pickOne([45, 90, 135], context.random)];
+  const distractors = candidates
+    .filter(([direction]) =>
+      offsets.includes(computeModulo(direction - key, 180)),
+    )
+    .map(([direction, mistake]): Distractor => [
+      formatOption(direction),
+      mistake,
+    ]);
+  return orderChoices(
+    chooseOptions(context, formatOption(key), distractors),
+    CLOCKWISE_OPTIONS,
+  );
 }
 
 // Asha faces north, and turns 90° clockwise and then 135° anticlockwise. Which way does she face?
@@ -42,31 +71,35 @@ function buildDraft(context: TemplateContext): Draft | null {
   const isBackwards = difficulty === 'hard';
   const sense = isBackwards ? -1 : 1;
   const key = given + sense * netTurn;
-  const distractors: Distractor[] = [
-    [
-      formatOption(given - sense * netTurn),
-      'That makes every turn the wrong way round.',
-    ],
-    ...turns.map((turn): Distractor => [
-      formatOption(key - sense * turn),
+  const choices = chooseOppositePairs(context, key, [
+    [given - sense * netTurn, 'That makes every turn the wrong way round.'],
+    ...turns.map((turn): Distractor<number> => [
+      key - sense * turn,
       `That leaves out the turn of ${describeTurn(turn)}.`,
     ]),
-    ...turns.map((turn): Distractor => [
-      formatOption(key - 2 * sense * turn),
+    ...turns.map((turn): Distractor<number> => [
+      key - 2 * sense * turn,
       `That makes the turn of ${Math.abs(turn)}° the wrong way round.`,
     ]),
-    ...[-45, 45].map((offset): Distractor => [
-      formatOption(key + offset),
+    ...[-45, 45].map((offset): Distractor<number> => [
+      key + offset,
       'That is one point out. Neighbouring points, such as north and north-east, are 45° apart.',
     ]),
-  ];
+    ...[-90, 90].map((offset): Distractor<number> => [
+      key + offset,
+      'That is a quarter turn out. Count each 90° as one quarter turn.',
+    ]),
+  ]);
+  if (!choices) {
+    return null;
+  }
   const turnList = turns.map(describeTurn).join(', then ');
 
   return {
     stem: isBackwards
       ? `${name} turns ${turnList}, and ends up facing ${describeBearing(given)}. Which way was ${name} facing **at first**?`
       : `${name} faces ${describeBearing(given)}, and turns ${turnList}. Which way is ${name} facing now?`,
-    choices: chooseOptions(context, formatOption(key), distractors),
+    choices,
     steps: [
       `Opposite turns cancel, and so does a full turn. Together these come to ${describeTurn(netTurn)}.`,
       `${isBackwards ? 'Undo that: turning' : 'Turning'} ${describeTurn(sense * netTurn)} from ${describeBearing(given)} gives **${describeBearing(key)}**.`,

@@ -10,7 +10,7 @@ import {
   pickOne,
   shuffleArray,
 } from '../../random.js';
-import { chooseOptions } from '../choices.js';
+import { chooseOptions, orderChoices } from '../choices.js';
 import { formatList, listIntegers } from '../numbers.js';
 import {
   ALL_DIFFICULTIES,
@@ -104,7 +104,7 @@ function buildDraft(context: TemplateContext): Draft | null {
 
   return {
     stem: `${layout.describe(formatList(people))} ${(difficulty === 'hard' ? shuffleArray(clues, random) : clues).join(' ')} Who is **${describeOffset(offset, anchor)}**?`,
-    choices: chooseOptions(context, key, distractors),
+    choices: orderChoices(chooseOptions(context, key, distractors), people),
     steps: [
       `Start with “${getEntry(clues, 0).slice(0, -1)}”, and add one person for each other clue.`,
       order,
