@@ -8,3 +8,8 @@ export function capitalize(text: string): string {
 export function formatCount(count: number, noun: string): string {
   return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
+
+/** "once", "twice" or "3 times" */
+export function formatTimes(count: number): string {
+  return ['once', 'twice'][count - 1] ?? `${formatNumber(count)} times`;
+}

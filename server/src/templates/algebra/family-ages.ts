@@ -9,6 +9,7 @@ import {
   type Template,
   type TemplateContext,
 } from '../template.js';
+import { formatTimes } from '../wording.js';
 
 const formatYears = createUnitFormat('years');
 
@@ -85,7 +86,7 @@ function askFromLaterMultiple(context: TemplateContext): Draft | null {
     return null;
   }
   return {
-    stem: `${opening} In ${years} years, the ${parent} will be only ${later} times as old as ${name}. How old is ${name} now?`,
+    stem: `${opening} In ${years} years, the ${parent} will be only ${formatTimes(later)} as old as ${name}. How old is ${name} now?`,
     choices: chooseNumbers(
       context,
       age,

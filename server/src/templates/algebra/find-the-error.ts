@@ -65,7 +65,8 @@ function buildDraft(context: TemplateContext): Draft | null {
   ];
   return {
     stem: [
-      `${pickName(random)} solves ${factor}(${formatPolynomial([1, addend])}) = ${formatPolynomial([rightSlope, equation.rightConstant])} like this. Which line has the **first** mistake?`,
+      `${pickName(random)} solves this equation in four lines. Which line has the **first** mistake?`,
+      `${factor}(${formatPolynomial([1, addend])}) = ${formatPolynomial([rightSlope, equation.rightConstant])}`,
       ...lines.map((line, index) => `**Line ${index + 1}:** ${line}`),
     ].join('\n\n'),
     choices: chooseNumbers(

@@ -3,6 +3,7 @@ import { chooseNumbers } from '../choices.js';
 import { pickName } from '../names.js';
 import { formatNumber } from '../numbers.js';
 import type { Draft, Template, TemplateContext } from '../template.js';
+import { formatTimes } from '../wording.js';
 
 // Multiply a number by 3, add 12, double it and take away the number. The result is 59.
 function buildDraft(context: TemplateContext): Draft {
@@ -36,7 +37,7 @@ function buildDraft(context: TemplateContext): Draft {
           (result + constant) / slope,
           `To undo adding ${constant}, subtract it.`,
         ],
-        [factor * key, `That is ${factor} times the number.`],
+        [factor * key, `That is ${formatTimes(factor)} the number.`],
       ],
       {
         explainNearMiss: value =>

@@ -3,6 +3,7 @@ import { chooseGrid } from '../choices.js';
 import { formatPolynomial } from '../expressions.js';
 import { pickTwoNames } from '../names.js';
 import type { Draft, Template, TemplateContext } from '../template.js';
+import { formatTimes, capitalize } from '../wording.js';
 
 const COLLECTIONS = [
   'marbles',
@@ -40,7 +41,7 @@ function buildDraft(context: TemplateContext): Draft {
     random,
   );
   return {
-    stem: `${firstName} has x ${items}. ${secondName} has ${count} ${comparison} than ${multiple} times as many. Which expression gives the number that ${isTotal ? 'they have **together**' : `${secondName} has`}?`,
+    stem: `${firstName} has x ${items}. ${secondName} has ${count} ${comparison} than ${formatTimes(multiple)} as many. Which expression gives the number that ${isTotal ? 'they have **together**' : `${secondName} has`}?`,
     choices: chooseGrid(
       context,
       {
@@ -52,7 +53,7 @@ function buildDraft(context: TemplateContext): Draft {
       (first, second) => formatPolynomial([first, second]),
     ),
     steps: [
-      `${multiple} times ${firstName}'s number is ${multiple}x.`,
+      `${capitalize(formatTimes(multiple))} ${firstName}'s number is ${multiple}x.`,
       isTotal
         ? `${secondName} has ${formatPolynomial([multiple, change])}, and adding ${firstName}'s x gives **${key}**.`
         : `${count} ${comparison} than that is **${key}**.`,

@@ -123,7 +123,7 @@ function listDistractors({
     [rest / multiple, `x + ${multiple}x is ${shareCount}x, not ${multiple}x.`],
     [
       rest / (shareCount + 1),
-      `The remaining ${rest}° is not ${shareCount + 1} times x.`,
+      `The remaining ${rest}° is not ${shareCount + 1}x.`,
     ],
     [x - 10, 'Check the subtraction: that is 10° too small.'],
   ];

@@ -4,6 +4,7 @@ import { drawDimension } from '../../figures/polygons.js';
 import { renderFigure, type RenderedFigure } from '../../figures/render.js';
 import { drawRectangle } from '../../figures/shapes.js';
 import { pickInteger } from '../../random.js';
+import { formatPolynomial } from '../expressions.js';
 import { chooseMeasures } from '../measures.js';
 import { listIntegers } from '../numbers.js';
 import {
@@ -107,7 +108,7 @@ function askForSide(layout: Layout, context: TemplateContext): Draft {
       ...[span - 2, span - 1, span + 1, span + 2, 2 * span].map(
         (divisor): Distractor<number> => [
           length / divisor,
-          `The length is ${span} times x, not ${divisor} times.`,
+          `The length is ${span}x, not ${formatPolynomial([divisor, 0])}.`,
         ],
       ),
       [2 * side, 'That is the side of two smallest squares together.'],
@@ -115,8 +116,8 @@ function askForSide(layout: Layout, context: TemplateContext): Draft {
     ]),
     steps: [
       hasThirdSize
-        ? `The middle square's side is ${count} times x, so the largest square's is ${count + 1} times x. The length is ${span} times x.`
-        : `The large square's side is ${count} times x, so the length is ${span} times x.`,
+        ? `The middle square's side is ${count}x, so the largest square's is ${count + 1}x. The length is ${span}x.`
+        : `The large square's side is ${count}x, so the length is ${span}x.`,
       `x = ${length} ÷ ${span} = **${side} cm**.`,
     ],
   };

@@ -63,7 +63,7 @@ function buildDraft(context: TemplateContext): Draft | null {
     {
       noun: 'squares',
       drawing: drawColumns(heights),
-      description: `Columns of small squares stand side by side on one line. From the left, they have ${formatList(heights)} squares.`,
+      description: `Columns of small squares stand side by side on one line. From the left, their heights in squares are ${formatList(heights)}.`,
       shapes: listSquares(heights),
       getSize: square => getEntry(square, 1)[0] - getEntry(square, 0)[0],
     },

@@ -164,7 +164,7 @@ function buildDraft(context: TemplateContext): Draft {
     stem: `The diagram shows what the children of a club ${verb}. How many ${verb} **${wording}**?`,
     figure: renderFigure(
       drawDiagram(names, regions, []),
-      `Three overlapping circles. ${regions.map(region => `${describeRegion(region)}: ${region.count}`).join('; ')}.`,
+      `Three overlapping circles show these counts: ${regions.map(region => `${region.count} in ${describeRegion(region)}`).join('; ')}.`,
     ),
     choices: chooseNumbers(context, key, distractors),
     steps: [

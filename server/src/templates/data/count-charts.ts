@@ -70,7 +70,7 @@ function renderPictograph(
       drawSymbols(1, keyY),
       drawLabel([SYMBOL_PITCH + 18, keyY], `= ${keyText}`, { anchor: 'start' }),
     ],
-    `A pictograph of ${setting.noun} ${setting.verb}. The numbers of symbols are: ${describeDays(counts.map(count => count / step))}. One symbol stands for ${keyText}.`,
+    `A pictograph of ${setting.noun} ${setting.verb}. The numbers of symbols are: ${describeDays(counts.map(count => count / step))}. One symbol stands for ${hasScale ? step : 'an unknown number of'} ${setting.noun}.`,
   );
 }
 

@@ -61,7 +61,7 @@ function renderPie(
         drawLabel([x, y + 9], getText(slice)),
       ];
     }),
-    `A pie chart with the sectors ${formatList(slices.map(slice => `${slice.name} ${getText(slice)}`))}.`,
+    `A pie chart with the sectors ${formatList(slices.map(slice => `${slice.name} ${slice === unlabelled ? '(angle not given)' : getText(slice)}`))}.`,
   );
 }
 

@@ -69,6 +69,7 @@ function askForPeriod(schedule: Schedule, context: TemplateContext): Draft {
     stem: `${describeSchedule(schedule)} After how long will that next happen?`,
     choices: chooseNumbers(context, period, distractors, {
       format: createUnitFormat(setting.unit),
+      isPlausible: value => value > 1,
     }),
     steps: [
       'They are together again after a time that is a multiple of every interval.',

@@ -20,7 +20,7 @@ function askWithoutBrackets(context: TemplateContext): Draft {
   const product = factor * multiplier;
   const key = first - product + last;
   return {
-    stem: `What is the value of ${first} − ${factor} × ${multiplier} + ${last}?`,
+    stem: `What is the value of this expression?\n\n${first} − ${factor} × ${multiplier} + ${last}`,
     choices: chooseNumbers(context, key, [
       [
         (first - factor) * multiplier + last,

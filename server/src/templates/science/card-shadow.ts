@@ -19,6 +19,7 @@ import {
   type Template,
   type TemplateContext,
 } from '../template.js';
+import { formatTimes } from '../wording.js';
 
 const COLUMN_COUNT = 12;
 const ROW_COUNT = 12;
@@ -126,7 +127,7 @@ function buildDraft(context: TemplateContext): Draft | null {
     ),
     steps: [
       'Light travels in straight lines, so draw a ray from the lamp past each end of the card.',
-      `The screen is ${factor} times as far away as the card, so the shadow is ${factor} × ${cardHeight} = ${shadowHeight} squares tall.`,
+      `The screen is ${formatTimes(factor)} as far away as the card, so the shadow is ${factor} × ${cardHeight} = ${shadowHeight} squares tall.`,
       ...(asksForLit
         ? [
             `That leaves ${ROW_COUNT} − ${shadowHeight} = ${ROW_COUNT - shadowHeight} squares lit.`,

@@ -51,7 +51,7 @@ function renderView(heights: number[]): RenderedFigure {
   );
   return renderFigure(
     drawCells(cells, VIEW_CELL_SIZE, { fill: PALETTE.fill }),
-    `Columns of ${formatList(heights)} squares, from the left.`,
+    `Columns of squares. From the left, their heights are ${formatList(heights)}.`,
   );
 }
 
@@ -115,7 +115,7 @@ function buildDraft(context: TemplateContext): Draft {
     ),
     steps: [
       'Look along the arrow. In each line of columns, the tallest sets the height that you see.',
-      `From your left to your right, the tallest have **${formatList(view)}** cubes.`,
+      `From your left to your right, those heights are **${formatList(view)}**.`,
     ],
   };
 }

@@ -26,6 +26,7 @@ import {
   type Template,
   type TemplateContext,
 } from '../template.js';
+import { formatTimes } from '../wording.js';
 
 const RADIUS = 50;
 
@@ -94,7 +95,7 @@ function renderDesign(design: Design, marks: Drawing = []): RenderedFigure {
       drawPolygon(vertices),
       marks,
     ],
-    `A regular polygon cut into ${design.length} equal triangles. Clockwise from the top, they are ${design.map(isShaded => (isShaded ? 'shaded' : 'white')).join(' ')}.`,
+    `A regular polygon cut into ${design.length} equal triangles. Clockwise from the top, they are ${design.map(isShaded => (isShaded ? 'shaded' : 'white')).join(', ')}.`,
   );
 }
 
@@ -163,7 +164,7 @@ function buildDraft(context: TemplateContext): Draft | null {
     return null;
   }
   const lineStep = `The correct design has **${describeLines(key)}**${key.lineCount > 0 ? ', drawn in green' : ''}.`;
-  const turnStep = `The correct design fits onto itself ${key.order === 1 ? 'only once' : `${key.order} times`} in a full turn, and 360° ÷ ${key.order} = **${360 / key.order}°**.`;
+  const turnStep = `The correct design fits onto itself ${formatTimes(key.order)} in a full turn, and 360° ÷ ${key.order} = **${360 / key.order}°**.`;
   return {
     stem: `Which design, with its shading, has **${describe(key)}**?`,
     choices: chooseOptions(

@@ -143,7 +143,7 @@ function buildDraft(context: TemplateContext): Draft | null {
           ),
         ),
       ),
-      `Four groups of numbers. ${groups.map(({ triple: [top, left, right], result }) => `Top ${top}, left ${left}, right ${right}, middle ${result}`).join('; ')}`,
+      `Four groups of numbers. ${groups.map(({ triple: [top, left, right], result }) => `Top ${top}, left ${left}, right ${right}, middle ${result === '?' ? 'a question mark' : result}`).join('. ')}.`,
     ),
     choices: chooseNumbers(
       context,

@@ -123,7 +123,7 @@ function buildDraft(context: TemplateContext): Draft | null {
         }),
         steps: [
           `Stop at each of the ${target.plural}, and look at its neighbours.`,
-          `What fits is ${formatList(runs)}, so the count is **${key}**.`,
+          `The rule fits ${formatList(runs)}, so the count is **${key}**.`,
         ],
       };
 }

@@ -95,12 +95,14 @@ function buildDraft(context: TemplateContext): Draft | null {
       ]),
     ),
   ];
+  // No-break spaces keep each sign on one line with its meaning.
   const meanings = signs.map(
-    (sign, index) => `‘${getEntry(disguises, index)}’ means ‘${sign}’`,
+    (sign, index) =>
+      `‘${getEntry(disguises, index)}’\u00A0means\u00A0‘${sign}’`,
   );
 
   return {
-    stem: `If ${formatList(meanings.sort())}, what is the value of **${formatExpression(numbers, disguises)}**?`,
+    stem: `If ${formatList(meanings.sort())}, what is the value of this expression?\n\n**${formatExpression(numbers, disguises)}**`,
     choices: chooseNumbers(context, key, distractors, {
       isPlausible: value => isPositiveInteger(value) && value < 300,
     }),

@@ -23,7 +23,7 @@ function isSatisfied(equation, x) {
 test('the key of find-the-error is the first line that the true root does not satisfy', () => {
   expectOracleToFindKey(findTheError, ({ stem }) => {
     const root = listIntegers(-50, 50).find(x =>
-      isSatisfied(/solves (.*) like/.exec(stem)[1], x),
+      isSatisfied(stem.split('\n\n')[1], x),
     );
     const lines = [...stem.matchAll(/:\*\* (.*)/g)].map(match => match[1]);
     return matchNumber(lines.findIndex(line => !isSatisfied(line, root)) + 1);

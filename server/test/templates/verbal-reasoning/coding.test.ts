@@ -42,7 +42,7 @@ test('the key is what JavaScript computes with the real signs', () => {
   const operators = { '+': '+', '−': '-', '×': '*', '÷': '/' };
   expectOracleToFindKey(swappedSigns, ({ stem }) => {
     const meanings = Object.fromEntries(
-      [...stem.matchAll(/‘(.)’ means ‘(.)’/g)].map(match => match.slice(1)),
+      [...stem.matchAll(/‘(.)’\smeans\s‘(.)’/g)].map(match => match.slice(1)),
     );
     return matchNumber(
       runInNewContext(
