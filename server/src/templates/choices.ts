@@ -110,6 +110,15 @@ export function isPositiveInteger(value: number): boolean {
   return Number.isInteger(value) && value > 0;
 }
 
+/** Returns an `isPlausible` for the integers that are at most `factor` times larger or smaller than `key`. */
+export function createFactorLimit(
+  key: number,
+  factor: number,
+): (value: number) => boolean {
+  return value =>
+    Number.isInteger(value) && value >= key / factor && value <= key * factor;
+}
+
 /**
  * Picks three distractors that give `key` the rank `keyRank`, and shows the options in
  * ascending order. Some samples of each difficulty must therefore offer three

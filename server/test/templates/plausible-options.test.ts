@@ -66,3 +66,25 @@ test('rounded-counts offers bounds on one side of the rounded number', () => {
     expect(new Set(signs).size).toBe(1);
   }
 });
+
+test.each([
+  ['cut-rectangle-area', 2],
+  ['cut-rectangle-perimeter', 2],
+  ['factor-tree', 3],
+])('%s offers values within a factor of %i of the key', (templateId, limit) => {
+  for (const sample of listSamples(templateId)) {
+    const values = parseOptions(sample);
+    const key = values[sample.correctIndex];
+    expect(Math.min(...values)).toBeGreaterThanOrEqual(key / limit);
+    expect(Math.max(...values)).toBeLessThanOrEqual(key * limit);
+  }
+});
+
+test('cut-rectangle-area offers no area above that of the uncut rectangle', () => {
+  for (const sample of listSamples('cut-rectangle-area')) {
+    const [width, height] = parseNumbers(sample.figure.description);
+    expect(Math.max(...parseOptions(sample))).toBeLessThanOrEqual(
+      width * height,
+    );
+  }
+});

@@ -4,16 +4,18 @@ import { renderFigure } from '../../figures/render.js';
 import { drawLine } from '../../figures/shapes.js';
 import { getEntry } from '../../get-entry.js';
 import { pickOne } from '../../random.js';
-import { chooseNumbers } from '../choices.js';
-import { formatNumber } from '../numbers.js';
+import { chooseNumbers, createFactorLimit } from '../choices.js';
 import {
   dispatchByDifficulty,
+  type Distractor,
   type Draft,
   type Template,
   type TemplateContext,
 } from '../template.js';
 
 const [COLUMN_PITCH, ROW_PITCH] = [40, 44];
+/** An option further from the key than this factor can be ruled out at sight. */
+const MAX_ERROR_FACTOR = 3;
 
 /** `trunk[index]` splits into `leaves[index]` and `trunk[index + 1]`. */
 function renderTree(trunk: string[], leaves: string[]) {
@@ -80,15 +82,24 @@ function askForRoot(context: TemplateContext): Draft {
         [upper, `${upper} is y, which has still to be multiplied by ${first}.`],
         [first + upper, `${first} and y are multiplied, not added.`],
         [
-          first + second + third + last,
-          'The primes are multiplied, not added.',
+          first * (second + lower),
+          `${second} and z are multiplied, not added.`,
+        ],
+        [
+          first * second * (third + last),
+          `${third} and ${last} are multiplied, not added.`,
+        ],
+        ...[first, second, third].flatMap((leaf): Distractor<number>[] => [
+          [root / leaf, `That leaves out a factor of ${leaf}.`],
+          [root * leaf, `That multiplies by ${leaf} once too often.`],
+        ]),
+        [root + upper, 'y is already a factor of x, so it is not added on.'],
+        [
+          root + upper + lower,
+          'That is x + y + z. Only the top number is asked for.',
         ],
       ],
-      {
-        step: first * second,
-        explainNearMiss: value =>
-          `Then z would be ${formatNumber(value / first / second)}, which is not ${third} × ${last}.`,
-      },
+      { isPlausible: createFactorLimit(root, MAX_ERROR_FACTOR) },
     ),
     steps: [
       `z = ${third} × ${last} = ${lower}, and y = ${second} × ${lower} = ${upper}.`,
@@ -107,20 +118,23 @@ function askForSum(context: TemplateContext): Draft {
       [String(root), 'x', 'y', 'z'],
       [first, second, third].map(String),
     ),
-    choices: chooseNumbers(context, key, [
-      [upper + lower, 'That is x + y.'],
-      [lower + last, 'That is y + z.'],
-      [upper, `${upper} is x alone.`],
-      [upper - last, 'That is x − z.'],
+    choices: chooseNumbers(
+      context,
+      key,
       [
-        upper + lower - third,
-        `z is y divided by ${third}, not y minus ${third}.`,
+        [upper + lower, 'That is x + y.'],
+        [lower + last, 'That is y + z.'],
+        [upper, `${upper} is x alone.`],
+        [upper - last, 'That is x − z.'],
+        [
+          upper + lower - third,
+          `z is y divided by ${third}, not y minus ${third}.`,
+        ],
+        [upper + lower + last, 'That is x + y + z.'],
+        [upper + third, `${third} is the number beside z, not z itself.`],
       ],
-      [
-        root - first + last,
-        `x is ${root} divided by ${first}, not ${root} minus ${first}.`,
-      ],
-    ]),
+      { isPlausible: createFactorLimit(key, MAX_ERROR_FACTOR) },
+    ),
     steps: [
       `x = ${root} ÷ ${first} = ${upper}, y = ${upper} ÷ ${second} = ${lower} and z = ${lower} ÷ ${third} = ${last}.`,
       `x + z = ${upper} + ${last} = **${key}**.`,

@@ -11,9 +11,11 @@ import {
 import { getEntry } from '../../get-entry.js';
 import { pickInteger } from '../../random.js';
 import { sumBy } from '../../sum-by.js';
-import { chooseMeasures } from '../measures.js';
+import { chooseNumbers, createFactorLimit } from '../choices.js';
+import { createUnitFormat } from '../numbers.js';
 import {
   ALL_DIFFICULTIES,
+  type Distractor,
   type Draft,
   type Template,
   type TemplateContext,
@@ -21,6 +23,8 @@ import {
 
 const UNIT = 19;
 const NOTCH_LEFT = 3;
+/** An option further from the key than this factor can be ruled out at sight. */
+const MAX_ERROR_FACTOR = 2;
 
 /** A rectangular piece that is cut away. */
 interface Cut {
@@ -145,24 +149,45 @@ function buildPerimeterDraft(context: TemplateContext): Draft | null {
   const { cuts, area, perimeter } = measureCutRectangle(shape);
   const whole = 2 * (width + height);
   const cutSides = sumBy(cuts, cut => cut.width + cut.depth);
-  const choices = chooseMeasures(context, perimeter, 'cm', [
-    [area, 'That number is the area.'],
+  const choices = chooseNumbers(
+    context,
+    perimeter,
     [
-      width + height + cutSides,
-      'That adds only the lengths that are labelled.',
+      [area, 'That number is the area.'],
+      [
+        width + height + cutSides,
+        'That adds only the lengths that are labelled.',
+      ],
+      [whole, 'The two walls of the notch add to the boundary.'],
+      [
+        whole - cutSides,
+        'Cutting a piece away takes area off, but it does not shorten the boundary.',
+      ],
+      [
+        whole + cutSides,
+        'Some new sides only replace the part of the old boundary that was cut away.',
+      ],
+      [whole + 2 * cutSides, 'The cut does not add its whole perimeter.'],
+      [
+        width + height,
+        'That is only half of the way round the whole rectangle.',
+      ],
+      ...cuts.flatMap((cut): Distractor<number>[] => [
+        [
+          perimeter + cut.width,
+          `The ${cut.width} cm of the old side that is cut away is no longer on the boundary.`,
+        ],
+        [
+          perimeter - cut.width,
+          `The new side of ${cut.width} cm is part of the boundary too.`,
+        ],
+      ]),
     ],
-    [whole, 'The two walls of the notch add to the boundary.'],
-    [
-      whole - cutSides,
-      'Cutting a piece away takes area off, but it does not shorten the boundary.',
-    ],
-    [
-      whole + cutSides,
-      'Some new sides only replace the part of the old boundary that was cut away.',
-    ],
-    [whole + 2 * cutSides, 'The cut does not add its whole perimeter.'],
-    [width + height, 'That is only half of the way round the whole rectangle.'],
-  ]);
+    {
+      format: createUnitFormat('cm'),
+      isPlausible: createFactorLimit(perimeter, MAX_ERROR_FACTOR),
+    },
+  );
   return (
     choices && {
       stem: 'All the sides of this shape meet at right angles. What is its **perimeter**?',
@@ -188,19 +213,42 @@ function buildPerimeterDraft(context: TemplateContext): Draft | null {
 // What is the area of an L or U shape?
 function buildAreaDraft(context: TemplateContext): Draft | null {
   const shape = pickCutRectangle(context);
-  const { cuts, cutArea, area, perimeter } = measureCutRectangle(shape);
+  const { cuts, cutArea, area } = measureCutRectangle(shape);
   const whole = shape.width * shape.height;
-  const choices = chooseMeasures(context, area, 'cm²', [
-    [whole, 'That is the whole rectangle, before anything is cut away.'],
-    [whole + cutArea, 'What is cut away is subtracted, not added.'],
+  const choices = chooseNumbers(
+    context,
+    area,
     [
-      whole - sumBy(cuts, cut => cut.width + cut.depth),
-      'Multiply the sides of a cut piece to find its area; do not add them.',
+      [whole, 'That is the whole rectangle, before anything is cut away.'],
+      [
+        whole - sumBy(cuts, cut => cut.width + cut.depth),
+        'Multiply the sides of a cut piece to find its area; do not add them.',
+      ],
+      [
+        whole - cutArea / 2,
+        'A cut piece is a rectangle, not a triangle, so do not halve its area.',
+      ],
+      [area - cutArea, 'That subtracts the cut area twice.'],
+      ...cuts.flatMap(({ width, depth }): Distractor<number>[] => [
+        [
+          area + width * depth,
+          `The piece of ${width} cm by ${depth} cm has to be taken away too.`,
+        ],
+        [
+          area - (shape.width - width) * depth,
+          `That takes away a strip right across the shape, but the cut is only ${width} cm wide.`,
+        ],
+        [
+          area - width * (shape.height - depth),
+          `That takes away a strip from top to bottom, but the cut is only ${depth} cm deep.`,
+        ],
+      ]),
     ],
-    [cutArea, 'That is the area that was cut away.'],
-    [perimeter, 'That number is the perimeter.'],
-    [area - cutArea, 'That subtracts the cut area twice.'],
-  ]);
+    {
+      format: createUnitFormat('cm²'),
+      isPlausible: createFactorLimit(area, MAX_ERROR_FACTOR),
+    },
+  );
   return (
     choices && {
       stem: 'All the sides of this shape meet at right angles. What is its **area**?',
