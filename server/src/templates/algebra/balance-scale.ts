@@ -133,6 +133,27 @@ function buildDraft(context: TemplateContext): Draft {
           (extraCount * key) / left.boxCount,
           'The boxes on the right pan cancel as many on the left.',
         ],
+        [
+          (extraCount * key) / (left.boxCount + sharedCount),
+          'The boxes on the right pan are taken off both pans, not added to the left one.',
+        ],
+        [
+          right.weight / extraCount - left.weight,
+          `Take the ${left.weight} kg off before you divide, not after.`,
+        ],
+        [
+          (extraCount * key) / (extraCount + 1),
+          `The ${left.weight} kg weight is not one of the boxes, so divide by ${extraCount}.`,
+        ],
+        [
+          extraCount * key - extraCount,
+          `${extraCount}x means ${extraCount} × x, so divide by ${extraCount}; do not subtract it.`,
+        ],
+        [left.weight, 'A box need not weigh the same as the weight beside it.'],
+        [
+          key / 2,
+          'Each pan holds the whole of its side of the equation, so do not halve it.',
+        ],
       ],
       {
         explainNearMiss: value =>

@@ -1,7 +1,12 @@
 import { pickInteger, pickOne } from '../../random.js';
-import { chooseNumbers } from '../choices.js';
+import { chooseNumbers, isPositiveInteger } from '../choices.js';
 import { formatRupees } from '../numbers.js';
-import type { Draft, Template, TemplateContext } from '../template.js';
+import type {
+  Distractor,
+  Draft,
+  Template,
+  TemplateContext,
+} from '../template.js';
 
 const NOTE_PAIRS = [
   [10, 20],
@@ -28,6 +33,41 @@ function buildDraft(context: TemplateContext): Draft {
   const computeTotal = (largeCount: number) =>
     large * largeCount + small * countSmall(largeCount);
   const total = computeTotal(key);
+  const [slope, surplus] = [
+    computeTotal(1) - computeTotal(0),
+    total - computeTotal(0),
+  ];
+  const clueMistakes: Distractor<number>[] = hasMultiple
+    ? [
+        [(multiple + 1) * key, 'That is the number of all the notes.'],
+        [
+          Math.round(total / (small + multiple * large)),
+          `It is the ₹${small} notes that are ${multiple} times as many.`,
+        ],
+        [
+          Math.round(total / (multiple * (small + large))),
+          `Only the ₹${small} notes are multiplied by ${multiple}.`,
+        ],
+        [
+          Math.round(total / ((multiple + 1) * large)),
+          `That counts every note as ₹${large}.`,
+        ],
+      ]
+    : [
+        [noteCount / 2, 'The numbers of the two notes need not be equal.'],
+        [
+          Math.round(surplus / large),
+          `Changing a ₹${small} note for a ₹${large} note adds ₹${slope}, not ₹${large}.`,
+        ],
+        [
+          Math.round(surplus / (large + small)),
+          `In ${small} × (${noteCount} − x), the ${small}x is subtracted, not added.`,
+        ],
+        [
+          surplus / small,
+          `Changing a ₹${small} note for a ₹${large} note adds ₹${slope}, not ₹${small}.`,
+        ],
+      ];
   const clue = hasMultiple
     ? `There are ${multiple} times as many ₹${small} notes as ₹${large} notes.`
     : `There are ${noteCount} notes in all.`;
@@ -40,19 +80,22 @@ function buildDraft(context: TemplateContext): Draft {
       [
         [countSmall(key), `That is the number of ₹${small} notes.`],
         [
-          total / (small + large),
+          Math.round(total / (small + large)),
           'That would be right only with equal numbers of the two notes.',
         ],
-        [total / large, `That leaves out the ₹${small} notes.`],
+        [Math.floor(total / large), `That leaves out the ₹${small} notes.`],
+        ...clueMistakes,
       ],
       {
+        isPlausible: value =>
+          isPositiveInteger(value) && (hasMultiple || value < noteCount),
         explainNearMiss: value =>
           `Then the box would hold ${formatRupees(computeTotal(value))}.`,
       },
     ),
     steps: [
       `With x notes of ₹${large}, there are ${smallCount} notes of ₹${small}.`,
-      `${large}x + ${small} × ${smallCount} = ${total}, so ${computeTotal(1) - computeTotal(0)}x = ${total - computeTotal(0)}.`,
+      `${large}x + ${small} × ${smallCount} = ${total}, so ${slope}x = ${surplus}.`,
       `x = **${key}**.`,
     ],
   };

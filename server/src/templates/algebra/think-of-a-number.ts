@@ -30,14 +30,40 @@ function buildDraft(context: TemplateContext): Draft {
       key,
       [
         [
-          (result - addend) / slope,
+          Math.round((result - addend) / slope),
           `The ${addend} is multiplied by ${multiplier} too.`,
         ],
         [
-          (result + constant) / slope,
+          Math.round((result + constant) / slope),
           `To undo adding ${constant}, subtract it.`,
         ],
         [factor * key, `That is ${formatTimes(factor)} the number.`],
+        [
+          slope * key,
+          `That is ${slope}x, which has still to be divided by ${slope}.`,
+        ],
+        [
+          Math.round(result / slope) - addend,
+          `Undo the steps in reverse order: the ${addend} comes off before you divide by ${factor}.`,
+        ],
+        [
+          Math.round((result / factor - addend) / multiplier),
+          'Undo the last step first, not the first step.',
+        ],
+        [
+          Math.round((slope * key) / (factor + multiplier)),
+          `Multiplying by ${factor} and then by ${multiplier} multiplies by ${factor * multiplier}, not by ${factor + multiplier}.`,
+        ],
+        [
+          Math.round((slope * key) / (factor * multiplier)),
+          'The original number is taken away, which leaves one x fewer.',
+        ],
+        [
+          Math.round(
+            (slope * key) / (factor * multiplier + Number(takesOriginal)),
+          ),
+          'The original number is taken away, not added.',
+        ],
       ],
       {
         explainNearMiss: value =>

@@ -46,6 +46,11 @@ function askForDistance(context: TemplateContext): Draft {
             (mileage % 1) * (litres % 1),
           'The whole parts and the decimal parts cannot be multiplied separately.',
         ],
+        [
+          mileage * Math.ceil(litres),
+          `There is ${litres} L, which is not rounded up.`,
+        ],
+        [Math.ceil(mileage) * litres, `The ${mileage} km is not rounded up.`],
       ],
       {
         format,
@@ -81,6 +86,12 @@ function askForCost(context: TemplateContext): Draft {
         [
           Math.ceil(litres) * price,
           `The trip needs ${litres} L, which is not rounded up.`,
+        ],
+        [Math.round(cost / 10), POINT_MISTAKE],
+        [price, 'That is the cost of only one litre.'],
+        [
+          Math.round(mileage * price),
+          `${mileage} is the kilometres on one litre, not the litres that are needed.`,
         ],
       ],
       {

@@ -88,6 +88,18 @@ function askForRest(context: TemplateContext): Draft {
           total - total / first.top,
           'Divide by the denominator, and multiply by the numerator.',
         ],
+        [
+          total - first.top,
+          `That takes away ${first.top} ${setting.items}, not ${first.text} of them.`,
+        ],
+        [
+          total - first.top * first.bottom,
+          `${first.text} of a number is not ${first.top} × ${first.bottom}. Divide ${total} by ${first.bottom} first.`,
+        ],
+        [
+          first.bottom - first.top,
+          `That counts the parts left, and each part has ${part} ${setting.items}.`,
+        ],
       ],
       {
         isPlausible: value => isPositiveInteger(value) && value < total,
@@ -122,6 +134,26 @@ function askForSecondRest(context: TemplateContext): Draft {
           `The ${second.text} is a fraction of the remaining ${rest}, not of all ${total}.`,
         ],
         [total - left, `${total - left} is the number that went in all.`],
+        [
+          total - takeFraction(total, second),
+          `That leaves out the ${first.text} that went ${setting.first}.`,
+        ],
+        [
+          takeFraction(total - rest, second),
+          'Work with the fractions that stay, not the fractions that go.',
+        ],
+        [
+          rest / second.bottom,
+          `That is only 1/${second.bottom} of the remaining ${rest}.`,
+        ],
+        [
+          total / first.bottom / second.bottom,
+          'That divides by both denominators, but leaves out the numerators.',
+        ],
+        [
+          rest - rest / second.bottom,
+          `That takes away 1/${second.bottom} of the rest, not ${second.text}.`,
+        ],
       ],
       {
         step: second.bottom - second.top,
@@ -155,6 +187,27 @@ function askForWhole(context: TemplateContext): Draft {
         [
           (left * unit) / (first.top * second.top),
           'Work with the fractions that stay, not the fractions that go.',
+        ],
+        [
+          (left * first.bottom) / (first.bottom - first.top),
+          `That undoes the ${first.text}, but not the ${second.text}.`,
+        ],
+        [
+          (left * unit) /
+            (unit - first.top * second.bottom - second.top * first.bottom),
+          `The ${second.text} is a fraction of the rest, not of the whole stock.`,
+        ],
+        [
+          Math.round(left * (1 + first.value) * (1 + second.value)),
+          `The fractions that went are of the larger stocks before, not of the ${left} left.`,
+        ],
+        [
+          left * unit,
+          `That takes the ${left} for 1/${unit} of the stock, but they are ${fractionLeft} of it.`,
+        ],
+        [
+          total + left,
+          `The ${left} that were left are already part of the stock, so do not add them again.`,
         ],
       ],
       {

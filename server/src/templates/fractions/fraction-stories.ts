@@ -77,6 +77,47 @@ function askForSum(context: TemplateContext): Draft | null {
           'The two parts are added, not subtracted.',
         ],
         [
+          toAnswer(first + secondTop / denominator),
+          `The numerator of ${secondTop}/${secondBottom} changes with its denominator.`,
+        ],
+        [
+          toAnswer(firstTop / denominator + second),
+          `The numerator of ${firstTop}/${firstBottom} changes with its denominator.`,
+        ],
+        [
+          toAnswer(
+            (firstTop + secondTop) / Math.max(firstBottom, secondBottom),
+          ),
+          'The larger denominator cannot simply be kept. Rewrite both fractions first.',
+        ],
+        [
+          toAnswer(
+            (firstTop + secondTop) / Math.min(firstBottom, secondBottom),
+          ),
+          'The smaller denominator cannot simply be kept. Rewrite both fractions first.',
+        ],
+        [
+          toAnswer(
+            (firstTop * firstBottom + secondTop * secondBottom) /
+              (firstBottom * secondBottom),
+          ),
+          'Multiply each numerator by the other denominator, not by its own.',
+        ],
+        [
+          toAnswer((first + second) / 2),
+          'The common denominator stays as it is. Only the numerators are added.',
+        ],
+        [
+          toAnswer(first + second * (1 - first)),
+          `The ${secondTop}/${secondBottom} is of the whole, not of what was left on Saturday.`,
+        ],
+        [toAnswer(first), 'That leaves out the part for Sunday.'],
+        [toAnswer(second), 'That leaves out the part for Saturday.'],
+        [
+          toAnswer((firstTop + secondTop) / (firstBottom * secondBottom)),
+          'When the denominators are multiplied, each numerator must be multiplied too.',
+        ],
+        [
           toAnswer(1 - first - second),
           isRestAsked
             ? 'That is the part which is done.'
@@ -123,7 +164,7 @@ function askForPieceCount(context: TemplateContext): Draft {
       count,
       [
         [
-          (used * top) / bottom,
+          Math.floor((count * top ** 2) / bottom ** 2),
           `To divide by ${text}, multiply by ${bottom}/${top}.`,
         ],
         [
@@ -131,8 +172,28 @@ function askForPieceCount(context: TemplateContext): Draft {
           `That is the number of parts of size 1/${bottom}, and each takes ${top} of them.`,
         ],
         [
-          count + (kept * bottom) / top,
+          Math.floor(count + (kept * bottom) / top),
           `The ${kept} ${unit} that is kept has to be taken away first.`,
+        ],
+        [
+          Math.floor(used),
+          `Each takes only ${text} ${unit}, so 1 ${unit} is enough for more than one.`,
+        ],
+        [
+          Math.floor(count / bottom),
+          `That divides by ${top}, but does not multiply by ${bottom}.`,
+        ],
+        [
+          Math.floor((Math.floor(used) * bottom) / top),
+          `That uses only the whole ${Math.floor(used)} ${unit}, and leaves out the fraction.`,
+        ],
+        [
+          Math.floor((count * top) / (bottom - top)),
+          `Each takes ${text} ${unit}, not the ${bottom - top}/${bottom} ${unit} that it leaves of 1 ${unit}.`,
+        ],
+        [
+          Math.floor(total) * bottom,
+          `That counts parts of size 1/${bottom} in ${Math.floor(total)} ${unit}, but each takes ${top} such parts.`,
         ],
       ],
       {

@@ -1,4 +1,4 @@
-import { pickBoolean, pickOne, type Random } from '../../random.js';
+import { pickOne, type Random } from '../../random.js';
 import { chooseNumberGrid, type GridAttribute } from '../choices.js';
 import { formatOperand } from '../expressions.js';
 import { computeLcm, formatFraction, formatNumber } from '../numbers.js';
@@ -15,7 +15,7 @@ function pickOperands(random: Random) {
   const [first, second] = [pickFraction(random), pickFraction(random)];
   return {
     first: pickOne([-1, 1], random) * first.value,
-    second: -second.value,
+    second: pickOne([-1, 1], random) * second.value,
     denominator: computeLcm(first.bottom, second.bottom),
   };
 }
@@ -61,18 +61,15 @@ function askForAddend(context: TemplateContext): Draft | null {
     stem: `What must be added to ${formatFraction(start)} to get ${formatFraction(target)}?`,
     choices,
     steps: [
-      `The number is ${formatFraction(target)} − (${formatFraction(start)}).`,
-      `${rewrite(target)} + ${rewrite(-start)} = **${formatFraction(key)}**.`,
+      `The number is ${formatFraction(target)} − ${formatOperand(start, formatFraction)}.`,
+      `${rewrite(target)} + ${formatOperand(-start, rewrite)} = **${formatFraction(key)}**.`,
     ],
   };
 }
 
 // The product of two rational numbers is 1/2, and one is −2/3. What is the sum of the two?
 function askForSum(context: TemplateContext): Draft | null {
-  const { first, second } = pickOperands(context.random);
-  const [known, other] = pickBoolean(context.random)
-    ? [first, second]
-    : [second, first];
+  const { first: known, second: other } = pickOperands(context.random);
   const choices = chooseSigned(
     context,
     {

@@ -105,6 +105,26 @@ function askForFraction(context: TemplateContext): Draft {
           'Compare the shaded part with the whole, not with the unshaded part.',
         ],
         [
+          (total - shaded) / shaded,
+          'That compares the unshaded part with the shaded part.',
+        ],
+        [
+          shaded / (total + shaded),
+          `The ${total} squares already include the shaded ones.`,
+        ],
+        [
+          shaded / (2 * (grid.rowCount + grid.columnCount)),
+          `The whole is the ${total} squares inside, not the distance round them.`,
+        ],
+        [
+          shaded / (grid.rowCount + grid.columnCount),
+          'Multiply the rows by the columns to count the squares; do not add them.',
+        ],
+        [
+          1 / shaded,
+          'The shaded squares go on top of the fraction, and all the squares below.',
+        ],
+        [
           grid.wholeCells.length / total,
           'The half squares count too: two of them make one square.',
         ],
@@ -152,6 +172,20 @@ function askForExtraSquares(context: TemplateContext): Draft | null {
         [
           target - shaded - grid.halfCells.length / 2,
           'A half-shaded square counts as a half, not as one.',
+        ],
+        [
+          total - shaded,
+          `That shades all of the rectangle, not ${text} of it.`,
+        ],
+        [total - target, 'That is the number of squares that stay unshaded.'],
+        [
+          ((total - shaded) * top) / bottom,
+          `The ${text} is of the whole rectangle, not of its unshaded part.`,
+        ],
+        [shaded, 'That is the number of squares that are shaded already.'],
+        [
+          top,
+          `${text} is ${top} parts, but each part has ${total / bottom} squares.`,
         ],
       ],
       {

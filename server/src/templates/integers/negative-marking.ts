@@ -88,8 +88,25 @@ function askForWrongCount(context: TemplateContext): Draft {
           `${gained - score} is the number of marks lost, at ${penalty} for each wrong answer.`,
         ],
         [
-          (gained - score) / reward,
+          Math.round((gained - score) / reward),
           `Divide the lost marks by ${penalty}, not by ${reward}.`,
+        ],
+        [
+          Math.round((gained - score) / (reward + penalty)),
+          `The ${gained} marks are for right answers only, so each wrong one takes off just ${penalty}.`,
+        ],
+        [
+          (gained + score) / penalty,
+          `The marks lost are the difference between ${gained} and the score, not their sum.`,
+        ],
+        [
+          gained - score - penalty,
+          `Divide the lost marks by ${penalty}; do not subtract it.`,
+        ],
+        [rightCount + wrongCount, 'That is the number of all the answers.'],
+        [
+          Math.abs(score) / penalty,
+          'Divide the marks that are lost, not the score.',
         ],
       ],
       {
@@ -116,7 +133,30 @@ function askForRightCount(context: TemplateContext): Draft {
       rightCount,
       [
         [wrongCount, `${wrongCount} is the number of wrong answers.`],
-        [score / reward, 'That ignores the marks lost on wrong answers.'],
+        [
+          Math.round(score / reward),
+          'That ignores the marks lost on wrong answers.',
+        ],
+        [
+          total / 2,
+          'The numbers of right and wrong answers need not be equal.',
+        ],
+        [
+          Math.round(score / (reward + penalty)),
+          `If every answer were wrong, the score would be −${penalty * total}, not 0.`,
+        ],
+        [
+          Math.round((score + penalty * total) / reward),
+          'Only the wrong answers lose marks, not all the answers.',
+        ],
+        [
+          Math.round((total + score / reward) / 2),
+          `A wrong answer costs ${penalty} marks, not as much as a right one earns.`,
+        ],
+        [
+          score / (reward - penalty),
+          'Right and wrong answers do not come in pairs.',
+        ],
       ],
       {
         isPlausible: value => isPositiveInteger(value) && value < total,

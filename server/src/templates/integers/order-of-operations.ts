@@ -73,6 +73,22 @@ function askForMissingNumber(context: TemplateContext): Draft {
           factor * bracket + last,
           `The bracket is multiplied by ${factor}, so divide by ${factor} first.`,
         ],
+        [
+          factor * bracket,
+          `That is the whole term ${factor} × (…), not the blank.`,
+        ],
+        [
+          bracket + last / factor,
+          `${factor} multiplies the ${last} in the bracket too.`,
+        ],
+        [
+          Math.round((first + result) / factor) + last,
+          `The term is what takes ${first} down to ${result}, so subtract them; do not add.`,
+        ],
+        [
+          last - bracket,
+          `The ${last} is subtracted from the blank, not the blank from ${last}.`,
+        ],
       ],
       {
         explainNearMiss: value =>

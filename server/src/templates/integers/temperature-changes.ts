@@ -36,6 +36,18 @@ function askForRise(context: TemplateContext): Draft {
             : 'Both readings are below zero, so their distances from zero are subtracted.',
         ],
         [-dawn, `A rise of ${CELSIUS.format(-dawn)} would end at zero.`],
+        [
+          Math.abs(noon),
+          'That is the distance of the noon reading from zero, not from the dawn reading.',
+        ],
+        [
+          rise + 1,
+          'Count the steps from dawn to noon, not the readings at both ends.',
+        ],
+        [
+          rise - 1,
+          'That counts only the readings in between, and misses the last step.',
+        ],
       ],
       {
         format: CELSIUS.format,
@@ -77,6 +89,11 @@ function askForStart(context: TemplateContext): Draft {
         [
           end + rise + fall,
           'It was colder before the rise, so the rise is taken away.',
+        ],
+        [end - rise, 'That undoes the rise, but not the fall.'],
+        [
+          -start,
+          'That has the right distance from zero, but dawn was below zero.',
         ],
       ],
       {

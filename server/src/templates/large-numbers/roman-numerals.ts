@@ -15,6 +15,8 @@ const ROMAN_PLACES = [
   ['', 'I', 'II', 'III', 'IV', 'V', 'VI', 'VII', 'VIII', 'IX'],
 ];
 
+const LATEST_YEAR = 2025;
+
 /** @param value From 1 to 3999. */
 export function formatRoman(value: number): string {
   const digits = String(value).padStart(ROMAN_PLACES.length, '0');
@@ -34,28 +36,67 @@ export function explainRoman(value: number): string {
   return `${formatRoman(value)} is ${listPlaceValues(value).map(formatRoman).join(' + ')} = ${value}.`;
 }
 
-/** The values that result from reading one pair, such as IX or XI, in the wrong order. */
+/** The errors, in units of its place value, that a reader makes in the numeral for `digit`. */
+function listDigitErrors(
+  digit: number,
+  placeValue: number,
+): Distractor<number>[] {
+  const formatDigit = (count: number) => formatRoman(count * placeValue);
+  const [numeral, one, five, ten] = [
+    formatDigit(digit),
+    formatDigit(1),
+    formatDigit(5),
+    formatDigit(10),
+  ];
+  const repeatCount = digit % 5;
+  const errorsByCondition: [boolean, ...Distractor<number>][] = [
+    [
+      repeatCount === 4,
+      2,
+      `In ${numeral}, the smaller symbol comes first, so it is subtracted.`,
+    ],
+    [repeatCount === 4, 1, `That skips the ${one} of ${numeral}.`],
+    [
+      digit > 5 && digit < 9,
+      -2 * repeatCount,
+      `In ${numeral}, the larger symbol comes first, so the rest is added.`,
+    ],
+    [
+      repeatCount === 2 || repeatCount === 3,
+      -1,
+      `Each ${one} of ${numeral} counts, and there are ${repeatCount}.`,
+    ],
+    [
+      digit >= 4 && digit < 9,
+      5,
+      `${five} stands for ${5 * placeValue}, not for ${10 * placeValue}.`,
+    ],
+    [
+      digit >= 5 && digit < 9,
+      -4,
+      `${five} stands for ${5 * placeValue}, not for ${placeValue}.`,
+    ],
+    [
+      digit === 9,
+      -5,
+      `${ten} stands for ${10 * placeValue}, not for ${5 * placeValue}.`,
+    ],
+  ];
+  return errorsByCondition.flatMap(([isPossible, ...error]) =>
+    isPossible ? [error] : [],
+  );
+}
+
+/** The values that result from misreading one place of the numeral for `value`. */
 function listMisreadings(value: number): Distractor<number>[] {
-  return listPlaceValues(value).flatMap((part): Distractor<number>[] => {
-    const placeValue = 10 ** (String(part).length - 1);
-    const digit = part / placeValue;
-    if (digit === 4 || digit === 9) {
-      return [
-        [
-          value + 2 * placeValue,
-          `In ${formatRoman(part)}, the smaller symbol comes first, so it is subtracted.`,
-        ],
-      ];
-    }
-    return digit === 6
-      ? [
-          [
-            value - 2 * placeValue,
-            `In ${formatRoman(part)}, the smaller symbol comes second, so it is added.`,
-          ],
-        ]
-      : [];
-  });
+  return [100, 10, 1].flatMap(placeValue =>
+    listDigitErrors(Math.floor(value / placeValue) % 10, placeValue).map(
+      ([error, mistake]): Distractor<number> => [
+        value + error * placeValue,
+        mistake,
+      ],
+    ),
+  );
 }
 
 // A clock tower bears the year MCMXLVI. Which year is that?
@@ -66,6 +107,7 @@ function askForYear(context: TemplateContext): Draft {
     stem: `The year in which ${pickOne(['a clock tower', 'a railway station', 'a town hall', 'a college'], random)} was built is carved on it as ${formatRoman(year)}. Which year is that?`,
     choices: chooseNumbers(context, year, listMisreadings(year), {
       format: String,
+      isPlausible: value => value <= LATEST_YEAR,
       step: pickOne([5, 10], random),
       explainNearMiss: value => `${value} is written ${formatRoman(value)}.`,
     }),

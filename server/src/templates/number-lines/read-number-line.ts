@@ -69,6 +69,7 @@ function askForPoint(
 ): Draft {
   const { start, step, gapCount, format, isPlausible } = line;
   const key = start + offset * step;
+  const [startText, endText] = [format(start), format(start + gapCount * step)];
   // A value that is labelled, or far off the line, is not a plausible distractor.
   const isTempting = (value: number) => {
     const gaps = (value - start) / step;
@@ -100,6 +101,35 @@ function askForPoint(
           start - offset * step,
           'Numbers grow to the right and shrink to the left.',
         ],
+        [
+          key + Math.sign(offset) * step,
+          `Count the gaps from ${startText} to P, not the marks at both of their ends.`,
+        ],
+        [
+          key - Math.sign(offset) * step,
+          `The mark at ${startText} is where you start, so do not count it as a step.`,
+        ],
+        [
+          start + (offset * step * gapCount) / (gapCount - 1),
+          `Count the ${gapCount} gaps between the labelled numbers, not the ${gapCount - 1} marks between them.`,
+        ],
+        [
+          key + line.startIndex * step,
+          `Count from ${startText}, not from the left end of the line.`,
+        ],
+
+        [
+          key + gapCount * step,
+          `The gaps are counted from ${startText}, not from ${endText}.`,
+        ],
+        [
+          key - gapCount * step,
+          `Gaps that are counted from ${endText} cannot be applied to ${startText}.`,
+        ],
+        [
+          start + (gapCount - offset) * step,
+          'That counts from the wrong labelled number, in the wrong direction.',
+        ],
       ],
       {
         format,
@@ -111,7 +141,7 @@ function askForPoint(
     ),
     steps: [
       explainStep(line),
-      `P is ${describeOffset(offset)} ${format(start)}, so it is ${format(start)} ${offset < 0 ? '−' : '+'} ${Math.abs(offset)} × ${format(step)} = **${format(key)}**.`,
+      `P is ${describeOffset(offset)} ${startText}, so it is ${startText} ${offset < 0 ? '−' : '+'} ${Math.abs(offset)} × ${format(step)} = **${format(key)}**.`,
     ],
   };
 }
@@ -140,6 +170,16 @@ function askForSum(
           2 * start + left + right,
           `Each gap stands for ${format(step)}, not for 1.`,
         ],
+        [
+          atP + atQ + step,
+          'Count the gaps on the way to Q, not the marks at both of their ends.',
+        ],
+        [
+          atP + atQ - step,
+          'The labelled mark is where you start towards Q, so do not count it as a step.',
+        ],
+        [atQ, 'That is Q alone. P has to be added.'],
+        [atP, 'That is P alone. Q has to be added.'],
       ],
       {
         format,

@@ -194,12 +194,25 @@ function askForStep(context: TemplateContext): Draft {
       step,
       [
         [
-          count / first,
+          Math.round(count / first),
           'Neighbouring shapes share sticks, so a step adds fewer than Step 1 has.',
         ],
         [
           step - 1,
           `Sticks are added ${step - 1} times after Step 1, which has to be counted too.`,
+        ],
+        [
+          Math.ceil(count / growth),
+          `Take off the left-hand side of the first shape before you divide by ${growth}.`,
+        ],
+        [
+          count - start,
+          `That is ${growth}n, which has still to be divided by ${growth}.`,
+        ],
+        [count - first + 1, `Each step adds ${growth} sticks, not 1.`],
+        [
+          Math.floor(count / (first + growth)),
+          `Each step adds only ${growth} sticks, not the ${first + growth} that Step 2 has.`,
         ],
       ],
       {

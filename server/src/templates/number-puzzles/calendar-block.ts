@@ -4,11 +4,26 @@ import { pickInteger, pickOne } from '../../random.js';
 import { sumBy } from '../../sum-by.js';
 import { chooseNumbers } from '../choices.js';
 import { formatNumber, listIntegers } from '../numbers.js';
-import type { Draft, Template, TemplateContext } from '../template.js';
+import type {
+  Distractor,
+  Draft,
+  Template,
+  TemplateContext,
+} from '../template.js';
 
 type BlockSize = [rowCount: number, columnCount: number];
 
 const DAYS_PER_WEEK = 7;
+const WRONG_ROW_STEPS: Distractor<number>[] = [
+  [1, 'A step down a calendar adds a week, not a day.'],
+  [5, 'A calendar row has 7 days, not only the 5 from Monday to Friday.'],
+  [
+    6,
+    'Six dates lie between a date and the one below it, so a step down adds 7, not 6.',
+  ],
+  [8, 'A step down adds 7, not 8. Do not count the date that you start from.'],
+  [10, 'A step down adds 10 on a hundred chart, but 7 on a calendar.'],
+];
 const SMALL_BLOCKS: BlockSize[] = [
   [3, 1],
   [2, 2],
@@ -39,6 +54,12 @@ function buildDraft(context: TemplateContext): Draft {
   const computeSum = (firstDate: number) =>
     sumBy(offsets, offset => firstDate + offset);
   const [key, sum] = [first + askedOffset, computeSum(first)];
+  const [mean, lastOffset] = [sum / offsets.length, Math.max(...offsets)];
+  // A wrong step down moves each row, about the middle row, whose dates the sum fixes.
+  const solveWithRowStep = (rowStep: number) =>
+    key +
+    (rowStep - DAYS_PER_WEEK) *
+      (Math.floor(askedOffset / DAYS_PER_WEEK) - (rowCount - 1) / 2);
   const renderBlock = (writeCell: (offset: number) => string) => {
     const rows = offsetRows.map(row => row.map(writeCell));
     return renderFigure(
@@ -55,10 +76,26 @@ function buildDraft(context: TemplateContext): Draft {
       key,
       [
         [
-          sum / offsets.length,
+          mean,
           'That is the mean of the dates, which belongs to the middle of the block.',
         ],
         [first, `${first} is the first date of the block.`],
+        [
+          first + lastOffset,
+          `${first + lastOffset} is the last date of the block.`,
+        ],
+        [
+          mean + askedOffset,
+          'The mean of the dates belongs to the middle of the block, not to its first date.',
+        ],
+        [
+          mean - lastOffset + askedOffset,
+          'The mean of the dates belongs to the middle of the block, not to its last date.',
+        ],
+        ...WRONG_ROW_STEPS.map(([rowStep, mistake]): Distractor<number> => [
+          solveWithRowStep(rowStep),
+          mistake,
+        ]),
       ],
       {
         isPlausible: value =>

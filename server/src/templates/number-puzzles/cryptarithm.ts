@@ -3,7 +3,7 @@ import { renderFigure } from '../../figures/render.js';
 import { drawLabel, drawLine } from '../../figures/shapes.js';
 import { pickInteger } from '../../random.js';
 import { chooseNumbers } from '../choices.js';
-import { formatNumber, sumNumbers } from '../numbers.js';
+import { sumNumbers } from '../numbers.js';
 import type { Draft, Template, TemplateContext } from '../template.js';
 
 const COLUMN_PITCH = 28;
@@ -72,22 +72,29 @@ function buildDraft(context: TemplateContext): Draft | null {
       `${hasThirdLetter ? 'R' : r}${tens}Q`,
       String(total),
     ]),
-    choices: chooseNumbers(
-      context,
-      key,
-      [
-        [key + 1, 'That forgets a 1 that is carried to the next column.'],
+    choices: chooseNumbers(context, key, [
+      [key + 1, 'That forgets a 1 that is carried to the next column.'],
 
-        [
-          key - q + ones - onesDigit,
-          `The ones column adds up to ${ones + q}, so Q is not ${ones} − ${onesDigit}.`,
-        ],
+      [
+        key - q + ones - onesDigit,
+        `The ones column adds up to ${ones + q}, so Q is not ${ones} − ${onesDigit}.`,
       ],
-      {
-        explainNearMiss: value =>
-          `No digits that add up to ${formatNumber(value)} give the total ${total}. Work from the ones column.`,
-      },
-    ),
+      [
+        key + 2,
+        'A carried 1 is part of the total of its column, so it is taken away, not added.',
+      ],
+      [key - 1, 'Nothing is carried into the ones column.'],
+      [
+        key - p - q + tensDigit + onesDigit,
+        'That copies digits of the total, without taking away the known digits above them.',
+      ],
+      [
+        key + ones,
+        `${ones + q} is the total of the ones column, and the ${ones} has to be taken from it.`,
+      ],
+      [key - q, 'That leaves out Q.'],
+      [key - p, 'That leaves out P.'],
+    ]),
     steps: [
       `In the ones column, ${ones} + Q ends in ${onesDigit}, so Q = ${q} and 1 is carried.`,
       `In the tens column, P + ${tens} + 1 ends in ${tensDigit}, so P = ${p}.`,

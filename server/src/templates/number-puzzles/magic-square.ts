@@ -4,7 +4,12 @@ import { getEntry } from '../../get-entry.js';
 import { pickInteger, pickOne } from '../../random.js';
 import { chooseNumbers } from '../choices.js';
 import { formatNumber, listIntegers } from '../numbers.js';
-import type { Draft, Template, TemplateContext } from '../template.js';
+import type {
+  Distractor,
+  Draft,
+  Template,
+  TemplateContext,
+} from '../template.js';
 
 const CELL_INDEXES = listIntegers(0, 8);
 
@@ -75,6 +80,17 @@ function buildDraft(context: TemplateContext): Draft | null {
           `${sum - centre} is x and the cell opposite it together.`,
         ],
         [sum - opposite, `The centre, ${centre}, has to be subtracted too.`],
+        [
+          Math.abs(centre - opposite),
+          `Take both ${centre} and ${opposite} from the magic sum, not one from the other.`,
+        ],
+        [(sum - centre) / 2, 'The two ends of a line need not be equal.'],
+        ...given
+          .map(index => getEntry(cells, index))
+          .map((cell): Distractor<number> => [
+            sum - centre - cell,
+            `${cell} is not on the line through x and the centre.`,
+          ]),
       ],
       {
         explainNearMiss: value =>

@@ -10,6 +10,7 @@ import {
   type Template,
   type TemplateContext,
 } from '../template.js';
+import { formatTimes } from '../wording.js';
 
 /** Returns the rows from the top down. */
 function buildRows(base: number[]): number[][] {
@@ -54,6 +55,10 @@ function buildDraft(context: TemplateContext): Draft {
   const bottomRow = base.map((value, index) =>
     askedIndexes.includes(index) ? 'x' : String(value),
   );
+  const known = base.filter((_, index) => !askedIndexes.includes(index));
+  const knownEnds = sumNumbers(
+    [0, base.length - 1].map(index => getEntry(fillBase(0), index)),
+  );
   const rows = buildRows(fillBase(key));
   const emptyRows = rows.slice(1, -1).map(row => row.map(() => ''));
   return {
@@ -65,12 +70,36 @@ function buildDraft(context: TemplateContext): Draft {
       key,
       [
         [
-          (top - sumNumbers(fillBase(0))) / askedIndexes.length,
+          (top - sumNumbers(known)) / askedIndexes.length,
           'The top is not the plain sum of the bottom row: inner bricks count more than once.',
         ],
         [
           top - constant,
           `${top - constant} is ${weight}x, which has still to be divided by ${weight}.`,
+        ],
+        [
+          top / weight,
+          `The known bricks give ${constant} of the top, which has to be taken away first.`,
+        ],
+        [
+          (top - constant) / (weight + 1),
+          `x reaches the top ${formatTimes(weight)}, not ${weight + 1} times.`,
+        ],
+        [
+          key - knownEnds / weight,
+          'An end brick reaches the top only once, not twice.',
+        ],
+        [
+          Math.round(top / 2 ** (base.length - 1)),
+          'Halving from row to row works only if the bricks of each row are equal.',
+        ],
+        [
+          Math.max(...known) - Math.min(...known),
+          'x is not the difference of two bricks in its own row. Work from the top.',
+        ],
+        [
+          sumNumbers(known),
+          'A brick is the sum of the bricks below it, not of those beside it.',
         ],
       ],
       {

@@ -41,6 +41,22 @@ function buildDraft(context: TemplateContext): Draft {
           'The tax is on the reduced price, so the two percentages cannot be combined.',
         ],
         [applyPercentChange(reduced, -tax), 'Tax is added, not taken off.'],
+        [
+          applyPercentChange(marked, tax),
+          'The discount has still to be taken off.',
+        ],
+        [
+          applyPercentChange(2 * marked - reduced, tax),
+          'A discount is taken off, not added.',
+        ],
+        [
+          applyPercentChange(2 * reduced - marked, tax),
+          'That takes the discount off twice.',
+        ],
+        [
+          applyPercentChange(marked - marked / discount, tax),
+          `${discount}% is ${discount}/100, not 1/${discount}.`,
+        ],
       ],
       {
         format: formatRupees,

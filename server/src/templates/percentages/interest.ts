@@ -45,12 +45,22 @@ function askForAmount(context: TemplateContext): Draft {
           (principal + yearly) * years,
           'Only the interest is multiplied by the years, not the deposit.',
         ],
+        [
+          key + yearly,
+          `That counts both ends of the time, which gives ${years + 1} years of interest.`,
+        ],
+        [key - yearly, 'The first year earns interest too.'],
+        [
+          key + years * yearly,
+          'The amount already includes the interest, so do not add it again.',
+        ],
+        [
+          principal - years * yearly,
+          'Interest is added to a deposit, not taken from it.',
+        ],
       ],
       {
         format: formatRupees,
-        step: yearly,
-        explainNearMiss: value =>
-          `The amount is the deposit and ${years} years of interest. That is ${formatRupees(Math.abs(value - key))} too ${value > key ? 'much' : 'little'}.`,
       },
     ),
     steps: [
@@ -69,7 +79,26 @@ function askForRate(context: TemplateContext): Draft {
     choices: chooseNumbers(
       context,
       rate,
-      [[rate * years, `That is the interest of the ${years} years together.`]],
+      [
+        [rate * years, `That is the interest of the ${years} years together.`],
+        [
+          Math.round((100 * yearly) / amount),
+          'The rate is a percentage of the deposit, not of the amount.',
+        ],
+        [
+          Math.round((100 * years * yearly) / amount),
+          `Divide the interest by the deposit, not by the amount, and then by the ${years} years.`,
+        ],
+        [
+          Math.round((100 * amount) / principal / years),
+          'The amount includes the deposit. Take that away to find the interest.',
+        ],
+        [Math.round(rate / years), `That divides by the ${years} years twice.`],
+        [
+          Math.round((rate * years) / (years + 1)),
+          `That counts both ends of the time, which gives ${years + 1} years.`,
+        ],
+      ],
       {
         format: formatPercent,
         explainNearMiss: value =>

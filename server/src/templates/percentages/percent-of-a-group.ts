@@ -3,11 +3,12 @@ import { chooseNumbers } from '../choices.js';
 import { formatNumber } from '../numbers.js';
 import {
   dispatchByDifficulty,
+  type Distractor,
   type Draft,
   type Template,
   type TemplateContext,
 } from '../template.js';
-import { applyPercentChange, formatPercent } from './percent.js';
+import { applyPercentChange } from './percent.js';
 
 const GROUPS = [
   {
@@ -66,31 +67,43 @@ function askForPart(context: TemplateContext): Draft {
   } = pickGroup(context);
   return {
     stem: `Of the ${total} ${members}, ${shares} The rest ${rest}. How many ${rest}?`,
-    choices: chooseNumbers(
-      context,
-      restCount,
+    choices: chooseNumbers(context, restCount, [
+      [restPercent, `${restPercent} is the percentage, not the number.`],
+      [total - restCount, 'That is the number in the other two groups.'],
       [
-        [restPercent, `${restPercent} is the percentage, not the number.`],
-        [total - restCount, 'That is the number in the other two groups.'],
-        [
-          total - firstPercent - secondPercent,
-          `${firstPercent} and ${secondPercent} are percentages, so they cannot be taken from ${total}.`,
-        ],
+        total - firstPercent - secondPercent,
+        `${firstPercent} and ${secondPercent} are percentages, so they cannot be taken from ${total}.`,
       ],
-      {
-        step: total / 20,
-        explainNearMiss: value =>
-          `That is ${formatPercent((100 * value) / total)} of ${total}, not ${restPercent}%.`,
-      },
-    ),
+      ...[firstPercent, secondPercent].flatMap(
+        (percent): Distractor<number>[] => [
+          [
+            (total * percent) / 100,
+            `That is the group of ${percent}%, not the rest.`,
+          ],
+          [
+            applyPercentChange(total, -percent),
+            `That takes away only the ${percent}%. The other group has to go too.`,
+          ],
+        ],
+      ),
+    ]),
     steps: [working, `${restPercent}% of ${total} is **${restCount}**.`],
   };
 }
 
 // 35% of the students walk and 20% cycle. The other 180 come by bus. How many are there?
 function askForWhole(context: TemplateContext): Draft {
-  const { members, rest, total, restPercent, restCount, shares, working } =
-    pickGroup(context);
+  const {
+    members,
+    rest,
+    total,
+    firstPercent,
+    secondPercent,
+    restPercent,
+    restCount,
+    shares,
+    working,
+  } = pickGroup(context);
   return {
     stem: `Of the ${members}, ${shares} The other ${restCount} ${rest}. How many are there in all?`,
     choices: chooseNumbers(
@@ -106,6 +119,26 @@ function askForWhole(context: TemplateContext): Draft {
           applyPercentChange(restCount, 100 - restPercent),
           `The other percentages are of the whole, not of ${restCount}.`,
         ],
+        [
+          restCount + 100 - restPercent,
+          `The other groups are ${100 - restPercent}% of the whole, not ${100 - restPercent} in number.`,
+        ],
+        [
+          total + restCount,
+          `The whole already includes the ${restCount}, so do not add them again.`,
+        ],
+        ...[firstPercent, secondPercent].flatMap(
+          (percent): Distractor<number>[] => [
+            [
+              (restCount * 100) / percent,
+              `${restCount} is ${restPercent}% of the whole, not ${percent}%.`,
+            ],
+            [
+              (restCount * 100) / (100 - percent),
+              `Both percentages have to be taken from 100%, not only the ${percent}%.`,
+            ],
+          ],
+        ),
       ],
       {
         step: 20,

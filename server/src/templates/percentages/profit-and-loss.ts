@@ -45,12 +45,29 @@ function askForPercent(context: TemplateContext): Draft {
       percent,
       [
         [
-          (100 * change) / price,
+          Math.round((100 * change) / price),
           `A ${outcome} percentage is worked out on the cost price, not the selling price.`,
         ],
         [
           (100 * price) / cost,
           'That is the whole selling price as a percentage of the cost.',
+        ],
+        [
+          Math.round((100 * change) / (cost + price)),
+          `Divide the ${outcome} by the cost price alone, not by both prices together.`,
+        ],
+        [
+          Math.round(cost / change),
+          `Divide the ${outcome} by the cost price, not the cost price by the ${outcome}.`,
+        ],
+        [
+          change / 100,
+          `Divide the ${outcome} by the cost price, and then multiply by 100.`,
+        ],
+
+        [
+          Math.round((100 * cost) / price),
+          'That is the cost price as a percentage of the selling price.',
         ],
       ],
       {
@@ -83,6 +100,20 @@ function askForCost(context: TemplateContext): Draft {
         [
           price - sign * percent,
           `The ${outcome} is ${percent}%, not ₹${percent}.`,
+        ],
+        [
+          applyPercentChange(price, sign * percent),
+          `With a ${outcome}, the cost price is ${sign > 0 ? 'below' : 'above'} the selling price.`,
+        ],
+        [
+          (100 * price) / (100 - sign * percent),
+          `The selling price is ${100 + sign * percent}% of the cost price, not ${100 - sign * percent}%.`,
+        ],
+        [Math.abs(price - cost), `That is the ${outcome}, not the cost price.`],
+        [2 * cost - price, `That allows for the ${outcome} twice.`],
+        [
+          (100 * price) / percent,
+          `The selling price is ${100 + sign * percent}% of the cost price, not ${percent}%.`,
         ],
       ],
       {
@@ -121,6 +152,18 @@ function askForNewPrice(context: TemplateContext): Draft {
         [
           applyPercentChange(price, percent + loss),
           'Both percentages are of the cost price, not of the old selling price.',
+        ],
+        [
+          applyPercentChange(cost, percent + loss),
+          `The cost price already makes up for the loss, so add only ${percent}% to it.`,
+        ],
+        [
+          (100 * cost) / (100 - percent),
+          `The ${percent}% is of the cost price, not of the new selling price.`,
+        ],
+        [
+          2 * key - cost,
+          `That adds the profit of ${formatRupees(key - cost)} twice.`,
         ],
       ],
       {

@@ -47,6 +47,12 @@ function askForExponent(context: TemplateContext): Draft {
           first * second + divisor,
           'Add the exponents to multiply, and subtract them to divide.',
         ],
+        [first - divisor, `That leaves out ${formatPower(base, second)}.`],
+        [second - divisor, `That leaves out ${formatPower(base, first)}.`],
+        [
+          divisor - first - second,
+          "Subtract the divisor's exponent from the sum, not the sum from it.",
+        ],
       ],
       {
         isPlausible: value =>
@@ -87,6 +93,22 @@ function askAcrossBases(context: TemplateContext): Draft {
         [
           (first * third) / (2 * second),
           'The exponents on the left are added, so subtract to find n.',
+        ],
+        [
+          first * third,
+          `That is the exponent of the right side, and ${formatPower(base ** 2, second)} has still to be divided out.`,
+        ],
+        [
+          first * third - second - 2,
+          `${formatPower(base ** 2, second)} is a power of a power, so its exponents 2 and ${second} are multiplied, not added.`,
+        ],
+        [
+          first + third - second,
+          `Write both sides as powers of ${base} first, multiplying the exponents of a power of a power.`,
+        ],
+        [
+          first * third - 4 * second,
+          `${base ** 2} is ${formatPower(base, 2)}, so double its exponent only once.`,
         ],
       ],
       {

@@ -19,8 +19,8 @@ function pickGrowth({ random }: TemplateContext) {
   const setting = pickOne(SETTINGS, random);
   const [factor, verb, count] = pickOne(
     [
-      [2, 'doubles', pickInteger(4, 7, random)],
-      [3, 'triples', pickInteger(3, 5, random)],
+      [2, 'doubles', pickInteger(4, 9, random)],
+      [3, 'triples', pickInteger(3, 6, random)],
     ] as const,
     random,
   );
@@ -80,6 +80,22 @@ function askForTime(context: TemplateContext): Draft {
         [
           count + 1,
           'Count the steps of growth, not the starting number as well.',
+        ],
+        [
+          count - 1,
+          `The first step of growth, from ${start} to ${start * factor}, takes time too.`,
+        ],
+        [
+          factor ** count,
+          `That is how many times as large the number becomes, not the number of ${period}s.`,
+        ],
+        [
+          (factor ** count - 1) / (factor - 1),
+          `The number does not grow by the same ${start * (factor - 1)} every ${period}.`,
+        ],
+        [
+          factor,
+          `${factor} is the base of the power. The exponent counts the ${period}s.`,
         ],
       ],
       {

@@ -22,20 +22,30 @@ function buildDraft(context: TemplateContext): Draft {
   if (difficulty === 'easy') {
     return {
       stem: `${opening} What is the greatest number of rows that can be filled?`,
-      choices: chooseNumbers(
-        context,
-        side,
+      choices: chooseNumbers(context, side, [
         [
-          [
-            Math.floor(total / 4),
-            'That would fill only the border of a square. Take the square root.',
-          ],
+          Math.floor(total / 4),
+          'That would fill only the border of a square. Take the square root.',
         ],
-        {
-          explainNearMiss: value =>
-            `${value} rows use ${formatNumber(value ** 2)} ${items}, ${value > side ? 'which is too many' : 'and a larger square is possible'}.`,
-        },
-      ),
+        [
+          side + 1,
+          `${side + 1} rows need ${formatNumber((side + 1) ** 2)} ${items}, so round the square root down, not up.`,
+        ],
+        [
+          side - 1,
+          `The ${spare} that are left over do not take a row away from the square.`,
+        ],
+        [2 * side, 'That counts the rows and the columns together.'],
+        [
+          Math.floor(side / 2),
+          'The square root is already the number of rows, so do not halve it.',
+        ],
+        [
+          Math.floor(Math.sqrt(total / 2)),
+          'The rows and the columns share the same places, so do not halve the total first.',
+        ],
+        [spare, `That is the number of ${items} left over.`],
+      ]),
       steps: [
         bounds,
         `There are enough for **${side}** rows, but not for ${side + 1}.`,
@@ -44,22 +54,27 @@ function buildDraft(context: TemplateContext): Draft {
   }
   return {
     stem: `${opening} What is the least number of **extra** ${items} needed, so that none is left out?`,
-    choices: chooseNumbers(
-      context,
-      shortfall,
+    choices: chooseNumbers(context, shortfall, [
+      [spare, `${spare} would have to be removed, not added.`],
+      [2 * side + 1, 'That is the whole gap between the two squares.'],
       [
-        [spare, `${spare} would have to be removed, not added.`],
-        [2 * side + 1, 'That is the whole gap between the two squares.'],
-        [
-          (side + 2) ** 2 - total,
-          `That makes ${side + 2} rows, but ${side + 1} are enough.`,
-        ],
+        (side + 2) ** 2 - total,
+        `That makes ${side + 2} rows, but ${side + 1} are enough.`,
       ],
-      {
-        explainNearMiss: value =>
-          `That makes ${formatNumber(total + value)}, which is not a perfect square.`,
-      },
-    ),
+      [
+        shortfall - 1,
+        'A new row and a new column also need one more at their corner.',
+      ],
+      [
+        shortfall + 1,
+        'The new row and the new column share their corner, so count it once.',
+      ],
+      [
+        side - spare,
+        'A larger square needs a new column as well as a new row.',
+      ],
+      [side + 1, `${side + 1} is the number of rows of the next square.`],
+    ]),
     steps: [
       bounds,
       `${formatNumber((side + 1) ** 2)} − ${formatNumber(total)} = **${shortfall}** more are needed.`,

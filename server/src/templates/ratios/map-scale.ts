@@ -7,6 +7,8 @@ const CENTIMETRES_PER_KILOMETRE = 100_000;
 const SCALES = [20_000, 25_000, 50_000, 200_000, 250_000, 400_000, 500_000];
 const ROUTES = ['A canal', 'A railway line', 'A forest trail', 'A highway'];
 const CONVERSION_MISTAKE = 'A kilometre is 1,00,000 cm. Count the zeros again.';
+const DIVISION_MISTAKE =
+  'A zero of one scale is lost in the division. Count the zeros again.';
 
 // A canal is 6 cm long at 1 : 50,000. How long is it on the ground, or at 1 : 25,000?
 function buildDraft(context: TemplateContext): Draft | null {
@@ -30,13 +32,20 @@ function buildDraft(context: TemplateContext): Draft | null {
           [kilometres / 10, CONVERSION_MISTAKE],
           [kilometres * 10, CONVERSION_MISTAKE],
           [perCentimetre, 'That is the real length of only 1 cm on the map.'],
+          [kilometres * 100, 'A kilometre is 1,000 m, not 1,000 cm.'],
+          [
+            length,
+            `1 cm on this map stands for ${formatNumber(perCentimetre)} km, not for 1 km.`,
+          ],
+          [
+            length / perCentimetre,
+            `Multiply the length by ${formatNumber(perCentimetre)} km for each centimetre; do not divide it.`,
+          ],
+          [kilometres / 100, 'A kilometre is 1 lakh cm, not 1 crore cm.'],
         ],
         {
           format: createUnitFormat('km'),
           isPlausible: isShortDecimal,
-          step: perCentimetre,
-          explainNearMiss: value =>
-            `That would be ${formatNumber(value / perCentimetre)} cm on the map.`,
         },
       ),
       steps: [
@@ -60,6 +69,21 @@ function buildDraft(context: TemplateContext): Draft | null {
           'When 1 cm stands for more ground, the same route is drawn shorter.',
         ],
         [length, 'The length on a map changes with the scale.'],
+        [kilometres, 'That number is the real length in kilometres.'],
+        [
+          Math.abs(key - length),
+          'That is the change in the length, not the new length.',
+        ],
+        [
+          key + length,
+          'The new length replaces the old one; it is not added to it.',
+        ],
+        [
+          Math.max(scale / otherScale, otherScale / scale),
+          `That is the ratio of the scales, which has still to be applied to the ${length} cm.`,
+        ],
+        [key * 10, DIVISION_MISTAKE],
+        [key / 10, DIVISION_MISTAKE],
       ],
       {
         format: createUnitFormat('cm'),

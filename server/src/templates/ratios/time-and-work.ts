@@ -1,7 +1,12 @@
 import { pickInteger, pickOne } from '../../random.js';
 import { chooseNumbers } from '../choices.js';
 import { pickTwoNames } from '../names.js';
-import { formatFraction, formatNumber, listIntegers } from '../numbers.js';
+import {
+  computeHcf,
+  formatFraction,
+  formatNumber,
+  listIntegers,
+} from '../numbers.js';
 import {
   dispatchByDifficulty,
   type Draft,
@@ -59,6 +64,27 @@ function askForInverseTime(context: TemplateContext): Draft | null {
           days + crew - otherCrew,
           'The product of workers and days stays the same, not their sum.',
         ],
+        [days, 'The time changes with the number of workers.'],
+        [
+          days - crew + otherCrew,
+          'One worker more does not mean one day more.',
+        ],
+        [
+          crew * days,
+          `That is the time for one worker. Divide it among the ${otherCrew}.`,
+        ],
+        [
+          (crew * days) / (crew + otherCrew),
+          `The ${otherCrew} workers replace the ${crew}; they do not join them.`,
+        ],
+        [
+          (crew * otherCrew) / days,
+          'The job is workers × days, so the two numbers of workers are not multiplied.',
+        ],
+        [
+          Math.abs(key - days),
+          'That is the change in the time, not the new time.',
+        ],
       ],
       {
         format: formatDays,
@@ -93,6 +119,19 @@ function askForTimeTogether(context: TemplateContext): Draft {
           faster / 2,
           `That would be right only if ${secondName} were as quick as ${firstName}.`,
         ],
+        [
+          slower / 2,
+          `That would be right only if ${firstName} were as slow as ${secondName}.`,
+        ],
+        [slower - faster, "Add each day's work; do not subtract the times."],
+        [
+          together / 2,
+          'Adding the two rates already allows for both workers, so do not halve the time.',
+        ],
+        [
+          computeHcf(faster, slower),
+          "The HCF of the times is not the time together. Add each day's work.",
+        ],
       ],
       {
         format: formatDays,
@@ -124,6 +163,19 @@ function askForTimeAlone(context: TemplateContext): Draft {
           'That would be right only if both worked at the same rate.',
         ],
         [faster + together, "Times cannot be added. Work with one day's work."],
+        [
+          faster * together,
+          `1/${together} − 1/${faster} has the numerator ${faster - together} over ${faster * together}, not 1.`,
+        ],
+        [
+          2 * slower,
+          `1/${slower} is the work of ${secondName} alone, so do not share it between the two.`,
+        ],
+        [slower + faster, 'That is the sum of the two times alone.'],
+        [
+          slower - together,
+          `That is how much longer ${secondName} takes alone than with ${firstName}.`,
+        ],
       ],
       {
         format: formatDays,

@@ -7,6 +7,7 @@ import {
   type Template,
   type TemplateContext,
 } from '../template.js';
+import { formatTimes } from '../wording.js';
 
 const GOODS = [
   'coconuts',
@@ -53,6 +54,15 @@ function askForCost(context: TemplateContext): Draft {
           `That is the cost of only the ${otherCount - count} extra ${goods}.`,
         ],
         [count * key, `₹${count * price} is the cost of ${count}, not of one.`],
+        [price, 'That is the cost of only one.'],
+        [
+          key + count * price,
+          `The ${otherCount} are bought instead of the first ${count}, not as well.`,
+        ],
+        [
+          count * price * (otherCount - count),
+          `There are ${otherCount - count} more ${goods}, not ${formatTimes(otherCount - count)} as many.`,
+        ],
       ],
       {
         format: formatRupees,
@@ -96,6 +106,7 @@ function askForSaving(context: TemplateContext): Draft {
           (price - saving) * orderCount,
           'That is the cost at the stall, not the saving.',
         ],
+        [price * orderCount, 'That is the cost at the shop, not the saving.'],
       ],
       {
         format: formatRupees,
