@@ -29,6 +29,8 @@ export function createUnitFormat(unit: string): (value: number) => string {
   return value => `${formatNumber(value)} ${unit}`;
 }
 
+export const formatCentimetres = createUnitFormat('cm');
+
 /** "2, 3 and 5" */
 export function formatList(values: readonly (string | number)[]): string {
   return LIST_FORMAT.format(values.map(String));

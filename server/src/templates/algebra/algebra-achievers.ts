@@ -1,5 +1,6 @@
 import { pickInteger, type Random } from '../../random.js';
 import { composeAchievers, type PartBuilder } from '../composers.js';
+import { formatNumber } from '../numbers.js';
 
 function pickTerms(random: Random) {
   return {
@@ -11,33 +12,36 @@ function pickTerms(random: Random) {
 
 const buildSubstitution: PartBuilder = ({ random }) => {
   const { x, factor, constant } = pickTerms(random);
+  const right = formatNumber(factor * x + constant);
   return {
     subject: `The value of ${factor}x + ${constant} when x = ${x}`,
-    right: String(factor * x + constant),
-    wrong: String(factor * 10 + x + constant),
-    working: `${factor} × ${x} + ${constant} = ${factor * x + constant}.`,
+    right,
+    wrong: formatNumber(factor * 10 + x + constant),
+    working: `${factor} × ${x} + ${constant} = ${right}.`,
     mistake: `${factor}x means ${factor} × x, not the two-digit number ${factor}${x}.`,
   };
 };
 
 const buildBracketSubstitution: PartBuilder = ({ random }) => {
   const { x, factor, constant } = pickTerms(random);
+  const right = formatNumber(factor * (x + constant));
   return {
     subject: `The value of ${factor}(x + ${constant}) when x = ${x}`,
-    right: String(factor * (x + constant)),
-    wrong: String(factor * x + constant),
-    working: `${factor} × ${x + constant} = ${factor * (x + constant)}.`,
+    right,
+    wrong: formatNumber(factor * x + constant),
+    working: `${factor} × ${x + constant} = ${right}.`,
     mistake: `${factor} multiplies the whole bracket.`,
   };
 };
 
 const buildProductSubstitution: PartBuilder = ({ random }) => {
   const { x, constant } = pickTerms(random);
+  const right = formatNumber(x * (x + constant));
   return {
     subject: `The value of x(x + ${constant}) when x = ${x}`,
-    right: String(x * (x + constant)),
-    wrong: String(2 * x + constant),
-    working: `${x} × ${x + constant} = ${x * (x + constant)}.`,
+    right,
+    wrong: formatNumber(2 * x + constant),
+    working: `${x} × ${x + constant} = ${right}.`,
     mistake: 'A letter beside a bracket multiplies it; it is not added.',
   };
 };
@@ -45,11 +49,12 @@ const buildProductSubstitution: PartBuilder = ({ random }) => {
 const buildDifferenceSubstitution: PartBuilder = ({ random }) => {
   const { x, factor, constant } = pickTerms(random);
   const start = 50 + 5 * constant;
+  const right = formatNumber(start - factor * x);
   return {
     subject: `The value of ${start} − ${factor}x when x = ${x}`,
-    right: String(start - factor * x),
-    wrong: String((start - factor) * x),
-    working: `${start} − ${factor * x} = ${start - factor * x}.`,
+    right,
+    wrong: formatNumber((start - factor) * x),
+    working: `${start} − ${factor * x} = ${right}.`,
     mistake: `Work out ${factor}x before you subtract.`,
   };
 };
@@ -59,8 +64,8 @@ const buildTwoStepEquation: PartBuilder = ({ random }) => {
   const [root, subtracted] = [x + 2 * constant, factor * constant];
   return {
     subject: `The solution of ${factor}x − ${subtracted} = ${factor * root - subtracted}`,
-    right: String(root),
-    wrong: String(x),
+    right: formatNumber(root),
+    wrong: formatNumber(x),
     working: `${factor}x = ${factor * root}, so x = ${root}.`,
     mistake: `To undo subtracting ${subtracted}, add it to both sides.`,
   };
@@ -71,8 +76,8 @@ const buildBracketEquation: PartBuilder = ({ random }) => {
   const addend = factor * constant;
   return {
     subject: `The solution of ${factor}(x + ${addend}) = ${factor * (x + addend)}`,
-    right: String(x),
-    wrong: String(x + addend - constant),
+    right: formatNumber(x),
+    wrong: formatNumber(x + addend - constant),
     working: `x + ${addend} = ${x + addend}, so x = ${x}.`,
     mistake: `${factor} multiplies the ${addend} too.`,
   };
@@ -83,8 +88,8 @@ const buildTwoSidedEquation: PartBuilder = ({ random }) => {
   const root = x * (factor + 1);
   return {
     subject: `The solution of ${factor + 2}x + ${constant} = ${factor}x + ${2 * root + constant}`,
-    right: String(root),
-    wrong: String(x),
+    right: formatNumber(root),
+    wrong: formatNumber(x),
     working: `2x = ${2 * root}, so x = ${root}.`,
     mistake: `${factor}x is subtracted from both sides, not added to the left.`,
   };
@@ -92,11 +97,12 @@ const buildTwoSidedEquation: PartBuilder = ({ random }) => {
 
 const buildFractionEquation: PartBuilder = ({ random }) => {
   const { x, factor, constant } = pickTerms(random);
+  const right = formatNumber(factor * x);
   return {
     subject: `The solution of x ÷ ${factor} + ${constant} = ${x + constant}`,
-    right: String(factor * x),
-    wrong: String(factor * (x + constant) - constant),
-    working: `x ÷ ${factor} = ${x}, so x = ${factor * x}.`,
+    right,
+    wrong: formatNumber(factor * (x + constant) - constant),
+    working: `x ÷ ${factor} = ${x}, so x = ${right}.`,
     mistake: `Multiplying both sides by ${factor} multiplies the ${constant} too.`,
   };
 };

@@ -1,17 +1,20 @@
 import { pickInteger, pickOne } from '../../random.js';
 import { composeAchievers, type PartBuilder } from '../composers.js';
-import { buildAnglePart, buildMeasurePart } from '../numeric-parts.js';
+import { formatDegrees, createUnitFormat } from '../numbers.js';
 import { pickAngle } from '../measures.js';
+
+const formatMillimetres = createUnitFormat('mm');
 
 const buildCompassOpening: PartBuilder = ({ random }) => {
   const radius = pickInteger(10, 24, random);
-  return buildMeasurePart(
-    'mm',
-    `The compass opening for a circle ${2 * radius} mm across`,
-    `${2 * radius} ÷ 2`,
-    radius,
-    [2 * radius, 'A compass opens to the radius, not to the full width.'],
-  );
+  const right = formatMillimetres(radius);
+  return {
+    subject: `The compass opening for a circle ${2 * radius} mm across`,
+    right,
+    wrong: formatMillimetres(2 * radius),
+    working: `${2 * radius} ÷ 2 = ${right}.`,
+    mistake: 'A compass opens to the radius, not to the full width.',
+  };
 };
 
 const buildSquareRow: PartBuilder = ({ random }) => {
@@ -19,16 +22,14 @@ const buildSquareRow: PartBuilder = ({ random }) => {
     pickInteger(3, 5, random),
     pickInteger(11, 19, random),
   ];
-  return buildMeasurePart(
-    'mm',
-    `The length of a rectangle ${side} mm wide that splits into a row of ${count} identical squares`,
-    `${count} × ${side}`,
-    count * side,
-    [
-      (count - 1) * side,
-      `${count} squares need ${count} widths, although there are only ${count - 1} cuts.`,
-    ],
-  );
+  const right = formatMillimetres(count * side);
+  return {
+    subject: `The length of a rectangle ${side} mm wide that splits into a row of ${count} identical squares`,
+    right,
+    wrong: formatMillimetres((count - 1) * side),
+    working: `${count} × ${side} = ${right}.`,
+    mistake: `${count} squares need ${count} widths, although there are only ${count - 1} cuts.`,
+  };
 };
 
 const buildTouchingCircles: PartBuilder = ({ random }) => {
@@ -36,34 +37,38 @@ const buildTouchingCircles: PartBuilder = ({ random }) => {
     pickInteger(6, 12, random),
     pickInteger(13, 24, random),
   ];
-  return buildMeasurePart(
-    'mm',
-    `The distance between the centres of circles ${2 * first} mm and ${2 * second} mm across that touch side by side`,
-    `${first} + ${second}`,
-    first + second,
-    [2 * (first + second), 'Add the radii, not the diameters.'],
-  );
+  const right = formatMillimetres(first + second);
+  return {
+    subject: `The distance between the centres of circles ${2 * first} mm and ${2 * second} mm across that touch side by side`,
+    right,
+    wrong: formatMillimetres(2 * (first + second)),
+    working: `${first} + ${second} = ${right}.`,
+    mistake: 'Add the radii, not the diameters.',
+  };
 };
 
 const buildSecondDiagonal: PartBuilder = ({ random }) => {
   const half = pickInteger(12, 30, random);
-  return buildMeasurePart(
-    'mm',
-    `The diagonal BD of a rectangle ABCD whose centre is ${half} mm from A`,
-    `BD = AC = 2 × ${half}`,
-    2 * half,
-    [half, 'The centre is only halfway along each diagonal.'],
-  );
+  const right = formatMillimetres(2 * half);
+  return {
+    subject: `The diagonal BD of a rectangle ABCD whose centre is ${half} mm from A`,
+    right,
+    wrong: formatMillimetres(half),
+    working: `BD = AC = 2 × ${half} = ${right}.`,
+    mistake: 'The centre is only halfway along each diagonal.',
+  };
 };
 
 const buildDoubleBisection: PartBuilder = ({ random }) => {
   const part = 2 * pickInteger(10, 22, random);
-  return buildAnglePart(
-    `The angle made by bisecting ${4 * part}° and then bisecting one half`,
-    `${4 * part}° ÷ 2 ÷ 2`,
-    part,
-    [part / 2, 'The angle is halved twice, not three times.'],
-  );
+  const right = formatDegrees(part);
+  return {
+    subject: `The angle made by bisecting ${4 * part}° and then bisecting one half`,
+    right,
+    wrong: formatDegrees(part / 2),
+    working: `${4 * part}° ÷ 2 ÷ 2 = ${right}.`,
+    mistake: 'The angle is halved twice, not three times.',
+  };
 };
 
 const buildTileGap: PartBuilder = ({ random }) => {
@@ -76,15 +81,14 @@ const buildTileGap: PartBuilder = ({ random }) => {
     ] as const,
     random,
   );
-  return buildAnglePart(
-    `The gap left round a point where ${count} ${name} meet`,
-    `360° − ${count} × ${angle}°`,
-    360 - count * angle,
-    [
-      360 - count * wrongAngle,
-      `Each corner of these tiles is ${angle}°, not ${wrongAngle}°.`,
-    ],
-  );
+  const right = formatDegrees(360 - count * angle);
+  return {
+    subject: `The gap left round a point where ${count} ${name} meet`,
+    right,
+    wrong: formatDegrees(360 - count * wrongAngle),
+    working: `360° − ${count} × ${angle}° = ${right}.`,
+    mistake: `Each corner of these tiles is ${angle}°, not ${wrongAngle}°.`,
+  };
 };
 
 const buildMiddleRay: PartBuilder = ({ random }) => {
@@ -99,25 +103,26 @@ const buildMiddleRay: PartBuilder = ({ random }) => {
     ] as const,
     random,
   );
-  return buildAnglePart(
-    `The angle with the base line of the bisector between rays at ${first}° and ${second}°`,
-    `(${first}° + ${second}°) ÷ 2`,
-    (first + second) / 2,
-    [
-      second / 2,
-      `The angle that is bisected starts at ${first}°, not at the base line.`,
-    ],
-  );
+  const right = formatDegrees((first + second) / 2);
+  return {
+    subject: `The angle with the base line of the bisector between rays at ${first}° and ${second}°`,
+    right,
+    wrong: formatDegrees(second / 2),
+    working: `(${first}° + ${second}°) ÷ 2 = ${right}.`,
+    mistake: `The angle that is bisected starts at ${first}°, not at the base line.`,
+  };
 };
 
 const buildEquidistant: PartBuilder = ({ random }) => {
   const angle = pickAngle(25, 75, random);
-  return buildAnglePart(
-    `With P on the perpendicular bisector of AB and ∠PAB = ${angle}°, the size of ∠APB`,
-    `PA = PB, and 180° − 2 × ${angle}°`,
-    180 - 2 * angle,
-    [180 - angle, '∠PBA equals ∠PAB, and has to be taken away too.'],
-  );
+  const right = formatDegrees(180 - 2 * angle);
+  return {
+    subject: `With P on the perpendicular bisector of AB and ∠PAB = ${angle}°, the size of ∠APB`,
+    right,
+    wrong: formatDegrees(180 - angle),
+    working: `PA = PB, and 180° − 2 × ${angle}° = ${right}.`,
+    mistake: '∠PBA equals ∠PAB, and has to be taken away too.',
+  };
 };
 
 export const constructionAchievers = [

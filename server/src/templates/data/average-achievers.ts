@@ -1,15 +1,15 @@
 import { getEntry } from '../../get-entry.js';
 import { pickInteger, pickSeveral } from '../../random.js';
 import { composeAchievers, type PartBuilder } from '../composers.js';
-import { formatList, listIntegers } from '../numbers.js';
+import { formatList, formatNumber, listIntegers } from '../numbers.js';
 
 const buildMedian: PartBuilder = ({ random }) => {
   const values = pickSeveral(listIntegers(2, 30), 5, random);
   const sorted = values.toSorted((first, second) => first - second);
   return {
     subject: `The median of ${formatList(values)}`,
-    right: String(sorted[2]),
-    wrong: String(values[2]),
+    right: formatNumber(getEntry(sorted, 2)),
+    wrong: formatNumber(getEntry(values, 2)),
     working: `In order they are ${formatList(sorted)}, with ${getEntry(sorted, 2)} in the middle.`,
     mistake: 'Put the values in order before you take the middle one.',
   };
@@ -21,11 +21,12 @@ const buildMeanWithZero: PartBuilder = ({ random }) => {
     pickInteger(5, 15, random),
     pickInteger(5, 15, random),
   ];
+  const right = formatNumber(total / 4);
   return {
     subject: `The mean of ${formatList([first, 0, second, total - first - second])}`,
-    right: String(total / 4),
-    wrong: String(total / 3),
-    working: `The 4 values total ${total}, and ${total} ÷ 4 = ${total / 4}.`,
+    right,
+    wrong: formatNumber(total / 3),
+    working: `The 4 values total ${total}, and ${total} ÷ 4 = ${right}.`,
     mistake: 'Zero is a value too, so divide by 4.',
   };
 };
@@ -39,8 +40,8 @@ const buildAddedValue: PartBuilder = ({ random }) => {
   const right = mean + rise * (count + 1);
   return {
     subject: `The extra value that lifts the mean of ${count} values from ${mean} to ${mean + rise}`,
-    right: String(right),
-    wrong: String(right - rise),
+    right: formatNumber(right),
+    wrong: formatNumber(right - rise),
     working: `${count + 1} × ${mean + rise} − ${count} × ${mean} = ${right}.`,
     mistake: `With the extra value there are ${count + 1} values, not ${count}.`,
   };
@@ -52,11 +53,12 @@ const buildCombinedMean: PartBuilder = ({ random }) => {
     4 * pickInteger(1, 4, random),
     pickInteger(2, 5, random),
   ];
+  const right = formatNumber(low + gap / 4);
   return {
     subject: `The combined mean of ${3 * count} values with mean ${low} and ${count} values with mean ${low + gap}`,
-    right: String(low + gap / 4),
-    wrong: String(low + gap / 2),
-    working: `(${3 * count} × ${low} + ${count} × ${low + gap}) ÷ ${4 * count} = ${low + gap / 4}.`,
+    right,
+    wrong: formatNumber(low + gap / 2),
+    working: `(${3 * count} × ${low} + ${count} × ${low + gap}) ÷ ${4 * count} = ${right}.`,
     mistake:
       'The groups are unequal, so their two means cannot simply be averaged.',
   };

@@ -5,11 +5,12 @@ import { formatFraction } from '../numbers.js';
 const buildDiceSum: PartBuilder = ({ random }) => {
   const sum = pickInteger(3, 11, random);
   const count = 6 - Math.abs(7 - sum);
+  const right = formatFraction(count / 36);
   return {
     subject: `The probability that two dice total ${sum}`,
-    right: formatFraction(count / 36),
+    right,
     wrong: formatFraction(Math.ceil(count / 2) / 36),
-    working: `${count} of the 36 outcomes total ${sum}, which gives ${formatFraction(count / 36)}.`,
+    working: `${count} of the 36 outcomes total ${sum}, which gives ${right}.`,
     mistake: 'The same two numbers on swapped dice are another outcome.',
   };
 };

@@ -1,6 +1,6 @@
 import { pickInteger, pickOne, type Random } from '../../random.js';
 import { composeAchievers, type PartBuilder } from '../composers.js';
-import { formatList, listIntegers } from '../numbers.js';
+import { formatList, formatNumber, listIntegers } from '../numbers.js';
 import { formatFactorisation, listPrimeFactors } from './primes.js';
 
 const COMPOSITES = [12, 18, 20, 24, 28, 30, 36, 40, 42, 45, 48, 50, 54, 56, 60];
@@ -25,11 +25,12 @@ const buildFactorCount: PartBuilder = ({ random }) => {
   const factors = listIntegers(1, value).filter(
     divisor => value % divisor === 0,
   );
+  const right = formatNumber(factors.length);
   return {
     subject: `The number of factors of ${value}`,
-    right: String(factors.length),
-    wrong: String(factors.length - 2),
-    working: `The factors are ${formatList(factors)}: ${factors.length} in all.`,
+    right,
+    wrong: formatNumber(factors.length - 2),
+    working: `The factors are ${formatList(factors)}: ${right} in all.`,
     mistake: `1 and ${value} are factors of ${value} too.`,
   };
 };
@@ -41,8 +42,8 @@ const buildLargestPrime: PartBuilder = ({ random }) => {
   ];
   return {
     subject: `The largest prime factor of ${prime * cofactor}`,
-    right: String(prime),
-    wrong: String(3 * prime),
+    right: formatNumber(prime),
+    wrong: formatNumber(3 * prime),
     working: `${formatFactorisation(prime * cofactor)}, so it is ${prime}.`,
     mistake: `${3 * prime} is 3 × ${prime}, so it is not prime.`,
   };
@@ -53,8 +54,8 @@ const buildHcf: PartBuilder = ({ random }) => {
   const wrong = Math.min(...listPrimeFactors(hcf));
   return {
     subject: `The highest common factor of ${first} and ${second}`,
-    right: String(hcf),
-    wrong: String(wrong),
+    right: formatNumber(hcf),
+    wrong: formatNumber(wrong),
     working: `${first} = ${hcf} × ${first / hcf} and ${second} = ${hcf} × ${second / hcf}, so it is ${hcf}.`,
     mistake: `${wrong} is a common factor, but not the highest.`,
   };
@@ -64,8 +65,8 @@ const buildLcm: PartBuilder = ({ random }) => {
   const { first, second, lcm } = pickPair(random);
   return {
     subject: `The lowest common multiple of ${first} and ${second}`,
-    right: String(lcm),
-    wrong: String(2 * lcm),
+    right: formatNumber(lcm),
+    wrong: formatNumber(2 * lcm),
     working: `The first multiple of ${second} that ${first} divides is ${lcm}.`,
     mistake: `${2 * lcm} is a common multiple, but not the lowest.`,
   };
@@ -75,8 +76,8 @@ const buildPartner: PartBuilder = ({ random }) => {
   const { first, second, hcf, lcm } = pickPair(random);
   return {
     subject: `The number that has HCF ${hcf} and LCM ${lcm} with ${first}`,
-    right: String(second),
-    wrong: String(lcm),
+    right: formatNumber(second),
+    wrong: formatNumber(lcm),
     working: `${hcf} × ${lcm} ÷ ${first} = ${second}.`,
     mistake: `The HCF of ${lcm} and ${first} is ${first}, not ${hcf}.`,
   };
@@ -85,11 +86,12 @@ const buildPartner: PartBuilder = ({ random }) => {
 const buildRemainder: PartBuilder = ({ random }) => {
   const { first, second, lcm } = pickPair(random);
   const remainder = pickInteger(2, 7, random);
+  const right = formatNumber(lcm + remainder);
   return {
     subject: `The least number above ${second} that leaves remainder ${remainder} on division by ${first} and by ${second}`,
-    right: String(lcm + remainder),
-    wrong: String(lcm - remainder),
-    working: `The LCM is ${lcm}, and ${lcm} + ${remainder} = ${lcm + remainder}.`,
+    right,
+    wrong: formatNumber(lcm - remainder),
+    working: `The LCM is ${lcm}, and ${lcm} + ${remainder} = ${right}.`,
     mistake: 'The remainder is added to the LCM, not subtracted.',
   };
 };

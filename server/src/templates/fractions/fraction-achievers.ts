@@ -1,6 +1,6 @@
 import { pickInteger } from '../../random.js';
 import { composeAchievers, type PartBuilder } from '../composers.js';
-import { formatFraction } from '../numbers.js';
+import { formatFraction, formatNumber } from '../numbers.js';
 import { pickFraction } from './proper-fractions.js';
 
 const buildProduct: PartBuilder = ({ random }) => {
@@ -34,8 +34,8 @@ const buildWhole: PartBuilder = ({ random }) => {
   const whole = bottom * bottom * multiplier;
   return {
     subject: `The number whose ${text} equals ${part}`,
-    right: String(whole),
-    wrong: String(top * top * multiplier),
+    right: formatNumber(whole),
+    wrong: formatNumber(top * top * multiplier),
     working: `${part} × ${bottom}/${top} = ${whole}.`,
     mistake: `${part} is the part, so divide it by ${text} instead of multiplying.`,
   };

@@ -42,11 +42,12 @@ const buildEquivalent: PartBuilder = ({ random }) => {
     pickFraction(random),
     pickInteger(3, 8, random),
   ];
+  const right = formatNumber(top * factor);
   return {
     subject: `The numerator that ${text} gets with the denominator ${bottom * factor}`,
-    right: String(top * factor),
-    wrong: String(top + bottom * factor - bottom),
-    working: `${bottom} × ${factor} = ${bottom * factor}, and ${top} × ${factor} = ${top * factor}.`,
+    right,
+    wrong: formatNumber(top + bottom * factor - bottom),
+    working: `${bottom} × ${factor} = ${bottom * factor}, and ${top} × ${factor} = ${right}.`,
     mistake:
       'Multiply both terms by the same number. Adding the same number changes the fraction.',
   };
@@ -57,11 +58,12 @@ const buildUnitCount: PartBuilder = ({ random }) => {
     pickFraction(random),
     pickInteger(2, 6, random),
   ];
+  const right = formatNumber(whole * bottom + top);
   return {
     subject: `The number of pieces of size 1/${bottom} in ${whole} ${text}`,
-    right: String(whole * bottom + top),
-    wrong: String(whole * top + bottom),
-    working: `${whole} × ${bottom} + ${top} = ${whole * bottom + top}.`,
+    right,
+    wrong: formatNumber(whole * top + bottom),
+    working: `${whole} × ${bottom} + ${top} = ${right}.`,
     mistake: `Each whole has ${bottom} pieces, so multiply by the denominator.`,
   };
 };

@@ -1,13 +1,15 @@
 import { pickInteger } from '../../random.js';
 import { composeAchievers, type PartBuilder } from '../composers.js';
+import { formatNumber } from '../numbers.js';
 
 const buildSquareNearHundred: PartBuilder = ({ random }) => {
   const offset = pickInteger(2, 9, random);
+  const right = formatNumber((100 + offset) ** 2);
   return {
     subject: `The value of ${100 + offset}²`,
-    right: String((100 + offset) ** 2),
-    wrong: String(10_000 + offset ** 2),
-    working: `10000 + ${200 * offset} + ${offset ** 2} = ${(100 + offset) ** 2}.`,
+    right,
+    wrong: formatNumber(10_000 + offset ** 2),
+    working: `10,000 + ${formatNumber(200 * offset)} + ${offset ** 2} = ${right}.`,
     mistake: '(a + b)² has the middle term 2ab.',
   };
 };
@@ -17,11 +19,12 @@ const buildProductNearRound: PartBuilder = ({ random }) => {
     10 * pickInteger(4, 9, random),
     pickInteger(2, 6, random),
   ];
+  const right = formatNumber(round ** 2 - offset ** 2);
   return {
     subject: `The value of ${round + offset} × ${round - offset}`,
-    right: String(round ** 2 - offset ** 2),
-    wrong: String(round ** 2 + offset ** 2),
-    working: `${round}² − ${offset}² = ${round ** 2 - offset ** 2}.`,
+    right,
+    wrong: formatNumber(round ** 2 + offset ** 2),
+    working: `${round}² − ${offset}² = ${right}.`,
     mistake: '(a + b)(a − b) is a² − b², not a² + b².',
   };
 };
@@ -31,22 +34,24 @@ const buildMiddleCoefficient: PartBuilder = ({ random }) => {
     pickInteger(2, 5, random),
     pickInteger(5, 9, random),
   ];
+  const right = formatNumber(2 * slope * constant);
   return {
     subject: `The coefficient of x in (${slope}x + ${constant})²`,
-    right: String(2 * slope * constant),
-    wrong: String(slope * constant),
-    working: `2 × ${slope} × ${constant} = ${2 * slope * constant}.`,
+    right,
+    wrong: formatNumber(slope * constant),
+    working: `2 × ${slope} × ${constant} = ${right}.`,
     mistake: 'The middle term is 2ab, not ab.',
   };
 };
 
 const buildTimesNinetyNine: PartBuilder = ({ random }) => {
   const factor = pickInteger(23, 89, random);
+  const right = formatNumber(99 * factor);
   return {
     subject: `The value of ${factor} × 99`,
-    right: String(99 * factor),
-    wrong: String(100 * factor - 1),
-    working: `${100 * factor} − ${factor} = ${99 * factor}.`,
+    right,
+    wrong: formatNumber(100 * factor - 1),
+    working: `${formatNumber(100 * factor)} − ${factor} = ${right}.`,
     mistake: `In ${factor} × (100 − 1), the 1 is multiplied by ${factor} too.`,
   };
 };

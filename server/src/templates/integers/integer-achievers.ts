@@ -1,6 +1,6 @@
 import { pickInteger, type Random } from '../../random.js';
 import { composeAchievers, type PartBuilder } from '../composers.js';
-import { buildNumberPart } from '../numeric-parts.js';
+import { formatNumber } from '../numbers.js';
 
 function pickOperands(random: Random) {
   return {
@@ -12,131 +12,147 @@ function pickOperands(random: Random) {
 
 const buildNegativeSum: PartBuilder = ({ random }) => {
   const { first, second } = pickOperands(random);
-  return buildNumberPart(
-    `The value of (−${first}) + (−${second})`,
-    `−(${first} + ${second})`,
-    -first - second,
-    [first + second, 'The sum of two negative numbers is negative.'],
-  );
+  const right = formatNumber(-first - second);
+  return {
+    subject: `The value of (−${first}) + (−${second})`,
+    right,
+    wrong: formatNumber(first + second),
+    working: `−(${first} + ${second}) = ${right}.`,
+    mistake: 'The sum of two negative numbers is negative.',
+  };
 };
 
 const buildDoubleNegative: PartBuilder = ({ random }) => {
   const { first, second } = pickOperands(random);
-  return buildNumberPart(
-    `The value of (−${first}) − (−${second})`,
-    `−${first} + ${second}`,
-    second - first,
-    [
-      -first - second,
-      `Subtracting −${second} is the same as adding ${second}.`,
-    ],
-  );
+  const right = formatNumber(second - first);
+  return {
+    subject: `The value of (−${first}) − (−${second})`,
+    right,
+    wrong: formatNumber(-first - second),
+    working: `−${first} + ${second} = ${right}.`,
+    mistake: `Subtracting −${second} is the same as adding ${second}.`,
+  };
 };
 
 const buildMixedDifference: PartBuilder = ({ random }) => {
   const { first, second } = pickOperands(random);
-  return buildNumberPart(
-    `The value of ${second} − (−${first})`,
-    `${second} + ${first}`,
-    first + second,
-    [-first - second, `Subtracting −${first} is the same as adding ${first}.`],
-  );
+  const right = formatNumber(first + second);
+  return {
+    subject: `The value of ${second} − (−${first})`,
+    right,
+    wrong: formatNumber(-first - second),
+    working: `${second} + ${first} = ${right}.`,
+    mistake: `Subtracting −${first} is the same as adding ${first}.`,
+  };
 };
 
 const buildRemovedBracket: PartBuilder = ({ random }) => {
   const { first, second, third } = pickOperands(random);
-  return buildNumberPart(
-    `The value of ${first + 10} − (${second + third} − ${third})`,
-    `${first + 10} − ${second}`,
-    first + 10 - second,
-    [
-      first + 10 - second - 2 * third,
+  const right = formatNumber(first + 10 - second);
+  return {
+    subject: `The value of ${first + 10} − (${second + third} − ${third})`,
+    right,
+    wrong: formatNumber(first + 10 - second - 2 * third),
+    working: `${first + 10} − ${second} = ${right}.`,
+    mistake:
       'A minus sign before a bracket changes the sign of every term inside it.',
-    ],
-  );
+  };
 };
 
 const buildDistribution: PartBuilder = ({ random }) => {
   const { first, second, third } = pickOperands(random);
-  return buildNumberPart(
-    `The value of ${second} × (${first} − ${third})`,
-    `${second} × ${first - third}`,
-    second * (first - third),
-    [second * first - third, `${second} multiplies both terms of the bracket.`],
-  );
+  const right = formatNumber(second * (first - third));
+  return {
+    subject: `The value of ${second} × (${first} − ${third})`,
+    right,
+    wrong: formatNumber(second * first - third),
+    working: `${second} × ${first - third} = ${right}.`,
+    mistake: `${second} multiplies both terms of the bracket.`,
+  };
 };
 
 const buildPrecedence: PartBuilder = ({ random }) => {
   const { first, second, third } = pickOperands(random);
-  return buildNumberPart(
-    `The value of ${first} + ${second} × ${third}`,
-    `${first} + ${second * third}`,
-    first + second * third,
-    [(first + second) * third, 'Multiply before you add.'],
-  );
+  const right = formatNumber(first + second * third);
+  return {
+    subject: `The value of ${first} + ${second} × ${third}`,
+    right,
+    wrong: formatNumber((first + second) * third),
+    working: `${first} + ${second * third} = ${right}.`,
+    mistake: 'Multiply before you add.',
+  };
 };
 
 const buildDivisionFirst: PartBuilder = ({ random }) => {
   const { first, second, third } = pickOperands(random);
-  return buildNumberPart(
-    `The value of ${first * second} − ${second * third} ÷ ${second}`,
-    `${first * second} − ${third}`,
-    first * second - third,
-    [first - third, 'Divide before you subtract.'],
-  );
+  const right = formatNumber(first * second - third);
+  return {
+    subject: `The value of ${first * second} − ${second * third} ÷ ${second}`,
+    right,
+    wrong: formatNumber(first - third),
+    working: `${first * second} − ${third} = ${right}.`,
+    mistake: 'Divide before you subtract.',
+  };
 };
 
 const buildTripleProduct: PartBuilder = ({ random }) => {
   const { second, third } = pickOperands(random);
-  return buildNumberPart(
-    `The value of (−${second}) × (−${third}) × (−2)`,
-    `${second * third} × (−2)`,
-    -2 * second * third,
-    [2 * second * third, 'A product of three negative numbers is negative.'],
-  );
+  const right = formatNumber(-2 * second * third);
+  return {
+    subject: `The value of (−${second}) × (−${third}) × (−2)`,
+    right,
+    wrong: formatNumber(2 * second * third),
+    working: `${second * third} × (−2) = ${right}.`,
+    mistake: 'A product of three negative numbers is negative.',
+  };
 };
 
 const buildNegativeQuotient: PartBuilder = ({ random }) => {
   const { first, second } = pickOperands(random);
-  return buildNumberPart(
-    `The value of (−${first * second}) ÷ (−${second})`,
-    `${first * second} ÷ ${second}`,
-    first,
-    [-first, 'The quotient of two negative numbers is positive.'],
-  );
+  const right = formatNumber(first);
+  return {
+    subject: `The value of (−${first * second}) ÷ (−${second})`,
+    right,
+    wrong: formatNumber(-first),
+    working: `${first * second} ÷ ${second} = ${right}.`,
+    mistake: 'The quotient of two negative numbers is positive.',
+  };
 };
 
 const buildNegativeDistribution: PartBuilder = ({ random }) => {
   const { first, second, third } = pickOperands(random);
-  return buildNumberPart(
-    `The value of (−${second}) × (${third} − ${first})`,
-    `(−${second}) × (−${first - third})`,
-    second * (first - third),
-    [-second * (first + third), `(−${second}) × (−${first}) is positive.`],
-  );
+  const right = formatNumber(second * (first - third));
+  return {
+    subject: `The value of (−${second}) × (${third} − ${first})`,
+    right,
+    wrong: formatNumber(-second * (first + third)),
+    working: `(−${second}) × (−${first - third}) = ${right}.`,
+    mistake: `(−${second}) × (−${first}) is positive.`,
+  };
 };
 
 const buildSubtractedProduct: PartBuilder = ({ random }) => {
   const { first, second, third } = pickOperands(random);
-  return buildNumberPart(
-    `The value of (−${first}) − ${second} × (−${third})`,
-    `−${first} + ${second * third}`,
-    second * third - first,
-    [(first + second) * third, 'Multiply before you subtract.'],
-  );
+  const right = formatNumber(second * third - first);
+  return {
+    subject: `The value of (−${first}) − ${second} × (−${third})`,
+    right,
+    wrong: formatNumber((first + second) * third),
+    working: `−${first} + ${second * third} = ${right}.`,
+    mistake: 'Multiply before you subtract.',
+  };
 };
 
 const buildCrossingZero: PartBuilder = ({ random }) => {
   const { first, second } = pickOperands(random);
-  return buildNumberPart(
-    `The value of ${second} − ${first}`,
-    `−(${first} − ${second})`,
-    second - first,
-    [
-      first - second,
-      'Taking a larger number from a smaller one goes below zero.',
-    ],
-  );
+  const right = formatNumber(second - first);
+  return {
+    subject: `The value of ${second} − ${first}`,
+    right,
+    wrong: formatNumber(first - second),
+    working: `−(${first} − ${second}) = ${right}.`,
+    mistake: 'Taking a larger number from a smaller one goes below zero.',
+  };
 };
 
 export const integerAchievers = [

@@ -5,22 +5,24 @@ import { explainRoman, formatRoman } from './roman-numerals.js';
 
 const buildMillions: PartBuilder = ({ random }) => {
   const crores = pickInteger(2, 40, random);
+  const right = formatNumber(crores * 10);
   return {
     subject: `The number of millions in ${crores} crore`,
-    right: formatNumber(crores * 10),
+    right,
     wrong: formatNumber(crores * 100),
-    working: `A crore is 10 million, so there are ${crores * 10}.`,
+    working: `A crore is 10 million, so there are ${right}.`,
     mistake: 'A crore is 100 lakh, but only 10 million.',
   };
 };
 
 const buildThousands: PartBuilder = ({ random }) => {
   const lakhs = pickInteger(2, 40, random);
+  const right = formatNumber(lakhs * 100);
   return {
     subject: `The number of thousands in ${lakhs} lakh`,
-    right: formatNumber(lakhs * 100),
+    right,
     wrong: formatNumber(lakhs * 10),
-    working: `A lakh is 100 thousand, so there are ${formatNumber(lakhs * 100)}.`,
+    working: `A lakh is 100 thousand, so there are ${right}.`,
     mistake: 'A lakh is 100 thousand, not 10 thousand.',
   };
 };
@@ -64,8 +66,8 @@ const buildRoman: PartBuilder = ({ random }) => {
     pickInteger(1, 9, random);
   return {
     subject: `The Roman numeral ${formatRoman(value)}`,
-    right: String(value),
-    wrong: String(value - 20),
+    right: formatNumber(value),
+    wrong: formatNumber(value - 20),
     working: explainRoman(value),
     mistake: 'An X after an L is added, not subtracted.',
   };
@@ -76,11 +78,12 @@ const buildSexagesimal: PartBuilder = ({ random }) => {
     pickInteger(2, 9, random),
     pickInteger(11, 59, random),
   ];
+  const right = formatNumber(sixties * 60 + ones);
   return {
     subject: `The base-60 number with the digits ${sixties} and then ${ones}`,
-    right: String(sixties * 60 + ones),
-    wrong: String(sixties * 100 + ones),
-    working: `${sixties} × 60 + ${ones} = ${sixties * 60 + ones}.`,
+    right,
+    wrong: formatNumber(sixties * 100 + ones),
+    working: `${sixties} × 60 + ${ones} = ${right}.`,
     mistake:
       'In base 60, the second place from the right is worth 60, not 100.',
   };
@@ -95,7 +98,7 @@ const buildEgyptian: PartBuilder = ({ random }) => {
   const count = sumNumbers(digits);
   return {
     subject: `The number of Egyptian symbols needed for ${digits.join('')}`,
-    right: String(count),
+    right: formatNumber(count),
     wrong: '3',
     working: `Each hundred, ten and one needs its own symbol: ${digits.join(' + ')} = ${count}.`,
     mistake:
@@ -105,11 +108,12 @@ const buildEgyptian: PartBuilder = ({ random }) => {
 
 const buildLandmark: PartBuilder = ({ random }) => {
   const base = pickInteger(3, 9, random);
+  const right = formatNumber(base ** 3);
   return {
     subject: `The base-${base} landmark number that follows ${base ** 2}`,
-    right: String(base ** 3),
-    wrong: String(base ** 4),
-    working: `${base ** 2} × ${base} = ${base ** 3}.`,
+    right,
+    wrong: formatNumber(base ** 4),
+    working: `${base ** 2} × ${base} = ${right}.`,
     mistake: `Each landmark number is ${base} times the last, not its square.`,
   };
 };

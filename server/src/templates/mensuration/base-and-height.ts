@@ -11,7 +11,7 @@ import { drawLine, drawPolygon } from '../../figures/shapes.js';
 import { pickInteger, type Random } from '../../random.js';
 import { chooseNumbers } from '../choices.js';
 import { chooseMeasures } from '../measures.js';
-import { createUnitFormat, formatNumber } from '../numbers.js';
+import { formatCentimetres, formatNumber } from '../numbers.js';
 import {
   dispatchByDifficulty,
   type Draft,
@@ -149,7 +149,7 @@ function askForSecondHeight(context: TemplateContext): Draft | null {
   const { base, height, slant } = outline;
   const area = base * height;
   const key = area / slant;
-  const formatLength = createUnitFormat('cm');
+
   const choices = chooseNumbers(
     context,
     key,
@@ -165,7 +165,7 @@ function askForSecondHeight(context: TemplateContext): Draft | null {
       [slant, 'That is the length of a slanting side.'],
     ],
     {
-      format: formatLength,
+      format: formatCentimetres,
       isPlausible: value =>
         formatNumber(10 * value) === formatNumber(Math.round(10 * value)),
     },
@@ -177,7 +177,7 @@ function askForSecondHeight(context: TemplateContext): Draft | null {
       choices,
       steps: [
         `The area is ${base} × ${height} = ${area} cm².`,
-        `With a slanting side as the base, the area is the same, so the distance is ${area} ÷ ${slant} = **${formatLength(key)}**.`,
+        `With a slanting side as the base, the area is the same, so the distance is ${area} ÷ ${slant} = **${formatCentimetres(key)}**.`,
       ],
     }
   );

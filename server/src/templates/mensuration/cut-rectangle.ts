@@ -12,7 +12,7 @@ import { getEntry } from '../../get-entry.js';
 import { pickInteger } from '../../random.js';
 import { sumBy } from '../../sum-by.js';
 import { chooseNumbers, createFactorLimit } from '../choices.js';
-import { createUnitFormat } from '../numbers.js';
+import { createUnitFormat, formatCentimetres } from '../numbers.js';
 import {
   ALL_DIFFICULTIES,
   type Distractor,
@@ -184,7 +184,7 @@ function buildPerimeterDraft(context: TemplateContext): Draft | null {
       ]),
     ],
     {
-      format: createUnitFormat('cm'),
+      format: formatCentimetres,
       isPlausible: createFactorLimit(perimeter, MAX_ERROR_FACTOR),
     },
   );

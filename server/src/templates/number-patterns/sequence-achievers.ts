@@ -1,16 +1,18 @@
 import { getEntry } from '../../get-entry.js';
 import { pickInteger } from '../../random.js';
 import { composeAchievers, type PartBuilder } from '../composers.js';
+import { formatNumber } from '../numbers.js';
 
 const VIRAHANKA_NUMBERS = [13, 21, 34, 55, 89, 144, 233];
 
 const buildOddSum: PartBuilder = ({ random }) => {
   const count = pickInteger(10, 15, random);
+  const right = formatNumber(count ** 2);
   return {
     subject: `The sum of the odd numbers from 1 to ${2 * count - 1}`,
-    right: String(count ** 2),
-    wrong: String((2 * count - 1) ** 2),
-    working: `There are ${count} of them, and ${count} × ${count} = ${count ** 2}.`,
+    right,
+    wrong: formatNumber((2 * count - 1) ** 2),
+    working: `There are ${count} of them, and ${count} × ${count} = ${right}.`,
     mistake: 'Square the number of terms, not the last term.',
   };
 };
@@ -20,8 +22,8 @@ const buildTriangular: PartBuilder = ({ random }) => {
   const right = (count * (count + 1)) / 2;
   return {
     subject: `The triangular number with ${count} rows`,
-    right: String(right),
-    wrong: String(right - count),
+    right: formatNumber(right),
+    wrong: formatNumber(right - count),
     working: `${count} × ${count + 1} ÷ 2 = ${right}.`,
     mistake: `That stops at row ${count - 1}.`,
   };
@@ -31,11 +33,12 @@ const buildVirahanka: PartBuilder = ({ random }) => {
   const index = pickInteger(1, VIRAHANKA_NUMBERS.length - 1, random);
   const first = getEntry(VIRAHANKA_NUMBERS, index - 1);
   const second = getEntry(VIRAHANKA_NUMBERS, index);
+  const right = formatNumber(first + second);
   return {
     subject: `The Virahanka number after ${first} and ${second}`,
-    right: String(first + second),
-    wrong: String(2 * second - first),
-    working: `${first} + ${second} = ${first + second}.`,
+    right,
+    wrong: formatNumber(2 * second - first),
+    working: `${first} + ${second} = ${right}.`,
     mistake:
       'Each term is the sum of the two before it. The gap is not constant.',
   };
@@ -43,22 +46,24 @@ const buildVirahanka: PartBuilder = ({ random }) => {
 
 const buildPowerSum: PartBuilder = ({ random }) => {
   const last = 2 ** pickInteger(4, 8, random);
+  const right = formatNumber(2 * last - 1);
   return {
     subject: `The sum of the powers of 2 from 1 to ${last}`,
-    right: String(2 * last - 1),
-    wrong: String(2 * last),
-    working: `It is one less than the next power: ${2 * last} − 1 = ${2 * last - 1}.`,
+    right,
+    wrong: formatNumber(2 * last),
+    working: `It is one less than the next power: ${2 * last} − 1 = ${right}.`,
     mistake: 'The sum falls one short of the next power of 2.',
   };
 };
 
 const buildOddNumber: PartBuilder = ({ random }) => {
   const position = pickInteger(24, 90, random);
+  const right = formatNumber(2 * position - 1);
   return {
     subject: `The odd number in position ${position} of 1, 3, 5, …`,
-    right: String(2 * position - 1),
-    wrong: String(2 * position + 1),
-    working: `2 × ${position} − 1 = ${2 * position - 1}.`,
+    right,
+    wrong: formatNumber(2 * position + 1),
+    working: `2 × ${position} − 1 = ${right}.`,
     mistake:
       'Each odd number is one less than the even number in the same position.',
   };
@@ -66,11 +71,12 @@ const buildOddNumber: PartBuilder = ({ random }) => {
 
 const buildMagicSum: PartBuilder = ({ random }) => {
   const least = pickInteger(3, 25, random);
+  const right = formatNumber(3 * (least + 4));
   return {
     subject: `The magic sum of a square of the nine numbers from ${least} to ${least + 8}`,
-    right: String(3 * (least + 4)),
-    wrong: String(2 * (least + 4)),
-    working: `The centre is ${least + 4}, and 3 × ${least + 4} = ${3 * (least + 4)}.`,
+    right,
+    wrong: formatNumber(2 * (least + 4)),
+    working: `The centre is ${least + 4}, and 3 × ${least + 4} = ${right}.`,
     mistake: 'That adds the two ends of a line, but not its centre.',
   };
 };

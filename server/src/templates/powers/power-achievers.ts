@@ -15,11 +15,12 @@ const buildPower: PartBuilder = ({ random }) => {
     ] as const,
     random,
   );
+  const right = formatNumber(base ** exponent);
   return {
     subject: `The value of ${formatPower(base, exponent)}`,
-    right: String(base ** exponent),
-    wrong: String(base * exponent),
-    working: `${Array.from({ length: exponent }, () => base).join(' × ')} = ${base ** exponent}.`,
+    right,
+    wrong: formatNumber(base * exponent),
+    working: `${Array.from({ length: exponent }, () => base).join(' × ')} = ${right}.`,
     mistake: 'The exponent counts the factors. It does not multiply the base.',
   };
 };
@@ -29,11 +30,12 @@ const buildZeroExponent: PartBuilder = ({ random }) => {
     pickInteger(2, 9, random),
     pickInteger(4, 9, random),
   ];
+  const right = formatNumber(1 + second ** 2);
   return {
     subject: `The value of ${formatPower(first, 0)} + ${second}²`,
-    right: String(1 + second ** 2),
-    wrong: String(second ** 2),
-    working: `1 + ${second ** 2} = ${1 + second ** 2}.`,
+    right,
+    wrong: formatNumber(second ** 2),
+    working: `1 + ${second ** 2} = ${right}.`,
     mistake: `${formatPower(first, 0)} is 1, not 0.`,
   };
 };
@@ -43,11 +45,12 @@ const buildSumOfSquares: PartBuilder = ({ random }) => {
     pickInteger(3, 5, random),
     pickInteger(6, 8, random),
   ];
+  const right = formatNumber(first ** 2 + second ** 2);
   return {
     subject: `The value of ${first}² + ${second}²`,
-    right: String(first ** 2 + second ** 2),
-    wrong: String((first + second) ** 2),
-    working: `${first ** 2} + ${second ** 2} = ${first ** 2 + second ** 2}.`,
+    right,
+    wrong: formatNumber((first + second) ** 2),
+    working: `${first ** 2} + ${second ** 2} = ${right}.`,
     mistake: 'The bases of a sum of powers cannot be added.',
   };
 };
@@ -59,8 +62,8 @@ const buildStandardForm: PartBuilder = ({ random }) => {
   ];
   return {
     subject: `The exponent n in ${formatNumber(tenths * 10 ** (exponent - 1))} = ${tenths / 10} × 10ⁿ`,
-    right: String(exponent),
-    wrong: String(exponent + 1),
+    right: formatNumber(exponent),
+    wrong: formatNumber(exponent + 1),
     working: `The point moves ${exponent} places, so n = ${exponent}.`,
     mistake: 'Count the places that the point moves, not the digits.',
   };
@@ -94,8 +97,8 @@ const buildSquareRoot: PartBuilder = ({ random }) => {
   const [root, other] = [10 * tens + ones, 10 * tens + otherOnes];
   return {
     subject: `The square root of ${root ** 2}`,
-    right: String(root),
-    wrong: String(other),
+    right: formatNumber(root),
+    wrong: formatNumber(other),
     working: `${root} × ${root} = ${root ** 2}.`,
     mistake: `${other}² ends in the same digit, but it is ${other ** 2}.`,
   };
@@ -106,8 +109,8 @@ const buildCubeRoot: PartBuilder = ({ random }) => {
   const other = root - (root % 10) + (root ** 3 % 10);
   return {
     subject: `The cube root of ${formatNumber(root ** 3)}`,
-    right: String(root),
-    wrong: String(other),
+    right: formatNumber(root),
+    wrong: formatNumber(other),
     working: `${root}³ = ${formatNumber(root ** 3)}.`,
     mistake: `A cube that ends in ${root ** 3 % 10} has a root that ends in ${root % 10}.`,
   };
@@ -115,22 +118,24 @@ const buildCubeRoot: PartBuilder = ({ random }) => {
 
 const buildSquareGap: PartBuilder = ({ random }) => {
   const side = pickInteger(11, 40, random);
+  const right = formatNumber(2 * side);
   return {
     subject: `The count of whole numbers strictly between ${side}² and ${side + 1}²`,
-    right: String(2 * side),
-    wrong: String(2 * side + 1),
-    working: `The squares differ by ${2 * side + 1}, so ${2 * side} numbers lie between them.`,
+    right,
+    wrong: formatNumber(2 * side + 1),
+    working: `The squares differ by ${2 * side + 1}, so ${right} numbers lie between them.`,
     mistake: 'The difference counts one of the squares as well.',
   };
 };
 
 const buildSquareDifference: PartBuilder = ({ random }) => {
   const side = pickInteger(21, 45, random);
+  const right = formatNumber(2 * side + 1);
   return {
     subject: `The value of ${side + 1}² − ${side}²`,
-    right: String(2 * side + 1),
-    wrong: String(2 * side - 1),
-    working: `${side + 1} + ${side} = ${2 * side + 1}.`,
+    right,
+    wrong: formatNumber(2 * side - 1),
+    working: `${side + 1} + ${side} = ${right}.`,
     mistake: `${2 * side - 1} is the odd number that leads up to ${side}², not on from it.`,
   };
 };

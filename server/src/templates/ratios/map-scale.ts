@@ -1,6 +1,10 @@
 import { pickInteger, pickOne } from '../../random.js';
 import { chooseNumbers, isShortDecimal } from '../choices.js';
-import { createUnitFormat, formatNumber } from '../numbers.js';
+import {
+  createUnitFormat,
+  formatCentimetres,
+  formatNumber,
+} from '../numbers.js';
 import type { Draft, Template, TemplateContext } from '../template.js';
 
 const CENTIMETRES_PER_KILOMETRE = 100_000;
@@ -86,7 +90,7 @@ function buildDraft(context: TemplateContext): Draft | null {
         [key / 10, DIVISION_MISTAKE],
       ],
       {
-        format: createUnitFormat('cm'),
+        format: formatCentimetres,
         explainNearMiss: value =>
           `That stands for ${formatNumber((value * otherScale) / CENTIMETRES_PER_KILOMETRE)} km, not ${formatNumber(kilometres)} km.`,
       },

@@ -1,6 +1,6 @@
 import { pickInteger, pickOne, type Random } from '../../random.js';
 import { composeAchievers, type PartBuilder } from '../composers.js';
-import { sumNumbers } from '../numbers.js';
+import { formatNumber, sumNumbers } from '../numbers.js';
 
 function pickRatio(random: Random) {
   const [low, high] = pickOne(
@@ -18,11 +18,12 @@ function pickRatio(random: Random) {
 
 const buildFourthTerm: PartBuilder = ({ random }) => {
   const { low, high, factor } = pickRatio(random);
+  const right = formatNumber(high * factor);
   return {
     subject: `The value of x in ${low} : ${high} = ${low * factor} : x`,
-    right: String(high * factor),
-    wrong: String(low * factor + high - low),
-    working: `${low} × ${factor} = ${low * factor}, so x = ${high} × ${factor} = ${high * factor}.`,
+    right,
+    wrong: formatNumber(low * factor + high - low),
+    working: `${low} × ${factor} = ${low * factor}, so x = ${high} × ${factor} = ${right}.`,
     mistake:
       'Both terms are multiplied by the same number. Adding the same number changes the ratio.',
   };
@@ -31,11 +32,12 @@ const buildFourthTerm: PartBuilder = ({ random }) => {
 const buildSmallerShare: PartBuilder = ({ random }) => {
   const { low, high, factor } = pickRatio(random);
   const total = (low + high) * factor;
+  const right = formatNumber(low * factor);
   return {
     subject: `The smaller share of ${total} in the ratio ${low} : ${high}`,
-    right: String(low * factor),
-    wrong: String(high * factor),
-    working: `One part is ${total} ÷ ${low + high} = ${factor}, and ${low} × ${factor} = ${low * factor}.`,
+    right,
+    wrong: formatNumber(high * factor),
+    working: `One part is ${total} ÷ ${low + high} = ${factor}, and ${low} × ${factor} = ${right}.`,
     mistake: `${high * factor} is the larger share.`,
   };
 };
@@ -48,8 +50,8 @@ const buildUnitRatio: PartBuilder = ({ random }) => {
   const right = (kilograms * 1000) / grams;
   return {
     subject: `The value of n when ${grams} g : ${kilograms} kg = 1 : n`,
-    right: String(right),
-    wrong: String(right / 10),
+    right: formatNumber(right),
+    wrong: formatNumber(right / 10),
     working: `${kilograms} kg is ${kilograms * 1000} g, and ${kilograms * 1000} ÷ ${grams} = ${right}.`,
     mistake: 'A kilogram is 1,000 g, not 100 g.',
   };
@@ -57,11 +59,12 @@ const buildUnitRatio: PartBuilder = ({ random }) => {
 
 const buildClubSize: PartBuilder = ({ random }) => {
   const { low, high, factor } = pickRatio(random);
+  const right = formatNumber((low + high) * factor);
   return {
     subject: `The size of a club with ${low * factor} boys and a boy-to-girl ratio of ${low} : ${high}`,
-    right: String((low + high) * factor),
-    wrong: String((low + high) * low * factor),
-    working: `One part is ${factor}, and ${low + high} × ${factor} = ${(low + high) * factor}.`,
+    right,
+    wrong: formatNumber((low + high) * low * factor),
+    working: `One part is ${factor}, and ${low + high} × ${factor} = ${right}.`,
     mistake: `The ${low * factor} boys are ${low} parts, not one.`,
   };
 };
@@ -83,8 +86,8 @@ const buildLargestAngle: PartBuilder = ({ random }) => {
   const right = (180 * Math.max(...terms)) / partCount;
   return {
     subject: `The number of degrees in the largest angle of a triangle with angles in the ratio ${terms.join(' : ')}`,
-    right: String(right),
-    wrong: String(2 * right),
+    right: formatNumber(right),
+    wrong: formatNumber(2 * right),
     working: `One part is 180° ÷ ${partCount} = ${180 / partCount}°, so the largest angle is ${right}°.`,
     mistake: 'The angles of a triangle add up to 180°, not 360°.',
   };
@@ -93,11 +96,12 @@ const buildLargestAngle: PartBuilder = ({ random }) => {
 const buildInverseTerm: PartBuilder = ({ random }) => {
   const { low, high, factor } = pickRatio(random);
   const hours = low * high;
+  const right = formatNumber(high * high);
   return {
     subject: `The number of hours that ${low * factor} pumps need for a job that takes ${high * factor} pumps ${hours} hours`,
-    right: String(high * high),
-    wrong: String(low * low),
-    working: `${high * factor} × ${hours} ÷ ${low * factor} = ${high * high} hours.`,
+    right,
+    wrong: formatNumber(low * low),
+    working: `${high * factor} × ${hours} ÷ ${low * factor} = ${right} hours.`,
     mistake: 'Fewer pumps need more time, so the proportion is inverse.',
   };
 };

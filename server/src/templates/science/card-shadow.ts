@@ -11,7 +11,7 @@ import {
 } from '../../figures/shapes.js';
 import { pickInteger, pickOne } from '../../random.js';
 import { chooseNumbers } from '../choices.js';
-import { createUnitFormat } from '../numbers.js';
+import { formatCentimetres } from '../numbers.js';
 import {
   ALL_DIFFICULTIES,
   type Distractor,
@@ -123,7 +123,7 @@ function buildDraft(context: TemplateContext): Draft | null {
       context,
       toAnswer(shadowHeight),
       distractors.map(([height, mistake]) => [toAnswer(height), mistake]),
-      { format: createUnitFormat('cm') },
+      { format: formatCentimetres },
     ),
     steps: [
       'Light travels in straight lines, so draw a ray from the lamp past each end of the card.',

@@ -1,58 +1,56 @@
 import { composeAchievers, type PartBuilder } from '../composers.js';
-import { buildMeasurePart } from '../numeric-parts.js';
+import { formatCentimetres } from '../numbers.js';
 import { pickTriple } from './triples.js';
 
 const buildDiagonal: PartBuilder = ({ random }) => {
   const { base, height, hypotenuse } = pickTriple(random);
-  return buildMeasurePart(
-    'cm',
-    `The diagonal of a rectangle ${base} cm by ${height} cm`,
-    `√(${base}² + ${height}²)`,
-    hypotenuse,
-    [
+  const right = formatCentimetres(hypotenuse);
+  return {
+    subject: `The diagonal of a rectangle ${base} cm by ${height} cm`,
+    right,
+    wrong: formatCentimetres(
       Math.round(Math.sqrt(Math.abs(base ** 2 - height ** 2))),
+    ),
+    working: `√(${base}² + ${height}²) = ${right}.`,
+    mistake:
       'For a diagonal, add the squares of the sides; do not subtract them.',
-    ],
-  );
+  };
 };
 
 const buildLeg: PartBuilder = ({ random }) => {
   const { base, height, hypotenuse } = pickTriple(random);
-  return buildMeasurePart(
-    'cm',
-    `The third side of a right triangle with hypotenuse ${hypotenuse} cm and one side ${base} cm`,
-    `√(${hypotenuse}² − ${base}²)`,
-    height,
-    [
-      hypotenuse - base,
-      'Subtract the squares of the sides, not the sides themselves.',
-    ],
-  );
+  const right = formatCentimetres(height);
+  return {
+    subject: `The third side of a right triangle with hypotenuse ${hypotenuse} cm and one side ${base} cm`,
+    right,
+    wrong: formatCentimetres(hypotenuse - base),
+    working: `√(${hypotenuse}² − ${base}²) = ${right}.`,
+    mistake: 'Subtract the squares of the sides, not the sides themselves.',
+  };
 };
 
 const buildRhombusSide: PartBuilder = ({ random }) => {
   const { base, height, hypotenuse } = pickTriple(random);
-  return buildMeasurePart(
-    'cm',
-    `The side of a rhombus with diagonals ${2 * base} cm and ${2 * height} cm`,
-    `With half of each diagonal, √(${base}² + ${height}²)`,
-    hypotenuse,
-    [
-      2 * hypotenuse,
-      'Each right triangle in a rhombus has half of each diagonal.',
-    ],
-  );
+  const right = formatCentimetres(hypotenuse);
+  return {
+    subject: `The side of a rhombus with diagonals ${2 * base} cm and ${2 * height} cm`,
+    right,
+    wrong: formatCentimetres(2 * hypotenuse),
+    working: `With half of each diagonal, √(${base}² + ${height}²) = ${right}.`,
+    mistake: 'Each right triangle in a rhombus has half of each diagonal.',
+  };
 };
 
 const buildSquareSide: PartBuilder = ({ random }) => {
   const { base, height, hypotenuse } = pickTriple(random);
-  return buildMeasurePart(
-    'cm',
-    `The side of a square as large as two squares of ${base ** 2} cm² and ${height ** 2} cm² together`,
-    `√(${base ** 2} + ${height ** 2})`,
-    hypotenuse,
-    [base + height, 'The areas of the squares add up; their sides do not.'],
-  );
+  const right = formatCentimetres(hypotenuse);
+  return {
+    subject: `The side of a square as large as two squares of ${base ** 2} cm² and ${height ** 2} cm² together`,
+    right,
+    wrong: formatCentimetres(base + height),
+    working: `√(${base ** 2} + ${height ** 2}) = ${right}.`,
+    mistake: 'The areas of the squares add up; their sides do not.',
+  };
 };
 
 export const pythagorasAchievers = composeAchievers(
