@@ -2,16 +2,18 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { sampleTemplate } from '../../dev/sample-template.js';
 import { readChapters } from '../../src/content/content-files.js';
 import { listSvgProblems } from '../../src/figures/svg-rules.js';
-import {
-  MAX_GUESSING_PERCENT,
-  scoreGuessingStrategies,
-} from '../../src/questions/guessing.js';
+import { scoreGuessingStrategies } from '../../src/questions/guessing.js';
 import { listFigures } from '../../src/questions/item.js';
 import { validateItem } from '../../src/questions/validation/validate-item.js';
 import { TEMPLATES } from '../../src/templates/registry.js';
 import { parseNumbers } from '../support/oracle.js';
 
 const SAMPLE_COUNT = 360;
+/** A random guess scores 25%. */
+const MAX_GUESSING_PERCENT = 32;
+/** The standard error of a score is 2.4 points at `SAMPLE_COUNT`, so a score near the limit is measured again. */
+const RESAMPLING_PERCENT = 31;
+const LARGE_SAMPLE_COUNT = 2400;
 const MIN_DISTINCT_COUNT = 25;
 const MAX_QUESTION_BYTES = 12_000;
 const BROKEN_TEXT_PATTERN =
@@ -95,10 +97,13 @@ describe.each(TEMPLATES)('$id', template => {
   });
 
   test('cannot be guessed from its options', () => {
+    const [estimate] = scoreGuessingStrategies(samples);
+    const scores =
+      estimate.percent > RESAMPLING_PERCENT
+        ? scoreGuessingStrategies(sampleTemplate(template, LARGE_SAMPLE_COUNT))
+        : [estimate];
     expect(
-      scoreGuessingStrategies(samples).filter(
-        ({ percent }) => percent > MAX_GUESSING_PERCENT,
-      ),
+      scores.filter(({ percent }) => percent > MAX_GUESSING_PERCENT),
     ).toEqual([]);
   });
 });

@@ -107,7 +107,7 @@ function askForSide(layout: Layout, context: TemplateContext): Draft {
       ],
       ...[span - 2, span - 1, span + 1, span + 2, 2 * span].map(
         (divisor): Distractor<number> => [
-          length / divisor,
+          Math.round(length / divisor),
           `The length is ${span}x, not ${formatPolynomial([divisor, 0])}.`,
         ],
       ),
@@ -128,7 +128,7 @@ function buildDraft(context: TemplateContext): Draft {
   const layout = {
     count: pickInteger(2, 5, random),
     hasThirdSize: difficulty === 'hard',
-    side: pickInteger(3, 16, random),
+    side: pickInteger(3, 19, random),
   };
   return (difficulty === 'easy' ? askForLength : askForSide)(layout, context);
 }

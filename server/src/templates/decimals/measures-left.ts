@@ -1,5 +1,9 @@
 import { pickInteger, pickOne } from '../../random.js';
-import { chooseNumbers, isShortDecimal } from '../choices.js';
+import {
+  chooseNumbers,
+  isShortDecimal,
+  rejectGuessableChoices,
+} from '../choices.js';
 import { createUnitFormat, formatNumber } from '../numbers.js';
 import type { Draft, Template, TemplateContext } from '../template.js';
 
@@ -64,35 +68,38 @@ function buildDraft(context: TemplateContext): Draft {
   ];
   return {
     stem: `${owner} has ${format(stock)} of ${material}, and uses ${usedText}${laterText}. How much is left?`,
-    choices: chooseNumbers(
+    choices: rejectGuessableChoices(
       context,
-      key,
-      [
+      chooseNumbers(
+        context,
+        key,
         [
-          key - (9 * subunits) / subunitCount,
-          `${usedText} is ${format(used)}: the zero in the tenths place matters.`,
+          [
+            key - (9 * subunits) / subunitCount,
+            `${usedText} is ${format(used)}: the zero in the tenths place matters.`,
+          ],
+          [
+            key + subunits / subunitCount,
+            `The ${subunits} ${subunit} has to be taken away too.`,
+          ],
+          [
+            key + (2 * subunits) / subunitCount,
+            `The ${subunits} ${subunit} is subtracted, not added.`,
+          ],
+          [
+            stock - used,
+            `The ${format(usedLater)} that is used later has to be taken away too.`,
+          ],
+          [used + usedLater, 'That is the amount used, not the amount left.'],
         ],
-        [
-          key + subunits / subunitCount,
-          `The ${subunits} ${subunit} has to be taken away too.`,
-        ],
-        [
-          key + (2 * subunits) / subunitCount,
-          `The ${subunits} ${subunit} is subtracted, not added.`,
-        ],
-        [
-          stock - used,
-          `The ${format(usedLater)} that is used later has to be taken away too.`,
-        ],
-        [used + usedLater, 'That is the amount used, not the amount left.'],
-      ],
-      {
-        format,
-        isPlausible: isShortDecimal,
-        step: 0.1,
-        explainNearMiss: value =>
-          `Adding back what was used gives ${format(value + used + usedLater)}, not ${format(stock)}.`,
-      },
+        {
+          format,
+          isPlausible: isShortDecimal,
+          step: 0.1,
+          explainNearMiss: value =>
+            `Adding back what was used gives ${format(value + used + usedLater)}, not ${format(stock)}.`,
+        },
+      ),
     ),
     steps: [
       `1 ${unit} is ${formatNumber(subunitCount)} ${subunit}, so ${usedText} is ${format(used)}.`,

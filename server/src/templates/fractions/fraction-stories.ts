@@ -1,5 +1,5 @@
 import { pickInteger, pickOne } from '../../random.js';
-import { chooseNumbers } from '../choices.js';
+import { chooseNumbers, rejectGuessableChoices } from '../choices.js';
 import { pickName } from '../names.js';
 import { computeLcm, formatFraction, formatNumber } from '../numbers.js';
 import type { Draft, Template, TemplateContext } from '../template.js';
@@ -48,89 +48,90 @@ function askForSum(context: TemplateContext): Draft | null {
   const toAnswer = (sum: number) => (isRestAsked ? 1 - sum : sum);
   const key = toAnswer(first + second);
   // A key seldom cancels, so beside options such as 1/3 it would stand out as the longest.
+  const keyLength = formatFraction(key).length;
   const isPlausible = (value: number) =>
-    value > 1e-6 &&
-    value < 0.999 &&
-    formatFraction(value).length === formatFraction(key).length;
+    value > 1e-6 && value < 0.999 && formatFraction(value).length === keyLength;
   const sumText = formatFraction(first + second);
   const addition = `${formatNumber(first * denominator)}/${denominator} + ${formatNumber(second * denominator)}/${denominator}`;
   return {
     stem: `${pickName(random)} ${verb} ${firstTop}/${firstBottom} of ${whole} on Saturday, and another ${secondTop}/${secondBottom} of it on Sunday. What fraction of it ${isRestAsked ? rest : 'is that in all'}?`,
-    choices: chooseNumbers(
+    choices: rejectGuessableChoices(
       context,
-      key,
-      [
+      chooseNumbers(
+        context,
+        key,
         [
-          toAnswer((firstTop + secondTop) / (firstBottom + secondBottom)),
-          'Denominators are never added. Use a common denominator.',
+          [
+            toAnswer((firstTop + secondTop) / (firstBottom + secondBottom)),
+            'Denominators are never added. Use a common denominator.',
+          ],
+          [
+            toAnswer(first * second),
+            'Both are fractions of the same whole, so they are added, not multiplied.',
+          ],
+          [
+            toAnswer((firstTop + secondTop) / denominator),
+            'When a denominator is multiplied, its numerator must be multiplied too.',
+          ],
+          [
+            toAnswer(Math.abs(first - second)),
+            'The two parts are added, not subtracted.',
+          ],
+          [
+            toAnswer(first + secondTop / denominator),
+            `The numerator of ${secondTop}/${secondBottom} changes with its denominator.`,
+          ],
+          [
+            toAnswer(firstTop / denominator + second),
+            `The numerator of ${firstTop}/${firstBottom} changes with its denominator.`,
+          ],
+          [
+            toAnswer(
+              (firstTop + secondTop) / Math.max(firstBottom, secondBottom),
+            ),
+            'The larger denominator cannot simply be kept. Rewrite both fractions first.',
+          ],
+          [
+            toAnswer(
+              (firstTop + secondTop) / Math.min(firstBottom, secondBottom),
+            ),
+            'The smaller denominator cannot simply be kept. Rewrite both fractions first.',
+          ],
+          [
+            toAnswer(
+              (firstTop * firstBottom + secondTop * secondBottom) /
+                (firstBottom * secondBottom),
+            ),
+            'Multiply each numerator by the other denominator, not by its own.',
+          ],
+          [
+            toAnswer((first + second) / 2),
+            'The common denominator stays as it is. Only the numerators are added.',
+          ],
+          [
+            toAnswer(first + second * (1 - first)),
+            `The ${secondTop}/${secondBottom} is of the whole, not of what was left on Saturday.`,
+          ],
+
+          [
+            toAnswer((firstTop + secondTop) / (firstBottom * secondBottom)),
+            'When the denominators are multiplied, each numerator must be multiplied too.',
+          ],
+          [
+            toAnswer(1 - first - second),
+            isRestAsked
+              ? 'That is the part which is done.'
+              : 'That is the part which is left.',
+          ],
         ],
-        [
-          toAnswer(first * second),
-          'Both are fractions of the same whole, so they are added, not multiplied.',
-        ],
-        [
-          toAnswer((firstTop + secondTop) / denominator),
-          'When a denominator is multiplied, its numerator must be multiplied too.',
-        ],
-        [
-          toAnswer(Math.abs(first - second)),
-          'The two parts are added, not subtracted.',
-        ],
-        [
-          toAnswer(first + secondTop / denominator),
-          `The numerator of ${secondTop}/${secondBottom} changes with its denominator.`,
-        ],
-        [
-          toAnswer(firstTop / denominator + second),
-          `The numerator of ${firstTop}/${firstBottom} changes with its denominator.`,
-        ],
-        [
-          toAnswer(
-            (firstTop + secondTop) / Math.max(firstBottom, secondBottom),
-          ),
-          'The larger denominator cannot simply be kept. Rewrite both fractions first.',
-        ],
-        [
-          toAnswer(
-            (firstTop + secondTop) / Math.min(firstBottom, secondBottom),
-          ),
-          'The smaller denominator cannot simply be kept. Rewrite both fractions first.',
-        ],
-        [
-          toAnswer(
-            (firstTop * firstBottom + secondTop * secondBottom) /
-              (firstBottom * secondBottom),
-          ),
-          'Multiply each numerator by the other denominator, not by its own.',
-        ],
-        [
-          toAnswer((first + second) / 2),
-          'The common denominator stays as it is. Only the numerators are added.',
-        ],
-        [
-          toAnswer(first + second * (1 - first)),
-          `The ${secondTop}/${secondBottom} is of the whole, not of what was left on Saturday.`,
-        ],
-        [toAnswer(first), 'That leaves out the part for Sunday.'],
-        [toAnswer(second), 'That leaves out the part for Saturday.'],
-        [
-          toAnswer((firstTop + secondTop) / (firstBottom * secondBottom)),
-          'When the denominators are multiplied, each numerator must be multiplied too.',
-        ],
-        [
-          toAnswer(1 - first - second),
-          isRestAsked
-            ? 'That is the part which is done.'
-            : 'That is the part which is left.',
-        ],
-      ],
-      {
-        format: formatFraction,
-        isPlausible,
-        step: 1 / denominator,
-        explainNearMiss: value =>
-          `That is ${formatNumber(value * denominator)}/${denominator}. Check each numerator after changing the denominators to ${denominator}.`,
-      },
+        {
+          format: formatFraction,
+          isPlausible,
+          step: 1 / denominator,
+          explainNearMiss: value =>
+            `That is ${formatNumber(value * denominator)}/${denominator}. Check each numerator after changing the denominators to ${denominator}.`,
+        },
+      ),
     ),
     steps: [
       `The lowest common denominator of the two fractions is ${denominator}.`,

@@ -3,7 +3,7 @@ import { PALETTE } from '../../figures/palette.js';
 import { renderFigure } from '../../figures/render.js';
 import { drawPolygon, drawRectangle } from '../../figures/shapes.js';
 import { pickInteger, shuffleArray } from '../../random.js';
-import { chooseNumbers } from '../choices.js';
+import { chooseNumbers, rejectGuessableChoices } from '../choices.js';
 import { formatFraction, formatNumber, listIntegers } from '../numbers.js';
 import {
   dispatchByDifficulty,
@@ -95,51 +95,43 @@ function askForFraction(context: TemplateContext): Draft {
   return {
     stem: 'What fraction of the rectangle is **shaded**?',
     figure: renderGrid(grid),
-    choices: chooseNumbers(
+    choices: rejectGuessableChoices(
       context,
-      shaded / total,
-      [
-        [1 - shaded / total, 'That is the fraction which is not shaded.'],
+      chooseNumbers(
+        context,
+        shaded / total,
         [
-          shaded / (total - shaded),
-          'Compare the shaded part with the whole, not with the unshaded part.',
+          [1 - shaded / total, 'That is the fraction which is not shaded.'],
+          [
+            shaded / (total - shaded),
+            'Compare the shaded part with the whole, not with the unshaded part.',
+          ],
+          [
+            (total - shaded) / shaded,
+            'That compares the unshaded part with the shaded part.',
+          ],
+
+          [
+            1 / shaded,
+            'The shaded squares go on top of the fraction, and all the squares below.',
+          ],
+          [
+            grid.wholeCells.length / total,
+            'The half squares count too: two of them make one square.',
+          ],
+          [
+            (shaded + grid.halfCells.length / 2) / total,
+            'A half-shaded square counts as a half, not as one.',
+          ],
         ],
-        [
-          (total - shaded) / shaded,
-          'That compares the unshaded part with the shaded part.',
-        ],
-        [
-          shaded / (total + shaded),
-          `The ${total} squares already include the shaded ones.`,
-        ],
-        [
-          shaded / (2 * (grid.rowCount + grid.columnCount)),
-          `The whole is the ${total} squares inside, not the distance round them.`,
-        ],
-        [
-          shaded / (grid.rowCount + grid.columnCount),
-          'Multiply the rows by the columns to count the squares; do not add them.',
-        ],
-        [
-          1 / shaded,
-          'The shaded squares go on top of the fraction, and all the squares below.',
-        ],
-        [
-          grid.wholeCells.length / total,
-          'The half squares count too: two of them make one square.',
-        ],
-        [
-          (shaded + grid.halfCells.length / 2) / total,
-          'A half-shaded square counts as a half, not as one.',
-        ],
-      ],
-      {
-        format: formatFraction,
-        isPlausible: value => value > 1e-6 && value < 0.99,
-        step: 1 / total,
-        explainNearMiss: value =>
-          `That is ${formatNumber(value * total)} of the ${total} squares. Count the shaded ones again.`,
-      },
+        {
+          format: formatFraction,
+          isPlausible: value => value > 1e-6 && value < 0.99,
+          step: 1 / total,
+          explainNearMiss: value =>
+            `That is ${formatNumber(value * total)} of the ${total} squares. Count the shaded ones again.`,
+        },
+      ),
     ),
     steps: [
       working,

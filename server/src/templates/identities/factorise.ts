@@ -63,7 +63,7 @@ function askForLength(context: TemplateContext): Draft {
   const { difficulty, random } = context;
   const [slope, constant, factor] = [
     pickInteger(2, 5, random),
-    pickInteger(4, 12, random),
+    pickInteger(7, 16, random),
     pickInteger(2, 6, random),
   ];
   const isMonomial = difficulty === 'easy';

@@ -1,4 +1,4 @@
-import { pickInteger, type Random } from '../../random.js';
+import { pickInteger, pickOne, type Random } from '../../random.js';
 import { composeAchievers, type PartBuilder } from '../composers.js';
 import { formatNumber } from '../numbers.js';
 
@@ -48,12 +48,14 @@ const buildMixedDifference: PartBuilder = ({ random }) => {
 
 const buildRemovedBracket: PartBuilder = ({ random }) => {
   const { first, second, third } = pickOperands(random);
-  const right = formatNumber(first + 10 - second);
+  const sign = pickOne([-1, 1], random);
+  const bracket = second + third + sign * third;
+  const right = formatNumber(first + 20 - bracket);
   return {
-    subject: `The value of ${first + 10} − (${second + third} − ${third})`,
+    subject: `The value of ${first + 20} − (${second + third} ${sign > 0 ? '+' : '−'} ${third})`,
     right,
-    wrong: formatNumber(first + 10 - second - 2 * third),
-    working: `${first + 10} − ${second} = ${right}.`,
+    wrong: formatNumber(first + 20 - bracket + 2 * sign * third),
+    working: `${first + 20} − ${bracket} = ${right}.`,
     mistake:
       'A minus sign before a bracket changes the sign of every term inside it.',
   };

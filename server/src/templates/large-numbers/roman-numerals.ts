@@ -1,7 +1,8 @@
-import { pickInteger, pickOne } from '../../random.js';
-import { chooseNumbers } from '../choices.js';
+import { pickInteger, pickOne, pickSeveral } from '../../random.js';
+import { chooseNumberGrid, getGridErrorSigns } from '../choices.js';
 import {
   dispatchByDifficulty,
+  type Choices,
   type Distractor,
   type Draft,
   type Template,
@@ -14,8 +15,6 @@ const ROMAN_PLACES = [
   ['', 'X', 'XX', 'XXX', 'XL', 'L', 'LX', 'LXX', 'LXXX', 'XC'],
   ['', 'I', 'II', 'III', 'IV', 'V', 'VI', 'VII', 'VIII', 'IX'],
 ];
-
-const LATEST_YEAR = 2025;
 
 /** @param value From 1 to 3999. */
 export function formatRoman(value: number): string {
@@ -87,30 +86,56 @@ function listDigitErrors(
   );
 }
 
-/** The values that result from misreading one place of the numeral for `value`. */
-function listMisreadings(value: number): Distractor<number>[] {
-  return [100, 10, 1].flatMap(placeValue =>
-    listDigitErrors(Math.floor(value / placeValue) % 10, placeValue).map(
-      ([error, mistake]): Distractor<number> => [
-        value + error * placeValue,
-        mistake,
-      ],
-    ),
+/** The errors in reading one place of the numeral for `value`, with each error multiplied by `sign`. */
+function listMisreadings(
+  value: number,
+  placeValue: number,
+  sign = 1,
+): Distractor<number>[] {
+  return listDigitErrors(Math.floor(value / placeValue) % 10, placeValue).map(
+    ([error, mistake]) => [sign * error * placeValue, mistake],
   );
+}
+
+/** Misreads the tens, the ones or both, so that the key is not the consensus of the options' digits. */
+function chooseMisreadings(
+  context: TemplateContext,
+  key: number,
+  listErrors: (placeValue: number) => Distractor<number>[],
+  format: (value: number) => string,
+): Choices | null {
+  const pickError = (placeValue: number, sign: number) => {
+    const errors = listErrors(placeValue).filter(
+      ([error]) => Math.sign(error) === sign,
+    );
+    const [picked] = pickSeveral(errors, 1, context.random);
+    return picked && { right: 0, wrong: picked[0], mistake: picked[1] };
+  };
+  const [tensSign, onesSign] = getGridErrorSigns(context);
+  const [tens, ones] = [pickError(10, tensSign), pickError(1, onesSign)];
+  return tens && ones
+    ? chooseNumberGrid(
+        context,
+        tens,
+        ones,
+        (first, second) => key + first + second,
+        { format },
+      )
+    : null;
 }
 
 // A clock tower bears the year MCMXLVI. Which year is that?
 function askForYear(context: TemplateContext): Draft {
   const { random } = context;
-  const year = pickInteger(1840, 1999, random);
+  const year = pickInteger(1810, 1969, random);
   return {
     stem: `The year in which ${pickOne(['a clock tower', 'a railway station', 'a town hall', 'a college'], random)} was built is carved on it as ${formatRoman(year)}. Which year is that?`,
-    choices: chooseNumbers(context, year, listMisreadings(year), {
-      format: String,
-      isPlausible: value => value <= LATEST_YEAR,
-      step: pickOne([5, 10], random),
-      explainNearMiss: value => `${value} is written ${formatRoman(value)}.`,
-    }),
+    choices: chooseMisreadings(
+      context,
+      year,
+      placeValue => listMisreadings(year, placeValue),
+      String,
+    ),
     steps: [
       `Split the numeral by place: ${listPlaceValues(year).map(formatRoman).join(', ')}.`,
       `${listPlaceValues(year).join(' + ')} = **${year}**.`,
@@ -128,23 +153,14 @@ function askForDifference(context: TemplateContext): Draft {
   const key = larger - smaller;
   return {
     stem: `What is ${formatRoman(larger)} − ${formatRoman(smaller)}, in Roman numerals?`,
-    choices: chooseNumbers(
+    choices: chooseMisreadings(
       context,
       key,
-      [
-        ...listMisreadings(larger).map(
-          ([value, mistake]): Distractor<number> => [value - smaller, mistake],
-        ),
-        ...listMisreadings(smaller).map(
-          ([value, mistake]): Distractor<number> => [larger - value, mistake],
-        ),
+      placeValue => [
+        ...listMisreadings(larger, placeValue),
+        ...listMisreadings(smaller, placeValue, -1),
       ],
-      {
-        format: formatRoman,
-        step: pickOne([1, 10], random),
-        explainNearMiss: value =>
-          `${formatRoman(value)} is ${value}, and ${value} + ${smaller} is not ${larger}.`,
-      },
+      formatRoman,
     ),
     steps: [
       `${formatRoman(larger)} is ${larger}, and ${formatRoman(smaller)} is ${smaller}.`,

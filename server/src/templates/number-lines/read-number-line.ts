@@ -122,10 +122,7 @@ function askForPoint(
           key + gapCount * step,
           `The gaps are counted from ${startText}, not from ${endText}.`,
         ],
-        [
-          key - gapCount * step,
-          `Gaps that are counted from ${endText} cannot be applied to ${startText}.`,
-        ],
+
         [
           start + (gapCount - offset) * step,
           'That counts from the wrong labelled number, in the wrong direction.',

@@ -94,6 +94,10 @@ function buildDraft(context: TemplateContext): Draft | null {
       ],
       [key - q, 'That leaves out Q.'],
       [key - p, 'That leaves out P.'],
+      [
+        key - 2,
+        'Take only one carried 1 from the tens column, and none from the ones column.',
+      ],
     ]),
     steps: [
       `In the ones column, ${ones} + Q ends in ${onesDigit}, so Q = ${q} and 1 is carried.`,

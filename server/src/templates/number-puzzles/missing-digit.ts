@@ -1,21 +1,29 @@
 import { getEntry } from '../../get-entry.js';
-import { pickInteger } from '../../random.js';
+import { pickInteger, pickSeveral } from '../../random.js';
 import { chooseNumbers } from '../choices.js';
 import { listIntegers, sumNumbers } from '../numbers.js';
 import type { Draft, Template, TemplateContext } from '../template.js';
 
 // 47K31 is divisible by 9, or by 11. What is the digit K?
 function buildDraft(context: TemplateContext): Draft | null {
-  const { difficulty, random } = context;
+  const { difficulty, keyRank, random } = context;
   const divisor = difficulty === 'easy' ? 9 : 11;
-  const digits = Array.from(
-    String(divisor * pickInteger(1200, 9000, random)),
-    Number,
+  // Both 0 and 9 would make a multiple of 9. The options come first, so no digit is a likelier key.
+  const optionDigits = pickSeveral(listIntegers(1, 8), 4, random).sort(
+    (first, second) => first - second,
   );
-  const index = pickInteger(1, digits.length - 1, random);
-  const key = getEntry(digits, index);
-  // Both 0 and 9 would make a multiple of 9.
-  if (key === 0 || key === 9) {
+  const [key, index] = [
+    getEntry(optionDigits, keyRank),
+    pickInteger(1, 4, random),
+  ];
+  const tail = Array.from({ length: 4 }, () => pickInteger(0, 9, random)).with(
+    index - 1,
+    key,
+  );
+  const digits = listIntegers(1, 9)
+    .map(leadingDigit => [leadingDigit, ...tail])
+    .find(candidate => Number(candidate.join('')) % divisor === 0);
+  if (!digits) {
     return null;
   }
   const texts = digits.map(String).with(index, 'K');
@@ -29,11 +37,10 @@ function buildDraft(context: TemplateContext): Draft | null {
     choices: chooseNumbers(
       context,
       key,
-      listIntegers(0, 9).map(digit => [
+      optionDigits.map(digit => [
         digit,
         `${fillNumber(digit)} leaves the remainder ${fillNumber(digit) % divisor} on division by ${divisor}.`,
       ]),
-      { isPlausible: Number.isInteger },
     ),
     steps:
       divisor === 9

@@ -1,5 +1,5 @@
 import { pickInteger, pickOne } from '../../random.js';
-import { chooseNumbers } from '../choices.js';
+import { chooseNumbers, rejectGuessableChoices } from '../choices.js';
 import { pickName } from '../names.js';
 import { formatNumber, formatRupees } from '../numbers.js';
 import {
@@ -31,37 +31,40 @@ function askForAmount(context: TemplateContext): Draft {
   const key = principal + years * yearly;
   return {
     stem: `${opening} at ${rate}% simple interest a year. What is the amount after ${years} years?`,
-    choices: chooseNumbers(
+    choices: rejectGuessableChoices(
       context,
-      key,
-      [
+      chooseNumbers(
+        context,
+        key,
         [
-          years * yearly,
-          'That is the interest alone. The amount includes the deposit.',
-        ],
-        [principal + yearly, 'That adds the interest of only one year.'],
+          [
+            years * yearly,
+            'That is the interest alone. The amount includes the deposit.',
+          ],
+          [principal + yearly, 'That adds the interest of only one year.'],
 
-        [
-          (principal + yearly) * years,
-          'Only the interest is multiplied by the years, not the deposit.',
+          [
+            (principal + yearly) * years,
+            'Only the interest is multiplied by the years, not the deposit.',
+          ],
+          [
+            key + yearly,
+            `That counts both ends of the time, which gives ${years + 1} years of interest.`,
+          ],
+          [key - yearly, 'The first year earns interest too.'],
+          [
+            key + years * yearly,
+            'The amount already includes the interest, so do not add it again.',
+          ],
+          [
+            principal - years * yearly,
+            'Interest is added to a deposit, not taken from it.',
+          ],
         ],
-        [
-          key + yearly,
-          `That counts both ends of the time, which gives ${years + 1} years of interest.`,
-        ],
-        [key - yearly, 'The first year earns interest too.'],
-        [
-          key + years * yearly,
-          'The amount already includes the interest, so do not add it again.',
-        ],
-        [
-          principal - years * yearly,
-          'Interest is added to a deposit, not taken from it.',
-        ],
-      ],
-      {
-        format: formatRupees,
-      },
+        {
+          format: formatRupees,
+        },
+      ),
     ),
     steps: [
       `One year's interest is ${rate}% of ${formatRupees(principal)}, or ${formatRupees(yearly)}.`,

@@ -121,14 +121,16 @@ function drawWeb(
 
 // How many food chains of this web start with grass, or remain without the snakes?
 function buildDraft(context: TemplateContext): Draft | null {
-  const { difficulty, random } = context;
+  const { difficulty, keyRank, random } = context;
   const habitat = pickOne(HABITATS, random);
   const allLinks = Object.entries(habitat.diets).flatMap(([eater, foods]) =>
     foods.map((food): Link => [food, eater]),
   );
   const dropped = pickSeveral(
     allLinks,
-    DROPPED_LINK_COUNTS[difficulty] + pickInteger(0, 1, random),
+    // A key above three other counts needs a web with more chains.
+    DROPPED_LINK_COUNTS[difficulty] +
+      (keyRank === 3 ? -1 : pickInteger(0, 1, random)),
     random,
   );
   const links = allLinks.filter(link => !dropped.includes(link));
@@ -158,6 +160,14 @@ function buildDraft(context: TemplateContext): Draft | null {
     [
       links.filter(link => link.includes(subject)).length,
       `That counts the arrows at “${subject}”, not whole chains.`,
+    ],
+    [
+      links.filter(([food]) => food === subject).length,
+      `That counts only the animals that eat “${subject}”. A chain can fork at other places too.`,
+    ],
+    [
+      links.filter(([, eater]) => eater === subject).length,
+      `That counts only the foods of “${subject}”. A chain can fork at other places too.`,
     ],
     ...[1, 2].map(
       count =>

@@ -165,12 +165,12 @@ function buildDraft(context: TemplateContext): Draft | null {
   const isOpen = (branch: Branch) =>
     branch.some(({ kind }) => kind === 'open switch');
   const closed = branches.filter(branch => !isOpen(branch));
+  const fused =
+    difficulty === 'hard' ? pickOne(branches.flatMap(listLamps), random) : '';
   // A fused lamp behind an open switch would change nothing.
-  if (difficulty === 'hard' && closed.length === 0) {
+  if (fused && !closed.flatMap(listLamps).includes(fused)) {
     return null;
   }
-  const fused =
-    difficulty === 'hard' ? pickOne(closed.flatMap(listLamps), random) : '';
   const complete = closed.filter(branch => !listLamps(branch).includes(fused));
   const glowing =
     complete.length === 0 ? [] : [main, ...complete].flatMap(listLamps);

@@ -91,7 +91,7 @@ function buildDraft(context: TemplateContext): Draft | null {
   const cells = listCells(SIZE, SIZE);
   const picked = pickSeveral(
     cells,
-    pickInteger(4, difficulty === 'hard' ? 6 : 11, random),
+    pickInteger(3, difficulty === 'hard' ? 6 : 14, random),
     random,
   );
   const shaded = cells.filter(cell => hasCell(picked, cell));
@@ -107,6 +107,7 @@ function buildDraft(context: TemplateContext): Draft | null {
       'That counts the squares that are already shaded too.',
     ],
     [key + 1, 'That counts one square that is not needed.'],
+    [key + 2, 'That counts two squares that are already images of each other.'],
     [key - 1, 'That leaves one mirror image unshaded.'],
     [
       key - 2,

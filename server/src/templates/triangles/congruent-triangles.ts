@@ -15,6 +15,7 @@ import { renderFigure } from '../../figures/render.js';
 import { drawPolygon, type Drawing } from '../../figures/shapes.js';
 import { getEntry } from '../../get-entry.js';
 import { pickInteger, pickOne, shuffleArray } from '../../random.js';
+import { rejectGuessableChoices } from '../choices.js';
 import { chooseAngles } from '../measures.js';
 import { formatDegrees, formatList } from '../numbers.js';
 import {
@@ -90,22 +91,25 @@ function buildDraft(context: TemplateContext): Draft | null {
   const names = shuffleArray(['P', 'Q', 'R'], random).join('');
   const describeMismatch = (index: number) =>
     `That is ∠${FIRST_NAMES.charAt(index)}, which matches ∠${names.charAt(index)}, not ∠${names.charAt(asked)}.`;
-  const choices = chooseAngles(context, key, [
-    [secondAngle, describeMismatch(second)],
-    [thirdAngle, describeMismatch(third)],
-    [90 - thirdAngle, 'Two angles add up to 90° only in a right triangle.'],
-    [90, 'Congruent triangles need not have a right angle.'],
-    [180 - key, 'That is the sum of the other two angles.'],
-    [
-      180 - secondAngle,
-      'Matching angles are equal; they do not add up to 180°.',
-    ],
-    [90 - secondAngle, 'Two angles add up to 90° only in a right triangle.'],
-    [
-      Math.abs(secondAngle - thirdAngle),
-      'An angle is not the difference of the other two.',
-    ],
-  ]);
+  const choices = rejectGuessableChoices(
+    context,
+    chooseAngles(context, key, [
+      [secondAngle, describeMismatch(second)],
+      [thirdAngle, describeMismatch(third)],
+      [90 - thirdAngle, 'Two angles add up to 90° only in a right triangle.'],
+      [90, 'Congruent triangles need not have a right angle.'],
+      [180 - key, 'That is the sum of the other two angles.'],
+      [
+        180 - secondAngle,
+        'Matching angles are equal; they do not add up to 180°.',
+      ],
+      [90 - secondAngle, 'Two angles add up to 90° only in a right triangle.'],
+      [
+        Math.abs(secondAngle - thirdAngle),
+        'An angle is not the difference of the other two.',
+      ],
+    ]),
+  );
   if (!choices || new Set(angles).size < 3 || Math.min(...angles) < 42) {
     return null;
   }

@@ -9,6 +9,7 @@ import {
 import { renderFigure } from '../../figures/render.js';
 import { drawLine, drawPolygon } from '../../figures/shapes.js';
 import { pickInteger, type Random } from '../../random.js';
+import { rejectGuessableChoices } from '../choices.js';
 import { chooseAngles, pickPointNames } from '../measures.js';
 import {
   dispatchByDifficulty,
@@ -46,18 +47,21 @@ function askForBaseAngle(context: TemplateContext): Draft {
       ],
       `Triangle ABC, with angle A ${apex}° and angle C marked x.`,
     ),
-    choices: chooseAngles(context, base, [
-      [apex, APEX_MISTAKE],
-      [180 - 2 * apex, APEX_MISTAKE],
-      [2 * base, `${2 * base}° is shared by the two base angles.`],
-      [apex / 2, `Take ${apex}° from 180° before you halve.`],
-      [
-        90 - apex,
-        `Take the ${apex}° from 180° and then halve, not the other way round.`,
-      ],
-      [60, 'Every angle is 60° only if all three sides are equal.'],
-      [90 + base, 'The angles of a triangle add up to 180°, not to 360°.'],
-    ]),
+    choices: rejectGuessableChoices(
+      context,
+      chooseAngles(context, base, [
+        [apex, APEX_MISTAKE],
+        [180 - 2 * apex, APEX_MISTAKE],
+        [2 * base, `${2 * base}° is shared by the two base angles.`],
+        [apex / 2, `Take ${apex}° from 180° before you halve.`],
+        [
+          90 - apex,
+          `Take the ${apex}° from 180° and then halve, not the other way round.`,
+        ],
+        [60, 'Every angle is 60° only if all three sides are equal.'],
+        [90 + base, 'The angles of a triangle add up to 180°, not to 360°.'],
+      ]),
+    ),
     steps: [
       'Angles opposite equal sides are equal, so ∠B = ∠C = x.',
       `x = (180° − ${apex}°) ÷ 2 = **${base}°**.`,
@@ -81,14 +85,17 @@ function askForApex(context: TemplateContext): Draft {
       ],
       `Triangle ABC with BC extended to D. Angle ACD is ${exterior}° and angle A is x.`,
     ),
-    choices: chooseAngles(context, apex, [
-      [base, `${base}° is each base angle.`],
-      [exterior / 2, APEX_MISTAKE],
-      [exterior, 'Both base angles have to be taken from 180°.'],
-      [2 * base, 'That is the sum of the base angles. Take it from 180°.'],
-      [apex / 2, 'There is only one angle at A, so do not halve it.'],
-      [60, 'Every angle is 60° only if all three sides are equal.'],
-    ]),
+    choices: rejectGuessableChoices(
+      context,
+      chooseAngles(context, apex, [
+        [base, `${base}° is each base angle.`],
+        [exterior / 2, APEX_MISTAKE],
+        [exterior, 'Both base angles have to be taken from 180°.'],
+        [2 * base, 'That is the sum of the base angles. Take it from 180°.'],
+        [apex / 2, 'There is only one angle at A, so do not halve it.'],
+        [60, 'Every angle is 60° only if all three sides are equal.'],
+      ]),
+    ),
     steps: [
       `∠ACB = 180° − ${exterior}° = ${base}°, and ∠B is the same because AB = AC.`,
       `x = 180° − 2 × ${base}° = **${apex}°**.`,
@@ -119,17 +126,23 @@ function askAcrossTwoTriangles(context: TemplateContext): Draft {
       ],
       `Triangle ${a}${b}${c} with ${d} on ${b}${c}. Angle ${b} is ${given}° and angle ${d}${a}${c} is x.`,
     ),
-    choices: chooseAngles(context, key, [
-      [given, `${given}° is ∠${b}${a}${d}.`],
-      [2 * given, `${2 * given}° is each base angle of triangle ${a}${d}${c}.`],
-      [180 - 2 * given, `${180 - 2 * given}° is ∠${a}${d}${b}.`],
-      [180 - 3 * given, `That is the whole of ∠${b}${a}${c}.`],
-      [90 - given, APEX_MISTAKE],
-      [
-        key / 2,
-        `Triangle ${a}${d}${c} has only one angle at ${a}, so do not halve it.`,
-      ],
-    ]),
+    choices: rejectGuessableChoices(
+      context,
+      chooseAngles(context, key, [
+        [given, `${given}° is ∠${b}${a}${d}.`],
+        [
+          2 * given,
+          `${2 * given}° is each base angle of triangle ${a}${d}${c}.`,
+        ],
+        [180 - 2 * given, `${180 - 2 * given}° is ∠${a}${d}${b}.`],
+        [180 - 3 * given, `That is the whole of ∠${b}${a}${c}.`],
+        [90 - given, APEX_MISTAKE],
+        [
+          key / 2,
+          `Triangle ${a}${d}${c} has only one angle at ${a}, so do not halve it.`,
+        ],
+      ]),
+    ),
     steps: [
       `${b}${d} = ${a}${d}, so ∠${b}${a}${d} = ${given}°, and the exterior angle ${a}${d}${c} is ${2 * given}°.`,
       `${a}${d} = ${a}${c}, so ∠${c} = ${2 * given}° too.`,

@@ -8,6 +8,7 @@ import {
 import { renderFigure } from '../../figures/render.js';
 import { drawLine, drawPolygon } from '../../figures/shapes.js';
 import { pickInteger, type Random } from '../../random.js';
+import { rejectGuessableChoices } from '../choices.js';
 import { chooseConvexAngles } from '../measures.js';
 import {
   dispatchByDifficulty,
@@ -46,18 +47,21 @@ function askForThirdAngle(context: TemplateContext): Draft {
       ],
       `Triangle ABC, with angle B ${atB}°, angle C ${atC}° and angle A marked x.`,
     ),
-    choices: chooseConvexAngles(context, atA, [
-      [atB + atC, 'That is the sum of the known angles. Take it from 180°.'],
-      [180 - atB, `The ${atC}° angle has to be taken away too.`],
-      [atA + 10, 'Check the subtraction: that is 10° too large.'],
-      [atB, 'Two angles are equal only if the sides opposite them are.'],
-      [
-        Math.abs(atB - atC),
-        'The third angle is not the difference of the other two.',
-      ],
-      [90 - atB, 'Two angles add up to 90° only in a right triangle.'],
-      [atC, 'Two angles are equal only if the sides opposite them are.'],
-    ]),
+    choices: rejectGuessableChoices(
+      context,
+      chooseConvexAngles(context, atA, [
+        [atB + atC, 'That is the sum of the known angles. Take it from 180°.'],
+        [180 - atB, `The ${atC}° angle has to be taken away too.`],
+        [atA + 10, 'Check the subtraction: that is 10° too large.'],
+        [atB, 'Two angles are equal only if the sides opposite them are.'],
+        [
+          Math.abs(atB - atC),
+          'The third angle is not the difference of the other two.',
+        ],
+        [90 - atB, 'Two angles add up to 90° only in a right triangle.'],
+        [atC, 'Two angles are equal only if the sides opposite them are.'],
+      ]),
+    ),
     steps: [
       'The angles of a triangle add up to 180°.',
       `x = 180° − ${atB}° − ${atC}° = **${atA}°**.`,
@@ -82,19 +86,22 @@ function askFromExterior(context: TemplateContext): Draft {
       ],
       `Triangle ABC with BC extended to D. Angle B is ${atB}°, angle ACD is ${exterior}° and angle A is x.`,
     ),
-    choices: chooseConvexAngles(context, atA, [
-      [atC, `${atC}° is ∠ACB, the neighbour of the exterior angle.`],
-      [
-        180 - exterior - atB,
-        `${exterior}° is outside the triangle, so it is not one of its three angles.`,
-      ],
-      [exterior + atB, `Subtract ∠B from the exterior angle; do not add it.`],
-      [exterior, 'The exterior angle equals both opposite angles together.'],
-      [180 - atB, '∠ACB has to be taken away too.'],
-      [atA + 10, 'Check the subtraction: that is 10° too large.'],
-      [exterior / 2, 'The two opposite angles need not be equal.'],
-      [atB, 'Two angles are equal only if the sides opposite them are.'],
-    ]),
+    choices: rejectGuessableChoices(
+      context,
+      chooseConvexAngles(context, atA, [
+        [atC, `${atC}° is ∠ACB, the neighbour of the exterior angle.`],
+        [
+          180 - exterior - atB,
+          `${exterior}° is outside the triangle, so it is not one of its three angles.`,
+        ],
+        [exterior + atB, `Subtract ∠B from the exterior angle; do not add it.`],
+        [exterior, 'The exterior angle equals both opposite angles together.'],
+        [180 - atB, '∠ACB has to be taken away too.'],
+        [atA + 10, 'Check the subtraction: that is 10° too large.'],
+        [exterior / 2, 'The two opposite angles need not be equal.'],
+        [atB, 'Two angles are equal only if the sides opposite them are.'],
+      ]),
+    ),
     steps: [
       'An exterior angle equals the sum of the two opposite interior angles.',
       `x = ${exterior}° − ${atB}° = **${atA}°**.`,
@@ -120,18 +127,24 @@ function askAtBisector(context: TemplateContext): Draft {
       ],
       `Triangle ABC with D on BC. Angle B is ${atB}°, angle C is ${atC}° and angle ADC is x.`,
     ),
-    choices: chooseConvexAngles(context, key, [
-      [180 - key, `${180 - key}° is ∠ADB, on the other side of AD.`],
-      [90, 'An angle bisector need not be perpendicular to the opposite side.'],
-      [atA, `${atA}° is ∠BAC.`],
-      [atA / 2, `${atA / 2}° is ∠BAD.`],
-      [atA + atB, 'Only half of ∠BAC lies in triangle ABD.'],
-      [
-        atB + atC,
-        'x is an exterior angle of triangle ABD, not of triangle ABC.',
-      ],
-      [180 - atA / 2, '∠C has to be taken away too.'],
-    ]),
+    choices: rejectGuessableChoices(
+      context,
+      chooseConvexAngles(context, key, [
+        [180 - key, `${180 - key}° is ∠ADB, on the other side of AD.`],
+        [
+          90,
+          'An angle bisector need not be perpendicular to the opposite side.',
+        ],
+        [atA, `${atA}° is ∠BAC.`],
+        [atA / 2, `${atA / 2}° is ∠BAD.`],
+        [atA + atB, 'Only half of ∠BAC lies in triangle ABD.'],
+        [
+          atB + atC,
+          'x is an exterior angle of triangle ABD, not of triangle ABC.',
+        ],
+        [180 - atA / 2, '∠C has to be taken away too.'],
+      ]),
+    ),
     steps: [
       `∠BAC = 180° − ${atB}° − ${atC}° = ${atA}°, so ∠BAD = ${atA / 2}°.`,
       `x is an exterior angle of triangle ABD, so x = ${atB}° + ${atA / 2}° = **${key}°**.`,

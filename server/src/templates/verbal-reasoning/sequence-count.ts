@@ -49,7 +49,7 @@ function buildDraft(context: TemplateContext): Draft | null {
   const pattern =
     difficulty === 'medium' ? [before, target, after] : [before, target];
   const plantedRuns = Array.from(
-    { length: pickInteger(2, 6, random) },
+    { length: pickInteger(1, difficulty === 'medium' ? 7 : 9, random) },
     () => pattern,
   );
   const fillers = Array.from(

@@ -36,6 +36,10 @@ const RIGHT_TRIANGLES = [
   [12, 9],
   [8, 15],
   [15, 8],
+  [12, 16],
+  [16, 12],
+  [10, 24],
+  [24, 10],
 ] as const;
 const MAP_SIZE = 140;
 const METRES_PER_UNIT = 10;
@@ -49,10 +53,10 @@ function pickLegs({
   const [along, across] =
     classLevel === 8
       ? pickOne(RIGHT_TRIANGLES, random)
-      : [0, pickInteger(4, 14, random)];
+      : [0, pickInteger(3, 22, random)];
   const [back, backAcross] = [
-    pickInteger(4, 9, random),
-    pickInteger(3, 6, random),
+    pickInteger(6, 16, random),
+    pickInteger(5, 14, random),
   ];
   const legs =
     difficulty === 'easy'

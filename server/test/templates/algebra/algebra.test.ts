@@ -30,7 +30,7 @@ test('the key of balance-scale levels the drawn pans', () => {
 
 test('the key of family-ages fits both statements', () => {
   expectOracleToFindKey(familyAges, ({ stem }) => {
-    const [multiple, ...rest] = parseNumbers(stem);
+    const [multiple, ...rest] = parseNumbers(stem.replace('twice', '2 times'));
     const [target, years = 0] = rest.toReversed();
     return checkNumber(age => {
       const [child, elder] = [age + years, age * multiple + years];
@@ -43,7 +43,7 @@ test('the key of family-ages fits both statements', () => {
 
 test('the key of write-expression agrees with counting for one value of x', () => {
   expectOracleToFindKey(writeExpression, ({ stem }) => {
-    const [count, multiple] = parseNumbers(stem);
+    const [count, multiple] = parseNumbers(stem.replace('twice', '2 times'));
     const x = 1000;
     const secondCount =
       multiple * x + (stem.includes('fewer') ? -count : count);
