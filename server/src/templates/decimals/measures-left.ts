@@ -46,7 +46,7 @@ const SUPPLIES = [
 ];
 
 // A cook has 8.5 kg of rice, and uses 2 kg 50 g, and then 1.25 kg. How much is left?
-function buildDraft(context: TemplateContext): Draft {
+function buildDraft(context: TemplateContext): Draft | null {
   const { difficulty, random } = context;
   const { owner, material, unit, subunit, subunitCount } = pickOne(
     SUPPLIES,
@@ -66,49 +66,52 @@ function buildDraft(context: TemplateContext): Draft {
     `${wholes} ${unit} ${subunits} ${subunit}`,
     usedLater > 0 ? `, and later another ${format(usedLater)}` : '',
   ];
-  return {
-    stem: `${owner} has ${format(stock)} of ${material}, and uses ${usedText}${laterText}. How much is left?`,
-    choices: rejectGuessableChoices(
+  const choices = rejectGuessableChoices(
+    context,
+    chooseNumbers(
       context,
-      chooseNumbers(
-        context,
-        key,
+      key,
+      [
         [
-          [
-            key - (9 * subunits) / subunitCount,
-            `${usedText} is ${format(used)}: the zero in the tenths place matters.`,
-          ],
-          [
-            key + subunits / subunitCount,
-            `The ${subunits} ${subunit} has to be taken away too.`,
-          ],
-          [
-            key + (2 * subunits) / subunitCount,
-            `The ${subunits} ${subunit} is subtracted, not added.`,
-          ],
-          [
-            stock - used,
-            `The ${format(usedLater)} that is used later has to be taken away too.`,
-          ],
-          [used + usedLater, 'That is the amount used, not the amount left.'],
+          key - (9 * subunits) / subunitCount,
+          `${usedText} is ${format(used)}: the zero in the tenths place matters.`,
         ],
-        {
-          format,
-          isPlausible: isShortDecimal,
-          step: 0.1,
-          explainNearMiss: value =>
-            `Adding back what was used gives ${format(value + used + usedLater)}, not ${format(stock)}.`,
-        },
-      ),
+        [
+          key + subunits / subunitCount,
+          `The ${subunits} ${subunit} has to be taken away too.`,
+        ],
+        [
+          key + (2 * subunits) / subunitCount,
+          `The ${subunits} ${subunit} is subtracted, not added.`,
+        ],
+        [
+          stock - used,
+          `The ${format(usedLater)} that is used later has to be taken away too.`,
+        ],
+        [used + usedLater, 'That is the amount used, not the amount left.'],
+      ],
+      {
+        format,
+        isPlausible: isShortDecimal,
+        step: 0.1,
+        explainNearMiss: value =>
+          `Adding back what was used gives ${format(value + used + usedLater)}, not ${format(stock)}.`,
+      },
     ),
-    steps: [
-      `1 ${unit} is ${formatNumber(subunitCount)} ${subunit}, so ${usedText} is ${format(used)}.`,
-      `Line up the decimal points: ${[stock, used, usedLater]
-        .filter(value => value > 0)
-        .map(value => value.toFixed(2))
-        .join(' − ')} = **${format(key)}**.`,
-    ],
-  };
+  );
+  return (
+    choices && {
+      stem: `${owner} has ${format(stock)} of ${material}, and uses ${usedText}${laterText}. How much is left?`,
+      choices,
+      steps: [
+        `1 ${unit} is ${formatNumber(subunitCount)} ${subunit}, so ${usedText} is ${format(used)}.`,
+        `Line up the decimal points: ${[stock, used, usedLater]
+          .filter(value => value > 0)
+          .map(value => value.toFixed(2))
+          .join(' − ')} = **${format(key)}**.`,
+      ],
+    }
+  );
 }
 
 export const measuresLeft: Template = {

@@ -53,93 +53,96 @@ function askForSum(context: TemplateContext): Draft | null {
     value > 1e-6 && value < 0.999 && formatFraction(value).length === keyLength;
   const sumText = formatFraction(first + second);
   const addition = `${formatNumber(first * denominator)}/${denominator} + ${formatNumber(second * denominator)}/${denominator}`;
-  return {
-    stem: `${pickName(random)} ${verb} ${firstTop}/${firstBottom} of ${whole} on Saturday, and another ${secondTop}/${secondBottom} of it on Sunday. What fraction of it ${isRestAsked ? rest : 'is that in all'}?`,
-    choices: rejectGuessableChoices(
+  const choices = rejectGuessableChoices(
+    context,
+    chooseNumbers(
       context,
-      chooseNumbers(
-        context,
-        key,
+      key,
+      [
         [
-          [
-            toAnswer((firstTop + secondTop) / (firstBottom + secondBottom)),
-            'Denominators are never added. Use a common denominator.',
-          ],
-          [
-            toAnswer(first * second),
-            'Both are fractions of the same whole, so they are added, not multiplied.',
-          ],
-          [
-            toAnswer((firstTop + secondTop) / denominator),
-            'When a denominator is multiplied, its numerator must be multiplied too.',
-          ],
-          [
-            toAnswer(Math.abs(first - second)),
-            'The two parts are added, not subtracted.',
-          ],
-          [
-            toAnswer(first + secondTop / denominator),
-            `The numerator of ${secondTop}/${secondBottom} changes with its denominator.`,
-          ],
-          [
-            toAnswer(firstTop / denominator + second),
-            `The numerator of ${firstTop}/${firstBottom} changes with its denominator.`,
-          ],
-          [
-            toAnswer(
-              (firstTop + secondTop) / Math.max(firstBottom, secondBottom),
-            ),
-            'The larger denominator cannot simply be kept. Rewrite both fractions first.',
-          ],
-          [
-            toAnswer(
-              (firstTop + secondTop) / Math.min(firstBottom, secondBottom),
-            ),
-            'The smaller denominator cannot simply be kept. Rewrite both fractions first.',
-          ],
-          [
-            toAnswer(
-              (firstTop * firstBottom + secondTop * secondBottom) /
-                (firstBottom * secondBottom),
-            ),
-            'Multiply each numerator by the other denominator, not by its own.',
-          ],
-          [
-            toAnswer((first + second) / 2),
-            'The common denominator stays as it is. Only the numerators are added.',
-          ],
-          [
-            toAnswer(first + second * (1 - first)),
-            `The ${secondTop}/${secondBottom} is of the whole, not of what was left on Saturday.`,
-          ],
-
-          [
-            toAnswer((firstTop + secondTop) / (firstBottom * secondBottom)),
-            'When the denominators are multiplied, each numerator must be multiplied too.',
-          ],
-          [
-            toAnswer(1 - first - second),
-            isRestAsked
-              ? 'That is the part which is done.'
-              : 'That is the part which is left.',
-          ],
+          toAnswer((firstTop + secondTop) / (firstBottom + secondBottom)),
+          'Denominators are never added. Use a common denominator.',
         ],
-        {
-          format: formatFraction,
-          isPlausible,
-          step: 1 / denominator,
-          explainNearMiss: value =>
-            `That is ${formatNumber(value * denominator)}/${denominator}. Check each numerator after changing the denominators to ${denominator}.`,
-        },
-      ),
+        [
+          toAnswer(first * second),
+          'Both are fractions of the same whole, so they are added, not multiplied.',
+        ],
+        [
+          toAnswer((firstTop + secondTop) / denominator),
+          'When a denominator is multiplied, its numerator must be multiplied too.',
+        ],
+        [
+          toAnswer(Math.abs(first - second)),
+          'The two parts are added, not subtracted.',
+        ],
+        [
+          toAnswer(first + secondTop / denominator),
+          `The numerator of ${secondTop}/${secondBottom} changes with its denominator.`,
+        ],
+        [
+          toAnswer(firstTop / denominator + second),
+          `The numerator of ${firstTop}/${firstBottom} changes with its denominator.`,
+        ],
+        [
+          toAnswer(
+            (firstTop + secondTop) / Math.max(firstBottom, secondBottom),
+          ),
+          'The larger denominator cannot simply be kept. Rewrite both fractions first.',
+        ],
+        [
+          toAnswer(
+            (firstTop + secondTop) / Math.min(firstBottom, secondBottom),
+          ),
+          'The smaller denominator cannot simply be kept. Rewrite both fractions first.',
+        ],
+        [
+          toAnswer(
+            (firstTop * firstBottom + secondTop * secondBottom) /
+              (firstBottom * secondBottom),
+          ),
+          'Multiply each numerator by the other denominator, not by its own.',
+        ],
+        [
+          toAnswer((first + second) / 2),
+          'The common denominator stays as it is. Only the numerators are added.',
+        ],
+        [
+          toAnswer(first + second * (1 - first)),
+          `The ${secondTop}/${secondBottom} is of the whole, not of what was left on Saturday.`,
+        ],
+
+        [
+          toAnswer((firstTop + secondTop) / (firstBottom * secondBottom)),
+          'When the denominators are multiplied, each numerator must be multiplied too.',
+        ],
+        [
+          toAnswer(1 - first - second),
+          isRestAsked
+            ? 'That is the part which is done.'
+            : 'That is the part which is left.',
+        ],
+      ],
+      {
+        format: formatFraction,
+        isPlausible,
+        step: 1 / denominator,
+        explainNearMiss: value =>
+          `That is ${formatNumber(value * denominator)}/${denominator}. Check each numerator after changing the denominators to ${denominator}.`,
+      },
     ),
-    steps: [
-      `The lowest common denominator of the two fractions is ${denominator}.`,
-      isRestAsked
-        ? `${addition} = ${sumText} is done, which leaves **${formatFraction(key)}**.`
-        : `${addition} = **${sumText}**.`,
-    ],
-  };
+  );
+  return (
+    choices && {
+      stem: `${pickName(random)} ${verb} ${firstTop}/${firstBottom} of ${whole} on Saturday, and another ${secondTop}/${secondBottom} of it on Sunday. What fraction of it ${isRestAsked ? rest : 'is that in all'}?`,
+      choices,
+      steps: [
+        `The lowest common denominator of the two fractions is ${denominator}.`,
+        isRestAsked
+          ? `${addition} = ${sumText} is done, which leaves **${formatFraction(key)}**.`
+          : `${addition} = **${sumText}**.`,
+      ],
+    }
+  );
 }
 
 // Each bow needs 3/4 m. How many can be made from 7 1/2 m, or from what is left of it?

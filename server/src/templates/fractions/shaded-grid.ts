@@ -89,55 +89,58 @@ function countSquares({ rowCount, columnCount, wholeCells, halfCells }: Grid) {
 }
 
 // What fraction of the rectangle is shaded?
-function askForFraction(context: TemplateContext): Draft {
+function askForFraction(context: TemplateContext): Draft | null {
   const grid = pickGrid(context);
   const { total, shaded, working } = countSquares(grid);
-  return {
-    stem: 'What fraction of the rectangle is **shaded**?',
-    figure: renderGrid(grid),
-    choices: rejectGuessableChoices(
+  const choices = rejectGuessableChoices(
+    context,
+    chooseNumbers(
       context,
-      chooseNumbers(
-        context,
-        shaded / total,
+      shaded / total,
+      [
+        [1 - shaded / total, 'That is the fraction which is not shaded.'],
         [
-          [1 - shaded / total, 'That is the fraction which is not shaded.'],
-          [
-            shaded / (total - shaded),
-            'Compare the shaded part with the whole, not with the unshaded part.',
-          ],
-          [
-            (total - shaded) / shaded,
-            'That compares the unshaded part with the shaded part.',
-          ],
-
-          [
-            1 / shaded,
-            'The shaded squares go on top of the fraction, and all the squares below.',
-          ],
-          [
-            grid.wholeCells.length / total,
-            'The half squares count too: two of them make one square.',
-          ],
-          [
-            (shaded + grid.halfCells.length / 2) / total,
-            'A half-shaded square counts as a half, not as one.',
-          ],
+          shaded / (total - shaded),
+          'Compare the shaded part with the whole, not with the unshaded part.',
         ],
-        {
-          format: formatFraction,
-          isPlausible: value => value > 1e-6 && value < 0.99,
-          step: 1 / total,
-          explainNearMiss: value =>
-            `That is ${formatNumber(value * total)} of the ${total} squares. Count the shaded ones again.`,
-        },
-      ),
+        [
+          (total - shaded) / shaded,
+          'That compares the unshaded part with the shaded part.',
+        ],
+
+        [
+          1 / shaded,
+          'The shaded squares go on top of the fraction, and all the squares below.',
+        ],
+        [
+          grid.wholeCells.length / total,
+          'The half squares count too: two of them make one square.',
+        ],
+        [
+          (shaded + grid.halfCells.length / 2) / total,
+          'A half-shaded square counts as a half, not as one.',
+        ],
+      ],
+      {
+        format: formatFraction,
+        isPlausible: value => value > 1e-6 && value < 0.99,
+        step: 1 / total,
+        explainNearMiss: value =>
+          `That is ${formatNumber(value * total)} of the ${total} squares. Count the shaded ones again.`,
+      },
     ),
-    steps: [
-      working,
-      `In lowest terms, the shaded fraction is **${formatFraction(shaded / total)}**.`,
-    ],
-  };
+  );
+  return (
+    choices && {
+      stem: 'What fraction of the rectangle is **shaded**?',
+      figure: renderGrid(grid),
+      choices,
+      steps: [
+        working,
+        `In lowest terms, the shaded fraction is **${formatFraction(shaded / total)}**.`,
+      ],
+    }
+  );
 }
 
 // How many more squares must be shaded, so that 3/4 of the rectangle is?

@@ -9,7 +9,7 @@ import { createFit } from '../../figures/polygons.js';
 import { renderFigure, type RenderedFigure } from '../../figures/render.js';
 import { drawLine, drawPolygon } from '../../figures/shapes.js';
 import { pickInteger, type Random } from '../../random.js';
-import { chooseNumbers } from '../choices.js';
+import { chooseNumbers, rejectGuessableChoices } from '../choices.js';
 import { chooseMeasures } from '../measures.js';
 import { formatCentimetres, formatNumber } from '../numbers.js';
 import {
@@ -150,25 +150,28 @@ function askForSecondHeight(context: TemplateContext): Draft | null {
   const area = base * height;
   const key = area / slant;
 
-  const choices = chooseNumbers(
+  const choices = rejectGuessableChoices(
     context,
-    key,
-    [
-      [base, 'The base is not at a right angle to the slanting sides.'],
-      [height, 'That is the distance between the other two sides.'],
+    chooseNumbers(
+      context,
+      key,
       [
-        2 * key,
-        'The area of a parallelogram has no half in it, so do not double.',
+        [base, 'The base is not at a right angle to the slanting sides.'],
+        [height, 'That is the distance between the other two sides.'],
+        [
+          2 * key,
+          'The area of a parallelogram has no half in it, so do not double.',
+        ],
+        [key / 2, 'The half belongs to a triangle, not to a parallelogram.'],
+        [(base * slant) / height, SLANT_MISTAKE],
+        [slant, 'That is the length of a slanting side.'],
       ],
-      [key / 2, 'The half belongs to a triangle, not to a parallelogram.'],
-      [(base * slant) / height, SLANT_MISTAKE],
-      [slant, 'That is the length of a slanting side.'],
-    ],
-    {
-      format: formatCentimetres,
-      isPlausible: value =>
-        formatNumber(10 * value) === formatNumber(Math.round(10 * value)),
-    },
+      {
+        format: formatCentimetres,
+        isPlausible: value =>
+          formatNumber(10 * value) === formatNumber(Math.round(10 * value)),
+      },
+    ),
   );
   return (
     choices && {

@@ -69,7 +69,7 @@ function askForPoint(
 ): Draft {
   const { start, step, gapCount, format, isPlausible } = line;
   const key = start + offset * step;
-  const [startText, endText] = [format(start), format(start + gapCount * step)];
+  const startText = format(start);
   // A value that is labelled, or far off the line, is not a plausible distractor.
   const isTempting = (value: number) => {
     const gaps = (value - start) / step;
@@ -116,11 +116,6 @@ function askForPoint(
         [
           key + line.startIndex * step,
           `Count from ${startText}, not from the left end of the line.`,
-        ],
-
-        [
-          key + gapCount * step,
-          `The gaps are counted from ${startText}, not from ${endText}.`,
         ],
 
         [

@@ -26,51 +26,54 @@ function pickDeposit({ random }: TemplateContext) {
 }
 
 // ₹8,000 earns 5% simple interest. What is the amount after 3 years?
-function askForAmount(context: TemplateContext): Draft {
+function askForAmount(context: TemplateContext): Draft | null {
   const { principal, rate, years, yearly, opening } = pickDeposit(context);
   const key = principal + years * yearly;
-  return {
-    stem: `${opening} at ${rate}% simple interest a year. What is the amount after ${years} years?`,
-    choices: rejectGuessableChoices(
+  const choices = rejectGuessableChoices(
+    context,
+    chooseNumbers(
       context,
-      chooseNumbers(
-        context,
-        key,
+      key,
+      [
         [
-          [
-            years * yearly,
-            'That is the interest alone. The amount includes the deposit.',
-          ],
-          [principal + yearly, 'That adds the interest of only one year.'],
-
-          [
-            (principal + yearly) * years,
-            'Only the interest is multiplied by the years, not the deposit.',
-          ],
-          [
-            key + yearly,
-            `That counts both ends of the time, which gives ${years + 1} years of interest.`,
-          ],
-          [key - yearly, 'The first year earns interest too.'],
-          [
-            key + years * yearly,
-            'The amount already includes the interest, so do not add it again.',
-          ],
-          [
-            principal - years * yearly,
-            'Interest is added to a deposit, not taken from it.',
-          ],
+          years * yearly,
+          'That is the interest alone. The amount includes the deposit.',
         ],
-        {
-          format: formatRupees,
-        },
-      ),
+        [principal + yearly, 'That adds the interest of only one year.'],
+
+        [
+          (principal + yearly) * years,
+          'Only the interest is multiplied by the years, not the deposit.',
+        ],
+        [
+          key + yearly,
+          `That counts both ends of the time, which gives ${years + 1} years of interest.`,
+        ],
+        [key - yearly, 'The first year earns interest too.'],
+        [
+          key + years * yearly,
+          'The amount already includes the interest, so do not add it again.',
+        ],
+        [
+          principal - years * yearly,
+          'Interest is added to a deposit, not taken from it.',
+        ],
+      ],
+      {
+        format: formatRupees,
+      },
     ),
-    steps: [
-      `One year's interest is ${rate}% of ${formatRupees(principal)}, or ${formatRupees(yearly)}.`,
-      `${formatNumber(principal)} + ${years} × ${formatNumber(yearly)} = **${formatRupees(key)}**.`,
-    ],
-  };
+  );
+  return (
+    choices && {
+      stem: `${opening} at ${rate}% simple interest a year. What is the amount after ${years} years?`,
+      choices,
+      steps: [
+        `One year's interest is ${rate}% of ${formatRupees(principal)}, or ${formatRupees(yearly)}.`,
+        `${formatNumber(principal)} + ${years} × ${formatNumber(yearly)} = **${formatRupees(key)}**.`,
+      ],
+    }
+  );
 }
 
 // ₹8,000 grows to ₹9,200 in 3 years at simple interest. What is the rate?

@@ -93,6 +93,9 @@ function buildDraft(context: TemplateContext): Draft | null {
     distractors.map(([index, mistake]) => [wrapWeekday(index), mistake]),
     { format: getWeekday, isPlausible: Number.isInteger },
   );
+  if (!choices) {
+    return null;
+  }
 
   return {
     stem: `In a certain year, ${given} is a ${getWeekday(weekday)}. Which day of the week is **${asked}** of that year?`,
