@@ -1,4 +1,6 @@
+import { listArcPoints } from './geometry.js';
 import { REGION_STYLES } from './marks.js';
+import { PALETTE } from './palette.js';
 import {
   drawArrow,
   drawCircle,
@@ -16,13 +18,17 @@ interface LineMark {
   text: string;
 }
 
+function locateTick(gapCount: number, index: number): number {
+  return (index * LINE_WIDTH) / gapCount;
+}
+
 /** Draws equally spaced ticks, with `values` below them and lettered `points` above. */
 export function drawNumberLine(
   gapCount: number,
   values: LineMark[],
   points: LineMark[],
 ): Drawing {
-  const getX = (index: number) => (index * LINE_WIDTH) / gapCount;
+  const getX = (index: number) => locateTick(gapCount, index);
   return [
     drawArrow([0, 0], [LINE_WIDTH + OVERHANG, 0]),
     drawArrow([0, 0], [-OVERHANG, 0]),
@@ -39,7 +45,25 @@ export function drawNumberLine(
     values.map(({ index, text }) => drawLabel([getX(index), 22], text)),
     points.map(({ index, text }) => [
       drawCircle([getX(index), 0], 5, REGION_STYLES.unknown),
-      drawLabel([getX(index), -19], text),
+      drawLabel([getX(index), -22], text),
     ]),
   ];
+}
+
+/** Draws an arc over each gap between the ticks `firstIndex` and `lastIndex` of `drawNumberLine`. */
+export function drawHops(
+  gapCount: number,
+  firstIndex: number,
+  lastIndex: number,
+): Drawing {
+  const radius = locateTick(gapCount, 0.5);
+  const points = Array.from({ length: lastIndex - firstIndex }, (_, hop) =>
+    listArcPoints(
+      [locateTick(gapCount, firstIndex + hop + 0.5), 0],
+      radius,
+      180,
+      -180,
+    ),
+  );
+  return drawLine(points.flat(), { stroke: PALETTE.solution });
 }

@@ -135,10 +135,7 @@ function askFromLaterMultiple(context: TemplateContext): Draft | null {
           ((later + 1) * years) / (multiple - later),
           `The ${years} on the left is subtracted from both sides, not added.`,
         ],
-        [
-          years / (multiple - later),
-          `${later} multiplies the ${years} in the bracket too.`,
-        ],
+
         [
           Math.round(((later - 1) * years) / (multiple - 1)),
           `${later} multiplies the x in the bracket too.`,

@@ -47,6 +47,21 @@ function renderTree(trunk: string[], leaves: string[]) {
   );
 }
 
+function renderSolvedTree({
+  first,
+  second,
+  third,
+  last,
+  lower,
+  upper,
+  root,
+}: ReturnType<typeof pickTree>) {
+  return renderTree(
+    [root, upper, lower, last].map(String),
+    [first, second, third].map(String),
+  );
+}
+
 function pickTree({ random }: TemplateContext) {
   const [first, second, third, last] = [
     pickOne([2, 3], random),
@@ -68,7 +83,8 @@ function pickTree({ random }: TemplateContext) {
 
 // The leaves of a factor tree are 2, 3, 5 and 7. Which number is at its top?
 function askForRoot(context: TemplateContext): Draft {
-  const { first, second, third, last, lower, upper, root } = pickTree(context);
+  const tree = pickTree(context);
+  const { first, second, third, last, lower, upper, root } = tree;
   return {
     stem: 'In this factor tree, each number is the product of the two just below it. What is **x**?',
     figure: renderTree(
@@ -101,6 +117,7 @@ function askForRoot(context: TemplateContext): Draft {
       ],
       { isPlausible: createFactorLimit(root, MAX_ERROR_FACTOR) },
     ),
+    solutionFigure: renderSolvedTree(tree),
     steps: [
       `z = ${third} × ${last} = ${lower}, and y = ${second} × ${lower} = ${upper}.`,
       `x = ${first} × ${upper} = **${root}**.`,
@@ -110,7 +127,8 @@ function askForRoot(context: TemplateContext): Draft {
 
 // A factor tree has 210 at its top, and x, y and z down its trunk. What is x + z?
 function askForSum(context: TemplateContext): Draft {
-  const { first, second, third, last, lower, upper, root } = pickTree(context);
+  const tree = pickTree(context);
+  const { first, second, third, last, lower, upper, root } = tree;
   const key = upper + last;
   return {
     stem: 'In this factor tree, each number is the product of the two just below it. What is **x + z**?',
@@ -135,6 +153,7 @@ function askForSum(context: TemplateContext): Draft {
       ],
       { isPlausible: createFactorLimit(key, MAX_ERROR_FACTOR) },
     ),
+    solutionFigure: renderSolvedTree(tree),
     steps: [
       `x = ${root} ÷ ${first} = ${upper}, y = ${upper} ÷ ${second} = ${lower} and z = ${lower} ÷ ${third} = ${last}.`,
       `x + z = ${upper} + ${last} = **${key}**.`,

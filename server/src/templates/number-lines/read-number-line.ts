@@ -1,5 +1,3 @@
-import { drawNumberLine } from '../../figures/number-line.js';
-import { renderFigure } from '../../figures/render.js';
 import { pickInteger, pickOne } from '../../random.js';
 import {
   chooseNumbers,
@@ -7,7 +5,7 @@ import {
   isShortDecimal,
 } from '../choices.js';
 import { formatOperand } from '../expressions.js';
-import { formatFraction, formatList, formatNumber } from '../numbers.js';
+import { formatFraction, formatNumber } from '../numbers.js';
 import {
   ALL_DIFFICULTIES,
   type Draft,
@@ -15,47 +13,12 @@ import {
   type TemplateContext,
 } from '../template.js';
 import { formatCount } from '../wording.js';
-
-const GAP_COUNT = 12;
-
-/** Two labelled marks: `start`, and the mark `gapCount` gaps of `step` to its right. */
-interface Scale {
-  start: number;
-  step: number;
-  gapCount: number;
-}
-
-interface NumberKind {
-  pickScale: (context: TemplateContext) => Scale;
-  format: (value: number) => string;
-  isPlausible: (value: number) => boolean;
-}
-
-interface Line extends Scale, NumberKind {
-  startIndex: number;
-}
-
-/** @param offsets The gaps from `start` to P and then Q, negative to the left. */
-function renderLine(
-  { start, step, gapCount, startIndex, format }: Line,
-  offsets: number[],
-) {
-  const values = [0, gapCount].map(offset => ({
-    index: startIndex + offset,
-    text: format(start + offset * step),
-  }));
-  const points = offsets.map((offset, order) => ({
-    index: startIndex + offset,
-    text: 'PQ'.charAt(order),
-  }));
-  const positions = [...values, ...points].map(
-    ({ index, text }) => `${text} is at mark ${index + 1}`,
-  );
-  return renderFigure(
-    drawNumberLine(GAP_COUNT, values, points),
-    `A number line has ${GAP_COUNT + 1} equally spaced marks. Counting from the left, ${formatList(positions)}.`,
-  );
-}
+import {
+  GAP_COUNT,
+  renderLineFigures,
+  type Line,
+  type NumberKind,
+} from './line-figure.js';
 
 function explainStep({ start, step, gapCount, format }: Line): string {
   return `There are ${gapCount} gaps from ${format(start)} to ${format(start + gapCount * step)}, so each gap is ${format(step)}.`;
@@ -87,7 +50,7 @@ function askForPoint(
     `${formatCount(Math.abs(gaps), 'gap')} to the ${gaps < 0 ? 'left' : 'right'} of`;
   return {
     stem: 'The marks on this number line are equally spaced. Which number is at **P**?',
-    figure: renderLine(line, [offset]),
+    ...renderLineFigures(line, [offset]),
     choices: chooseNumbers(
       context,
       key,
@@ -107,7 +70,7 @@ function askForPoint(
         ],
         [
           key - Math.sign(offset) * step,
-          `The mark at ${startText} is where you start, so do not count it as a step.`,
+          'That counts only the marks in between, and misses the last gap.',
         ],
         [
           start + (offset * step * gapCount) / (gapCount - 1),
@@ -148,7 +111,7 @@ function askForSum(
   const [atP, atQ] = [start + left * step, start + right * step];
   return {
     stem: 'The marks on this number line are equally spaced. What is the value of **P + Q**?',
-    figure: renderLine(line, [left, right]),
+    ...renderLineFigures(line, [left, right]),
     choices: chooseNumbers(
       context,
       atP + atQ,
@@ -168,10 +131,9 @@ function askForSum(
         ],
         [
           atP + atQ - step,
-          'The labelled mark is where you start towards Q, so do not count it as a step.',
+          'That counts only the marks before Q, and misses the last gap.',
         ],
         [atQ, 'That is Q alone. P has to be added.'],
-        [atP, 'That is P alone. Q has to be added.'],
       ],
       {
         format,

@@ -72,6 +72,11 @@ function buildDraft(context: TemplateContext): Draft | null {
       `${hasThirdLetter ? 'R' : r}${tens}Q`,
       String(total),
     ]),
+    solutionFigure: renderAddition([
+      `${hundreds}${p}${ones}`,
+      `${r}${tens}${q}`,
+      String(total),
+    ]),
     choices: chooseNumbers(context, key, [
       [key + 1, 'That forgets a 1 that is carried to the next column.'],
 
