@@ -1,4 +1,4 @@
-import { listArcPoints } from './geometry.js';
+import { movePoint } from './geometry.js';
 import { REGION_STYLES } from './marks.js';
 import { PALETTE } from './palette.js';
 import {
@@ -11,6 +11,8 @@ import {
 
 const LINE_WIDTH = 240;
 const OVERHANG = 16;
+/** Coarser than `listArcPoints`, because the layout check tests each label against each segment. */
+const HOP_DIRECTIONS = [180, 150, 120, 90, 60, 30, 0];
 
 interface LineMark {
   /** Counts from 0 at the leftmost tick. */
@@ -58,11 +60,12 @@ export function drawHops(
 ): Drawing {
   const radius = locateTick(gapCount, 0.5);
   const points = Array.from({ length: lastIndex - firstIndex }, (_, hop) =>
-    listArcPoints(
-      [locateTick(gapCount, firstIndex + hop + 0.5), 0],
-      radius,
-      180,
-      -180,
+    HOP_DIRECTIONS.map(direction =>
+      movePoint(
+        [locateTick(gapCount, firstIndex + hop + 0.5), 0],
+        direction,
+        radius,
+      ),
     ),
   );
   return drawLine(points.flat(), { stroke: PALETTE.solution });

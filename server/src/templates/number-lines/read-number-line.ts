@@ -133,11 +133,12 @@ function askForSum(
           atP + atQ - step,
           'That counts only the marks before Q, and misses the last gap.',
         ],
-        [atQ, 'That is Q alone. P has to be added.'],
       ],
       {
         format,
-        isPlausible,
+        // A value further from the key than the line is long can be ruled out at sight.
+        isPlausible: value =>
+          isPlausible(value) && Math.abs(value - atP - atQ) < GAP_COUNT * step,
         step,
         explainNearMiss: value =>
           `That would put Q at ${format(value - atP)}. Count the gaps to Q again.`,

@@ -142,7 +142,7 @@ function askForWhole(context: TemplateContext): Draft {
       ],
       {
         // The key is a multiple of 20, and must not be the only round option.
-        isPlausible: value => value % 10 === 0,
+        isPlausible: value => value % 5 === 0,
         step: 20,
         explainNearMiss: value =>
           `${restPercent}% of ${formatNumber(value)} is ${formatNumber((value * restPercent) / 100)}, not ${restCount}.`,

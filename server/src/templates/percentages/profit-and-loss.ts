@@ -119,7 +119,7 @@ function askForCost(context: TemplateContext): Draft {
       {
         format: formatRupees,
         // The key is a multiple of 200, and must not be the only round option.
-        isPlausible: value => value > 0 && value % 50 === 0,
+        isPlausible: value => value > 0 && value % 20 === 0,
         step: 200,
         explainNearMiss: value =>
           `That cost would give a selling price of ${formatRupees(applyPercentChange(value, sign * percent))}.`,

@@ -31,10 +31,7 @@ function buildDraft(context: TemplateContext): Draft {
           side + 1,
           `${side + 1} rows need ${formatNumber((side + 1) ** 2)} ${items}, so round the square root down, not up.`,
         ],
-        [
-          side - 1,
-          `The ${spare} that are left over do not take a row away from the square.`,
-        ],
+
         [2 * side, 'That counts the rows and the columns together.'],
         [
           Math.floor(side / 2),
