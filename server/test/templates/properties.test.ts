@@ -2,19 +2,25 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { sampleTemplate } from '../../dev/sample-template.js';
 import { readChapters } from '../../src/content/content-files.js';
 import { listSvgProblems } from '../../src/figures/svg-rules.js';
-import {
-  MAX_GUESSING_PERCENT,
-  scoreGuessingStrategies,
-} from '../../src/questions/guessing.js';
+import { scoreGuessingStrategies } from '../../src/questions/guessing.js';
 import { listFigures } from '../../src/questions/item.js';
 import { validateItem } from '../../src/questions/validation/validate-item.js';
 import { TEMPLATES } from '../../src/templates/registry.js';
+import { parseNumbers } from '../support/oracle.js';
 
 const SAMPLE_COUNT = 360;
+/** A random guess scores 25%. */
+const MAX_GUESSING_PERCENT = 32;
+/** The standard error of a score is 2.4 points at `SAMPLE_COUNT`, so a score near the limit is measured again. */
+const RESAMPLING_PERCENT = 31;
+const LARGE_SAMPLE_COUNT = 2400;
 const MIN_DISTINCT_COUNT = 25;
 const MAX_QUESTION_BYTES = 12_000;
 const BROKEN_TEXT_PATTERN =
   /undefined|NaN|Infinity|\[object|\d\.\d{7}|(?<![\w)])-\d/;
+
+/** "−3/4", "₹1,200", "12 cm²" or "Line 2" */
+const QUANTITY_PATTERN = /^(?:[A-Z][a-z]+ |₹|−)?\d[\d,./]*(?:[°%]| [^\d\s]+)?$/;
 
 const chapters = await readChapters();
 
@@ -53,6 +59,15 @@ describe.each(TEMPLATES)('$id', template => {
     expect(texts.find(text => BROKEN_TEXT_PATTERN.test(text))).toBeUndefined();
   });
 
+  test('lists quantities in ascending order', () => {
+    const unsorted = samples
+      .map(({ options }) => options)
+      .filter(options => options.every(option => QUANTITY_PATTERN.test(option)))
+      .map(options => options.flatMap(parseNumbers))
+      .find(values => values.some((value, index) => value < values[index - 1]));
+    expect(unsorted).toBeUndefined();
+  });
+
   test('draws allowed SVG only', () => {
     const figures = samples.slice(0, SAMPLE_COUNT / 4).flatMap(listFigures);
     expect(figures.flatMap(({ svg }) => listSvgProblems(svg))).toEqual([]);
@@ -82,10 +97,13 @@ describe.each(TEMPLATES)('$id', template => {
   });
 
   test('cannot be guessed from its options', () => {
+    const [estimate] = scoreGuessingStrategies(samples);
+    const scores =
+      estimate.percent > RESAMPLING_PERCENT
+        ? scoreGuessingStrategies(sampleTemplate(template, LARGE_SAMPLE_COUNT))
+        : [estimate];
     expect(
-      scoreGuessingStrategies(samples).filter(
-        ({ percent }) => percent > MAX_GUESSING_PERCENT,
-      ),
+      scores.filter(({ percent }) => percent > MAX_GUESSING_PERCENT),
     ).toEqual([]);
   });
 });

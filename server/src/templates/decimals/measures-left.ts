@@ -1,5 +1,9 @@
 import { pickInteger, pickOne } from '../../random.js';
-import { chooseNumbers, isShortDecimal } from '../choices.js';
+import {
+  chooseNumbers,
+  isShortDecimal,
+  rejectGuessableChoices,
+} from '../choices.js';
 import { createUnitFormat, formatNumber } from '../numbers.js';
 import type { Draft, Template, TemplateContext } from '../template.js';
 
@@ -42,7 +46,7 @@ const SUPPLIES = [
 ];
 
 // A cook has 8.5 kg of rice, and uses 2 kg 50 g, and then 1.25 kg. How much is left?
-function buildDraft(context: TemplateContext): Draft {
+function buildDraft(context: TemplateContext): Draft | null {
   const { difficulty, random } = context;
   const { owner, material, unit, subunit, subunitCount } = pickOne(
     SUPPLIES,
@@ -62,9 +66,9 @@ function buildDraft(context: TemplateContext): Draft {
     `${wholes} ${unit} ${subunits} ${subunit}`,
     usedLater > 0 ? `, and later another ${format(usedLater)}` : '',
   ];
-  return {
-    stem: `${owner} has ${format(stock)} of ${material}, and uses ${usedText}${laterText}. How much is left?`,
-    choices: chooseNumbers(
+  const choices = rejectGuessableChoices(
+    context,
+    chooseNumbers(
       context,
       key,
       [
@@ -94,14 +98,20 @@ function buildDraft(context: TemplateContext): Draft {
           `Adding back what was used gives ${format(value + used + usedLater)}, not ${format(stock)}.`,
       },
     ),
-    steps: [
-      `1 ${unit} is ${formatNumber(subunitCount)} ${subunit}, so ${usedText} is ${format(used)}.`,
-      `Line up the decimal points: ${[stock, used, usedLater]
-        .filter(value => value > 0)
-        .map(value => value.toFixed(2))
-        .join(' − ')} = **${format(key)}**.`,
-    ],
-  };
+  );
+  return (
+    choices && {
+      stem: `${owner} has ${format(stock)} of ${material}, and uses ${usedText}${laterText}. How much is left?`,
+      choices,
+      steps: [
+        `1 ${unit} is ${formatNumber(subunitCount)} ${subunit}, so ${usedText} is ${format(used)}.`,
+        `Line up the decimal points: ${[stock, used, usedLater]
+          .filter(value => value > 0)
+          .map(value => value.toFixed(2))
+          .join(' − ')} = **${format(key)}**.`,
+      ],
+    }
+  );
 }
 
 export const measuresLeft: Template = {

@@ -1,5 +1,5 @@
 import { pickInteger, pickOne } from '../../random.js';
-import { chooseNumbers } from '../choices.js';
+import { chooseNumbers, rejectGuessableChoices } from '../choices.js';
 import { pickName } from '../names.js';
 import { computeLcm, formatFraction, formatNumber } from '../numbers.js';
 import type { Draft, Template, TemplateContext } from '../template.js';
@@ -48,15 +48,14 @@ function askForSum(context: TemplateContext): Draft | null {
   const toAnswer = (sum: number) => (isRestAsked ? 1 - sum : sum);
   const key = toAnswer(first + second);
   // A key seldom cancels, so beside options such as 1/3 it would stand out as the longest.
+  const keyLength = formatFraction(key).length;
   const isPlausible = (value: number) =>
-    value > 1e-6 &&
-    value < 0.999 &&
-    formatFraction(value).length === formatFraction(key).length;
+    value > 1e-6 && value < 0.999 && formatFraction(value).length === keyLength;
   const sumText = formatFraction(first + second);
   const addition = `${formatNumber(first * denominator)}/${denominator} + ${formatNumber(second * denominator)}/${denominator}`;
-  return {
-    stem: `${pickName(random)} ${verb} ${firstTop}/${firstBottom} of ${whole} on Saturday, and another ${secondTop}/${secondBottom} of it on Sunday. What fraction of it ${isRestAsked ? rest : 'is that in all'}?`,
-    choices: chooseNumbers(
+  const choices = rejectGuessableChoices(
+    context,
+    chooseNumbers(
       context,
       key,
       [
@@ -77,6 +76,46 @@ function askForSum(context: TemplateContext): Draft | null {
           'The two parts are added, not subtracted.',
         ],
         [
+          toAnswer(first + secondTop / denominator),
+          `The numerator of ${secondTop}/${secondBottom} changes with its denominator.`,
+        ],
+        [
+          toAnswer(firstTop / denominator + second),
+          `The numerator of ${firstTop}/${firstBottom} changes with its denominator.`,
+        ],
+        [
+          toAnswer(
+            (firstTop + secondTop) / Math.max(firstBottom, secondBottom),
+          ),
+          'The larger denominator cannot simply be kept. Rewrite both fractions first.',
+        ],
+        [
+          toAnswer(
+            (firstTop + secondTop) / Math.min(firstBottom, secondBottom),
+          ),
+          'The smaller denominator cannot simply be kept. Rewrite both fractions first.',
+        ],
+        [
+          toAnswer(
+            (firstTop * firstBottom + secondTop * secondBottom) /
+              (firstBottom * secondBottom),
+          ),
+          'Multiply each numerator by the other denominator, not by its own.',
+        ],
+        [
+          toAnswer((first + second) / 2),
+          'The common denominator stays as it is. Only the numerators are added.',
+        ],
+        [
+          toAnswer(first + second * (1 - first)),
+          `The ${secondTop}/${secondBottom} is of the whole, not of what was left on Saturday.`,
+        ],
+
+        [
+          toAnswer((firstTop + secondTop) / (firstBottom * secondBottom)),
+          'When the denominators are multiplied, each numerator must be multiplied too.',
+        ],
+        [
           toAnswer(1 - first - second),
           isRestAsked
             ? 'That is the part which is done.'
@@ -91,13 +130,19 @@ function askForSum(context: TemplateContext): Draft | null {
           `That is ${formatNumber(value * denominator)}/${denominator}. Check each numerator after changing the denominators to ${denominator}.`,
       },
     ),
-    steps: [
-      `The lowest common denominator of the two fractions is ${denominator}.`,
-      isRestAsked
-        ? `${addition} = ${sumText} is done, which leaves **${formatFraction(key)}**.`
-        : `${addition} = **${sumText}**.`,
-    ],
-  };
+  );
+  return (
+    choices && {
+      stem: `${pickName(random)} ${verb} ${firstTop}/${firstBottom} of ${whole} on Saturday, and another ${secondTop}/${secondBottom} of it on Sunday. What fraction of it ${isRestAsked ? rest : 'is that in all'}?`,
+      choices,
+      steps: [
+        `The lowest common denominator of the two fractions is ${denominator}.`,
+        isRestAsked
+          ? `${addition} = ${sumText} is done, which leaves **${formatFraction(key)}**.`
+          : `${addition} = **${sumText}**.`,
+      ],
+    }
+  );
 }
 
 // Each bow needs 3/4 m. How many can be made from 7 1/2 m, or from what is left of it?
@@ -123,7 +168,7 @@ function askForPieceCount(context: TemplateContext): Draft {
       count,
       [
         [
-          (used * top) / bottom,
+          Math.floor((count * top ** 2) / bottom ** 2),
           `To divide by ${text}, multiply by ${bottom}/${top}.`,
         ],
         [
@@ -131,8 +176,28 @@ function askForPieceCount(context: TemplateContext): Draft {
           `That is the number of parts of size 1/${bottom}, and each takes ${top} of them.`,
         ],
         [
-          count + (kept * bottom) / top,
+          Math.floor(count + (kept * bottom) / top),
           `The ${kept} ${unit} that is kept has to be taken away first.`,
+        ],
+        [
+          Math.floor(used),
+          `Each takes only ${text} ${unit}, so 1 ${unit} is enough for more than one.`,
+        ],
+        [
+          Math.floor(count / bottom),
+          `That divides by ${top}, but does not multiply by ${bottom}.`,
+        ],
+        [
+          Math.floor((Math.floor(used) * bottom) / top),
+          `That uses only the whole ${Math.floor(used)} ${unit}, and leaves out the fraction.`,
+        ],
+        [
+          Math.floor((count * top) / (bottom - top)),
+          `Each takes ${text} ${unit}, not the ${bottom - top}/${bottom} ${unit} that it leaves of 1 ${unit}.`,
+        ],
+        [
+          Math.floor(total) * bottom,
+          `That counts parts of size 1/${bottom} in ${Math.floor(total)} ${unit}, but each takes ${top} such parts.`,
         ],
       ],
       {

@@ -3,7 +3,7 @@ import { PALETTE } from '../../figures/palette.js';
 import { renderFigure } from '../../figures/render.js';
 import { drawPolygon, drawRectangle } from '../../figures/shapes.js';
 import { pickInteger, shuffleArray } from '../../random.js';
-import { chooseNumbers } from '../choices.js';
+import { chooseNumbers, rejectGuessableChoices } from '../choices.js';
 import { formatFraction, formatNumber, listIntegers } from '../numbers.js';
 import {
   dispatchByDifficulty,
@@ -89,13 +89,12 @@ function countSquares({ rowCount, columnCount, wholeCells, halfCells }: Grid) {
 }
 
 // What fraction of the rectangle is shaded?
-function askForFraction(context: TemplateContext): Draft {
+function askForFraction(context: TemplateContext): Draft | null {
   const grid = pickGrid(context);
   const { total, shaded, working } = countSquares(grid);
-  return {
-    stem: 'What fraction of the rectangle is **shaded**?',
-    figure: renderGrid(grid),
-    choices: chooseNumbers(
+  const choices = rejectGuessableChoices(
+    context,
+    chooseNumbers(
       context,
       shaded / total,
       [
@@ -103,6 +102,15 @@ function askForFraction(context: TemplateContext): Draft {
         [
           shaded / (total - shaded),
           'Compare the shaded part with the whole, not with the unshaded part.',
+        ],
+        [
+          (total - shaded) / shaded,
+          'That compares the unshaded part with the shaded part.',
+        ],
+
+        [
+          1 / shaded,
+          'The shaded squares go on top of the fraction, and all the squares below.',
         ],
         [
           grid.wholeCells.length / total,
@@ -121,11 +129,18 @@ function askForFraction(context: TemplateContext): Draft {
           `That is ${formatNumber(value * total)} of the ${total} squares. Count the shaded ones again.`,
       },
     ),
-    steps: [
-      working,
-      `In lowest terms, the shaded fraction is **${formatFraction(shaded / total)}**.`,
-    ],
-  };
+  );
+  return (
+    choices && {
+      stem: 'What fraction of the rectangle is **shaded**?',
+      figure: renderGrid(grid),
+      choices,
+      steps: [
+        working,
+        `In lowest terms, the shaded fraction is **${formatFraction(shaded / total)}**.`,
+      ],
+    }
+  );
 }
 
 // How many more squares must be shaded, so that 3/4 of the rectangle is?
@@ -152,6 +167,20 @@ function askForExtraSquares(context: TemplateContext): Draft | null {
         [
           target - shaded - grid.halfCells.length / 2,
           'A half-shaded square counts as a half, not as one.',
+        ],
+        [
+          total - shaded,
+          `That shades all of the rectangle, not ${text} of it.`,
+        ],
+        [total - target, 'That is the number of squares that stay unshaded.'],
+        [
+          ((total - shaded) * top) / bottom,
+          `The ${text} is of the whole rectangle, not of its unshaded part.`,
+        ],
+        [shaded, 'That is the number of squares that are shaded already.'],
+        [
+          top,
+          `${text} is ${top} parts, but each part has ${total / bottom} squares.`,
         ],
       ],
       {

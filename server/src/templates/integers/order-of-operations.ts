@@ -20,7 +20,7 @@ function askWithoutBrackets(context: TemplateContext): Draft {
   const product = factor * multiplier;
   const key = first - product + last;
   return {
-    stem: `What is the value of ${first} − ${factor} × ${multiplier} + ${last}?`,
+    stem: `What is the value of this expression?\n\n${first} − ${factor} × ${multiplier} + ${last}`,
     choices: chooseNumbers(context, key, [
       [
         (first - factor) * multiplier + last,
@@ -72,6 +72,22 @@ function askForMissingNumber(context: TemplateContext): Draft {
         [
           factor * bracket + last,
           `The bracket is multiplied by ${factor}, so divide by ${factor} first.`,
+        ],
+        [
+          factor * bracket,
+          `That is the whole term ${factor} × (…), not the blank.`,
+        ],
+        [
+          bracket + last / factor,
+          `${factor} multiplies the ${last} in the bracket too.`,
+        ],
+        [
+          Math.round((first + result) / factor) + last,
+          `The term is what takes ${first} down to ${result}, so subtract them; do not add.`,
+        ],
+        [
+          last - bracket,
+          `The ${last} is subtracted from the blank, not the blank from ${last}.`,
         ],
       ],
       {

@@ -1,7 +1,8 @@
-import { pickInteger, pickOne } from '../../random.js';
-import { chooseNumbers } from '../choices.js';
+import { pickInteger, pickOne, pickSeveral } from '../../random.js';
+import { chooseNumberGrid, getGridErrorSigns } from '../choices.js';
 import {
   dispatchByDifficulty,
+  type Choices,
   type Distractor,
   type Draft,
   type Template,
@@ -34,41 +35,107 @@ export function explainRoman(value: number): string {
   return `${formatRoman(value)} is ${listPlaceValues(value).map(formatRoman).join(' + ')} = ${value}.`;
 }
 
-/** The values that result from reading one pair, such as IX or XI, in the wrong order. */
-function listMisreadings(value: number): Distractor<number>[] {
-  return listPlaceValues(value).flatMap((part): Distractor<number>[] => {
-    const placeValue = 10 ** (String(part).length - 1);
-    const digit = part / placeValue;
-    if (digit === 4 || digit === 9) {
-      return [
-        [
-          value + 2 * placeValue,
-          `In ${formatRoman(part)}, the smaller symbol comes first, so it is subtracted.`,
-        ],
-      ];
-    }
-    return digit === 6
-      ? [
-          [
-            value - 2 * placeValue,
-            `In ${formatRoman(part)}, the smaller symbol comes second, so it is added.`,
-          ],
-        ]
-      : [];
-  });
+/** The errors, in units of its place value, that a reader makes in the numeral for `digit`. */
+function listDigitErrors(
+  digit: number,
+  placeValue: number,
+): Distractor<number>[] {
+  const formatDigit = (count: number) => formatRoman(count * placeValue);
+  const [numeral, one, five, ten] = [
+    formatDigit(digit),
+    formatDigit(1),
+    formatDigit(5),
+    formatDigit(10),
+  ];
+  const repeatCount = digit % 5;
+  const errorsByCondition: [boolean, ...Distractor<number>][] = [
+    [
+      repeatCount === 4,
+      2,
+      `In ${numeral}, the smaller symbol comes first, so it is subtracted.`,
+    ],
+    [repeatCount === 4, 1, `That skips the ${one} of ${numeral}.`],
+    [
+      digit > 5 && digit < 9,
+      -2 * repeatCount,
+      `In ${numeral}, the larger symbol comes first, so the rest is added.`,
+    ],
+    [
+      repeatCount === 2 || repeatCount === 3,
+      -1,
+      `Each ${one} of ${numeral} counts, and there are ${repeatCount}.`,
+    ],
+    [
+      digit >= 4 && digit < 9,
+      5,
+      `${five} stands for ${5 * placeValue}, not for ${10 * placeValue}.`,
+    ],
+    [
+      digit >= 5 && digit < 9,
+      -4,
+      `${five} stands for ${5 * placeValue}, not for ${placeValue}.`,
+    ],
+    [
+      digit === 9,
+      -5,
+      `${ten} stands for ${10 * placeValue}, not for ${5 * placeValue}.`,
+    ],
+  ];
+  return errorsByCondition.flatMap(([isPossible, ...error]) =>
+    isPossible ? [error] : [],
+  );
+}
+
+/** The errors in reading one place of the numeral for `value`, with each error multiplied by `sign`. */
+function listMisreadings(
+  value: number,
+  placeValue: number,
+  sign = 1,
+): Distractor<number>[] {
+  return listDigitErrors(Math.floor(value / placeValue) % 10, placeValue).map(
+    ([error, mistake]) => [sign * error * placeValue, mistake],
+  );
+}
+
+/** Misreads the tens, the ones or both, so that the key is not the consensus of the options' digits. */
+function chooseMisreadings(
+  context: TemplateContext,
+  key: number,
+  listErrors: (placeValue: number) => Distractor<number>[],
+  format: (value: number) => string,
+): Choices | null {
+  const pickError = (placeValue: number, sign: number) => {
+    const errors = listErrors(placeValue).filter(
+      ([error]) => Math.sign(error) === sign,
+    );
+    const [picked] = pickSeveral(errors, 1, context.random);
+    return picked && { right: 0, wrong: picked[0], mistake: picked[1] };
+  };
+  const [tensSign, onesSign] = getGridErrorSigns(context);
+  const [tens, ones] = [pickError(10, tensSign), pickError(1, onesSign)];
+  return tens && ones
+    ? chooseNumberGrid(
+        context,
+        tens,
+        ones,
+        (first, second) => key + first + second,
+        { format },
+      )
+    : null;
 }
 
 // A clock tower bears the year MCMXLVI. Which year is that?
 function askForYear(context: TemplateContext): Draft {
   const { random } = context;
-  const year = pickInteger(1840, 1999, random);
+  const year = pickInteger(1810, 1969, random);
   return {
     stem: `The year in which ${pickOne(['a clock tower', 'a railway station', 'a town hall', 'a college'], random)} was built is carved on it as ${formatRoman(year)}. Which year is that?`,
-    choices: chooseNumbers(context, year, listMisreadings(year), {
-      format: String,
-      step: pickOne([5, 10], random),
-      explainNearMiss: value => `${value} is written ${formatRoman(value)}.`,
-    }),
+    choices: chooseMisreadings(
+      context,
+      year,
+      placeValue => listMisreadings(year, placeValue),
+      String,
+    ),
     steps: [
       `Split the numeral by place: ${listPlaceValues(year).map(formatRoman).join(', ')}.`,
       `${listPlaceValues(year).join(' + ')} = **${year}**.`,
@@ -86,23 +153,14 @@ function askForDifference(context: TemplateContext): Draft {
   const key = larger - smaller;
   return {
     stem: `What is ${formatRoman(larger)} − ${formatRoman(smaller)}, in Roman numerals?`,
-    choices: chooseNumbers(
+    choices: chooseMisreadings(
       context,
       key,
-      [
-        ...listMisreadings(larger).map(
-          ([value, mistake]): Distractor<number> => [value - smaller, mistake],
-        ),
-        ...listMisreadings(smaller).map(
-          ([value, mistake]): Distractor<number> => [larger - value, mistake],
-        ),
+      placeValue => [
+        ...listMisreadings(larger, placeValue),
+        ...listMisreadings(smaller, placeValue, -1),
       ],
-      {
-        format: formatRoman,
-        step: pickOne([1, 10], random),
-        explainNearMiss: value =>
-          `${formatRoman(value)} is ${value}, and ${value} + ${smaller} is not ${larger}.`,
-      },
+      formatRoman,
     ),
     steps: [
       `${formatRoman(larger)} is ${larger}, and ${formatRoman(smaller)} is ${smaller}.`,

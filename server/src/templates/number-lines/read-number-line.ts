@@ -1,5 +1,3 @@
-import { drawNumberLine } from '../../figures/number-line.js';
-import { renderFigure } from '../../figures/render.js';
 import { pickInteger, pickOne } from '../../random.js';
 import {
   chooseNumbers,
@@ -7,7 +5,7 @@ import {
   isShortDecimal,
 } from '../choices.js';
 import { formatOperand } from '../expressions.js';
-import { formatFraction, formatList, formatNumber } from '../numbers.js';
+import { formatFraction, formatNumber } from '../numbers.js';
 import {
   ALL_DIFFICULTIES,
   type Draft,
@@ -15,47 +13,12 @@ import {
   type TemplateContext,
 } from '../template.js';
 import { formatCount } from '../wording.js';
-
-const GAP_COUNT = 12;
-
-/** Two labelled marks: `start`, and the mark `gapCount` gaps of `step` to its right. */
-interface Scale {
-  start: number;
-  step: number;
-  gapCount: number;
-}
-
-interface NumberKind {
-  pickScale: (context: TemplateContext) => Scale;
-  format: (value: number) => string;
-  isPlausible: (value: number) => boolean;
-}
-
-interface Line extends Scale, NumberKind {
-  startIndex: number;
-}
-
-/** @param offsets The gaps from `start` to P and then Q, negative to the left. */
-function renderLine(
-  { start, step, gapCount, startIndex, format }: Line,
-  offsets: number[],
-) {
-  const values = [0, gapCount].map(offset => ({
-    index: startIndex + offset,
-    text: format(start + offset * step),
-  }));
-  const points = offsets.map((offset, order) => ({
-    index: startIndex + offset,
-    text: 'PQ'.charAt(order),
-  }));
-  const positions = [...values, ...points].map(
-    ({ index, text }) => `${text} is at mark ${index + 1}`,
-  );
-  return renderFigure(
-    drawNumberLine(GAP_COUNT, values, points),
-    `A number line has ${GAP_COUNT + 1} equally spaced marks. Counting from the left, ${formatList(positions)}.`,
-  );
-}
+import {
+  GAP_COUNT,
+  renderLineFigures,
+  type Line,
+  type NumberKind,
+} from './line-figure.js';
 
 function explainStep({ start, step, gapCount, format }: Line): string {
   return `There are ${gapCount} gaps from ${format(start)} to ${format(start + gapCount * step)}, so each gap is ${format(step)}.`;
@@ -69,6 +32,7 @@ function askForPoint(
 ): Draft {
   const { start, step, gapCount, format, isPlausible } = line;
   const key = start + offset * step;
+  const startText = format(start);
   // A value that is labelled, or far off the line, is not a plausible distractor.
   const isTempting = (value: number) => {
     const gaps = (value - start) / step;
@@ -86,7 +50,7 @@ function askForPoint(
     `${formatCount(Math.abs(gaps), 'gap')} to the ${gaps < 0 ? 'left' : 'right'} of`;
   return {
     stem: 'The marks on this number line are equally spaced. Which number is at **P**?',
-    figure: renderLine(line, [offset]),
+    ...renderLineFigures(line, [offset]),
     choices: chooseNumbers(
       context,
       key,
@@ -100,6 +64,27 @@ function askForPoint(
           start - offset * step,
           'Numbers grow to the right and shrink to the left.',
         ],
+        [
+          key + Math.sign(offset) * step,
+          `Count the gaps from ${startText} to P, not the marks at both of their ends.`,
+        ],
+        [
+          key - Math.sign(offset) * step,
+          'That counts only the marks in between, and misses the last gap.',
+        ],
+        [
+          start + (offset * step * gapCount) / (gapCount - 1),
+          `Count the ${gapCount} gaps between the labelled numbers, not the ${gapCount - 1} marks between them.`,
+        ],
+        [
+          key + line.startIndex * step,
+          `Count from ${startText}, not from the left end of the line.`,
+        ],
+
+        [
+          start + (gapCount - offset) * step,
+          'That counts from the wrong labelled number, in the wrong direction.',
+        ],
       ],
       {
         format,
@@ -111,7 +96,7 @@ function askForPoint(
     ),
     steps: [
       explainStep(line),
-      `P is ${describeOffset(offset)} ${format(start)}, so it is ${format(start)} ${offset < 0 ? '−' : '+'} ${Math.abs(offset)} × ${format(step)} = **${format(key)}**.`,
+      `P is ${describeOffset(offset)} ${startText}, so it is ${startText} ${offset < 0 ? '−' : '+'} ${Math.abs(offset)} × ${format(step)} = **${format(key)}**.`,
     ],
   };
 }
@@ -126,7 +111,7 @@ function askForSum(
   const [atP, atQ] = [start + left * step, start + right * step];
   return {
     stem: 'The marks on this number line are equally spaced. What is the value of **P + Q**?',
-    figure: renderLine(line, [left, right]),
+    ...renderLineFigures(line, [left, right]),
     choices: chooseNumbers(
       context,
       atP + atQ,
@@ -140,10 +125,20 @@ function askForSum(
           2 * start + left + right,
           `Each gap stands for ${format(step)}, not for 1.`,
         ],
+        [
+          atP + atQ + step,
+          'Count the gaps on the way to Q, not the marks at both of their ends.',
+        ],
+        [
+          atP + atQ - step,
+          'That counts only the marks before Q, and misses the last gap.',
+        ],
       ],
       {
         format,
-        isPlausible,
+        // A value further from the key than the line is long can be ruled out at sight.
+        isPlausible: value =>
+          isPlausible(value) && Math.abs(value - atP - atQ) < GAP_COUNT * step,
         step,
         explainNearMiss: value =>
           `That would put Q at ${format(value - atP)}. Count the gaps to Q again.`,

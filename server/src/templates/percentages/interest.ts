@@ -1,5 +1,5 @@
 import { pickInteger, pickOne } from '../../random.js';
-import { chooseNumbers } from '../choices.js';
+import { chooseNumbers, rejectGuessableChoices } from '../choices.js';
 import { pickName } from '../names.js';
 import { formatNumber, formatRupees } from '../numbers.js';
 import {
@@ -26,12 +26,12 @@ function pickDeposit({ random }: TemplateContext) {
 }
 
 // ₹8,000 earns 5% simple interest. What is the amount after 3 years?
-function askForAmount(context: TemplateContext): Draft {
+function askForAmount(context: TemplateContext): Draft | null {
   const { principal, rate, years, yearly, opening } = pickDeposit(context);
   const key = principal + years * yearly;
-  return {
-    stem: `${opening} at ${rate}% simple interest a year. What is the amount after ${years} years?`,
-    choices: chooseNumbers(
+  const choices = rejectGuessableChoices(
+    context,
+    chooseNumbers(
       context,
       key,
       [
@@ -45,19 +45,35 @@ function askForAmount(context: TemplateContext): Draft {
           (principal + yearly) * years,
           'Only the interest is multiplied by the years, not the deposit.',
         ],
+        [
+          key + yearly,
+          `That counts both ends of the time, which gives ${years + 1} years of interest.`,
+        ],
+        [key - yearly, 'The first year earns interest too.'],
+        [
+          key + years * yearly,
+          'The amount already includes the interest, so do not add it again.',
+        ],
+        [
+          principal - years * yearly,
+          'Interest is added to a deposit, not taken from it.',
+        ],
       ],
       {
         format: formatRupees,
-        step: yearly,
-        explainNearMiss: value =>
-          `The amount is the deposit and ${years} years of interest. That is ${formatRupees(Math.abs(value - key))} too ${value > key ? 'much' : 'little'}.`,
       },
     ),
-    steps: [
-      `One year's interest is ${rate}% of ${formatRupees(principal)}, or ${formatRupees(yearly)}.`,
-      `${formatNumber(principal)} + ${years} × ${formatNumber(yearly)} = **${formatRupees(key)}**.`,
-    ],
-  };
+  );
+  return (
+    choices && {
+      stem: `${opening} at ${rate}% simple interest a year. What is the amount after ${years} years?`,
+      choices,
+      steps: [
+        `One year's interest is ${rate}% of ${formatRupees(principal)}, or ${formatRupees(yearly)}.`,
+        `${formatNumber(principal)} + ${years} × ${formatNumber(yearly)} = **${formatRupees(key)}**.`,
+      ],
+    }
+  );
 }
 
 // ₹8,000 grows to ₹9,200 in 3 years at simple interest. What is the rate?
@@ -69,7 +85,26 @@ function askForRate(context: TemplateContext): Draft {
     choices: chooseNumbers(
       context,
       rate,
-      [[rate * years, `That is the interest of the ${years} years together.`]],
+      [
+        [rate * years, `That is the interest of the ${years} years together.`],
+        [
+          Math.round((100 * yearly) / amount),
+          'The rate is a percentage of the deposit, not of the amount.',
+        ],
+        [
+          Math.round((100 * years * yearly) / amount),
+          `Divide the interest by the deposit, not by the amount, and then by the ${years} years.`,
+        ],
+        [
+          Math.round((100 * amount) / principal / years),
+          'The amount includes the deposit. Take that away to find the interest.',
+        ],
+        [Math.round(rate / years), `That divides by the ${years} years twice.`],
+        [
+          Math.round((rate * years) / (years + 1)),
+          `That counts both ends of the time, which gives ${years + 1} years.`,
+        ],
+      ],
       {
         format: formatPercent,
         explainNearMiss: value =>

@@ -11,7 +11,7 @@ import {
 } from '../../figures/shapes.js';
 import { pickInteger, pickOne } from '../../random.js';
 import { chooseNumbers } from '../choices.js';
-import { createUnitFormat } from '../numbers.js';
+import { formatCentimetres } from '../numbers.js';
 import {
   ALL_DIFFICULTIES,
   type Distractor,
@@ -19,6 +19,7 @@ import {
   type Template,
   type TemplateContext,
 } from '../template.js';
+import { formatTimes } from '../wording.js';
 
 const COLUMN_COUNT = 12;
 const ROW_COUNT = 12;
@@ -122,11 +123,11 @@ function buildDraft(context: TemplateContext): Draft | null {
       context,
       toAnswer(shadowHeight),
       distractors.map(([height, mistake]) => [toAnswer(height), mistake]),
-      { format: createUnitFormat('cm') },
+      { format: formatCentimetres },
     ),
     steps: [
       'Light travels in straight lines, so draw a ray from the lamp past each end of the card.',
-      `The screen is ${factor} times as far away as the card, so the shadow is ${factor} × ${cardHeight} = ${shadowHeight} squares tall.`,
+      `The screen is ${formatTimes(factor)} as far away as the card, so the shadow is ${factor} × ${cardHeight} = ${shadowHeight} squares tall.`,
       ...(asksForLit
         ? [
             `That leaves ${ROW_COUNT} − ${shadowHeight} = ${ROW_COUNT - shadowHeight} squares lit.`,

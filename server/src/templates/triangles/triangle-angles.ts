@@ -8,6 +8,7 @@ import {
 import { renderFigure } from '../../figures/render.js';
 import { drawLine, drawPolygon } from '../../figures/shapes.js';
 import { pickInteger, type Random } from '../../random.js';
+import { rejectGuessableChoices } from '../choices.js';
 import { chooseConvexAngles } from '../measures.js';
 import {
   dispatchByDifficulty,
@@ -33,20 +34,11 @@ function pickTriangle(random: Random) {
 }
 
 // ∠B = 50° and ∠C = 64°. Find ∠A.
-function askForThirdAngle(context: TemplateContext): Draft {
+function askForThirdAngle(context: TemplateContext): Draft | null {
   const { atA, atB, atC, a, b, c, outline } = pickTriangle(context.random);
-  return {
-    stem: 'What is the value of **x** in triangle ABC?',
-    figure: renderFigure(
-      [
-        drawAngleValue([a, b, c], atB),
-        drawAngleValue([a, c, b], atC),
-        drawAngleValue([b, a, c], 'x'),
-        outline,
-      ],
-      `Triangle ABC, with angle B ${atB}°, angle C ${atC}° and angle A marked x.`,
-    ),
-    choices: chooseConvexAngles(context, atA, [
+  const choices = rejectGuessableChoices(
+    context,
+    chooseConvexAngles(context, atA, [
       [atB + atC, 'That is the sum of the known angles. Take it from 180°.'],
       [180 - atB, `The ${atC}° angle has to be taken away too.`],
       [atA + 10, 'Check the subtraction: that is 10° too large.'],
@@ -58,31 +50,35 @@ function askForThirdAngle(context: TemplateContext): Draft {
       [90 - atB, 'Two angles add up to 90° only in a right triangle.'],
       [atC, 'Two angles are equal only if the sides opposite them are.'],
     ]),
-    steps: [
-      'The angles of a triangle add up to 180°.',
-      `x = 180° − ${atB}° − ${atC}° = **${atA}°**.`,
-    ],
-  };
+  );
+  return (
+    choices && {
+      stem: 'What is the value of **x** in triangle ABC?',
+      figure: renderFigure(
+        [
+          drawAngleValue([a, b, c], atB),
+          drawAngleValue([a, c, b], atC),
+          drawAngleValue([b, a, c], 'x'),
+          outline,
+        ],
+        `Triangle ABC, with angle B ${atB}°, angle C ${atC}° and angle A marked x.`,
+      ),
+      choices,
+      steps: [
+        'The angles of a triangle add up to 180°.',
+        `x = 180° − ${atB}° − ${atC}° = **${atA}°**.`,
+      ],
+    }
+  );
 }
 
 // ∠B = 50° and the exterior angle at C is 116°. Find ∠A.
-function askFromExterior(context: TemplateContext): Draft {
+function askFromExterior(context: TemplateContext): Draft | null {
   const { atA, atB, atC, a, b, c, outline } = pickTriangle(context.random);
   const [d, exterior] = [movePoint(c, 0, 65), 180 - atC];
-  return {
-    stem: 'Side BC is extended to D. What is the value of **x**?',
-    figure: renderFigure(
-      [
-        drawAngleValue([a, b, c], atB),
-        drawAngleValue([a, c, d], exterior),
-        drawAngleValue([b, a, c], 'x'),
-        outline,
-        drawLine([c, d]),
-        drawLabelBeside(d, 270, 'D'),
-      ],
-      `Triangle ABC with BC extended to D. Angle B is ${atB}°, angle ACD is ${exterior}° and angle A is x.`,
-    ),
-    choices: chooseConvexAngles(context, atA, [
+  const choices = rejectGuessableChoices(
+    context,
+    chooseConvexAngles(context, atA, [
       [atC, `${atC}° is ∠ACB, the neighbour of the exterior angle.`],
       [
         180 - exterior - atB,
@@ -95,32 +91,38 @@ function askFromExterior(context: TemplateContext): Draft {
       [exterior / 2, 'The two opposite angles need not be equal.'],
       [atB, 'Two angles are equal only if the sides opposite them are.'],
     ]),
-    steps: [
-      'An exterior angle equals the sum of the two opposite interior angles.',
-      `x = ${exterior}° − ${atB}° = **${atA}°**.`,
-    ],
-  };
+  );
+  return (
+    choices && {
+      stem: 'Side BC is extended to D. What is the value of **x**?',
+      figure: renderFigure(
+        [
+          drawAngleValue([a, b, c], atB),
+          drawAngleValue([a, c, d], exterior),
+          drawAngleValue([b, a, c], 'x'),
+          outline,
+          drawLine([c, d]),
+          drawLabelBeside(d, 270, 'D'),
+        ],
+        `Triangle ABC with BC extended to D. Angle B is ${atB}°, angle ACD is ${exterior}° and angle A is x.`,
+      ),
+      choices,
+      steps: [
+        'An exterior angle equals the sum of the two opposite interior angles.',
+        `x = ${exterior}° − ${atB}° = **${atA}°**.`,
+      ],
+    }
+  );
 }
 
 // ∠B = 50°, ∠C = 64° and AD bisects ∠A. Find ∠ADC.
-function askAtBisector(context: TemplateContext): Draft {
+function askAtBisector(context: TemplateContext): Draft | null {
   const { atA, atB, atC, a, b, c, outline } = pickTriangle(context.random);
   const key = atB + atA / 2;
   const d = intersectLines(a, key, b, 0);
-  return {
-    stem: 'AD bisects ∠BAC. What is the value of **x**?',
-    figure: renderFigure(
-      [
-        drawAngleValue([a, b, c], atB),
-        drawAngleValue([a, c, b], atC),
-        drawAngleValue([a, d, c], 'x'),
-        outline,
-        drawLine([a, d]),
-        drawLabelBeside(d, 270, 'D'),
-      ],
-      `Triangle ABC with D on BC. Angle B is ${atB}°, angle C is ${atC}° and angle ADC is x.`,
-    ),
-    choices: chooseConvexAngles(context, key, [
+  const choices = rejectGuessableChoices(
+    context,
+    chooseConvexAngles(context, key, [
       [180 - key, `${180 - key}° is ∠ADB, on the other side of AD.`],
       [90, 'An angle bisector need not be perpendicular to the opposite side.'],
       [atA, `${atA}° is ∠BAC.`],
@@ -132,11 +134,28 @@ function askAtBisector(context: TemplateContext): Draft {
       ],
       [180 - atA / 2, '∠C has to be taken away too.'],
     ]),
-    steps: [
-      `∠BAC = 180° − ${atB}° − ${atC}° = ${atA}°, so ∠BAD = ${atA / 2}°.`,
-      `x is an exterior angle of triangle ABD, so x = ${atB}° + ${atA / 2}° = **${key}°**.`,
-    ],
-  };
+  );
+  return (
+    choices && {
+      stem: 'AD bisects ∠BAC. What is the value of **x**?',
+      figure: renderFigure(
+        [
+          drawAngleValue([a, b, c], atB),
+          drawAngleValue([a, c, b], atC),
+          drawAngleValue([a, d, c], 'x'),
+          outline,
+          drawLine([a, d]),
+          drawLabelBeside(d, 270, 'D'),
+        ],
+        `Triangle ABC with D on BC. Angle B is ${atB}°, angle C is ${atC}° and angle ADC is x.`,
+      ),
+      choices,
+      steps: [
+        `∠BAC = 180° − ${atB}° − ${atC}° = ${atA}°, so ∠BAD = ${atA / 2}°.`,
+        `x is an exterior angle of triangle ABD, so x = ${atB}° + ${atA / 2}° = **${key}°**.`,
+      ],
+    }
+  );
 }
 
 export const triangleAngles: Template = {

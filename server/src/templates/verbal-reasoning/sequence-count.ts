@@ -49,7 +49,7 @@ function buildDraft(context: TemplateContext): Draft | null {
   const pattern =
     difficulty === 'medium' ? [before, target, after] : [before, target];
   const plantedRuns = Array.from(
-    { length: pickInteger(2, 6, random) },
+    { length: pickInteger(1, difficulty === 'medium' ? 7 : 9, random) },
     () => pattern,
   );
   const fillers = Array.from(
@@ -123,7 +123,7 @@ function buildDraft(context: TemplateContext): Draft | null {
         }),
         steps: [
           `Stop at each of the ${target.plural}, and look at its neighbours.`,
-          `What fits is ${formatList(runs)}, so the count is **${key}**.`,
+          `The rule fits ${formatList(runs)}, so the count is **${key}**.`,
         ],
       };
 }
