@@ -1,7 +1,7 @@
 import {
   executeStatement,
+  queryRow,
   queryRows,
-  selectUuids,
   type Queryable,
 } from '../db/query.js';
 import type { GradedAttempt } from './merging.js';
@@ -20,10 +20,12 @@ export interface AttemptedSession {
   timed: boolean;
 }
 
-export interface AnswerKey {
+export interface AttemptedQuestion {
   questionId: string;
   chapterId: string;
   correctIndex: number;
+  /** The child has answered some version of it wrongly. */
+  hasRevisionItem: boolean;
 }
 
 export function listSessionAttempts(
@@ -37,31 +39,41 @@ export function listSessionAttempts(
   );
 }
 
-export function listAnswerKeys(
+/** Returns those of `questionIds` that are in the session. */
+export function listAttemptedQuestions(
   db: Queryable,
-  sessionId: string,
-): Promise<AnswerKey[]> {
+  session: AttemptedSession,
+  questionIds: string[],
+): Promise<AttemptedQuestion[]> {
   return queryRows(
     db,
-    `SELECT question_id AS "questionId", slot.chapter_id AS "chapterId", correct_index AS "correctIndex"
+    `SELECT question_id AS "questionId", slot.chapter_id AS "chapterId", correct_index AS "correctIndex",
+       (SELECT true FROM revision_items item
+        WHERE child_id = $2 AND item.question_id = coalesce(replaced_by_id, questions.id)
+       ) IS TRUE AS "hasRevisionItem"
      FROM session_questions slot JOIN questions ON questions.id = question_id
-     WHERE session_id = $1`,
-    [sessionId],
+     WHERE session_id = $1 AND question_id = ANY ($3)`,
+    [session.id, session.childId, questionIds],
   );
 }
 
-/** Lists the session's attempts, and any other of the child's that has one of `attemptIds`. */
-export function listRelatedAttempts(
+/** Lists the stored attempts that share an id, or a question of the session, with one of `attempts`. */
+export function listConflictingAttempts(
   db: Queryable,
   session: AttemptedSession,
-  attemptIds: string[],
+  attempts: Attempt[],
 ): Promise<GradedAttempt[]> {
   return queryRows(
     db,
-    `SELECT ${GRADED_ATTEMPT_COLUMNS} FROM attempts WHERE session_id = $1
+    `SELECT ${GRADED_ATTEMPT_COLUMNS} FROM attempts WHERE session_id = $1 AND question_id = ANY ($2)
      UNION
-     SELECT ${GRADED_ATTEMPT_COLUMNS} FROM attempts WHERE child_id = $2 AND id = ANY (${selectUuids('$3')})`,
-    [session.id, session.childId, attemptIds],
+     SELECT ${GRADED_ATTEMPT_COLUMNS} FROM attempts WHERE child_id = $3 AND id = ANY ($4)`,
+    [
+      session.id,
+      attempts.map(attempt => attempt.questionId),
+      session.childId,
+      attempts.map(attempt => attempt.id),
+    ],
   );
 }
 
@@ -97,18 +109,19 @@ export async function deleteAttempt(
   );
 }
 
-export async function recountSession(
+export function recountSession(
   db: Queryable,
   sessionId: string,
-): Promise<void> {
-  await executeStatement(
+): Promise<{ attemptCount: number }> {
+  return queryRow(
     db,
     `UPDATE sessions SET (attempt_count, correct_count) = (
        SELECT count(*), count(*) FILTER (WHERE is_correct) FROM attempts WHERE session_id = $1),
        marks = CASE kind WHEN 'mock' THEN (
          SELECT coalesce(sum(slot.marks), 0) FROM attempts JOIN session_questions slot USING (session_id, question_id)
          WHERE session_id = $1 AND is_correct) ELSE 0 END
-     WHERE id = $1`,
+     WHERE id = $1
+     RETURNING attempt_count AS "attemptCount"`,
     [sessionId],
   );
 }

@@ -19,10 +19,10 @@ import { mergeAttempts, type GradedAttempt } from './merging.js';
 import {
   deleteAttempt,
   insertAttempts,
-  listAnswerKeys,
-  listRelatedAttempts,
+  listAttemptedQuestions,
+  listConflictingAttempts,
   recountSession,
-  type AnswerKey,
+  type AttemptedQuestion,
   type AttemptedSession,
 } from './queries.js';
 import type { Attempt } from './schemas.js';
@@ -37,7 +37,7 @@ interface AttemptRequest {
 /** Validates the attempts against the session, and grades them by the server's answer keys. */
 function gradeAttempts(
   session: AttemptedSession,
-  answerKeys: AnswerKey[],
+  questions: AttemptedQuestion[],
   { attempts, now }: AttemptRequest,
 ): GradedAttempt[] {
   const dateRange = new DeviceDateRange(now);
@@ -46,10 +46,10 @@ function gradeAttempts(
     const answeredAt = new Date(attempt.answeredAt);
     dateRange.assertIncludes(`${field}.answeredAt`, answeredAt);
     dateRange.assertIncludes(`${field}.localDate`, attempt.localDate);
-    const answerKey = answerKeys.find(
+    const question = questions.find(
       ({ questionId }) => questionId === attempt.questionId,
     );
-    if (!answerKey) {
+    if (!question) {
       throw createFieldError(
         `${field}.questionId`,
         `question ${attempt.questionId} is not in the session`,
@@ -68,8 +68,8 @@ function gradeAttempts(
       ...attempt,
       answeredAt,
       sessionId: session.id,
-      chapterId: answerKey.chapterId,
-      isCorrect: attempt.chosenIndex === answerKey.correctIndex,
+      chapterId: question.chapterId,
+      isCorrect: attempt.chosenIndex === question.correctIndex,
     };
   });
 }
@@ -80,6 +80,22 @@ function toActivityAmount(attempt: GradedAttempt): ActivityAmount {
     seconds: attempt.timeSec,
     questionCount: Number(attempt.chosenIndex !== null),
   };
+}
+
+/** A correct answer changes no schedule unless its question has one. */
+function listRescheduledIds(
+  questions: AttemptedQuestion[],
+  added: GradedAttempt[],
+): string[] {
+  return questions
+    .filter(({ questionId, hasRevisionItem }) =>
+      added.some(
+        attempt =>
+          attempt.questionId === questionId &&
+          (hasRevisionItem || !attempt.isCorrect),
+      ),
+    )
+    .map(question => question.questionId);
 }
 
 /** Recomputes all that depended on the grade of `attempt`, after it was deleted or regraded. */
@@ -102,15 +118,14 @@ export async function applyAttempts(
   const { accountId, sessionId, attempts } = request;
   const session = await lockSessionChild(client, accountId, sessionId);
   const { childId } = session;
-  const answerKeys = await listAnswerKeys(client, sessionId);
-  const stored = await listRelatedAttempts(
+  const questions = await listAttemptedQuestions(
     client,
     session,
-    attempts.map(attempt => attempt.id),
+    attempts.map(attempt => attempt.questionId),
   );
   const { added, superseded } = mergeAttempts(
-    stored,
-    gradeAttempts(session, answerKeys, request),
+    await listConflictingAttempts(client, session, attempts),
+    gradeAttempts(session, questions, request),
   );
   if (added.length === 0) {
     return;
@@ -123,24 +138,21 @@ export async function applyAttempts(
   }
 
   await insertAttempts(client, session, added);
-  await recountSession(client, sessionId);
+  const { attemptCount } = await recountSession(client, sessionId);
   await addDailyActivity(client, childId, added.map(toActivityAmount));
-  await updateSchedules(
-    client,
-    childId,
-    added.map(attempt => attempt.questionId),
-  );
+  await updateSchedules(client, childId, listRescheduledIds(questions, added));
   // A timed session is one step, so more attempts change the effect of its stored ones.
-  const extendsStep = session.timed && stored.length > 0;
+  const extendsStep = session.timed && attemptCount > added.length;
   for (const chapterId of new Set(added.map(attempt => attempt.chapterId))) {
+    const chapterAttempts = added
+      .filter(attempt => attempt.chapterId === chapterId)
+      .map((attempt, index, { length }) => ({
+        ...attempt,
+        isMidStep: session.timed && index < length - 1,
+      }));
     await (extendsStep
       ? rebuildChapterState(client, childId, chapterId)
-      : updateChapterState(
-          client,
-          childId,
-          chapterId,
-          added.filter(attempt => attempt.chapterId === chapterId),
-        ));
+      : updateChapterState(client, childId, chapterId, chapterAttempts));
   }
 }
 
@@ -150,7 +162,8 @@ export function recordAttempts(
   sessionId: string,
   attempts: Attempt[],
 ): Promise<void> {
-  return withTransaction(pool, client =>
-    applyAttempts(client, { accountId, sessionId, attempts, now: clock.now() }),
-  );
+  const request = { accountId, sessionId, attempts, now: clock.now() };
+  return withTransaction(pool, client => applyAttempts(client, request), {
+    usesGenericPlans: true,
+  });
 }

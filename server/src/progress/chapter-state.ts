@@ -15,6 +15,10 @@ import {
 import { CHAPTER_STATE_COLUMNS } from './queries.js';
 import { buildTopicsSql } from './topics.js';
 
+interface StoredAttempt extends ChapterAttempt {
+  id: string;
+}
+
 function findChapterState(db: Queryable, childId: string, chapterId: string) {
   return queryOptionalRow<ChapterState>(
     db,
@@ -32,7 +36,7 @@ function listChapterAttempts(
 ) {
   const chapterAttempts = `SELECT id, session_id, is_correct, chosen_index, answered_at
     FROM attempts WHERE child_id = $1 AND chapter_id = $2`;
-  return queryRows<ChapterAttempt & { id: string }>(
+  return queryRows<StoredAttempt>(
     db,
     `SELECT id, is_correct AS "isCorrect", chosen_index AS "chosenIndex", answered_at AS "answeredAt",
        lead(id) OVER (PARTITION BY session_id ORDER BY answered_at, id) IS NOT NULL
@@ -93,23 +97,29 @@ export async function rebuildChapterState(
 }
 
 /**
- * Brings the chapter's state up to date with `added`, which are already stored.
- * It replays from the earliest of them, so the cost does not grow with older history.
+ * Brings the chapter's state up to date with `added`, which are already stored, oldest first.
+ * If they arrived late, it replays from the earliest of them, so the cost does not grow with older history.
  */
 export async function updateChapterState(
   db: Queryable,
   childId: string,
   chapterId: string,
-  added: { id: string; answeredAt: Date }[],
+  added: StoredAttempt[],
 ): Promise<void> {
   const since = new Date(
     Math.min(...added.map(attempt => attempt.answeredAt.getTime())),
   );
-  const stored = await findChapterState(db, childId, chapterId);
+  const stored =
+    (await findChapterState(db, childId, chapterId)) ?? INITIAL_CHAPTER_STATE;
+  if (stored.lastAttemptAt === null || stored.lastAttemptAt < since) {
+    const state = added.reduce(advanceChapterState, stored);
+    return saveChapterState(db, childId, chapterId, state);
+  }
+
   const attempts = await listChapterAttempts(db, childId, chapterId, since);
   const later = attempts.filter(attempt => attempt.answeredAt >= since);
   const rewound = rewindChapterState(
-    stored ?? INITIAL_CHAPTER_STATE,
+    stored,
     attempts.filter(attempt => attempt.answeredAt < since),
     later.filter(attempt => !added.some(({ id }) => id === attempt.id)),
   );

@@ -2,7 +2,6 @@ import {
   executeStatement,
   queryRow,
   queryRows,
-  selectUuids,
   type Queryable,
 } from '../db/query.js';
 import type { Answer, Schedule } from './scheduler.js';
@@ -48,7 +47,8 @@ export function getRevisionRows(
 }
 
 /** Revision is kept under the latest version of a question. */
-const LATEST_VERSION_IDS = `SELECT coalesce(replaced_by_id, id) FROM questions WHERE id = ANY (${selectUuids('$2')})`;
+const LATEST_VERSION_IDS =
+  'SELECT coalesce(replaced_by_id, id) FROM questions WHERE id = ANY ($2)';
 
 /** Permanently excludes the question from the child's revision. */
 export async function excludeFromRevision(

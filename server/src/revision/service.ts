@@ -32,6 +32,9 @@ export async function updateSchedules(
   childId: string,
   questionIds: string[],
 ): Promise<void> {
+  if (questionIds.length === 0) {
+    return;
+  }
   const answers = await listAnswers(db, childId, questionIds);
   const answeredIds = new Set(answers.map(answer => answer.questionId));
   const items = [...answeredIds].flatMap(questionId => {

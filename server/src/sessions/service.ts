@@ -144,18 +144,22 @@ export function submitSession(
   const submittedAt = new Date(submission.submittedAt);
   new DeviceDateRange(now).assertIncludes('submittedAt', submittedAt);
 
-  return withTransaction(pool, async client => {
-    await applyAttempts(client, {
-      accountId,
-      sessionId,
-      attempts: submission.attempts,
-      now,
-    });
-    await markSessionSubmitted(
-      client,
-      sessionId,
-      submittedAt,
-      submission.durationSec,
-    );
-  });
+  return withTransaction(
+    pool,
+    async client => {
+      await applyAttempts(client, {
+        accountId,
+        sessionId,
+        attempts: submission.attempts,
+        now,
+      });
+      await markSessionSubmitted(
+        client,
+        sessionId,
+        submittedAt,
+        submission.durationSec,
+      );
+    },
+    { usesGenericPlans: true },
+  );
 }

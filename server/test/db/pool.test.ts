@@ -17,3 +17,13 @@ test('a transaction that stays idle is ended by the database', async () => {
   );
   expect(rows).toEqual([{ idle_in_transaction_session_timeout: '30s' }]);
 });
+
+test('usesGenericPlans applies to its own transaction only', async () => {
+  const readPlanCacheMode = async client =>
+    (await client.query('SHOW plan_cache_mode')).rows[0].plan_cache_mode;
+
+  expect(
+    await withTransaction(pool, readPlanCacheMode, { usesGenericPlans: true }),
+  ).toBe('force_generic_plan');
+  expect(await withTransaction(pool, readPlanCacheMode)).toBe('auto');
+});

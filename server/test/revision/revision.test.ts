@@ -8,6 +8,7 @@ import {
   completePractice,
   readChildData,
   recordAttempts,
+  startPractice,
   startRevision,
 } from '../support/sessions.js';
 
@@ -37,6 +38,37 @@ test('a wrong answer is due tomorrow, and a correct answer then is due 6 days la
     { dueDate: '2027-01-17', intervalDays: 6, question },
   ]);
 });
+
+test.each([
+  ['first', [0, 1]],
+  ['last', [1, 0]],
+])(
+  "a practice's correct answer advances the schedule of an earlier wrong answer that arrives %s",
+  async (_name, order) => {
+    const family = await createFamily(app);
+    const practice = await startPractice(family);
+    const [question] = practice.questions;
+    const deliveries = [
+      () =>
+        reviseQuestion(family, question, {
+          result: 'wrong',
+          at: '2027-01-08T09:00',
+        }),
+      () =>
+        recordAttempts(family, practice, [
+          buildAttempt(question, { at: '2027-01-09T09:00' }),
+        ]),
+    ];
+
+    for (const index of order) {
+      await deliveries[index]();
+    }
+
+    expect((await readChildData(family, '/revision')).items).toMatchObject([
+      { dueDate: '2027-01-15', intervalDays: 6 },
+    ]);
+  },
+);
 
 test("a wrong answer at 00:30 in India is due the day after the device's date, not the UTC date", async () => {
   const family = await createFamily(app);
