@@ -1,5 +1,4 @@
 import { Hono } from 'hono';
-import { compress } from 'hono/compress';
 import { accountRoutes } from './account/routes.js';
 import { authRoutes } from './auth/routes.js';
 import { catalogRoutes } from './catalog/routes.js';
@@ -48,7 +47,6 @@ export function createOpenApiDocument() {
 export function createApp(dependencies: AppDependencies) {
   return new Hono<AppEnv>()
     .use(createContextMiddleware(dependencies))
-    .use(compress())
     .use(preventCaching)
     .use(limitBodySize)
     .route('/', routes)

@@ -5,14 +5,19 @@ import { ApiError } from './errors.js';
 
 const MAX_BODY_BYTES = 256 * 1024;
 
+/** The Fetch API gives a GET request no body. */
+function isGetRequest(context: Context): boolean {
+  return context.req.method === 'GET';
+}
+
 /** Node's HTTP parser reads no more than the declared Content-Length. */
 function isDeclaredWithinLimit(context: Context): boolean {
   return Number(context.req.header('Content-Length')) <= MAX_BODY_BYTES;
 }
 
-/** `bodyLimit` wraps the body in a web stream, a cost that a small declared body can skip. */
+/** `bodyLimit` turns the request and its response into web streams, a cost that most requests can skip. */
 export const limitBodySize = except(
-  isDeclaredWithinLimit,
+  [isGetRequest, isDeclaredWithinLimit],
   bodyLimit({
     maxSize: MAX_BODY_BYTES,
     onError: () => {

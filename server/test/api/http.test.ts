@@ -1,8 +1,8 @@
-import { gunzipSync } from 'node:zlib';
 import { expect, onTestFinished, test } from 'vitest';
 import { CHAPTER_ID } from '../support/sessions.js';
 import { createOpenApiDocument, createApp } from '../../src/app.js';
 import { createPool } from '../../src/db/pool.js';
+import { startHttpServer } from '../../src/http/server.js';
 import { signIn } from '../support/accounts.js';
 import { createAppClient, createTestApp } from '../support/app.js';
 import { describeError } from '../support/errors.js';
@@ -83,15 +83,33 @@ test.each(['/health', '/children'])('%s may not be cached', async path => {
   expect(response.headers.get('Cache-Control')).toBe('no-store');
 });
 
-test('a response is compressed for a client that accepts it', async () => {
+async function fetchAcceptingGzip(path) {
   const { token } = await signIn(app);
-  const response = await createApp(app.dependencies).request(
-    `/chapters/${CHAPTER_ID}`,
-    {
-      headers: { Authorization: `Bearer ${token}`, 'Accept-Encoding': 'gzip' },
-    },
+  const server = await startHttpServer(
+    createApp(app.dependencies),
+    '127.0.0.1',
+    0,
   );
-  expect(response.headers.get('Content-Encoding')).toBe('gzip');
-  const body = gunzipSync(await response.arrayBuffer());
-  expect(JSON.parse(body.toString())).toMatchObject({ chapterId: CHAPTER_ID });
+  onTestFinished(() => server.close());
+  const response = await fetch(`http://127.0.0.1:${server.port}${path}`, {
+    headers: { Authorization: `Bearer ${token}`, 'Accept-Encoding': 'gzip' },
+  });
+  return {
+    encoding: response.headers.get('Content-Encoding'),
+    body: await response.json(),
+  };
+}
+
+test('a large response is compressed for a client that accepts it', async () => {
+  expect(await fetchAcceptingGzip(`/chapters/${CHAPTER_ID}`)).toMatchObject({
+    encoding: 'gzip',
+    body: { chapterId: CHAPTER_ID },
+  });
+});
+
+test('a small response is not compressed', async () => {
+  expect(await fetchAcceptingGzip('/health')).toEqual({
+    encoding: null,
+    body: { status: 'ok' },
+  });
 });
