@@ -17,6 +17,10 @@ export interface StoredItem extends Item {
   templateId?: string;
 }
 
+export interface HashedItem extends StoredItem {
+  identityHash: string;
+}
+
 export const QUESTION_COLUMNS = `id, chapter_id AS "chapterId", source, topic_id AS "topicId",
   template_id AS "templateId", difficulty, format, passage, stem, figure, options,
   option_figures AS "optionFigures", correct_index AS "correctIndex", solution,
@@ -51,15 +55,20 @@ export function listQuestions(
 const ITEM_COLUMNS = `topic_id, difficulty, format, passage, stem, figure, options, option_figures,
   correct_index, solution, solution_figure, common_mistakes, mistake_option_indexes, identity_hash`;
 
+export function addIdentityHash(item: StoredItem): HashedItem {
+  return { ...item, identityHash: computeIdentityHash(item) };
+}
+
 /** Inserts `items` in order, and overwrites the content of those whose id is stored. */
-export async function saveItems(
+export function saveItems(db: Queryable, items: StoredItem[]): Promise<void> {
+  return saveHashedItems(db, items.map(addIdentityHash));
+}
+
+/** Like `saveItems`, for a caller that has already computed the hashes. */
+export async function saveHashedItems(
   db: Queryable,
-  items: StoredItem[],
+  items: HashedItem[],
 ): Promise<void> {
-  const rows = items.map(item => ({
-    ...item,
-    identityHash: computeIdentityHash(item),
-  }));
   await executeStatement(
     db,
     `INSERT INTO questions (id, chapter_id, olympiad_id, template_id, ${ITEM_COLUMNS})
@@ -69,7 +78,7 @@ export async function saveItems(
        "solutionFigure" jsonb, "commonMistakes" text[], "mistakeOptionIndexes" smallint[],
        "identityHash" text)
      ON CONFLICT (id) DO UPDATE SET (${ITEM_COLUMNS}) = (SELECT ${ITEM_COLUMNS} FROM (SELECT excluded.*) item)`,
-    [JSON.stringify(rows)],
+    [JSON.stringify(items)],
   );
 }
 

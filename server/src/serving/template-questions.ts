@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { computeIdentityHash } from '../questions/identity.js';
-import { saveItems, type StoredItem } from '../questions/queries.js';
+import {
+  addIdentityHash,
+  saveHashedItems,
+  type HashedItem,
+} from '../questions/queries.js';
 import { shuffleArray, type Random } from '../random.js';
 import { buildTemplateItem } from '../templates/build-item.js';
 import type { Template } from '../templates/template.js';
@@ -23,18 +26,13 @@ import {
 /** The samples drawn in each round. A template with no unseen one after the last is exhausted. */
 const SAMPLE_COUNTS = [1, 4, 20];
 
-interface Sample {
-  item: StoredItem;
-  identityHash: string;
-}
-
 /** Returns none for a template that throws, so that it cannot fail the session. */
 function drawSamples(
   { logger }: ServingContext,
   { template, request }: TemplateChoice,
   count: number,
   random: Random,
-): Sample[] {
+): HashedItem[] {
   const { chapterId, difficulty } = request.slot;
   const itemRequest = {
     chapterId,
@@ -42,13 +40,14 @@ function drawSamples(
     classLevel: request.style.classLevel,
   };
   try {
-    return Array.from({ length: count }, () => {
-      const item = buildTemplateItem(template, itemRequest, random);
-      return {
-        item: { ...item, id: randomUUID(), chapterId, templateId: template.id },
-        identityHash: computeIdentityHash(item),
-      };
-    });
+    return Array.from({ length: count }, () =>
+      addIdentityHash({
+        id: randomUUID(),
+        chapterId,
+        templateId: template.id,
+        ...buildTemplateItem(template, itemRequest, random),
+      }),
+    );
   } catch (error) {
     logger.error({ err: error, templateId: template.id }, 'template failed');
     return [];
@@ -62,34 +61,34 @@ export async function assignUnseenSamples(
   choices: TemplateChoice[],
   random: Random,
 ): Promise<TemplateChoice[]> {
-  const items: StoredItem[] = [];
+  const items: HashedItem[] = [];
   const unmet = new Set(choices);
   for (const sampleCount of SAMPLE_COUNTS) {
     if (unmet.size === 0) {
       break;
     }
     const samples = [...unmet].flatMap(choice =>
-      drawSamples(context, choice, sampleCount, random).map(sample => ({
-        ...sample,
+      drawSamples(context, choice, sampleCount, random).map(item => ({
+        item,
         choice,
       })),
     );
     const seenHashes = await listSeenHashes(
       context.client,
       context.childId,
-      samples.map(sample => sample.identityHash),
+      samples.map(({ item }) => item.identityHash),
     );
-    for (const { choice, item, identityHash } of samples) {
+    for (const { choice, item } of samples) {
       const candidate = {
         ...describeTemplate(choice.template, item),
         questionId: item.id,
-        identityHash,
+        identityHash: item.identityHash,
         chapterId: item.chapterId,
         difficulty: item.difficulty,
       };
       if (
         unmet.has(choice) &&
-        !seenHashes.includes(identityHash) &&
+        !seenHashes.includes(item.identityHash) &&
         selection.canTake(candidate)
       ) {
         selection.assign(choice.request.slot, candidate);
@@ -99,7 +98,7 @@ export async function assignUnseenSamples(
     }
   }
   if (items.length > 0) {
-    await saveItems(context.client, items);
+    await saveHashedItems(context.client, items);
   }
   return [...unmet];
 }
