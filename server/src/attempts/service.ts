@@ -65,8 +65,12 @@ function gradeAttempts(
       );
     }
     return {
-      ...attempt,
+      id: attempt.id,
+      questionId: attempt.questionId,
+      chosenIndex: attempt.chosenIndex,
+      timeSec: attempt.timeSec,
       answeredAt,
+      localDate: attempt.localDate,
       sessionId: session.id,
       chapterId: question.chapterId,
       isCorrect: attempt.chosenIndex === question.correctIndex,
@@ -147,8 +151,8 @@ export async function applyAttempts(
     const chapterAttempts = added
       .filter(attempt => attempt.chapterId === chapterId)
       .map((attempt, index, { length }) => ({
-        ...attempt,
         isMidStep: session.timed && index < length - 1,
+        ...attempt,
       }));
     await (extendsStep
       ? rebuildChapterState(client, childId, chapterId)
