@@ -111,8 +111,13 @@ export function computePenalty(
   );
 }
 
+function hasPreference({ preferences }: Slot): boolean {
+  return Object.values(preferences ?? {}).some(value => value !== undefined);
+}
+
 /**
  * Assigns candidates to open slots, best pairs first, and earlier candidates on a tie.
+ * Slots with a preference choose before the others, which any candidate suits.
  * Where candidates are too few, the earliest slots get them, since a child reaches those first.
  */
 export function assignBestCandidates(
@@ -133,10 +138,15 @@ export function assignBestCandidates(
       .map(candidate => ({
         request,
         candidate,
+        isPreferring: hasPreference(request.slot),
         penalty: computePenalty(request, candidate),
       })),
   );
-  pairs.sort((first, second) => first.penalty - second.penalty);
+  pairs.sort(
+    (first, second) =>
+      Number(second.isPreferring) - Number(first.isPreferring) ||
+      first.penalty - second.penalty,
+  );
   for (const { request, candidate } of pairs) {
     if (selection.isOpen(request.slot) && selection.canTake(candidate)) {
       selection.assign(request.slot, candidate);
