@@ -1,6 +1,7 @@
 import type { PoolClient } from 'pg';
 import { resolveStyles, type ChapterStyle } from '../catalog/queries.js';
 import type { AppDependencies } from '../dependencies.js';
+import type { Question } from '../questions/schemas.js';
 
 export type ServingDependencies = Pick<
   AppDependencies,
@@ -18,6 +19,8 @@ export interface ServingContext extends Pick<
   now: Date;
   /** One for each chapter that is served. */
   styles: ChapterStyle[];
+  /** Collects the template questions stored so far, so that a response need not read their figures back. */
+  builtQuestions: Question[];
 }
 
 interface ServingRequest {
@@ -40,6 +43,7 @@ export async function createServingContext(
     accountId,
     now: clock.now(),
     styles,
+    builtQuestions: [],
     logger,
     templates,
   };

@@ -4,6 +4,7 @@ import {
   saveHashedItems,
   type HashedItem,
 } from '../questions/queries.js';
+import type { Question } from '../questions/schemas.js';
 import { shuffleArray, type Random } from '../random.js';
 import { buildTemplateItem } from '../templates/build-item.js';
 import type { Template } from '../templates/template.js';
@@ -54,6 +55,30 @@ function drawSamples(
   }
 }
 
+/** Returns what `listQuestions` reads for a stored template item. */
+function toQuestion(item: HashedItem): Question {
+  return {
+    id: item.id,
+    chapterId: item.chapterId,
+    source: 'template',
+    topicId: item.topicId ?? null,
+    templateId: item.templateId ?? null,
+    difficulty: item.difficulty,
+    format: item.format,
+    passage: item.passage ?? null,
+    stem: item.stem,
+    figure: item.figure ?? null,
+    options: item.options,
+    optionFigures: item.optionFigures ?? null,
+    correctIndex: item.correctIndex,
+    solution: item.solution,
+    solutionFigure: item.solutionFigure ?? null,
+    commonMistakes: item.commonMistakes,
+    mistakeOptionIndexes:
+      item.mistakeOptionIndexes ?? item.commonMistakes.map(() => null),
+  };
+}
+
 /** Stores and assigns an unseen question for each choice. Returns the choices that have none. */
 export async function assignUnseenSamples(
   context: ServingContext,
@@ -99,6 +124,7 @@ export async function assignUnseenSamples(
   }
   if (items.length > 0) {
     await saveHashedItems(context.client, items);
+    context.builtQuestions.push(...items.map(toQuestion));
   }
   return [...unmet];
 }

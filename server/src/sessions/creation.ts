@@ -6,6 +6,7 @@ import type { ChildRow } from '../children/queries.js';
 import type { Queryable } from '../db/query.js';
 import { createFieldError, createNotFoundError } from '../http/errors.js';
 import { assembleMock } from '../mocks/assembly.js';
+import type { Question } from '../questions/schemas.js';
 import { rules } from '../rules.js';
 import {
   createServingContext,
@@ -41,6 +42,9 @@ interface SessionPlan extends Partial<
 > {
   slots: Slot[];
 }
+
+type CreationOutcome =
+  { status: 'stored'; builtQuestions: Question[] } | { status: 'exhausted' };
 
 type SessionRequest<Kind> = Extract<NewSession, { kind: Kind }>;
 
@@ -194,15 +198,15 @@ export async function storeNewSession(
   client: PoolClient,
   accountId: string,
   request: NewSession,
-): Promise<'stored' | 'exhausted'> {
+): Promise<CreationOutcome> {
   const child = await lockOwnedChild(client, accountId, request.childId);
   if (await hasSession(client, request.id)) {
-    return 'stored';
+    return { status: 'stored', builtQuestions: [] };
   }
   const creation = { dependencies, client, accountId, child };
   const plan = await planSession(creation, request);
   if (!plan) {
-    return 'exhausted';
+    return { status: 'exhausted' };
   }
   const {
     slots,
@@ -237,5 +241,5 @@ export async function storeNewSession(
   await enqueueGeneration(context, storedSlots, {
     includesNextPractice: session.kind === 'practice',
   });
-  return 'stored';
+  return { status: 'stored', builtQuestions: context.builtQuestions };
 }

@@ -7,6 +7,7 @@ import type { AppDependencies } from '../dependencies.js';
 import { DeviceDateRange } from '../http/device-dates.js';
 import { ApiError } from '../http/errors.js';
 import { listQuestions } from '../questions/queries.js';
+import type { Question } from '../questions/schemas.js';
 import { rules } from '../rules.js';
 import { storeNewSession } from './creation.js';
 import { getPendingBatches } from './planning.js';
@@ -37,16 +38,36 @@ function getSessionStatus(
     : 'active';
 }
 
+/** Like `listQuestions`, and reads only those that are not among `knownQuestions`. */
+async function resolveQuestions(
+  db: Queryable,
+  ids: string[],
+  knownQuestions: Question[],
+): Promise<Question[]> {
+  const unknownIds = ids.filter(
+    id => !knownQuestions.some(question => question.id === id),
+  );
+  const questions = [
+    ...knownQuestions,
+    ...(unknownIds.length > 0 ? await listQuestions(db, unknownIds) : []),
+  ];
+  return ids.flatMap(
+    id => questions.find(question => question.id === id) ?? [],
+  );
+}
+
 async function describeSession(
   db: Queryable,
   session: SessionRow,
   now: Date,
+  knownQuestions: Question[] = [],
 ): Promise<Session> {
   const slots = await listSlots(db, session.id);
   const attempts = await listSessionAttempts(db, session.id);
-  const questions = await listQuestions(
+  const questions = await resolveQuestions(
     db,
     slots.flatMap(slot => slot.questionId ?? []),
+    knownQuestions,
   );
   return {
     id: session.id,
@@ -125,13 +146,14 @@ export async function createSession(
   const outcome = await withTransaction(pool, client =>
     storeNewSession(dependencies, client, accountId, request),
   );
-  if (outcome === 'exhausted') {
+  if (outcome.status === 'exhausted') {
     throw new ApiError(
       'questions_exhausted',
       'The child has seen too many of the questions for this paper; retry once more have been generated',
     );
   }
-  return getSession(pool, accountId, request.id, now);
+  const session = await getOwnedSession(pool, accountId, request.id);
+  return describeSession(pool, session, now, outcome.builtQuestions);
 }
 
 export function submitSession(

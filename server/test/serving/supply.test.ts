@@ -37,3 +37,17 @@ test.each(cases)(
     expect(new Set(questions.map(getAppearance)).size).toBe(expectedCount);
   },
 );
+
+test.each(['reasoning-7-figure-patterns', 'math-7-1-8'])(
+  'a new practice of %s is answered as it is later read',
+  async chapterId => {
+    const family = await createFamily(app);
+
+    const session = await startPractice(family, { chapterId });
+
+    expect(session.questions.map(({ source }) => source)).toContain('template');
+    expect((await family.parent.get(`/sessions/${session.id}`)).body).toEqual(
+      session,
+    );
+  },
+);
