@@ -42,7 +42,9 @@ export async function queryRows<Row extends pg.QueryResultRow>(
   const result = await db
     .query<Row>({ name: getStatementName(text), text, values })
     .catch(rethrowDatabaseError);
-  return result.rows;
+  // Under load V8 allocates pg's array in the old generation, where it would keep
+  // every row until a major garbage collection. Moving the rows out frees them early.
+  return result.rows.splice(0);
 }
 
 /** Like `queryRows`, for a statement that returns at most one row. */

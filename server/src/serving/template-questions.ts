@@ -105,11 +105,11 @@ export async function assignUnseenSamples(
     );
     for (const { choice, item } of samples) {
       const candidate = {
-        ...describeTemplate(choice.template, item),
         questionId: item.id,
         identityHash: item.identityHash,
         chapterId: item.chapterId,
         difficulty: item.difficulty,
+        ...describeTemplate(choice.template, item),
       };
       if (
         unmet.has(choice) &&

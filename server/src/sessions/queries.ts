@@ -134,7 +134,7 @@ export async function saveSlots(
        WHERE stored.question_id IS NULL AND excluded.question_id IS NOT NULL`,
     [
       sessionId,
-      JSON.stringify(slots.map((slot, position) => ({ ...slot, position }))),
+      JSON.stringify(slots.map((slot, position) => ({ position, ...slot }))),
     ],
   );
 }
