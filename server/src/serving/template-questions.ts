@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { computeIdentityHash } from '../questions/identity.js';
-import { saveItems, type StoredItem } from '../questions/queries.js';
+import {
+  addIdentityHash,
+  saveHashedItems,
+  type HashedItem,
+} from '../questions/queries.js';
+import type { Question } from '../questions/schemas.js';
 import { shuffleArray, type Random } from '../random.js';
 import { buildTemplateItem } from '../templates/build-item.js';
 import type { Template } from '../templates/template.js';
@@ -23,18 +27,13 @@ import {
 /** The samples drawn in each round. A template with no unseen one after the last is exhausted. */
 const SAMPLE_COUNTS = [1, 4, 20];
 
-interface Sample {
-  item: StoredItem;
-  identityHash: string;
-}
-
 /** Returns none for a template that throws, so that it cannot fail the session. */
 function drawSamples(
   { logger }: ServingContext,
   { template, request }: TemplateChoice,
   count: number,
   random: Random,
-): Sample[] {
+): HashedItem[] {
   const { chapterId, difficulty } = request.slot;
   const itemRequest = {
     chapterId,
@@ -42,17 +41,42 @@ function drawSamples(
     classLevel: request.style.classLevel,
   };
   try {
-    return Array.from({ length: count }, () => {
-      const item = buildTemplateItem(template, itemRequest, random);
-      return {
-        item: { ...item, id: randomUUID(), chapterId, templateId: template.id },
-        identityHash: computeIdentityHash(item),
-      };
-    });
+    return Array.from({ length: count }, () =>
+      addIdentityHash({
+        id: randomUUID(),
+        chapterId,
+        templateId: template.id,
+        ...buildTemplateItem(template, itemRequest, random),
+      }),
+    );
   } catch (error) {
     logger.error({ err: error, templateId: template.id }, 'template failed');
     return [];
   }
+}
+
+/** Returns what `listQuestions` reads for a stored template item. */
+function toQuestion(item: HashedItem): Question {
+  return {
+    id: item.id,
+    chapterId: item.chapterId,
+    source: 'template',
+    topicId: item.topicId ?? null,
+    templateId: item.templateId ?? null,
+    difficulty: item.difficulty,
+    format: item.format,
+    passage: item.passage ?? null,
+    stem: item.stem,
+    figure: item.figure ?? null,
+    options: item.options,
+    optionFigures: item.optionFigures ?? null,
+    correctIndex: item.correctIndex,
+    solution: item.solution,
+    solutionFigure: item.solutionFigure ?? null,
+    commonMistakes: item.commonMistakes,
+    mistakeOptionIndexes:
+      item.mistakeOptionIndexes ?? item.commonMistakes.map(() => null),
+  };
 }
 
 /** Stores and assigns an unseen question for each choice. Returns the choices that have none. */
@@ -62,34 +86,34 @@ export async function assignUnseenSamples(
   choices: TemplateChoice[],
   random: Random,
 ): Promise<TemplateChoice[]> {
-  const items: StoredItem[] = [];
+  const items: HashedItem[] = [];
   const unmet = new Set(choices);
   for (const sampleCount of SAMPLE_COUNTS) {
     if (unmet.size === 0) {
       break;
     }
     const samples = [...unmet].flatMap(choice =>
-      drawSamples(context, choice, sampleCount, random).map(sample => ({
-        ...sample,
+      drawSamples(context, choice, sampleCount, random).map(item => ({
+        item,
         choice,
       })),
     );
     const seenHashes = await listSeenHashes(
       context.client,
       context.childId,
-      samples.map(sample => sample.identityHash),
+      samples.map(({ item }) => item.identityHash),
     );
-    for (const { choice, item, identityHash } of samples) {
+    for (const { choice, item } of samples) {
       const candidate = {
-        ...describeTemplate(choice.template, item),
         questionId: item.id,
-        identityHash,
+        identityHash: item.identityHash,
         chapterId: item.chapterId,
         difficulty: item.difficulty,
+        ...describeTemplate(choice.template, item),
       };
       if (
         unmet.has(choice) &&
-        !seenHashes.includes(identityHash) &&
+        !seenHashes.includes(item.identityHash) &&
         selection.canTake(candidate)
       ) {
         selection.assign(choice.request.slot, candidate);
@@ -99,7 +123,8 @@ export async function assignUnseenSamples(
     }
   }
   if (items.length > 0) {
-    await saveItems(context.client, items);
+    await saveHashedItems(context.client, items);
+    context.builtQuestions.push(...items.map(toQuestion));
   }
   return [...unmet];
 }
