@@ -158,22 +158,24 @@ function hasVisibleLineIn(box: Box, outlines: (Path | Circle)[]): boolean {
 
 /** Returns the first label that touches a visible line or another label. */
 export function findCollidingLabel(shapes: Shape[]): Label | undefined {
+  const labels = shapes.filter(shape => shape.kind === 'label');
+  if (labels.length === 0) {
+    return undefined;
+  }
   const placedShapes = shapes.map(shape => ({
     shape,
     box: getShapeBox(shape),
   }));
-  return shapes
-    .filter(shape => shape.kind === 'label')
-    .find(label => {
-      const labelBox = getLabelBox(label);
-      const neighbours = placedShapes
-        .filter(
-          ({ shape, box }) => shape !== label && areOverlapping(box, labelBox),
-        )
-        .map(({ shape }) => shape);
-      return (
-        !neighbours.every(shape => shape.kind !== 'label') ||
-        hasVisibleLineIn(labelBox, neighbours)
-      );
-    });
+  return labels.find(label => {
+    const labelBox = getLabelBox(label);
+    const neighbours = placedShapes
+      .filter(
+        ({ shape, box }) => shape !== label && areOverlapping(box, labelBox),
+      )
+      .map(({ shape }) => shape);
+    return (
+      !neighbours.every(shape => shape.kind !== 'label') ||
+      hasVisibleLineIn(labelBox, neighbours)
+    );
+  });
 }

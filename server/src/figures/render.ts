@@ -135,21 +135,30 @@ function renderSvg(shapes: Shape[]): string {
 }
 
 /**
- * The viewBox fits the drawing, so a drawing may use any coordinates. One unit is about
- * one point. The fields are computed when read, so a rejected sample costs little.
+ * The fields are computed when read, so a rejected sample costs little. Getters in an object
+ * literal would keep each drawing in memory until a major garbage collection.
  */
+class LazyFigure implements RenderedFigure {
+  private cachedSvg: string | undefined;
+
+  constructor(
+    private readonly drawing: Drawing,
+    readonly description: string,
+  ) {}
+
+  get svg(): string {
+    return (this.cachedSvg ??= renderSvg(listShapes(this.drawing)));
+  }
+
+  get layoutProblem(): string | null {
+    return findLayoutProblem(listShapes(this.drawing));
+  }
+}
+
+/** The viewBox fits the drawing, so a drawing may use any coordinates. One unit is about one point. */
 export function renderFigure(
   drawing: Drawing,
   description: string,
 ): RenderedFigure {
-  let svg: string | undefined;
-  return {
-    description,
-    get svg() {
-      return (svg ??= renderSvg(listShapes(drawing)));
-    },
-    get layoutProblem() {
-      return findLayoutProblem(listShapes(drawing));
-    },
-  };
+  return new LazyFigure(drawing, description);
 }

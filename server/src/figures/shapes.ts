@@ -148,14 +148,18 @@ export function drawArrow(
 function transformShape(shape: Shape, transform: Transform): Shape {
   switch (shape.kind) {
     case 'label':
-      return { ...shape, position: transform(shape.position) };
+      return drawLabel(transform(shape.position), shape.text, shape.style);
     case 'circle': {
       const center = transform(shape.center);
       const rimPoint = transform(movePoint(shape.center, 0, shape.radius));
-      return { ...shape, center, radius: getDistance(center, rimPoint) };
+      return drawCircle(center, getDistance(center, rimPoint), shape.style);
     }
     default:
-      return { ...shape, points: shape.points.map(transform) };
+      return {
+        kind: shape.kind,
+        points: shape.points.map(transform),
+        style: shape.style,
+      };
   }
 }
 
@@ -164,7 +168,7 @@ export function transformDrawing(
   drawing: Drawing,
   ...transforms: Transform[]
 ): Shape[] {
-  return listShapes(drawing).map(shape =>
-    transforms.reduce(transformShape, shape),
-  );
+  const applyAll: Transform = point =>
+    transforms.reduce((moved, transform) => transform(moved), point);
+  return listShapes(drawing).map(shape => transformShape(shape, applyAll));
 }
