@@ -12,7 +12,7 @@ import {
 const LINE_WIDTH = 240;
 const OVERHANG = 16;
 /** Coarser than `listArcPoints`, because the layout check tests each label against each segment. */
-const HOP_DIRECTIONS = [180, 150, 120, 90, 60, 30, 0];
+const ARC_DIRECTIONS = [180, 150, 120, 90, 60, 30, 0];
 
 interface LineMark {
   /** Counts from 0 at the leftmost tick. */
@@ -53,16 +53,16 @@ export function drawNumberLine(
 }
 
 /** Draws an arc over each gap between the ticks `firstIndex` and `lastIndex` of `drawNumberLine`. */
-export function drawHops(
+export function drawGapArcs(
   gapCount: number,
   firstIndex: number,
   lastIndex: number,
 ): Drawing {
   const radius = locateTick(gapCount, 0.5);
-  const points = Array.from({ length: lastIndex - firstIndex }, (_, hop) =>
-    HOP_DIRECTIONS.map(direction =>
+  const points = Array.from({ length: lastIndex - firstIndex }, (_, gapIndex) =>
+    ARC_DIRECTIONS.map(direction =>
       movePoint(
-        [locateTick(gapCount, firstIndex + hop + 0.5), 0],
+        [locateTick(gapCount, firstIndex + gapIndex + 0.5), 0],
         direction,
         radius,
       ),

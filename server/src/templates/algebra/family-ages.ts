@@ -135,7 +135,6 @@ function askFromLaterMultiple(context: TemplateContext): Draft | null {
           ((later + 1) * years) / (multiple - later),
           `The ${years} on the left is subtracted from both sides, not added.`,
         ],
-
         [
           Math.round(((later - 1) * years) / (multiple - 1)),
           `${later} multiplies the x in the bracket too.`,

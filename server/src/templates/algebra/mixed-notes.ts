@@ -33,11 +33,11 @@ function buildDraft(context: TemplateContext): Draft {
   const computeTotal = (largeCount: number) =>
     large * largeCount + small * countSmall(largeCount);
   const total = computeTotal(key);
-  const [slope, surplus] = [
+  const [slope, variableTotal] = [
     computeTotal(1) - computeTotal(0),
     total - computeTotal(0),
   ];
-  const clueMistakes: Distractor<number>[] = hasMultiple
+  const clueDistractors: Distractor<number>[] = hasMultiple
     ? [
         [(multiple + 1) * key, 'That is the number of all the notes.'],
         [
@@ -56,15 +56,15 @@ function buildDraft(context: TemplateContext): Draft {
     : [
         [noteCount / 2, 'The numbers of the two notes need not be equal.'],
         [
-          Math.round(surplus / large),
+          Math.round(variableTotal / large),
           `Changing a ₹${small} note for a ₹${large} note adds ₹${slope}, not ₹${large}.`,
         ],
         [
-          Math.round(surplus / (large + small)),
+          Math.round(variableTotal / (large + small)),
           `In ${small} × (${noteCount} − x), the ${small}x is subtracted, not added.`,
         ],
         [
-          surplus / small,
+          variableTotal / small,
           `Changing a ₹${small} note for a ₹${large} note adds ₹${slope}, not ₹${small}.`,
         ],
       ];
@@ -84,7 +84,7 @@ function buildDraft(context: TemplateContext): Draft {
           'That would be right only with equal numbers of the two notes.',
         ],
         [Math.floor(total / large), `That leaves out the ₹${small} notes.`],
-        ...clueMistakes,
+        ...clueDistractors,
       ],
       {
         isPlausible: value =>
@@ -95,7 +95,7 @@ function buildDraft(context: TemplateContext): Draft {
     ),
     steps: [
       `With x notes of ₹${large}, there are ${smallCount} notes of ₹${small}.`,
-      `${large}x + ${small} × ${smallCount} = ${total}, so ${slope}x = ${surplus}.`,
+      `${large}x + ${small} × ${smallCount} = ${total}, so ${slope}x = ${variableTotal}.`,
       `x = **${key}**.`,
     ],
   };

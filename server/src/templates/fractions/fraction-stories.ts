@@ -110,7 +110,6 @@ function askForSum(context: TemplateContext): Draft | null {
           toAnswer(first + second * (1 - first)),
           `The ${secondTop}/${secondBottom} is of the whole, not of what was left on Saturday.`,
         ],
-
         [
           toAnswer((firstTop + secondTop) / (firstBottom * secondBottom)),
           'When the denominators are multiplied, each numerator must be multiplied too.',

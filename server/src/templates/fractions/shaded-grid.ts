@@ -107,7 +107,6 @@ function askForFraction(context: TemplateContext): Draft | null {
           (total - shaded) / shaded,
           'That compares the unshaded part with the shaded part.',
         ],
-
         [
           1 / shaded,
           'The shaded squares go on top of the fraction, and all the squares below.',

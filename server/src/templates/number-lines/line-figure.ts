@@ -1,4 +1,4 @@
-import { drawHops, drawNumberLine } from '../../figures/number-line.js';
+import { drawGapArcs, drawNumberLine } from '../../figures/number-line.js';
 import { renderFigure } from '../../figures/render.js';
 import { formatList } from '../numbers.js';
 import type { TemplateContext } from '../template.js';
@@ -52,7 +52,7 @@ export function renderLineFigures(line: Line, offsets: number[]) {
     ),
     solutionFigure: renderFigure(
       [
-        drawHops(GAP_COUNT, Math.min(...indexes), Math.max(...indexes)),
+        drawGapArcs(GAP_COUNT, Math.min(...indexes), Math.max(...indexes)),
         drawNumberLine(GAP_COUNT, values, answers),
       ],
       `The number line, with a hop over each gap from ${line.format(line.start)} to ${formatList(answers.map(({ text }) => text))}.`,

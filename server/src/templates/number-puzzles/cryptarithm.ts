@@ -79,7 +79,6 @@ function buildDraft(context: TemplateContext): Draft | null {
     ]),
     choices: chooseNumbers(context, key, [
       [key + 1, 'That forgets a 1 that is carried to the next column.'],
-
       [
         key - q + ones - onesDigit,
         `The ones column adds up to ${ones + q}, so Q is not ${ones} − ${onesDigit}.`,

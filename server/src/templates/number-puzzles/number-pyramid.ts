@@ -55,8 +55,8 @@ function buildDraft(context: TemplateContext): Draft {
   const bottomRow = base.map((value, index) =>
     askedIndexes.includes(index) ? 'x' : String(value),
   );
-  const known = base.filter((_, index) => !askedIndexes.includes(index));
-  const knownEnds = sumNumbers(
+  const knownValues = base.filter((_, index) => !askedIndexes.includes(index));
+  const knownEndSum = sumNumbers(
     [0, base.length - 1].map(index => getEntry(fillBase(0), index)),
   );
   const rows = buildRows(fillBase(key));
@@ -70,7 +70,7 @@ function buildDraft(context: TemplateContext): Draft {
       key,
       [
         [
-          (top - sumNumbers(known)) / askedIndexes.length,
+          (top - sumNumbers(knownValues)) / askedIndexes.length,
           'The top is not the plain sum of the bottom row: inner bricks count more than once.',
         ],
         [
@@ -86,7 +86,7 @@ function buildDraft(context: TemplateContext): Draft {
           `x reaches the top ${formatTimes(weight)}, not ${weight + 1} times.`,
         ],
         [
-          key - knownEnds / weight,
+          key - knownEndSum / weight,
           'An end brick reaches the top only once, not twice.',
         ],
         [
@@ -94,11 +94,11 @@ function buildDraft(context: TemplateContext): Draft {
           'Halving from row to row works only if the bricks of each row are equal.',
         ],
         [
-          Math.max(...known) - Math.min(...known),
+          Math.max(...knownValues) - Math.min(...knownValues),
           'x is not the difference of two bricks in its own row. Work from the top.',
         ],
         [
-          sumNumbers(known),
+          sumNumbers(knownValues),
           'A brick is the sum of the bricks below it, not of those beside it.',
         ],
       ],

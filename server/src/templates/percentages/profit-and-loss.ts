@@ -64,7 +64,6 @@ function askForPercent(context: TemplateContext): Draft {
           change / 100,
           `Divide the ${outcome} by the cost price, and then multiply by 100.`,
         ],
-
         [
           Math.round((100 * cost) / price),
           'That is the cost price as a percentage of the selling price.',
