@@ -2,7 +2,12 @@ import { pickInteger } from '../../random.js';
 import { chooseNumbers } from '../choices.js';
 import { pickName } from '../names.js';
 import { formatNumber } from '../numbers.js';
-import type { Draft, Template, TemplateContext } from '../template.js';
+import type {
+  Distractor,
+  Draft,
+  Template,
+  TemplateContext,
+} from '../template.js';
 import { formatTimes } from '../wording.js';
 
 // Multiply a number by 3, add 12, double it and take away the number. The result is 59.
@@ -23,6 +28,32 @@ function buildDraft(context: TemplateContext): Draft {
   const ending = takesOriginal
     ? `, multiplies the sum by ${multiplier}, and takes away the original number`
     : `, and multiplies the sum by ${multiplier}`;
+  // Steps that use the original number twice cannot be undone one by one.
+  const variantDistractors: Distractor<number>[] = takesOriginal
+    ? [
+        [
+          Math.round((slope * key) / (factor * multiplier)),
+          'The original number is taken away, which leaves one x fewer.',
+        ],
+        [
+          Math.round((slope * key) / (factor * multiplier + 1)),
+          'The original number is taken away, not added.',
+        ],
+        [
+          Math.round(result / slope) - constant,
+          `Take the ${constant} off before you divide by ${slope}, not after.`,
+        ],
+      ]
+    : [
+        [
+          Math.round(result / slope) - addend,
+          `Undo the steps in reverse order: the ${addend} comes off before you divide by ${factor}.`,
+        ],
+        [
+          Math.round((result / factor - addend) / multiplier),
+          'Undo the last step first, not the first step.',
+        ],
+      ];
   return {
     stem: `${pickName(random)} thinks of a number, multiplies it by ${factor}, adds ${addend}${ending}. The result is ${result}. What was the number?`,
     choices: chooseNumbers(
@@ -43,27 +74,12 @@ function buildDraft(context: TemplateContext): Draft {
           `That is ${slope}x, which has still to be divided by ${slope}.`,
         ],
         [
-          Math.round(result / slope) - addend,
-          `Undo the steps in reverse order: the ${addend} comes off before you divide by ${factor}.`,
-        ],
-        [
-          Math.round((result / factor - addend) / multiplier),
-          'Undo the last step first, not the first step.',
-        ],
-        [
-          Math.round((slope * key) / (factor + multiplier)),
+          Math.round(
+            (slope * key) / (factor + multiplier - Number(takesOriginal)),
+          ),
           `Multiplying by ${factor} and then by ${multiplier} multiplies by ${factor * multiplier}, not by ${factor + multiplier}.`,
         ],
-        [
-          Math.round((slope * key) / (factor * multiplier)),
-          'The original number is taken away, which leaves one x fewer.',
-        ],
-        [
-          Math.round(
-            (slope * key) / (factor * multiplier + Number(takesOriginal)),
-          ),
-          'The original number is taken away, not added.',
-        ],
+        ...variantDistractors,
       ],
       {
         explainNearMiss: value =>

@@ -87,7 +87,7 @@ function askForCost(context: TemplateContext): Draft {
           Math.ceil(litres) * price,
           `The trip needs ${litres} L, which is not rounded up.`,
         ],
-        [Math.round(cost / 10), POINT_MISTAKE],
+        [Math.round(cost) / 10, POINT_MISTAKE],
         [price, 'That is the cost of only one litre.'],
         [
           Math.round(mileage * price),

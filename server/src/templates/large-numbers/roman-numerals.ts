@@ -86,15 +86,26 @@ function listDigitErrors(
   );
 }
 
-/** The errors in reading one place of the numeral for `value`, with each error multiplied by `sign`. */
+/** The errors in reading the digit at `placeValue` of the numeral for `value`. */
 function listMisreadings(
   value: number,
   placeValue: number,
-  sign = 1,
 ): Distractor<number>[] {
   return listDigitErrors(Math.floor(value / placeValue) % 10, placeValue).map(
-    ([error, mistake]) => [sign * error * placeValue, mistake],
+    ([error, mistake]) => [error * placeValue, mistake],
   );
+}
+
+/** `listMisreadings` for an `operand` that is added with `sign`. Each mistake names it, because both operands may have the same symbol. */
+function listOperandMisreadings(
+  operand: number,
+  placeValue: number,
+  sign: number,
+): Distractor<number>[] {
+  return listMisreadings(operand, placeValue).map(([error, mistake]) => [
+    sign * error,
+    `That misreads ${formatRoman(operand)}. ${mistake}`,
+  ]);
 }
 
 /** Misreads the tens, the ones or both, so that the key is not the consensus of the options' digits. */
@@ -157,8 +168,8 @@ function askForDifference(context: TemplateContext): Draft {
       context,
       key,
       placeValue => [
-        ...listMisreadings(larger, placeValue),
-        ...listMisreadings(smaller, placeValue, -1),
+        ...listOperandMisreadings(larger, placeValue, 1),
+        ...listOperandMisreadings(smaller, placeValue, -1),
       ],
       formatRoman,
     ),

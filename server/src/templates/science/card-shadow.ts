@@ -122,7 +122,17 @@ function buildDraft(context: TemplateContext): Draft | null {
     choices: chooseNumbers(
       context,
       toAnswer(shadowHeight),
-      distractors.map(([height, mistake]) => [toAnswer(height), mistake]),
+      [
+        // This equals the key, and is dropped, if the shadow is asked for.
+        [
+          squareSize * shadowHeight,
+          'That is the height of the shadow, not of the lit part.',
+        ],
+        ...distractors.map(([height, mistake]): Distractor<number> => [
+          toAnswer(height),
+          mistake,
+        ]),
+      ],
       { format: formatCentimetres },
     ),
     steps: [

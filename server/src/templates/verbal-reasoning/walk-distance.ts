@@ -129,7 +129,7 @@ function buildDraft(context: TemplateContext): Draft {
     ],
     [
       first + third,
-      `The ${third} m runs back along the ${first} m, so it is taken away.`,
+      `The third leg runs back along the first, so its ${third} m is taken away.`,
     ],
     [
       second + fourth,
@@ -141,7 +141,7 @@ function buildDraft(context: TemplateContext): Draft {
     ],
     [
       Math.abs(first - second),
-      `The ${first} m and the ${second} m are at right angles, so they do not cancel.`,
+      'The first two legs are at right angles, so they do not cancel.',
     ],
     ...legs.map((leg): Distractor<number> => [
       leg,
