@@ -9,6 +9,8 @@ type Strategy = (options: string[]) => number[];
 /** A random guess scores 25%. */
 export const MAX_GUESSING_PERCENT = 35;
 
+const DISTANCE_DECIMAL_PLACES = 6;
+
 const NUMBER_PATTERN =
   /^[^\p{L}\d]*?([-−]?)₹?(\d[\d,]*(?:\.\d+)?)(?:\/(\d+))?/u;
 
@@ -51,6 +53,21 @@ function preferRanks(...ranks: number[]): Strategy {
   };
 }
 
+/** Scores each number by its distance to the nearest other one, so the closest pair ties for the top. */
+const preferClosestPair: Strategy = options => {
+  const values = options.map(parseLeadingNumber);
+  if (values.some(Number.isNaN)) {
+    return values.map(() => 0);
+  }
+  return values.map((value, index) => {
+    const distance = Math.min(
+      ...values.toSpliced(index, 1).map(other => Math.abs(other - value)),
+    );
+    // Rounding makes equal decimal distances tie despite floating-point error.
+    return -Number(distance.toFixed(DISTANCE_DECIMAL_PLACES));
+  });
+};
+
 function invertStrategy(strategy: Strategy): Strategy {
   return options => strategy(options).map(score => -score);
 }
@@ -73,6 +90,7 @@ const STRATEGIES: Record<string, Strategy> = {
   'the second largest number': preferRanks(2),
   'the largest number': preferRanks(3),
   'a middle number': preferRanks(1, 2),
+  'one of the two closest numbers': preferClosestPair,
   ...Object.fromEntries(
     OPTION_LETTERS.map((letter, position): [string, Strategy] => [
       `option ${letter}`,
@@ -122,6 +140,11 @@ export function computeWordingChance(item: Choices): number {
       computeSuccessChance(strategy, item),
     ),
   );
+}
+
+/** Whether the key is one of two numbers that are closer to each other than any other options are. */
+export function isKeyInClosestPair(item: Choices): boolean {
+  return computeSuccessChance(preferClosestPair, item) === 1 / 2;
 }
 
 interface GuessingScore {

@@ -2,7 +2,7 @@ import type { Figure } from '../figures/figure.js';
 import type { RenderedFigure } from '../figures/render.js';
 import { OPTION_LETTERS, type Item } from '../questions/item.js';
 import { pickInteger, shuffleArray, type Random } from '../random.js';
-import { listOptions } from './choices.js';
+import { listOptions, shouldRejectClosestPairKey } from './choices.js';
 import type {
   Choices,
   Draft,
@@ -80,6 +80,12 @@ export function buildTemplateItem(
       keyRank,
     });
     if (!draft?.choices) {
+      continue;
+    }
+    if (
+      template.limitsClosestPairKeys &&
+      shouldRejectClosestPairKey(draft.choices, random)
+    ) {
       continue;
     }
     const layoutProblem = findLayoutProblem(draft, draft.choices);

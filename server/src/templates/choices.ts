@@ -1,7 +1,10 @@
 import { computePictureKey } from '../figures/picture-key.js';
 import { getEntry } from '../get-entry.js';
-import { computeWordingChance } from '../questions/guessing.js';
-import { pickSeveral } from '../random.js';
+import {
+  computeWordingChance,
+  isKeyInClosestPair,
+} from '../questions/guessing.js';
+import { pickSeveral, type Random } from '../random.js';
 import { formatNumber } from './numbers.js';
 import type {
   Choices,
@@ -12,6 +15,7 @@ import type {
 
 const DISTRACTOR_COUNT = 3;
 const NEAR_MISS_STEP_COUNTS = [1, 2, 3, 4];
+const CLOSEST_PAIR_ACCEPTANCE_RATE = 0.15;
 
 function getOptionKey(option: Option): string {
   return typeof option === 'string' ? option : computePictureKey(option.svg);
@@ -53,6 +57,18 @@ export function rejectGuessableChoices(
   const advantage =
     options.length * computeWordingChance({ options, correctIndex: 0 });
   return random() < 1 / advantage ** 2 ? choices : null;
+}
+
+/** True for most samples whose key is one of the two closest numbers. Rejecting all would give the key away too. */
+export function shouldRejectClosestPairKey(
+  choices: Choices,
+  random: Random,
+): boolean {
+  const options = listOptions(choices).map(getOptionKey);
+  return (
+    isKeyInClosestPair({ options, correctIndex: 0 }) &&
+    random() >= CLOSEST_PAIR_ACCEPTANCE_RATE
+  );
 }
 
 /** Picks three distinct distractors at random. */
@@ -135,7 +151,7 @@ export function chooseNumbers(
     step = 1,
   }: NumberOptions = {},
 ): Choices | null {
-  const named = removeRepeats(
+  const namedDistractors = removeRepeats(
     key,
     candidates.filter(
       ([value]) => Number.isFinite(value) && isPlausible(value),
@@ -143,7 +159,9 @@ export function chooseNumbers(
     getNumberKey,
   );
   const pickSide = (sign: number, count: number) => {
-    const side = named.filter(([value]) => Math.sign(value - key) === sign);
+    const side = namedDistractors.filter(
+      ([value]) => Math.sign(value - key) === sign,
+    );
     if (side.length >= count || !explainNearMiss) {
       return pickSeveral(side, count, random);
     }
@@ -160,15 +178,15 @@ export function chooseNumbers(
       ),
     ];
   };
-  const picked = [
+  const pickedDistractors = [
     ...pickSide(-1, keyRank),
     ...pickSide(1, DISTRACTOR_COUNT - keyRank),
   ];
-  if (!isPlausible(key) || picked.length < DISTRACTOR_COUNT) {
+  if (!isPlausible(key) || pickedDistractors.length < DISTRACTOR_COUNT) {
     return null;
   }
   const keyText = format(key);
-  const distractors = picked
+  const distractors = pickedDistractors
     .sort(([first], [second]) => first - second)
     .map(([value, mistake]): Distractor => [format(value), mistake]);
   return {

@@ -45,6 +45,8 @@ export interface Template {
   difficulties: readonly Difficulty[];
   /** The chapters that the template serves, and its topic in each. */
   topicIdsByChapterId: Readonly<Record<string, string>>;
+  /** Set if the key is too often one of the two closest numbers. Most such samples are then rejected. */
+  limitsClosestPairKeys?: boolean;
   /** Pure. Returns null to reject the sample, which is then drawn again. */
   buildDraft: (context: TemplateContext) => Draft | null;
 }

@@ -32,6 +32,22 @@ test.each([
   },
 );
 
+test.each([
+  [['1', '10', '11', '30'], 50],
+  [['1', '10', '20', '21'], 0],
+  [['0.1', '0.2', '0.3', '0.4'], 25],
+  [['1', '10', '11', 'None'], 25],
+])(
+  'with the options %j and correctIndex 1, the closest pair scores %i%%',
+  (options, expectedPercent) => {
+    expect(
+      getPercent('one of the two closest numbers', [
+        { options, correctIndex: 1 },
+      ]),
+    ).toBe(expectedPercent);
+  },
+);
+
 test('a strategy that cannot tell the options apart scores 25%', () => {
   expect(
     getPercent('a middle number', [

@@ -11,8 +11,10 @@ import { parseNumbers } from '../support/oracle.js';
 const SAMPLE_COUNT = 360;
 /** A random guess scores 25%. */
 const MAX_GUESSING_PERCENT = 32;
-/** The standard error of a score is 2.4 points at `SAMPLE_COUNT`, so a score near the limit is measured again. */
-const RESAMPLING_PERCENT = 31;
+/** An off-by-one error is a real misconception, and it puts a distractor next to the key. */
+const MAX_PERCENTS_BY_STRATEGY = { 'one of the two closest numbers': 35 };
+/** The standard error of a score is 2.4 points at `SAMPLE_COUNT`, so a score near its limit is measured again. */
+const RESAMPLING_MARGIN = 1;
 const LARGE_SAMPLE_COUNT = 2400;
 const MIN_DISTINCT_COUNT = 25;
 const MAX_QUESTION_BYTES = 12_000;
@@ -23,6 +25,14 @@ const BROKEN_TEXT_PATTERN =
 const QUANTITY_PATTERN = /^(?:[A-Z][a-z]+ |₹|−)?\d[\d,./]*(?:[°%]| [^\d\s]+)?$/;
 
 const chapters = await readChapters();
+
+function listScoresOverLimit(samples, margin = 0) {
+  return scoreGuessingStrategies(samples).filter(
+    ({ strategy, percent }) =>
+      percent + margin >
+      (MAX_PERCENTS_BY_STRATEGY[strategy] ?? MAX_GUESSING_PERCENT),
+  );
+}
 
 describe.each(TEMPLATES)('$id', template => {
   let samples;
@@ -97,13 +107,12 @@ describe.each(TEMPLATES)('$id', template => {
   });
 
   test('cannot be guessed from its options', () => {
-    const [estimate] = scoreGuessingStrategies(samples);
-    const scores =
-      estimate.percent > RESAMPLING_PERCENT
-        ? scoreGuessingStrategies(sampleTemplate(template, LARGE_SAMPLE_COUNT))
-        : [estimate];
+    const isNearLimit =
+      listScoresOverLimit(samples, RESAMPLING_MARGIN).length > 0;
     expect(
-      scores.filter(({ percent }) => percent > MAX_GUESSING_PERCENT),
+      listScoresOverLimit(
+        isNearLimit ? sampleTemplate(template, LARGE_SAMPLE_COUNT) : samples,
+      ),
     ).toEqual([]);
   });
 });

@@ -97,6 +97,7 @@ export const thinkOfANumber: Template = {
   id: 'think-of-a-number',
   format: 'direct',
   hasFigure: false,
+  limitsClosestPairKeys: true,
   difficulties: ['easy', 'medium'],
   topicIdsByChapterId: {
     'math-7-2-7': 'solving-systematically',

@@ -115,6 +115,7 @@ function askFromBaseLine(
         2 * nearest - key,
         `That counts the wrong way from the ${nearest} mark.`,
       ],
+      [Math.abs(90 - key), 'That counts from the 90 mark, not from OA at 0.'],
       ...listMiscounts(key),
     ]),
     steps: [
@@ -201,6 +202,7 @@ export const protractorReading: Template = {
   id: 'protractor-reading',
   format: 'direct',
   hasFigure: true,
+  limitsClosestPairKeys: true,
   difficulties: ALL_DIFFICULTIES,
   topicIdsByChapterId: { 'math-6-1-2': 'measuring-protractor' },
   buildDraft,

@@ -141,6 +141,7 @@ export const countCubes: Template = {
   id: 'count-cubes',
   format: 'direct',
   hasFigure: true,
+  limitsClosestPairKeys: true,
   difficulties: ALL_DIFFICULTIES,
   topicIdsByChapterId: mapReasoningChapters('counting-cubes', 'counting-cubes'),
   buildDraft,

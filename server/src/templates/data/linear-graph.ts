@@ -140,6 +140,7 @@ export const linearGraph: Template = {
   id: 'linear-graph',
   format: 'word_problem',
   hasFigure: true,
+  limitsClosestPairKeys: true,
   difficulties: ALL_DIFFICULTIES,
   topicIdsByChapterId: { 'math-8-graphs-probability': 'linear-graphs' },
   buildDraft,

@@ -112,6 +112,7 @@ export const fuelUse: Template = {
   id: 'fuel-use',
   format: 'word_problem',
   hasFigure: false,
+  limitsClosestPairKeys: true,
   topicIdsByChapterId: { 'math-7-2-4': 'dividing-decimals' },
   ...dispatchByDifficulty({ easy: askForDistance, medium: askForCost }),
 };

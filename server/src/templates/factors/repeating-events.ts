@@ -140,6 +140,7 @@ export const repeatingEvents: Template = {
   id: 'repeating-events',
   format: 'word_problem',
   hasFigure: false,
+  limitsClosestPairKeys: true,
   difficulties: ALL_DIFFICULTIES,
   topicIdsByChapterId: {
     'math-6-1-5': 'common-factors',

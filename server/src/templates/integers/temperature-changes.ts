@@ -168,6 +168,7 @@ export const coldStore: Template = {
   id: 'cold-store',
   format: 'word_problem',
   hasFigure: false,
+  limitsClosestPairKeys: true,
   difficulties: ['easy', 'medium'],
   topicIdsByChapterId: { 'math-7-2-2': 'multiplying-integers' },
   buildDraft: askForCooled,

@@ -117,6 +117,7 @@ export const roundedCounts: Template = {
   id: 'rounded-counts',
   format: 'word_problem',
   hasFigure: false,
+  limitsClosestPairKeys: true,
   topicIdsByChapterId: {
     'math-6-large-numbers': 'rounding',
     'math-7-1-1': 'rounding-approximation',

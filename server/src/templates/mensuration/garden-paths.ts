@@ -137,6 +137,7 @@ export const gardenPaths: Template = {
   id: 'garden-paths',
   format: 'word_problem',
   hasFigure: false,
+  limitsClosestPairKeys: true,
   topicIdsByChapterId: {
     'math-6-1-6': 'floor-plans',
     'math-7-perimeter-area': 'paths',

@@ -80,7 +80,6 @@ function askForPoint(
           key + line.startIndex * step,
           `Count from ${startText}, not from the left end of the line.`,
         ],
-
         [
           start + (gapCount - offset) * step,
           'That counts from the wrong labelled number, in the wrong direction.',
@@ -173,7 +172,10 @@ function buildDraft(kind: NumberKind, context: TemplateContext): Draft {
 }
 
 function createTemplate(
-  identity: Pick<Template, 'id' | 'topicIdsByChapterId'>,
+  identity: Pick<
+    Template,
+    'id' | 'limitsClosestPairKeys' | 'topicIdsByChapterId'
+  >,
   kind: NumberKind,
 ): Template {
   return {
@@ -226,6 +228,7 @@ export const integerNumberLine = createTemplate(
 export const decimalNumberLine = createTemplate(
   {
     id: 'decimal-number-line',
+    limitsClosestPairKeys: true,
     topicIdsByChapterId: {
       'math-6-decimals': 'comparing',
       'math-7-1-3': 'tenths-hundredths',

@@ -40,7 +40,6 @@ function askForAmount(context: TemplateContext): Draft | null {
           'That is the interest alone. The amount includes the deposit.',
         ],
         [principal + yearly, 'That adds the interest of only one year.'],
-
         [
           (principal + yearly) * years,
           'Only the interest is multiplied by the years, not the deposit.',
@@ -160,6 +159,7 @@ export const simpleInterest: Template = {
   id: 'simple-interest',
   format: 'word_problem',
   hasFigure: false,
+  limitsClosestPairKeys: true,
   topicIdsByChapterId: { 'math-7-comparing-quantities': 'simple-interest' },
   ...dispatchByDifficulty({ easy: askForAmount, medium: askForRate }),
 };

@@ -31,7 +31,6 @@ function buildDraft(context: TemplateContext): Draft {
           side + 1,
           `${side + 1} rows need ${formatNumber((side + 1) ** 2)} ${items}, so round the square root down, not up.`,
         ],
-
         [2 * side, 'That counts the rows and the columns together.'],
         [
           Math.floor(side / 2),
@@ -83,6 +82,7 @@ export const squareFormation: Template = {
   id: 'square-formation',
   format: 'word_problem',
   hasFigure: false,
+  limitsClosestPairKeys: true,
   difficulties: ['easy', 'medium'],
   topicIdsByChapterId: { 'math-8-1-1': 'square-roots' },
   buildDraft,

@@ -161,6 +161,7 @@ export const cardShadow: Template = {
   id: 'card-shadow',
   format: 'direct',
   hasFigure: true,
+  limitsClosestPairKeys: true,
   difficulties: ALL_DIFFICULTIES,
   topicIdsByChapterId: {
     'science-6-light': 'shadows',

@@ -148,6 +148,7 @@ export const pythagorasFigures: Template = {
   id: 'pythagoras-figures',
   format: 'direct',
   hasFigure: true,
+  limitsClosestPairKeys: true,
   topicIdsByChapterId: {
     'math-7-pythagoras': 'diagonals',
     'math-8-2-2': 'pythagoras-theorem',

@@ -114,6 +114,7 @@ export const pythagorasStories: Template = {
   id: 'pythagoras-stories',
   format: 'word_problem',
   hasFigure: false,
+  limitsClosestPairKeys: true,
   topicIdsByChapterId: {
     'math-7-pythagoras': 'word-problems',
     'math-8-2-2': 'applications',

@@ -156,6 +156,7 @@ export const numberSeries: Template = {
   id: 'number-series',
   format: 'fill_in_blank',
   hasFigure: false,
+  limitsClosestPairKeys: true,
   difficulties: ALL_DIFFICULTIES,
   topicIdsByChapterId: {
     'reasoning-6-series': 'missing-terms',

@@ -135,6 +135,7 @@ export const rowPlaces: Template = {
   id: 'row-places',
   format: 'word_problem',
   hasFigure: false,
+  limitsClosestPairKeys: true,
   difficulties: ALL_DIFFICULTIES,
   topicIdsByChapterId: {
     'reasoning-6-puzzles': 'rank-either',
