@@ -87,7 +87,7 @@ function askForCost(context: TemplateContext): Draft {
           Math.ceil(litres) * price,
           `The trip needs ${litres} L, which is not rounded up.`,
         ],
-        [Math.round(cost / 10), POINT_MISTAKE],
+        [Math.round(cost) / 10, POINT_MISTAKE],
         [price, 'That is the cost of only one litre.'],
         [
           Math.round(mileage * price),
@@ -112,6 +112,7 @@ export const fuelUse: Template = {
   id: 'fuel-use',
   format: 'word_problem',
   hasFigure: false,
+  limitsClosestPairKeys: true,
   topicIdsByChapterId: { 'math-7-2-4': 'dividing-decimals' },
   ...dispatchByDifficulty({ easy: askForDistance, medium: askForCost }),
 };

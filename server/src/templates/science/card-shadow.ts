@@ -122,7 +122,17 @@ function buildDraft(context: TemplateContext): Draft | null {
     choices: chooseNumbers(
       context,
       toAnswer(shadowHeight),
-      distractors.map(([height, mistake]) => [toAnswer(height), mistake]),
+      [
+        // This equals the key, and is dropped, if the shadow is asked for.
+        [
+          squareSize * shadowHeight,
+          'That is the height of the shadow, not of the lit part.',
+        ],
+        ...distractors.map(([height, mistake]): Distractor<number> => [
+          toAnswer(height),
+          mistake,
+        ]),
+      ],
       { format: formatCentimetres },
     ),
     steps: [
@@ -151,6 +161,7 @@ export const cardShadow: Template = {
   id: 'card-shadow',
   format: 'direct',
   hasFigure: true,
+  limitsClosestPairKeys: true,
   difficulties: ALL_DIFFICULTIES,
   topicIdsByChapterId: {
     'science-6-light': 'shadows',
