@@ -6,7 +6,6 @@ import { selectRevision } from '../store/progress/progressSelectors';
 import { selectToday } from '../store/selectors';
 import { useActiveChild } from './useActiveChild';
 import { useSelectorWhileFocused } from './useSelectorWhileFocused';
-import { useSnapshotQuery } from './useSnapshotQuery';
 
 /** The active child's revision, unsynced answers included. */
 export function useRevisionSchedule() {
@@ -15,9 +14,8 @@ export function useRevisionSchedule() {
   const revision = useSelectorWhileFocused(state =>
     selectRevision(state, childId),
   );
-  const schedule = useMemo(
+  return useMemo(
     () => revision && buildRevisionSchedule(revision, today),
     [revision, today],
   );
-  return { schedule, query: useSnapshotQuery() };
 }

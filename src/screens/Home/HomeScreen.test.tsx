@@ -3,10 +3,13 @@ import { RefreshControl } from 'react-native';
 import {
   advanceAppTime,
   applyChange,
+  launchApp,
   launchSignedInApp,
   pressControls,
+  terminateApp,
 } from '../../../test/appDriver';
 import {
+  ASHA,
   buildChild,
   buildProgress,
   buildQuestion,
@@ -143,4 +146,13 @@ describe('content that this version lacks', () => {
     await pressControls('Continue practice');
     expect(screen.getByText('Stem 1')).toBeOnTheScreen();
   });
+});
+
+test('a launch requests the progress once', async () => {
+  services = createFakeServices({ children: [ASHA] });
+  await launchSignedInApp(services);
+  terminateApp();
+  services.server.requests.length = 0;
+  await launchApp(services);
+  expect(services.server.listRequests('GET /progress')).toHaveLength(1);
 });

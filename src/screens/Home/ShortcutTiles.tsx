@@ -65,7 +65,7 @@ function describeRevision(dueCount: number | undefined) {
 
 export function ShortcutTiles() {
   const navigation = useNavigation();
-  const { schedule } = useRevisionSchedule();
+  const schedule = useRevisionSchedule();
   return (
     <Row $gap={CARD_GAP} $align="stretch">
       <Tile

@@ -17,7 +17,7 @@ export function useTaskAction({ child, progress }: PlanInput) {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const startPractice = useStartPractice();
-  const { schedule } = useRevisionSchedule();
+  const schedule = useRevisionSchedule();
 
   function openRevision(questionCount: number) {
     const questions = (schedule?.dueItems ?? [])

@@ -15,8 +15,7 @@ import {
   SectionHeader,
   StemPreview,
   SubjectTile,
-  SyncBanner,
-  type QueryStatus,
+  SnapshotBanner,
 } from '../../components';
 import { useActiveChild } from '../../hooks/useActiveChild';
 import type { RevisionItem, Subject } from '../../api';
@@ -42,13 +41,7 @@ function ItemTile({ item }: { item: RevisionItem }) {
   );
 }
 
-export function DueRevision({
-  schedule,
-  query,
-}: {
-  schedule: RevisionSchedule;
-  query: QueryStatus;
-}) {
+export function DueRevision({ schedule }: { schedule: RevisionSchedule }) {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const child = useActiveChild();
@@ -99,7 +92,7 @@ export function DueRevision({
 
   return (
     <TabScreen hero={hero}>
-      <SyncBanner query={query} />
+      <SnapshotBanner />
       <SectionHeader title="Due today" />
       {dueSubjects.length > 1 && (
         <ChipRow

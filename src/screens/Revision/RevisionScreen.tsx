@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 
 import {
   EmptyState,
+  SnapshotBanner,
+  SnapshotFallback,
   TabScreen,
-  QueryFallback,
-  SyncBanner,
 } from '../../components';
 import { useRevisionSchedule } from '../../hooks/useRevisionSchedule';
 import { formatDate } from '../../utils/dates';
@@ -51,20 +51,20 @@ function NothingDue({ schedule }: { schedule: RevisionSchedule }) {
 }
 
 export function RevisionScreen() {
-  const { schedule, query } = useRevisionSchedule();
+  const schedule = useRevisionSchedule();
   if (schedule && schedule.dueItems.length > 0) {
-    return <DueRevision schedule={schedule} query={query} />;
+    return <DueRevision schedule={schedule} />;
   }
   return (
     <TabScreen>
       {schedule ? (
         <>
-          <SyncBanner query={query} />
+          <SnapshotBanner />
           <TodayMistakesCard />
           <NothingDue schedule={schedule} />
         </>
       ) : (
-        <QueryFallback query={query} />
+        <SnapshotFallback />
       )}
     </TabScreen>
   );
