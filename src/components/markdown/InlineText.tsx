@@ -1,4 +1,5 @@
 import { createContext, Fragment, use, type ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 import styled from 'styled-components/native';
 
 import type { Subject } from '../../api';
@@ -48,19 +49,20 @@ type InlineTextProps = {
   color?: ColorName;
   isBold?: boolean;
   testID?: string;
+  style?: StyleProp<ViewStyle>;
 };
 
 function joinText(runs: Run[]): string {
   return runs.map(({ text }) => text).join('');
 }
 
-function PlainText({ runs, testID, ...appearance }: InlineTextProps) {
+function PlainText({ runs, testID, style, ...appearance }: InlineTextProps) {
   const textProps = {
     ...appearance,
     isDevanagari: containsDevanagari(joinText(runs)),
   };
   return (
-    <AppText testID={testID} {...textProps}>
+    <AppText testID={testID} style={style} {...textProps}>
       {runs.map(({ text, ...emphasis }, index) =>
         emphasis.isBold ? (
           <AppText key={index} {...textProps} {...emphasis}>
@@ -120,6 +122,7 @@ function StackedLine({
 export function InlineText({
   runs: writtenRuns,
   testID,
+  style,
   ...appearance
 }: InlineTextProps) {
   const isStacking = use(IsStackingContext);
@@ -128,10 +131,18 @@ export function InlineText({
     text: joinExpressions(run.text),
   }));
   if (!isStacking || !containsFraction(runs)) {
-    return <PlainText runs={runs} testID={testID} {...appearance} />;
+    return (
+      <PlainText runs={runs} testID={testID} style={style} {...appearance} />
+    );
   }
   return (
-    <Column accessible role="group" aria-label={joinText(runs)} testID={testID}>
+    <Column
+      accessible
+      role="group"
+      aria-label={joinText(runs)}
+      testID={testID}
+      style={style}
+    >
       {splitRuns(runs, '\n').map((line, index) => {
         const LineText = containsFraction(line) ? StackedLine : PlainText;
         return <LineText key={index} runs={line} {...appearance} />;

@@ -29,6 +29,7 @@ type QuestionCardProps = {
   onChoose?: (index: number) => void;
 };
 
+/** The passage, the stem and the options, which the parent spaces by `CARD_GAP`. */
 export function QuestionCard({
   question,
   chosenIndex,
@@ -62,45 +63,43 @@ export function QuestionCard({
 
   return (
     <FractionScope chapterId={question.chapterId}>
-      <Column $gap={CARD_GAP}>
-        {passage && (
-          <PassageCard
-            passage={passage}
-            isInitiallyOpen={firstOfSet?.id === question.id}
-          />
-        )}
-        <Card>
-          <Row $gap={8}>
-            <Pill {...difficultyDetails[question.difficulty]} />
-            <Caption numberOfLines={2}>
-              {getChapterTopic(question.chapterId)}
-            </Caption>
-          </Row>
-          <RichText
-            kind={question.stem.length > LONG_STEM_LENGTH ? 'reading' : 'stem'}
-            markdown={question.stem}
-          />
-          {figure && <FigurePanel figure={figure} isInCard />}
-        </Card>
-        <Column role="radiogroup" aria-label="Options" $gap={CARD_GAP}>
-          {optionFigures
-            ? GRID_ROW_STARTS.map(rowStart => (
-                <Row key={rowStart} $gap={CARD_GAP} $align="stretch">
-                  {optionFigures
-                    .slice(rowStart, rowStart + 2)
-                    .map((optionFigure, column) => (
-                      <FigureOption
-                        key={column}
-                        figure={optionFigure}
-                        {...getOptionProps(rowStart + column)}
-                      />
-                    ))}
-                </Row>
-              ))
-            : question.options.map((_text, index) => (
-                <TextOption key={index} {...getOptionProps(index)} />
-              ))}
-        </Column>
+      {passage && (
+        <PassageCard
+          passage={passage}
+          isInitiallyOpen={firstOfSet?.id === question.id}
+        />
+      )}
+      <Card>
+        <Row $gap={8}>
+          <Pill {...difficultyDetails[question.difficulty]} />
+          <Caption numberOfLines={2}>
+            {getChapterTopic(question.chapterId)}
+          </Caption>
+        </Row>
+        <RichText
+          kind={question.stem.length > LONG_STEM_LENGTH ? 'reading' : 'stem'}
+          markdown={question.stem}
+        />
+        {figure && <FigurePanel figure={figure} isInCard />}
+      </Card>
+      <Column role="radiogroup" aria-label="Options" $gap={CARD_GAP}>
+        {optionFigures
+          ? GRID_ROW_STARTS.map(rowStart => (
+              <Row key={rowStart} $gap={CARD_GAP} $align="stretch">
+                {optionFigures
+                  .slice(rowStart, rowStart + 2)
+                  .map((optionFigure, column) => (
+                    <FigureOption
+                      key={column}
+                      figure={optionFigure}
+                      {...getOptionProps(rowStart + column)}
+                    />
+                  ))}
+              </Row>
+            ))
+          : question.options.map((_text, index) => (
+              <TextOption key={index} {...getOptionProps(index)} />
+            ))}
       </Column>
     </FractionScope>
   );

@@ -1,7 +1,6 @@
 import styled from 'styled-components/native';
 
 import { InlineText } from '../markdown/InlineText';
-import { Column } from '../ui/layout';
 import {
   OptionFrame,
   OptionLetter,
@@ -13,9 +12,7 @@ export function TextOption(option: OptionProps) {
   return (
     <Frame {...option}>
       <OptionLetter {...option} />
-      <Column $grow>
-        <InlineText variant="option" runs={[{ text: option.text }]} />
-      </Column>
+      <Label variant="option" runs={[{ text: option.text }]} />
       <OptionMark {...option} />
     </Frame>
   );
@@ -26,4 +23,8 @@ const Frame = styled(OptionFrame)`
   gap: 12px;
   min-height: 58px;
   padding: 8px 12px;
+`;
+
+const Label = styled(InlineText)`
+  flex: 1;
 `;

@@ -1,8 +1,7 @@
 import styled from 'styled-components/native';
 
-import { MIN_TOUCH_SIZE, type ColorName } from '../../theme';
+import { MIN_TOUCH_SIZE, radii, type ColorName } from '../../theme';
 import { Icon, type IconName } from './Icon';
-import { Circle } from './layout';
 import { Touchable } from './Touchable';
 
 type IconButtonProps = {
@@ -33,14 +32,20 @@ export function IconButton({
       disabled={isDisabled}
       isRepeatable={isRepeatable}
       onPress={onPress}
+      $size={size}
+      $fill={fill}
     >
-      <Circle $size={size} $fill={fill}>
-        <Icon name={icon} size={24} color={color} />
-      </Circle>
+      <Icon name={icon} size={24} color={color} />
     </Frame>
   );
 }
 
-const Frame = styled(Touchable)`
+const Frame = styled(Touchable)<{ $size: number; $fill: ColorName }>`
+  width: ${({ $size }) => $size}px;
+  height: ${({ $size }) => $size}px;
+  align-items: center;
+  justify-content: center;
+  border-radius: ${radii.round}px;
+  background-color: ${({ theme, $fill }) => theme.colors[$fill]};
   opacity: ${({ disabled }) => (disabled ? 0.35 : 1)};
 `;
