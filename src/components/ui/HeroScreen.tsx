@@ -5,7 +5,12 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { RefreshControl, View, type ScrollViewProps } from 'react-native';
+import {
+  RefreshControl,
+  View,
+  type LayoutChangeEvent,
+  type ScrollViewProps,
+} from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
   useAnimatedStyle,
@@ -70,6 +75,14 @@ export function HeroScreen({
   const circleMotion = useAnimatedStyle(() => ({
     transform: [{ translateY: -scrollOffset.get() }],
   }));
+
+  function handleBarLayout({ nativeEvent }: LayoutChangeEvent) {
+    // A hidden view has a height of 0.
+    if (nativeEvent.layout.height > 0) {
+      setBarHeight(nativeEvent.layout.height);
+    }
+  }
+
   const scrollProps = {
     onScroll: handleScroll,
     refreshControl: refresh && (
@@ -107,9 +120,7 @@ export function HeroScreen({
   );
   return (
     <Screen hasDarkTop>
-      <IndigoArea
-        onLayout={event => setBarHeight(event.nativeEvent.layout.height)}
-      >
+      <IndigoArea onLayout={handleBarLayout}>
         <Animated.View style={circleMotion}>
           <LargeCircle $offset={0} />
         </Animated.View>

@@ -1,6 +1,11 @@
 import { useCallback, useEffect, useState } from 'react';
 
-import { ConfirmDialog, SectionStrip, SolutionTime } from '../../components';
+import {
+  ConfirmDialog,
+  Deferred,
+  SectionStrip,
+  SolutionTime,
+} from '../../components';
 import { useForegroundStopwatch } from '../../hooks/useForegroundStopwatch';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useServices } from '../../hooks/useServices';
@@ -99,12 +104,14 @@ export function OpenSession({ session }: { session: LocalSession }) {
             slotIndex={session.currentIndex}
           />
           <QuestionPages session={session} currentQuestion={question} />
-          <PlayerFooter
-            session={session}
-            question={question}
-            onCheck={checkCurrentAnswer}
-            onFinish={requestFinish}
-          />
+          <Deferred>
+            <PlayerFooter
+              session={session}
+              question={question}
+              onCheck={checkCurrentAnswer}
+              onFinish={requestFinish}
+            />
+          </Deferred>
         </>
       ) : (
         <WaitingView session={session} onFinish={requestFinish} />

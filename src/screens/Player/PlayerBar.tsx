@@ -19,7 +19,7 @@ type PlayerBarProps = {
 };
 
 export function PlayerBar({ session, question, onTimeUp }: PlayerBarProps) {
-  const number = session.status === 'active' ? session.currentIndex + 1 : 0;
+  const number = session.currentIndex + 1;
   const progress = (
     <Row $gap={12}>
       <Column $grow>
@@ -36,8 +36,7 @@ export function PlayerBar({ session, question, onTimeUp }: PlayerBarProps) {
   return (
     <TopBar
       leading="close"
-      // Only the server knows the length of a mock or a mistakes practice.
-      {...(session.count > 0
+      {...(session.status === 'active'
         ? { center: progress }
         : { title: formatSessionKind(session) })}
       trailing={

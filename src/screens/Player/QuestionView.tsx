@@ -7,6 +7,7 @@ import {
   AskTutorButton,
   Button,
   Caption,
+  Deferred,
   Feedback,
   QuestionCard,
   Row,
@@ -135,7 +136,9 @@ export function QuestionView({
           Answers and the tutor open when you submit.
         </Caption>
       ) : (
-        <AskTutorButton {...ids} variant={isChecked ? 'outline' : 'plain'} />
+        <Deferred>
+          <AskTutorButton {...ids} variant={isChecked ? 'outline' : 'plain'} />
+        </Deferred>
       )}
     </ScrollContent>
   );
