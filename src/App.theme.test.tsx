@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { StatusBar, useColorScheme } from 'react-native';
-import { launchSignedInApp, pressControls } from '../test/appDriver';
+import {
+  applyChange,
+  launchSignedInApp,
+  pressControls,
+} from '../test/appDriver';
 import { createFakeServices } from '../test/fakeServices';
+import { openPractice } from '../test/storeDriver';
+import { App } from './App';
 import { darkTheme, lightTheme } from './theme';
 
 test.each([
@@ -21,3 +27,16 @@ test.each([
     );
   },
 );
+
+test('the question after a change of theme has the new colours', async () => {
+  useColorScheme.mockReturnValue('light');
+  const services = createFakeServices();
+  await launchSignedInApp(services, openPractice);
+  await pressControls('Continue practice');
+  useColorScheme.mockReturnValue('dark');
+  await applyChange(() => screen.rerender(<App services={services} />));
+  await pressControls('Skip');
+  expect(screen.getByText('Stem 2')).toHaveStyle({
+    color: darkTheme.colors.text,
+  });
+});
