@@ -12,8 +12,9 @@ export function useSecondsUntil(deadlineAt: number): number {
     (onChange: () => void) => {
       let timer: ReturnType<typeof setTimeout> | undefined;
       function tick() {
-        onChange();
+        // Read before `onChange` reads the clock, so that the last tick always reports 0.
         const remainingMs = deadlineAt - clock.now();
+        onChange();
         if (remainingMs > 0) {
           timer = setTimeout(tick, remainingMs % SECOND_MS || SECOND_MS);
         }
