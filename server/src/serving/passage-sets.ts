@@ -40,10 +40,6 @@ function pickSlots(slots: Slot[], set: Candidate[]) {
   return { picked: slots.filter(slot => picked.includes(slot)), mismatchCount };
 }
 
-function asksForPassage(slot: Slot): boolean {
-  return slot.preferences?.formats?.includes('passage') ?? false;
-}
-
 /** Returns the slots that `set` can take, in order, or undefined if it does not fit. */
 function findSlots(
   selection: Selection,
@@ -54,7 +50,7 @@ function findSlots(
   const isEligible = (slot: Slot) =>
     slot.chapterId === set[0]?.chapterId &&
     selection.isOpen(slot) &&
-    (!slot.preferences || asksForPassage(slot));
+    !slot.preferences;
   const runs = canMoveSlots
     ? [slots]
     : slots.map((_, index) => slots.slice(index, index + set.length));
@@ -62,8 +58,7 @@ function findSlots(
     .map(run => pickSlots(run.filter(isEligible), set))
     .find(
       ({ picked, mismatchCount }) =>
-        picked.length === set.length &&
-        (mismatchCount <= maxMismatchCount || picked.every(asksForPassage)),
+        picked.length === set.length && mismatchCount <= maxMismatchCount,
     )?.picked;
 }
 

@@ -74,50 +74,44 @@ export function listSlotRequests(
 }
 
 /** Reads `mismatches` as binary digits, so that each outweighs all the later ones together. */
-function toPenalty(mismatches: boolean[], leadingPenalty = 0): number {
+function toPenalty(mismatches: boolean[]): number {
   return mismatches.reduce(
     (penalty, isMismatch) => 2 * penalty + Number(isMismatch),
-    leadingPenalty,
+    0,
   );
 }
 
-export function computePreferencePenalty(
-  slot: Slot,
-  candidate: CandidateTraits,
-): number {
-  const { templateId, topicId, hasFigure, formats } = slot.preferences ?? {};
-  return toPenalty([
-    templateId !== undefined && templateId !== candidate.templateId,
-    topicId !== undefined && topicId !== candidate.topicId,
-    hasFigure !== undefined && hasFigure !== candidate.hasFigure,
-    formats !== undefined && !formats.includes(candidate.format),
-  ]);
+function hasPreferredTopic(slot: Slot): boolean {
+  return slot.preferences?.topicId !== undefined;
 }
 
-/** Lower is better. The slot's own preferences come before those of its style. */
+export function isTopicMismatch(
+  slot: Slot,
+  candidate: CandidateTraits,
+): boolean {
+  return (
+    hasPreferredTopic(slot) && slot.preferences?.topicId !== candidate.topicId
+  );
+}
+
+/** Lower is better. The slot's preferred topic outweighs the preferences of its style. */
 export function computePenalty(
   { slot, style, drawnFormat }: SlotRequest,
   candidate: CandidateTraits,
 ): number {
-  return toPenalty(
-    [
-      // Taking one question of a set breaks the set up.
-      candidate.passageHash !== null,
-      candidate.isOtherStyle,
-      !slot.preferences?.formats && drawnFormat !== candidate.format,
-      !(candidate.format in style.formatWeights),
-    ],
-    computePreferencePenalty(slot, candidate),
-  );
-}
-
-function hasPreference({ preferences }: Slot): boolean {
-  return Object.values(preferences ?? {}).some(value => value !== undefined);
+  return toPenalty([
+    isTopicMismatch(slot, candidate),
+    // Taking one question of a set breaks the set up.
+    candidate.passageHash !== null,
+    candidate.isOtherStyle,
+    drawnFormat !== candidate.format,
+    !(candidate.format in style.formatWeights),
+  ]);
 }
 
 /**
  * Assigns candidates to open slots, best pairs first, and earlier candidates on a tie.
- * Slots with a preference choose before the others, which any candidate suits.
+ * Slots with a preferred topic choose before the others, which any candidate suits.
  * Where candidates are too few, the earliest slots get them, since a child reaches those first.
  */
 export function assignBestCandidates(
@@ -138,13 +132,13 @@ export function assignBestCandidates(
       .map(candidate => ({
         request,
         candidate,
-        isPreferring: hasPreference(request.slot),
+        hasPriority: hasPreferredTopic(request.slot),
         penalty: computePenalty(request, candidate),
       })),
   );
   pairs.sort(
     (first, second) =>
-      Number(second.isPreferring) - Number(first.isPreferring) ||
+      Number(second.hasPriority) - Number(first.hasPriority) ||
       first.penalty - second.penalty,
   );
   for (const { request, candidate } of pairs) {

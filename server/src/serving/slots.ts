@@ -1,12 +1,8 @@
-import type { Difficulty, QuestionFormat } from '../catalog/schemas.js';
+import type { Difficulty } from '../catalog/schemas.js';
 
-/** Soft constraints, in order of priority. An unmet one never leaves the slot pending. */
+/** Soft constraints. An unmet one never leaves the slot pending. */
 interface SlotPreferences {
-  templateId?: string;
   topicId?: string;
-  hasFigure?: boolean;
-  /** By default, one format drawn by the style's weights. */
-  formats?: QuestionFormat[];
 }
 
 /** The two things that a slot's question must match. */

@@ -2,7 +2,7 @@ import type { Difficulty } from '../catalog/schemas.js';
 import type { Template } from '../templates/template.js';
 import {
   computePenalty,
-  computePreferencePenalty,
+  isTopicMismatch,
   type CandidateTraits,
   type Selection,
   type SlotRequest,
@@ -78,7 +78,7 @@ export function chooseForOpenSlots(
     .flatMap(request => {
       const { slot } = request;
       const getPenalty = (template: Template) =>
-        computePreferencePenalty(slot, describeTemplate(template, slot));
+        Number(isTopicMismatch(slot, describeTemplate(template, slot)));
       const [template] = queue
         .listFor(slot)
         .sort((first, second) => getPenalty(first) - getPenalty(second));
