@@ -29,8 +29,8 @@ function TabsLayout({
   return (
     <>
       {children}
-      <Celebration />
       <Deferred>
+        <Celebration />
         <PlayerWarmUp />
       </Deferred>
     </>

@@ -39,11 +39,11 @@ export function toIsoInstant(epochMs: number): string {
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
-  return toLocalDate(dayjs(date).add(dayCount, 'day'));
+  return fromDayNumber(toDayNumber(date) + dayCount);
 }
 
 export function countDaysBetween(from: LocalDate, to: LocalDate): number {
-  return dayjs(to).diff(from, 'day');
+  return toDayNumber(to) - toDayNumber(from);
 }
 
 /** Days since 1 January 1970, for arithmetic on many dates. */

@@ -20,11 +20,11 @@ export function HomeScreen() {
       isOverlapping
     >
       <PlanCard />
-      {/* Without progress, the plan's card reports the failure. */}
-      <SnapshotBanner isFailureHidden={!progress} />
-      <ExpiredSessionBanner />
-      <OpenSessionList />
       <Deferred>
+        {/* Without progress, the plan's card reports the failure. */}
+        <SnapshotBanner isFailureHidden={!progress} />
+        <ExpiredSessionBanner />
+        <OpenSessionList />
         <SubjectShortcuts />
         <ShortcutTiles />
         {progress && <TodayCard progress={progress} />}

@@ -2,6 +2,7 @@ import {
   AppText,
   Column,
   CorrectRunPill,
+  Deferred,
   ProgressBar,
   ReportQuestionButton,
   Row,
@@ -45,7 +46,9 @@ export function PlayerBar({ session, question, onTimeUp }: PlayerBarProps) {
             <TestTimer deadlineAt={session.deadlineAt} onTimeUp={onTimeUp} />
           )}
           {question && !session.timed && (
-            <ReportQuestionButton questionId={question.id} />
+            <Deferred>
+              <ReportQuestionButton questionId={question.id} />
+            </Deferred>
           )}
         </>
       }

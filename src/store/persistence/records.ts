@@ -1,3 +1,5 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import { matchesResponseType } from '../../api/responseTypes';
 import type { RootState } from '../rootReducer';
 import type { LocalSession } from '../sessions/localSession';
@@ -30,6 +32,14 @@ function getRecordKey(kind: RecordKind, id: string): string {
   return `${RECORD_KEY_PREFIX}${kind}:${id}`;
 }
 
+/** Memoised, so that the records of an unchanged session compare by reference. */
+const splitSession = weakMapMemoize(
+  ({ questions, slots, ...fields }: LocalSession) => ({
+    fields,
+    content: { questions, slots },
+  }),
+);
+
 /** Splits the state so that an answer changes only small records, and no record grows with the history. */
 export function toRecords(state: PersistedState): Records {
   const records: Records = new Map([[ACCOUNT_KEY, state.account]]);
@@ -41,9 +51,10 @@ export function toRecords(state: PersistedState): Records {
   addRecords('child', state.childLocalState);
   addRecords('progress', state.snapshots.progressByChildId);
   addRecords('revision', state.snapshots.revisionByChildId);
-  for (const { questions, slots, ...session } of state.sessions) {
-    records.set(getRecordKey('session', session.id), session);
-    records.set(getRecordKey('questions', session.id), { questions, slots });
+  for (const session of state.sessions) {
+    const { fields, content } = splitSession(session);
+    records.set(getRecordKey('session', session.id), fields);
+    records.set(getRecordKey('questions', session.id), content);
   }
   for (const entry of state.syncQueue) {
     records.set(getRecordKey('entry', entry.id), entry);
