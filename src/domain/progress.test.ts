@@ -84,3 +84,16 @@ test('after 15 wrong and then 20 right, the goal names the all-time accuracy', (
     '57% right overall. Reach 75% to be Ready',
   );
 });
+
+test.each([
+  [14, 'Get the next 14 right to be Ready'],
+  [1, 'Get the next one right to be Ready'],
+])(
+  'with correctAnswersToReady %i, the goal is "%s"',
+  (correctAnswersToReady, expectedText) => {
+    const chapterProgress = buildChapterProgress(FRACTIONS, {
+      correctAnswersToReady,
+    });
+    expect(describeReadyGoal(chapterProgress)).toBe(expectedText);
+  },
+);

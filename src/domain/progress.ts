@@ -104,6 +104,14 @@ export function countChaptersByStatus(
   ).length;
 }
 
+/** True when `recentCorrect` meets the Ready threshold, so it does not explain an in-progress `status`. */
+export function hasEnoughRecentCorrect({
+  recentCorrect,
+}: ChapterProgress): boolean {
+  const { minAttemptCount, minAccuracy } = rules.chapterReady;
+  return recentCorrect >= minAccuracy * minAttemptCount;
+}
+
 /**
  * What an in-progress chapter still needs. More than `minAttemptCount` right answers can be missing only
  * from the all-time accuracy, and so large a count would discourage.
@@ -114,7 +122,8 @@ export function describeReadyGoal({
   correctAnswersToReady,
 }: ChapterProgress): string {
   const { minAttemptCount, minAccuracy } = rules.chapterReady;
-  return correctAnswersToReady > minAttemptCount
-    ? `${formatPercent(correct, attempted)} right overall. Reach ${formatPercent(minAccuracy, 1)} to be Ready`
-    : `${formatCount(correctAnswersToReady, 'more right answer')} to be Ready`;
+  if (correctAnswersToReady > minAttemptCount) {
+    return `${formatPercent(correct, attempted)} right overall. Reach ${formatPercent(minAccuracy, 1)} to be Ready`;
+  }
+  return `Get the next ${correctAnswersToReady === 1 ? 'one' : correctAnswersToReady} right to be Ready`;
 }

@@ -7,7 +7,11 @@ import { describeChapter, type Chapter } from '../../catalog/chapters';
 import { statusDetails } from '../../catalog/labels';
 import { subjectDetails } from '../../catalog/subjects';
 import { isOnlyTried } from '../../domain/plan/planState';
-import { getReadyFraction } from '../../domain/progress';
+import {
+  describeReadyGoal,
+  getReadyFraction,
+  hasEnoughRecentCorrect,
+} from '../../domain/progress';
 import { subjectTones } from '../../theme';
 import { formatCount } from '../../utils/text';
 import { AppText, Caption } from '../ui/AppText';
@@ -28,9 +32,12 @@ type ChapterRowProps = {
 };
 
 function describeProgress(chapterProgress: ChapterProgress): string {
-  const { attempted, recentCorrect, recentAttempted } = chapterProgress;
-  return isOnlyTried(chapterProgress)
-    ? `only ${formatCount(attempted, 'answer')}`
+  const { status, attempted, recentCorrect, recentAttempted } = chapterProgress;
+  if (isOnlyTried(chapterProgress)) {
+    return `only ${formatCount(attempted, 'answer')}`;
+  }
+  return status === 'in_progress' && hasEnoughRecentCorrect(chapterProgress)
+    ? describeReadyGoal(chapterProgress)
     : `${recentCorrect} of last ${recentAttempted} right`;
 }
 
@@ -109,7 +116,7 @@ export const ChapterRow = memo(function ChapterRowView(props: ChapterRowProps) {
         {isStarted && chapter.plainTopic !== null && (
           <Caption numberOfLines={1}>{chapter.plainTopic}</Caption>
         )}
-        <Caption numberOfLines={2}>
+        <Caption numberOfLines={3}>
           <Caption
             isBold={isEmphasised}
             color={isEmphasised ? tone.text : 'textSecondary'}

@@ -60,6 +60,23 @@ describe('after one mock', () => {
   });
 });
 
+test('a chapter in progress with 18 of its last 20 right shows what is missing', async () => {
+  const [firstChapter] = listExamChapters('sof-imo', 7);
+  const chapterProgress = buildChapterProgress(firstChapter.id, {
+    attempted: 50,
+    correct: 30,
+    recentAttempted: 20,
+    recentCorrect: 18,
+    correctAnswersToReady: 30,
+  });
+  await openPrep({ chapters: [chapterProgress] });
+  expect(
+    screen.getAllByText(
+      'In progress · 60% right overall. Reach 75% to be Ready',
+    ),
+  ).not.toEqual([]);
+});
+
 describe('the mock card', () => {
   test.each([
     ['2027-01-11', 'Take it easy today'],
