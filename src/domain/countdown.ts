@@ -35,7 +35,7 @@ export function getCountdown(examDate: LocalDate, now: number): Countdown {
 export function formatDaysUntil(date: LocalDate, today: LocalDate): string {
   const days = countDaysBetween(today, date);
   if (days < 0) {
-    return 'Passed';
+    return 'Date passed';
   }
   if (days === 0) {
     return 'Today';

@@ -62,8 +62,8 @@ export function DailyMinutesCard({ minutes, onChange }: DailyMinutesCardProps) {
         />
       </Row>
       <Caption isCentered>
-        In the last six weeks, one weekend day has a full mock paper, which can
-        take longer.
+        In the last six weeks before the exam, one weekend day has a full mock
+        paper, which can take longer.
       </Caption>
     </Card>
   );

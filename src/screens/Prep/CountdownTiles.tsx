@@ -9,7 +9,7 @@ import type { LocalDate } from '../../utils/dates';
 function MessageTile({ title, detail }: { title: string; detail: string }) {
   return (
     <Row>
-      <Tile $grow $align="center">
+      <WideTile $grow $align="center">
         <AppText
           variant={title === EXAM_PASSED_MESSAGE ? 'heading' : 'title'}
           isCentered
@@ -20,7 +20,7 @@ function MessageTile({ title, detail }: { title: string; detail: string }) {
         <Caption isCentered color="textInverseSecondary">
           {detail}
         </Caption>
-      </Tile>
+      </WideTile>
     </Row>
   );
 }
@@ -34,7 +34,7 @@ export function CountdownTiles({ examDate }: { examDate: LocalDate }) {
     return (
       <MessageTile
         title={EXAM_PASSED_MESSAGE}
-        detail="Your progress and revision stay."
+        detail="The exam date has gone by. Your progress and revision stay."
       />
     );
   }
@@ -89,4 +89,8 @@ const Tile = styled(Column)`
   padding: 8px 4px 10px;
   border-radius: ${radii.callout}px;
   background-color: ${({ theme }) => theme.colors.overlayDark};
+`;
+
+const WideTile = styled(Tile)`
+  padding: 8px 16px 10px;
 `;
