@@ -19,6 +19,7 @@ import {
 } from '../../../test/builders';
 import {
   ATTEMPTS_ROUTE,
+  createErrorResponse,
   SUBMIT_ROUTE,
   withholdResponse,
 } from '../../../test/fakeServer';
@@ -128,6 +129,23 @@ describe('practice', () => {
 
     await applyChange(() => services.network.setOnline(true));
     expect(screen.getByText('Stem 1')).toBeOnTheScreen();
+  });
+
+  test('at the daily generation limit, the retry is the secondary action', async () => {
+    server.handlers['POST /sessions'] = ({ body }) =>
+      buildSession(body, {
+        questions: [],
+        pendingBatches: [buildPendingBatch()],
+      });
+    server.handlers['POST /questions/generate'] = () =>
+      createErrorResponse(429, 'generation_limit_reached');
+    await launchSignedInApp(services);
+    await pressControls('Start this chapter', 'Practise this chapter');
+    const [primaryButton, secondaryButton] = screen.getAllByRole('button', {
+      name: /Read the notes|Try again/,
+    });
+    expect(primaryButton).toHaveTextContent('Read the notes');
+    expect(secondaryButton).toHaveTextContent('Try again');
   });
 
   test('a style that this version does not know is left unnamed', async () => {

@@ -20,7 +20,7 @@ import {
   questionOpened,
   startedWithFewerQuestions,
 } from '../../store/sessions/sessionsSlice';
-import { describeError, OFFLINE_MESSAGE } from '../../api/errors';
+import { describeError, getApiError, OFFLINE_MESSAGE } from '../../api/errors';
 import { formatCount } from '../../utils/text';
 import { GeneratingView } from './GeneratingView';
 import { useDeadlineExtension } from './useDeadlineExtension';
@@ -43,6 +43,9 @@ export function WaitingView({ session, onFinish }: WaitingViewProps) {
   const hasStarted = session.status === 'active';
   const isMessageDue = useHasElapsed(FIRST_MESSAGE_DELAY_MS);
   const nextIndex = findDeliveredIndex(session, session.currentIndex);
+  const isDailyLimitReached =
+    delivery?.status === 'failed' &&
+    getApiError(delivery.error)?.code === 'generation_limit_reached';
   const retryAction = {
     label: 'Try again',
     onPress: () => dispatch(fetchSessionQuestions(sessionId)),
@@ -71,7 +74,9 @@ export function WaitingView({ session, onFinish }: WaitingViewProps) {
   }
 
   function renderStatus() {
-    const actions = { action: retryAction, secondaryAction: getAlternative() };
+    const actions = isDailyLimitReached
+      ? { action: getAlternative(), secondaryAction: retryAction }
+      : { action: retryAction, secondaryAction: getAlternative() };
     if (!isOnline) {
       return (
         <EmptyState
@@ -124,7 +129,7 @@ export function WaitingView({ session, onFinish }: WaitingViewProps) {
           {nextIndex === undefined ? (
             <Button
               isFlexible
-              variant="tonal"
+              variant={isDailyLimitReached ? 'primary' : 'tonal'}
               label="Finish here"
               onPress={onFinish}
             />
