@@ -23,6 +23,8 @@ const SUBJECTS_WITH_FRACTIONS: (Subject | undefined)[] = [
 ];
 /** The width of a space, as a fraction of the font size. */
 const SPACE_WIDTH_RATIO = 0.27;
+/** A zero-width space. Before a leading fraction, it gives the line the baseline of its text instead of the numerator's. */
+const BASELINE_ANCHOR: Piece = { text: '\u200B' };
 
 const IsStackingContext = createContext(false);
 
@@ -84,6 +86,11 @@ function StackedLine({
   isBold,
 }: InlineTextProps) {
   const { fontSize } = getTextStyle(variant);
+  const words = splitWords(runs).map((word, index) =>
+    index === 0 && word[0]?.denominator !== undefined
+      ? [BASELINE_ANCHOR, ...word]
+      : word,
+  );
 
   function renderPiece(
     { text, denominator, ...emphasis }: Piece,
@@ -109,7 +116,7 @@ function StackedLine({
 
   return (
     <Line aria-hidden $wrap $spaceWidth={fontSize * SPACE_WIDTH_RATIO}>
-      {splitWords(runs).map((word, index) => (
+      {words.map((word, index) => (
         <Word key={index} $wrap>
           {word.map(renderPiece)}
         </Word>

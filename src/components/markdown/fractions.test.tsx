@@ -81,3 +81,13 @@ test('English keeps its slashes', () => {
   renderStem('english-7-comprehension', 'Open 24/7');
   expect(screen.getByText('Open 24/7')).toBeOnTheScreen();
 });
+
+test.each([
+  ['1. 5/8 of 400 is 250.', 1],
+  ['1. Take 5/8 of 400.', 0],
+])('"%s" has %i zero-width baseline anchors', (markdown, expectedCount) => {
+  renderStem(FRACTIONS, markdown);
+  expect(screen.queryAllByText('\u200B', { hidden: true })).toHaveLength(
+    expectedCount,
+  );
+});
