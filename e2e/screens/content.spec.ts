@@ -70,6 +70,11 @@ test('each question format', async ({ phone, page }) => {
     ...session,
     questions: session.questions.map((question, index) => ({
       ...question,
+      // A seed omits the fields that it lacks, so the served question's values must be cleared.
+      passage: null,
+      figure: null,
+      optionFigures: null,
+      solutionFigure: null,
       ...seeds.find(({ format }) => format === LAID_OUT_FORMATS[index]),
     })),
   }));
