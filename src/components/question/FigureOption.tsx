@@ -30,11 +30,9 @@ export function FigureOption({
           <OptionLetter {...option} />
           <OptionMark {...option} />
         </Column>
-        <Column $grow $justify="center">
-          <Paper>
-            <FigureDrawing svg={figure.svg} maxScale={MAX_SCALE} />
-          </Paper>
-        </Column>
+        <Paper>
+          <FigureDrawing svg={figure.svg} maxScale={MAX_SCALE} />
+        </Paper>
       </Frame>
       <ZoomSlot>
         <IconButton
@@ -63,6 +61,8 @@ const Frame = styled(OptionFrame)`
 `;
 
 const Paper = styled.View`
+  flex: 1;
+  align-self: center;
   padding: 3px;
   border-radius: 10px;
   background-color: ${({ theme }) => theme.colors.paper};

@@ -24,11 +24,13 @@ export function PlayerBar({ session, question, onTimeUp }: PlayerBarProps) {
   const progress = (
     <Row $gap={12}>
       <Column $grow>
-        <ProgressBar
-          label="Questions"
-          fraction={number / session.count}
-          trackColor="primaryTint"
-        />
+        <Deferred>
+          <ProgressBar
+            label="Questions"
+            fraction={number / session.count}
+            trackColor="primaryTint"
+          />
+        </Deferred>
       </Column>
       <CorrectRunPill session={session} />
       <AppText isBold>{`${number}/${session.count}`}</AppText>
